@@ -1,0 +1,84 @@
+import type { TripSnapshot, Vote } from '@/api/types';
+
+import {
+  UNSYNCED_UPDATED_AT,
+  type ChangeSet,
+  type RecordByResource,
+  type RecordChange,
+  type Resource,
+  type ResourceChange,
+  type VoteChange,
+} from './types';
+
+/**
+ * Returns `records` with `change` applied; other records keep their identity. A create of an existing ID
+ * updates that record, so applying a change twice has no further effect.
+ *
+ * @param serverFields the values that the server will give a created record
+ */
+export function applyResourceChange<R extends Resource>(
+  records: RecordByResource[R][],
+  change: ResourceChange<R>,
+  serverFields: Partial<RecordByResource[R]>,
+): RecordByResource[R][] {
+  if (change.action === 'delete') return records.filter((record) => record.id !== change.id);
+  if (change.action === 'create' && !records.some((record) => record.id === change.id)) {
+    const createdRecord = {
+      ...serverFields,
+      ...change.fields,
+      id: change.id,
+      updatedAt: UNSYNCED_UPDATED_AT,
+    };
+    return [...records, createdRecord as RecordByResource[R]];
+  }
+  return records.map((record) => (record.id === change.id ? { ...record, ...change.fields } : record));
+}
+
+function applyVoteChange(votes: Vote[], { branchId, optionId }: VoteChange, userId: string): Vote[] {
+  const otherVotes = votes.filter((vote) => vote.branchId !== branchId || vote.userId !== userId);
+  return optionId === null ? otherVotes : [...otherVotes, { branchId, userId, optionId }];
+}
+
+function applyChange(snapshot: TripSnapshot, change: RecordChange, userId: string): TripSnapshot {
+  const serverFields = { tripId: snapshot.trip.id, updatedBy: userId };
+  switch (change.resource) {
+    case 'trips':
+      return change.action === 'delete'
+        ? snapshot
+        : { ...snapshot, trip: { ...snapshot.trip, ...change.fields } };
+    case 'items':
+      return { ...snapshot, items: applyResourceChange(snapshot.items, change, serverFields) };
+    case 'branches':
+      return { ...snapshot, branches: applyResourceChange(snapshot.branches, change, serverFields) };
+    case 'options':
+      return { ...snapshot, options: applyResourceChange(snapshot.options, change, serverFields) };
+    case 'costLines':
+      return { ...snapshot, costLines: applyResourceChange(snapshot.costLines, change, serverFields) };
+    case 'todos':
+      return { ...snapshot, todos: applyResourceChange(snapshot.todos, change, serverFields) };
+    case 'phrases':
+      return {
+        ...snapshot,
+        phrases: applyResourceChange(snapshot.phrases, change, { ...serverFields, userId }),
+      };
+    case 'votes':
+      return { ...snapshot, votes: applyVoteChange(snapshot.votes, change, userId) };
+    case 'albumEntries':
+    case 'comments':
+      // These are paged separately from the snapshot.
+      return snapshot;
+  }
+}
+
+/** Returns `snapshot` as it will be once the server has stored `changes` from the user `userId`. */
+export function applyChanges(snapshot: TripSnapshot, changes: RecordChange[], userId: string): TripSnapshot {
+  return changes.reduce((result, change) => applyChange(result, change, userId), snapshot);
+}
+
+export function applyChangeSets(
+  snapshot: TripSnapshot,
+  changeSets: ChangeSet[],
+  userId: string,
+): TripSnapshot {
+  return changeSets.reduce((result, { changes }) => applyChanges(result, changes, userId), snapshot);
+}

@@ -1,0 +1,80 @@
+import type { AlbumEntry, Branch, Comment, CostLine, Item, Option, Phrase, Todo, Trip } from '@/api/types';
+
+export interface RecordByResource {
+  trips: Trip;
+  items: Item;
+  branches: Branch;
+  options: Option;
+  costLines: CostLine;
+  todos: Todo;
+  phrases: Phrase;
+  albumEntries: AlbumEntry;
+  comments: Comment;
+}
+
+export type Resource = keyof RecordByResource;
+
+/** Fields that the server sets and a change never carries. */
+export const SERVER_FIELD_NAMES = [
+  'id',
+  'tripId',
+  'updatedAt',
+  'updatedBy',
+  'createdAt',
+  'ownerId',
+  'authorId',
+  'userId',
+  'revision',
+  'createdByAi',
+  'blobUrl',
+] as const;
+
+export type RecordFields<R extends Resource> = Omit<RecordByResource[R], (typeof SERVER_FIELD_NAMES)[number]>;
+
+/** The `updatedAt` of a record whose create the server has not acknowledged. */
+export const UNSYNCED_UPDATED_AT = '';
+
+export interface CreateChange<R extends Resource> {
+  action: 'create';
+  resource: R;
+  id: string;
+  fields: RecordFields<R>;
+}
+
+export interface UpdateChange<R extends Resource> {
+  action: 'update';
+  resource: R;
+  id: string;
+  /** The version that the user saw. */
+  updatedAt: string;
+  fields: Partial<RecordFields<R>>;
+  /** The values that the user saw, for the same keys as `fields`. */
+  previousFields: Partial<RecordFields<R>>;
+}
+
+export interface DeleteChange<R extends Resource> {
+  action: 'delete';
+  resource: R;
+  id: string;
+  updatedAt: string;
+  previousFields: RecordFields<R>;
+}
+
+export type ResourceChange<R extends Resource> = CreateChange<R> | UpdateChange<R> | DeleteChange<R>;
+
+/** Sets the current user's vote, or withdraws it if `optionId` is null. A vote has no version. */
+export interface VoteChange {
+  action: 'vote';
+  resource: 'votes';
+  branchId: string;
+  optionId: string | null;
+  previousOptionId: string | null;
+}
+
+export type RecordChange = { [R in Resource]: ResourceChange<R> }[Resource] | VoteChange;
+
+/** One user edit. It holds at most one change per record and applies whole or not at all. */
+export interface ChangeSet {
+  id: string;
+  changes: RecordChange[];
+}

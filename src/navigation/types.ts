@@ -1,0 +1,68 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
+export interface TimelineFocus {
+  day?: string;
+  itemId?: string;
+  branchId?: string;
+  optionId?: string;
+}
+
+export type TripTabParamList = {
+  Timeline: { focus?: TimelineFocus } | undefined;
+  Budget: undefined;
+  Map: undefined;
+  Album: undefined;
+  Collection: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  DisplayName: undefined;
+
+  Trips: undefined;
+  TripEditor: { tripId?: string } | undefined;
+  Trip: { tripId: string } & Partial<NavigatorScreenParams<TripTabParamList>>;
+
+  ItemEditor: { tripId: string; itemId: string } | { tripId: string; day: string; optionId?: string };
+  FinalPreview: { tripId: string };
+  CostLineEditor: { tripId: string; costLineId?: string };
+
+  BranchEditor: { tripId: string; branchId: string };
+  Compare: { tripId: string; branchId: string };
+  Decisions: { tripId: string };
+
+  AiDraft: undefined;
+
+  Members: { tripId: string };
+  JoinTrip: { code?: string } | undefined;
+  Notifications: undefined;
+  Settings: undefined;
+
+  ReviewChanges: undefined;
+
+  AlbumEntry: { tripId: string; entryId: string };
+
+  Phrases: { tripId?: string } | undefined;
+
+  Export: { tripId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TripTabProps<Name extends keyof TripTabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TripTabParamList, Name>,
+  RootScreenProps<'Trip'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation types useNavigation by declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

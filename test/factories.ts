@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Branch, CostLine, Item, Member, Option, Trip, TripSnapshot } from '@/api/types';
+
+export const USER_ID = '00000000-0000-4000-8000-000000000001';
+export const TRIP_ID = '00000000-0000-4000-8000-000000000002';
+export const FIRST_DAY = '2027-04-05';
+
+const VERSION_FIELDS = { updatedAt: '2027-03-01T00:00:00.000Z', updatedBy: USER_ID };
+
+export function buildRecordBase() {
+  return { id: randomUUID(), tripId: TRIP_ID, ...VERSION_FIELDS };
+}
+
+export function buildTrip(overrides: Partial<Trip> = {}): Trip {
+  return {
+    id: TRIP_ID,
+    ...VERSION_FIELDS,
+    ownerId: USER_ID,
+    title: 'Berlin in spring',
+    destination: 'Berlin, Germany',
+    destLat: 52.52,
+    destLon: 13.41,
+    startDate: FIRST_DAY,
+    endDate: '2027-04-07',
+    timeZone: 'Europe/Berlin',
+    currency: 'EUR',
+    createdByAi: false,
+    coverPhotoId: null,
+    revision: 1,
+    partySize: 1,
+    budgetMinor: null,
+    ...overrides,
+  };
+}
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    tripId: TRIP_ID,
+    userId: USER_ID,
+    role: 'owner',
+    joinedAt: '2027-03-01T00:00:00.000Z',
+    displayName: 'Mia',
+    ...overrides,
+  };
+}
+
+export function buildItem(overrides: Partial<Item> = {}): Item {
+  return {
+    ...buildRecordBase(),
+    optionId: null,
+    day: FIRST_DAY,
+    sortIndex: 1024,
+    kind: 'sight',
+    title: 'Museum',
+    startAt: null,
+    endAt: null,
+    timeZone: 'Europe/Berlin',
+    endTimeZone: null,
+    placeName: null,
+    lat: null,
+    lon: null,
+    costMinor: null,
+    notes: '',
+    links: [],
+    reservationCode: null,
+    done: false,
+    photoIds: [],
+    ...overrides,
+  };
+}
+
+export function buildBranch(overrides: Partial<Branch> = {}): Branch {
+  return {
+    ...buildRecordBase(),
+    label: 'Dinner',
+    day: FIRST_DAY,
+    sortIndex: 2048,
+    chosenOptionId: null,
+    ...overrides,
+  };
+}
+
+export function buildOption(overrides: Partial<Option> & Pick<Option, 'branchId'>): Option {
+  return {
+    ...buildRecordBase(),
+    name: 'A',
+    sortIndex: 1024,
+    source: 'manual',
+    tag: null,
+    notes: '',
+    ...overrides,
+  };
+}
+
+export function buildCostLine(overrides: Partial<CostLine> = {}): CostLine {
+  return {
+    ...buildRecordBase(),
+    itemId: null,
+    label: 'Insurance',
+    date: null,
+    amountMinor: null,
+    ...overrides,
+  };
+}
+
+export function buildSnapshot(overrides: Partial<TripSnapshot> = {}): TripSnapshot {
+  return {
+    trip: buildTrip(),
+    members: [buildMember()],
+    items: [],
+    branches: [],
+    options: [],
+    votes: [],
+    costLines: [],
+    todos: [],
+    phrases: [],
+    ...overrides,
+  };
+}
