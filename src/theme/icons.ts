@@ -1,0 +1,28 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import type { ItemKind, OptionTag } from '@/api/types';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** An icon and the fill behind it. The fill is the same in both appearances and carries `onImage` content. */
+export interface CategoryStyle {
+  icon: IconName;
+  color: string;
+}
+
+export const kindStyles: Record<ItemKind, CategoryStyle> = {
+  sight: { icon: 'camera', color: '#0E7490' },
+  meal: { icon: 'silverware-fork-knife', color: '#C2410C' },
+  transport: { icon: 'train', color: '#4F46E5' },
+  stay: { icon: 'bed', color: '#9333EA' },
+  other: { icon: 'star-four-points', color: '#57534E' },
+};
+
+export const tagStyles: Record<OptionTag, CategoryStyle> = {
+  main: { icon: 'flag-variant', color: '#57534E' },
+  backup: { icon: 'lifebuoy', color: '#0E7490' },
+  rain: { icon: 'weather-pouring', color: '#2563EB' },
+  slower: { icon: 'tortoise', color: '#7C3AED' },
+  cheaper: { icon: 'piggy-bank-outline', color: '#047857' },
+  quiet: { icon: 'leaf', color: '#B45309' },
+};
