@@ -1,0 +1,30 @@
+import { clipboard } from '@/services/expo/clipboard';
+import { readDeviceLocale } from '@/services/expo/deviceLocale';
+import type { DeviceServices } from '@/services/types';
+
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { readDeviceSettings } from './deviceSettings';
+import { links } from './links';
+import { createApiConnection, createNetworkMonitor } from './network';
+import { createPhotoFiles } from './photoFiles';
+import { createPhotoPicker } from './photoPicker';
+import { createKeyValueStore, createTokenStore } from './storage';
+
+/** Returns the services of the simulated phone `deviceId`. Each ID has storage of its own. */
+export function createBrowserServices(deviceId: string): DeviceServices {
+  return {
+    platform: readDeviceSettings(deviceId).platform,
+    api: createApiConnection(deviceId),
+    locale: readDeviceLocale(),
+    getNowMs: Date.now,
+    createId: () => crypto.randomUUID(),
+    tokenStore: createTokenStore(deviceId),
+    keyValueStore: createKeyValueStore(deviceId),
+    network: createNetworkMonitor(deviceId),
+    links,
+    clipboard,
+    photoFiles: createPhotoFiles(deviceId),
+    photoPicker: createPhotoPicker(deviceId),
+    TimePicker: BrowserTimePicker,
+  };
+}

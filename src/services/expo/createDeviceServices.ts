@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import type { DeviceServices } from '../types';
+import { clipboard } from './clipboard';
+import { readDeviceLocale } from './deviceLocale';
+import { links } from './links';
+import { NativeTimePicker } from './NativeTimePicker';
+import { network } from './network';
+import { createPhotoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
+import { tokenStore } from './tokenStore';
+
+export function createDeviceServices(): DeviceServices {
+  const baseUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!baseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    api: { baseUrl, adapter: 'xhr' },
+    locale: readDeviceLocale(),
+    getNowMs: Date.now,
+    createId: randomUUID,
+    tokenStore,
+    keyValueStore: AsyncStorage,
+    network,
+    links,
+    clipboard,
+    photoFiles: createPhotoFiles(),
+    photoPicker,
+    TimePicker: NativeTimePicker,
+  };
+}

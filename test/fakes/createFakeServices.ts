@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AxiosAdapter } from 'axios';
+import { Platform } from 'react-native';
+
+import type { DeviceServices } from '@/services/types';
+
+import { FakeTimePicker } from './FakeTimePicker';
+import { createFakeNetwork } from './network';
+import { createFakePhotoFiles, createFakePhotoPicker } from './photos';
+import { createFakeKeyValueStore, createFakeTokenStore } from './storage';
+
+/** Twelve days before the first day of the trip in test/factories.ts. */
+export const NOW_MS = Date.parse('2027-03-24T10:00:00Z');
+
+export function createFakeServices(adapter: AxiosAdapter) {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    api: { baseUrl: 'https://api.branchline.test', adapter },
+    locale: {
+      languageTag: 'en-US',
+      regionCode: 'US',
+      currencyCode: 'USD',
+      timeZone: 'Europe/Berlin',
+      uses24HourClock: true,
+    },
+    getNowMs: () => NOW_MS,
+    createId: () => randomUUID(),
+    tokenStore: createFakeTokenStore(),
+    keyValueStore: createFakeKeyValueStore(),
+    network: createFakeNetwork(),
+    links: {
+      openWebPage: jest.fn(async () => {}),
+      openExternalUrl: jest.fn(async () => {}),
+      openSystemSettings: jest.fn(async () => {}),
+    },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    photoFiles: createFakePhotoFiles(),
+    photoPicker: createFakePhotoPicker(),
+    TimePicker: FakeTimePicker,
+  } satisfies DeviceServices;
+}
