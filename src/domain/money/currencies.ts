@@ -1,0 +1,50 @@
+import { data as iso4217Records } from 'currency-codes';
+
+export interface Currency {
+  code: string;
+  name: string;
+  /** Number of minor-unit digits according to ISO 4217. */
+  digits: number;
+  countries: string[];
+}
+
+/** ISO 4217 codes for funds, metals and tests, in which nothing is priced. */
+const NON_TENDER_CODES = new Set(
+  'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(' '),
+);
+
+/** Newer than the list in currency-codes. */
+const CARIBBEAN_GUILDER: Currency = {
+  code: 'XCG',
+  name: 'Caribbean Guilder',
+  digits: 2,
+  countries: ['Curaçao', 'Sint Maarten'],
+};
+
+const DEFAULT_DIGITS = 2;
+
+export const currencies: Currency[] = iso4217Records
+  .filter(({ code }) => !NON_TENDER_CODES.has(code))
+  .map(({ code, currency, digits, countries }) => ({ code, name: currency.trim(), digits, countries }))
+  .concat(CARIBBEAN_GUILDER);
+
+const currenciesByCode = new Map(currencies.map((currency) => [currency.code, currency]));
+
+export function findCurrency(code: string): Currency | undefined {
+  return currenciesByCode.get(code);
+}
+
+export function getMinorUnitDigits(currency: string): number {
+  return findCurrency(currency)?.digits ?? DEFAULT_DIGITS;
+}
+
+export function toMajorUnits(amountMinor: number, currency: string): number {
+  return amountMinor / 10 ** getMinorUnitDigits(currency);
+}
+
+/** Keeps the face value and applies no exchange rate: 40.00 EUR becomes 40 JPY. A half rounds up. */
+export function rescaleAmount(amountMinor: number, fromCurrency: string, toCurrency: string): number {
+  return Math.round(
+    (amountMinor * 10 ** getMinorUnitDigits(toCurrency)) / 10 ** getMinorUnitDigits(fromCurrency),
+  );
+}

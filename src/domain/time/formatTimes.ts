@@ -1,0 +1,62 @@
+import { getEndDayOffset, getEndTimeZone, type ItemTimes } from './itemTimes';
+import { toLocalDateTime } from './localTimes';
+import { getZoneAbbreviation } from './timeZones';
+
+const MIN_HOURS_SHOWN_AS_DAYS = 48;
+
+/** Returns "45 min", "15 h 30 min" or "3 d 20 h". */
+export function formatDuration(totalMinutes: number): string {
+  const totalHours = Math.floor(totalMinutes / 60);
+  const days = totalHours >= MIN_HOURS_SHOWN_AS_DAYS ? Math.floor(totalHours / 24) : 0;
+  const hours = totalHours - days * 24;
+  const minutes = totalMinutes % 60;
+  const parts = [days && `${days} d`, hours && `${hours} h`, minutes && `${minutes} min`];
+  return parts.filter(Boolean).join(' ') || '0 min';
+}
+
+/** Returns "+1", "−1", or an empty string for 0. */
+export function formatDayOffset(dayOffset: number): string {
+  if (dayOffset === 0) return '';
+  return `${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+}
+
+export interface TimeFormatter {
+  /** Formats `HH:mm` as "18:30" or "6:30 PM". */
+  formatClockTime(time: string): string;
+  /** Returns "18:30". */
+  formatTime(instant: string, timeZone: string): string;
+  /** Returns "18:30 JST". */
+  formatZonedTime(instant: string, timeZone: string): string;
+  /** Returns "13:00 JST", "08:40 – 09:00 JST" or "11:00 CET – 10:30 JST +1"; null if the item has no time. */
+  formatItemTimes(item: ItemTimes): string | null;
+}
+
+export function createTimeFormatter(uses24HourClock: boolean): TimeFormatter {
+  function formatClockTime(time: string): string {
+    if (uses24HourClock) return time;
+    const hour = Number(time.slice(0, 2));
+    return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+  }
+
+  function formatTime(instant: string, timeZone: string): string {
+    return formatClockTime(toLocalDateTime(instant, timeZone).time);
+  }
+
+  function formatZonedTime(instant: string, timeZone: string): string {
+    return `${formatTime(instant, timeZone)} ${getZoneAbbreviation(instant, timeZone)}`;
+  }
+
+  function formatItemTimes(item: ItemTimes): string | null {
+    const { startAt, endAt, timeZone } = item;
+    if (!endAt) return startAt && formatZonedTime(startAt, timeZone);
+    const endTimeZone = getEndTimeZone(item);
+    const endText =
+      `${formatZonedTime(endAt, endTimeZone)} ${formatDayOffset(getEndDayOffset(item))}`.trimEnd();
+    if (!startAt) return `– ${endText}`;
+    const hasOneZone = getZoneAbbreviation(startAt, timeZone) === getZoneAbbreviation(endAt, endTimeZone);
+    const startText = hasOneZone ? formatTime(startAt, timeZone) : formatZonedTime(startAt, timeZone);
+    return `${startText} – ${endText}`;
+  }
+
+  return { formatClockTime, formatTime, formatZonedTime, formatItemTimes };
+}
