@@ -43,7 +43,9 @@ export function buildUpdateChanges<R extends Resource>(
     previousFields[fieldName] = currentFields[fieldName];
   }
   if (Object.keys(fields).length === 0) return [];
-  return [{ action: 'update', resource, id: record.id, updatedAt: record.updatedAt, fields, previousFields }];
+  const { id, updatedAt } = record;
+  const baseFields = getRecordFields<R>(record);
+  return [{ action: 'update', resource, id, updatedAt, fields, previousFields, baseFields }];
 }
 
 export function buildDeleteChange<R extends Resource>(

@@ -12,7 +12,12 @@ function invertResourceChange<R extends Resource>(change: ResourceChange<R>): Re
         previousFields: change.fields,
       };
     case 'update':
-      return { ...change, fields: change.previousFields, previousFields: change.fields };
+      return {
+        ...change,
+        fields: change.previousFields,
+        previousFields: change.fields,
+        baseFields: { ...change.baseFields, ...change.fields },
+      };
     case 'delete':
       return { action: 'create', resource, id, fields: change.previousFields };
   }

@@ -50,6 +50,8 @@ export interface UpdateChange<R extends Resource> {
   fields: Partial<RecordFields<R>>;
   /** The values that the user saw, for the same keys as `fields`. */
   previousFields: Partial<RecordFields<R>>;
+  /** The whole record as the user saw it, which is the common ancestor in a merge. */
+  baseFields: RecordFields<R>;
 }
 
 export interface DeleteChange<R extends Resource> {
