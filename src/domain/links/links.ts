@@ -6,7 +6,7 @@ export type ParsedLink = { url: string; error: null } | { url: null; error: Link
 
 const EMBEDDED_URL_PATTERN = /(?:^|[^\w=/:])(https?:\/\/[^\s<>"“”「」]+)/gi;
 /** Matches "mailto:" but not the port in "example.com:8080". */
-const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
+const OTHER_SCHEME_PATTERN = /^(?!https?:)[a-z][a-z\d+-]*:/i;
 
 /** Removes the punctuation of the surrounding sentence. A bracket that the URL itself opens is kept. */
 function trimTrailingPunctuation(urlText: string): string {
@@ -30,7 +30,8 @@ export function parseLink(text: string): ParsedLink {
   const embeddedUrls = Array.from(trimmedText.matchAll(EMBEDDED_URL_PATTERN), (match) => match[1]);
   if (embeddedUrls.length > 1) return { url: null, error: 'severalLinks' };
   const [embeddedUrl] = embeddedUrls;
-  if (!embeddedUrl && SCHEME_PATTERN.test(trimmedText)) return { url: null, error: 'unsupportedScheme' };
+  if (!embeddedUrl && OTHER_SCHEME_PATTERN.test(trimmedText))
+    return { url: null, error: 'unsupportedScheme' };
 
   const urlText = embeddedUrl ?? `https://${trimmedText}`;
   const url = parseWebUrl(urlText === trimmedText ? urlText : trimTrailingPunctuation(urlText));

@@ -17,8 +17,8 @@ interface NumberSymbols {
   decimalSeparator: string;
 }
 
-/** Captures the text before the number, the number, and the text after it. */
-const AMOUNT_PATTERN = /^([^\d.,](?:\D*[^\d.,\s])?\.?)?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/;
+/** Captures the text before the number, the number, and the text after it. In "Rs.50" the period ends the text. */
+const AMOUNT_PATTERN = /^(\p{L}+\.|\D*?)\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
 /** No grouping, groups of three, or Indian grouping (1_50_000). */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}(_\d{3})+|[1-9]\d?(_\d{2})+_\d{3})$/;
 /** The dash that stands for zero decimals in "12,–", "12.-", "12:-" and "12/-". */
