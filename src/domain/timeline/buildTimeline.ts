@@ -1,0 +1,62 @@
+import { isEqual, sumBy, union } from 'es-toolkit';
+
+import type { Item, TripSnapshot } from '@/api/types';
+import { sumCostRanges, toCostRange } from '@/domain/budget/costRange';
+import { getDayNumber, listDates } from '@/domain/time/calendarDates';
+
+import { buildNodesByDate } from './buildNodes';
+import { findDay, getNodeCostRange, isBranchNode, isUndecided, listCountedItems } from './nodes';
+import { findOverlaps } from './overlaps';
+import { listStays, listStayContinuations } from './stays';
+import type { Timeline, TimelineDay, TimelineNode } from './types';
+
+function pickOverlaps(overlaps: Map<string, Item>, nodes: TimelineNode[]): Record<string, Item> {
+  const overlapByItemId: Record<string, Item> = {};
+  for (const { id } of nodes.flatMap(listCountedItems)) {
+    const otherItem = overlaps.get(id);
+    if (otherItem) overlapByItemId[id] = otherItem;
+  }
+  return overlapByItemId;
+}
+
+function buildDays(snapshot: TripSnapshot): TimelineDay[] {
+  const nodesByDate = buildNodesByDate(snapshot);
+  const dates = union(listDates(snapshot.trip), [...nodesByDate.keys()]).sort();
+
+  const countedItems = dates.flatMap((date) => nodesByDate.get(date) ?? []).flatMap(listCountedItems);
+  const stays = listStays(countedItems);
+  const overlaps = findOverlaps(countedItems);
+
+  return dates.map((date) => {
+    const nodes = nodesByDate.get(date) ?? [];
+    return {
+      date,
+      dayNumber: getDayNumber(date, snapshot.trip),
+      stays: listStayContinuations(stays, date),
+      nodes,
+      costRange: sumCostRanges(nodes.map(getNodeCostRange)),
+      undecidedCount: nodes.filter(isUndecided).length,
+      overlapByItemId: pickOverlaps(overlaps, nodes),
+    };
+  });
+}
+
+/**
+ * Derives the ordered days and the total from a snapshot's records.
+ *
+ * @param previousTimeline each of its days that is unchanged keeps its identity, so that it is not rendered again
+ */
+export function buildTimeline(snapshot: TripSnapshot, previousTimeline?: Timeline): Timeline {
+  const days = buildDays(snapshot).map((day) => {
+    const previousDay = previousTimeline && findDay(previousTimeline, day.date);
+    return previousDay && isEqual(day, previousDay) ? previousDay : day;
+  });
+  const costLinesMinor = sumBy(snapshot.costLines, (costLine) => costLine.amountMinor ?? 0);
+  return {
+    snapshot,
+    days,
+    branches: days.flatMap((day) => day.nodes.filter(isBranchNode)),
+    totalRange: sumCostRanges([...days.map((day) => day.costRange), toCostRange(costLinesMinor)]),
+    undecidedCount: sumBy(days, (day) => day.undecidedCount),
+  };
+}
