@@ -21,6 +21,10 @@ export default defineConfig(
     files: ['src/**/*.ts'],
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        { object: 'database', property: 'transaction', message: 'Use runTransaction from db/database.ts.' },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -1,0 +1,39 @@
+import pg from 'pg';
+
+export const devDatabaseUrl =
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/branchline_dev';
+
+/** Returns the URL of another database on the server that `devDatabaseUrl` names. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(devDatabaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function queryMaintenanceDatabase<Row extends pg.QueryResultRow>(query: string): Promise<Row[]> {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect();
+  try {
+    return (await client.query<Row>(query)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function listDatabaseNames(): Promise<string[]> {
+  const rows = await queryMaintenanceDatabase<{ name: string }>('select datname as name from pg_database');
+  return rows.map(({ name }) => name);
+}
+
+export async function createDatabase(name: string, templateName = 'template0'): Promise<void> {
+  await queryMaintenanceDatabase(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+  );
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await queryMaintenanceDatabase(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Mailer } from './adapters/mailer.js';
+import type { Config } from './config.js';
+import type { Database } from './db/database.js';
+import { limits } from './limits.js';
+import { albumRoutes } from './modules/album/routes.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { phraseRoutes } from './modules/phrases/routes.js';
+import { recordRoutes } from './modules/records/routes.js';
+import { tripRoutes } from './modules/trips/routes.js';
+import { userRoutes } from './modules/users/routes.js';
+import { voteRoutes } from './modules/votes/routes.js';
+import { authPlugin } from './plugins/auth.js';
+import { corsPlugin } from './plugins/cors.js';
+import { errorsPlugin, sendError } from './plugins/errors.js';
+import { membershipPlugin } from './plugins/membership.js';
+import { rateLimitPlugin } from './plugins/rateLimit.js';
+import { requestLogPlugin } from './plugins/requestLog.js';
+import { swaggerPlugin } from './plugins/swagger.js';
+import { zodPlugin } from './plugins/zod.js';
+
+/** What the entry point constructs and owns. */
+export interface AppDependencies {
+  config: Pick<Config, 'publicUrl' | 'rateLimitPerMinute' | 'trustedProxies'>;
+  logger: FastifyBaseLogger;
+  database: Database;
+  mailer: Mailer;
+}
+
+export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
+  const { config, logger } = dependencies;
+  const app = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: limits.jsonBodyBytes,
+    trustProxy: config.trustedProxies,
+    frameworkErrors: sendError,
+  });
+
+  await app.register(zodPlugin);
+  await app.register(errorsPlugin);
+  await app.register(requestLogPlugin);
+  await app.register(swaggerPlugin);
+  await app.register(helmet);
+  await app.register(corsPlugin);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(authPlugin, dependencies);
+  await app.register(rateLimitPlugin, config);
+  await app.register(membershipPlugin, dependencies);
+
+  await app.register(healthRoutes, dependencies);
+  await app.register(authRoutes, dependencies);
+  await app.register(userRoutes, dependencies);
+  await app.register(tripRoutes, dependencies);
+  await app.register(recordRoutes, dependencies);
+  await app.register(voteRoutes, dependencies);
+  await app.register(phraseRoutes, dependencies);
+  await app.register(albumRoutes, dependencies);
+
+  return app;
+}

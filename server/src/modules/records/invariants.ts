@@ -1,0 +1,95 @@
+// The rules that constraints cannot express. They are checked after all changes of a batch are applied.
+import { and, count, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
+import { photos } from '../../db/schema/photos.js';
+import { branches, items, options } from '../../db/schema/records.js';
+import { ApiError } from '../../errors.js';
+import { limits } from '../../limits.js';
+import type { Write } from '../writes/types.js';
+import type { AppliedChange } from './changes.js';
+import { groupByResource } from './repository.js';
+import { isInWriteScope, resources } from './resources.js';
+
+async function assertRecordCounts(write: Write, changes: AppliedChange[]): Promise<void> {
+  for (const [resource] of groupByResource(changes.filter(({ action }) => action === 'create'))) {
+    const { table, maxCount, limitErrorCode } = resources[resource];
+    const recordCount = await write.transaction.$count(table, isInWriteScope(write, resource));
+    if (recordCount > maxCount) {
+      throw new ApiError(
+        limitErrorCode,
+        `The number of ${resource} (${recordCount}) must not exceed ${maxCount}`,
+      );
+    }
+  }
+}
+
+async function assertOptionCounts({ transaction }: Write, changes: AppliedChange[]): Promise<void> {
+  const branchIds = changes.flatMap((change) => {
+    if (change.resource !== 'options' || change.action === 'update') return [];
+    return change.action === 'create' ? change.record.branchId : change.previous.branchId;
+  });
+  if (branchIds.length === 0) return;
+
+  const optionCounts = await transaction
+    .select({ branchId: branches.id, optionCount: count(options.id) })
+    .from(branches)
+    .leftJoin(options, eq(options.branchId, branches.id))
+    .where(inArray(branches.id, branchIds))
+    .groupBy(branches.id);
+
+  for (const { branchId, optionCount } of optionCounts) {
+    if (optionCount === 0)
+      throw new ApiError('last_option', `Branch ${branchId} must keep at least 1 option`);
+    if (optionCount > limits.optionsPerBranch) {
+      throw new ApiError(
+        'too_many_options',
+        `Branch ${branchId} must not exceed ${limits.optionsPerBranch} options`,
+      );
+    }
+  }
+}
+
+/** The foreign key refuses the same state at commit, but cannot tell that a deletion caused it. */
+async function assertDeletedOptionsAreEmpty(write: Write, changes: AppliedChange[]): Promise<void> {
+  const deletesOptions = changes.some(
+    ({ action, resource }) => action === 'delete' && (resource === 'options' || resource === 'branches'),
+  );
+  if (!deletesOptions) return;
+
+  const [item] = await write.transaction
+    .select({ id: items.id, optionId: items.optionId })
+    .from(items)
+    .leftJoin(options, eq(options.id, items.optionId))
+    .where(and(isInWriteScope(write, 'items'), isNotNull(items.optionId), isNull(options.id)))
+    .limit(1);
+  if (item) throw new ApiError('option_not_empty', `Option ${item.optionId} still holds item ${item.id}`);
+}
+
+function getPhotoIds(change: AppliedChange): string[] {
+  if (change.resource === 'items') return change.record?.photoIds ?? [];
+  if (change.resource === 'albumEntries' && change.record?.photoId) return [change.record.photoId];
+  return [];
+}
+
+/** An unknown photo ID is valid, because its upload may still be pending. */
+export async function assertNoForeignPhotos(
+  transaction: Transaction,
+  tripId: string,
+  photoIds: string[],
+): Promise<void> {
+  if (photoIds.length === 0) return;
+
+  const [photo] = await transaction
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(inArray(photos.id, photoIds), ne(photos.tripId, tripId)))
+    .limit(1);
+  if (photo) throw new ApiError('invalid_reference', `Photo ${photo.id} does not belong to trip ${tripId}`);
+}
+
+export async function assertInvariants(write: Write, changes: AppliedChange[]): Promise<void> {
+  await assertRecordCounts(write, changes);
+  await assertOptionCounts(write, changes);
+  await assertDeletedOptionsAreEmpty(write, changes);
+  if (write.trip) await assertNoForeignPhotos(write.transaction, write.trip.id, changes.flatMap(getPhotoIds));
+}

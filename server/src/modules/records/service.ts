@@ -1,0 +1,113 @@
+import { ApiError } from '../../errors.js';
+import type { Write } from '../writes/types.js';
+import { isStaleVersion } from '../writes/versions.js';
+import type {
+  AppliedChange,
+  BatchResult,
+  CreateChange,
+  DeleteChange,
+  RecordChange,
+  UpdateChange,
+} from './changes.js';
+import { assertInvariants } from './invariants.js';
+import {
+  createRecordNotFoundError,
+  deleteRecords,
+  insertRecords,
+  selectRecords,
+  updateRecords,
+} from './repository.js';
+import { resources, type AnyRecord, type RecordOf, type ResourceName } from './resources.js';
+
+function indexById(records: AnyRecord[]): Map<string, AnyRecord> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Any member changes any record, except that a comment is its author's, and the owner's to delete. */
+function assertPermission(
+  { userId, trip }: Write,
+  change: UpdateChange | DeleteChange,
+  record: AnyRecord,
+): void {
+  const isForeignComment =
+    change.resource === 'comments' && 'authorId' in record && record.authorId !== userId;
+  const isDeletionByOwner = change.action === 'delete' && trip?.ownerId === userId;
+
+  if (isForeignComment && !isDeletionByOwner) {
+    throw new ApiError(
+      'forbidden',
+      `User ${userId} cannot ${change.action} comment ${change.id} of another author`,
+    );
+  }
+}
+
+/** Returns the stored records by ID, and throws if one is missing, forbidden or stale. */
+async function loadTargetRecords(
+  write: Write,
+  changes: (UpdateChange | DeleteChange)[],
+): Promise<Map<string, AnyRecord>> {
+  const recordById = indexById(await selectRecords(write, changes));
+
+  const currentRecords = [];
+  for (const change of changes) {
+    const { resource, id, updatedAt } = change;
+    const record = recordById.get(id);
+    if (!record) throw createRecordNotFoundError(change);
+    assertPermission(write, change, record);
+    if (isStaleVersion(updatedAt, record)) {
+      currentRecords.push({ resource, id, record: resources[resource].recordSchema.parse(record) });
+    }
+  }
+
+  const [firstStale] = currentRecords;
+  if (firstStale) {
+    throw new ApiError(
+      'stale_write',
+      `updatedAt of ${firstStale.id} differs from the stored ${firstStale.record.updatedAt}`,
+      {
+        details: { currentRecord: firstStale.record, currentRecords },
+      },
+    );
+  }
+  return recordById;
+}
+
+/** The one write path for records. `changes` holds at most one change per ID, in any order. */
+export async function applyChanges(write: Write, changes: RecordChange[]): Promise<AppliedChange[]> {
+  const creates = changes.filter((change) => change.action === 'create');
+  const updates = changes.filter((change) => change.action === 'update');
+  const deletes = changes.filter((change) => change.action === 'delete');
+
+  const previousById = await loadTargetRecords(write, [...updates, ...deletes]);
+  // Deletes run first, so that their cascades cannot silently undo a create or an update.
+  await deleteRecords(write, deletes);
+  const recordById = indexById([
+    ...(await insertRecords(write, creates)),
+    ...(await updateRecords(write, updates)),
+  ]);
+
+  const appliedChanges = changes.map(({ resource, action, id }) => ({
+    resource,
+    action,
+    id,
+    previous: previousById.get(id) ?? null,
+    record: recordById.get(id) ?? null,
+  })) as AppliedChange[];
+
+  await assertInvariants(write, appliedChanges);
+  return appliedChanges;
+}
+
+export async function applyBatch(write: Write, changes: RecordChange[]): Promise<BatchResult> {
+  const appliedChanges = await applyChanges(write, changes);
+  return { results: appliedChanges.map(({ resource, id, record }) => ({ resource, id, record })) };
+}
+
+/** Applies one create or update, and returns the stored record. */
+export async function saveRecord<Name extends ResourceName>(
+  write: Write,
+  change: CreateChange<Name> | UpdateChange<Name>,
+): Promise<RecordOf<Name>> {
+  const [appliedChange] = await applyChanges(write, [change]);
+  return appliedChange?.record as RecordOf<Name>;
+}

@@ -1,0 +1,60 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
+import { branches, options } from '../../db/schema/records.js';
+import { votes } from '../../db/schema/votes.js';
+import { ApiError } from '../../errors.js';
+import { createRecordNotFoundError } from '../records/repository.js';
+import type { TripWrite } from '../writes/types.js';
+import type { Vote } from './schemas.js';
+
+export const isVotedOption = and(
+  eq(options.id, votes.optionId),
+  eq(options.branchId, votes.branchId),
+  eq(options.tripId, votes.tripId),
+);
+
+/** Omits the votes for deleted options. */
+export function listVotes(transaction: Transaction, tripId: string): Promise<Vote[]> {
+  return transaction
+    .select(getTableColumns(votes))
+    .from(votes)
+    .innerJoin(options, isVotedOption)
+    .where(eq(votes.tripId, tripId))
+    .orderBy(votes.branchId, votes.userId);
+}
+
+export async function setVote(
+  { transaction, userId, trip }: TripWrite,
+  branchId: string,
+  optionId: string,
+): Promise<Vote> {
+  const [branch] = await transaction
+    .select({ matchingOptionId: options.id })
+    .from(branches)
+    .leftJoin(options, and(eq(options.branchId, branches.id), eq(options.id, optionId)))
+    .where(and(eq(branches.tripId, trip.id), eq(branches.id, branchId)));
+
+  if (!branch) throw createRecordNotFoundError({ resource: 'branches', id: branchId });
+  if (!branch.matchingOptionId) {
+    throw new ApiError(
+      'option_not_in_branch',
+      `optionId (${optionId}) names no option of branch ${branchId}`,
+    );
+  }
+
+  const vote = { tripId: trip.id, branchId, userId, optionId };
+  await transaction
+    .insert(votes)
+    .values(vote)
+    .onConflictDoUpdate({
+      target: [votes.tripId, votes.userId, votes.branchId],
+      set: { optionId, orphanedSince: null },
+    });
+  return vote;
+}
+
+export async function deleteVote({ transaction, userId, trip }: TripWrite, branchId: string): Promise<void> {
+  await transaction
+    .delete(votes)
+    .where(and(eq(votes.tripId, trip.id), eq(votes.userId, userId), eq(votes.branchId, branchId)));
+}

@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.js';
+import { users } from '../../db/schema/users.js';
+import { ApiError } from '../../errors.js';
+import { requireMembership } from '../trips/membership.js';
+import { runIdempotentTransaction } from './idempotency.js';
+import { incrementTripRevision } from './revisions.js';
+import type { TripWrite, WriteOrigin, WriteOutcome } from './types.js';
+
+/** Wraps every write to a trip: one transaction that holds the trip's row lock and adds one revision. */
+export function runTripWrite<Result>(
+  database: Database,
+  tripId: string,
+  origin: WriteOrigin,
+  performWrite: (write: TripWrite) => Promise<Result>,
+): Promise<WriteOutcome<Result>> {
+  const { userId, expectedCurrency } = origin;
+
+  return runIdempotentTransaction(database, origin, async (transaction) => {
+    const trip = await incrementTripRevision(transaction, tripId);
+    // Checked under the lock, so a member who is being removed cannot write after the removal.
+    await requireMembership(transaction, tripId, userId);
+    if (expectedCurrency && expectedCurrency !== trip.currency) {
+      throw new ApiError(
+        'currency_changed',
+        `Trip-Currency (${expectedCurrency}) differs from the trip's currency (${trip.currency})`,
+      );
+    }
+
+    const result = await performWrite({ transaction, userId, trip });
+    return { result, tripId, revision: trip.revision };
+  });
+}
+
+/** Wraps a write that has no trip to lock: creating a trip, or changing a private phrase. */
+export function runUserWrite<Result>(
+  database: Database,
+  origin: WriteOrigin,
+  performWrite: (transaction: Transaction) => Promise<WriteOutcome<Result>>,
+): Promise<WriteOutcome<Result>> {
+  return runIdempotentTransaction(database, origin, async (transaction) => {
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, origin.userId))
+      .for('no key update');
+    return performWrite(transaction);
+  });
+}
