@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/theme/icons';
+
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useInputStyles } from './useInputStyles';
+
+interface FieldButtonProps extends Pick<FieldProps, 'error' | 'hint' | 'style'> {
+  label: string;
+  value: string | null;
+  onPress: () => void;
+  placeholder?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+}
+
+/** A button in the shape of a text field, which opens a picker. */
+export function FieldButton({
+  label,
+  value,
+  onPress,
+  placeholder,
+  icon,
+  trailing = <Icon name="chevron-down" color="textMuted" />,
+  isDisabled = false,
+  ...fieldProps
+}: FieldButtonProps): ReactElement {
+  const inputStyles = useInputStyles();
+  return (
+    <Field label={label} {...fieldProps}>
+      <Touchable
+        aria-label={value ? `${label}, ${value}` : label}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={[
+          inputStyles.frame,
+          !!fieldProps.error && inputStyles.invalid,
+          isDisabled && inputStyles.disabled,
+        ]}
+      >
+        {icon && <Icon name={icon} color="textMuted" />}
+        <Text variant="input" color={value ? 'text' : 'textMuted'} numberOfLines={1} style={styles.value}>
+          {value || placeholder}
+        </Text>
+        {trailing}
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ value: { flex: 1 } });

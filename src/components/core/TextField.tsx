@@ -1,0 +1,94 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import type { IconName } from '@/theme/icons';
+import { useTheme } from '@/theme/useTheme';
+
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { MAX_FONT_SCALE, Text } from './Text';
+import { useInputStyles } from './useInputStyles';
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'style'>, Pick<FieldProps, 'error' | 'hint' | 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  prefix?: string;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  icon,
+  prefix,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} style={style}>
+      <View
+        style={[
+          inputStyles.frame,
+          isFocused && inputStyles.focused,
+          !!error && inputStyles.invalid,
+          inputProps.readOnly && inputStyles.disabled,
+        ]}
+      >
+        {icon && <Icon name={icon} color="textMuted" />}
+        {!!prefix && (
+          <Text variant="input" color="textMuted">
+            {prefix}
+          </Text>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+}));

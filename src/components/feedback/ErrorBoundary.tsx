@@ -1,0 +1,42 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+
+import { ErrorState } from './ErrorState';
+
+interface ErrorBoundaryProps {
+  onError?: (error: Error) => void;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Replaces `children` with a screen that offers Retry if rendering them throws. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    this.props.onError?.(error);
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}
+
+function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ErrorState title={t('states.crash.title')} message={t('states.crash.message')} onRetry={onRetry} />
+    </Screen>
+  );
+}

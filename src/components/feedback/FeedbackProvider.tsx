@@ -1,0 +1,48 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+
+import { ConfirmDialog } from './ConfirmDialog';
+import { Overlay } from './Overlay';
+import { OverlayHost } from './OverlayHost';
+import { Toast } from './Toast';
+import { ConfirmContext, type Confirm, type ConfirmOptions } from './useConfirm';
+import { ToastContext, type ToastOptions } from './useToast';
+
+interface ConfirmRequest {
+  options: ConfirmOptions;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Hosts sheets, dialogs and toasts. Mount it below every provider that their content reads. */
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [confirmRequests, setConfirmRequests] = useState<ConfirmRequest[]>([]);
+  const [confirmRequest] = confirmRequests;
+
+  const dismissToast = useCallback(() => setToast(null), []);
+  const confirm = useCallback<Confirm>(
+    (options) =>
+      new Promise((resolve) => setConfirmRequests((requests) => [...requests, { options, resolve }])),
+    [],
+  );
+
+  function answerConfirmRequest(isConfirmed: boolean): void {
+    setConfirmRequests((requests) => requests.filter((request) => request !== confirmRequest));
+    confirmRequest?.resolve(isConfirmed);
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      <ConfirmContext value={confirm}>
+        <OverlayHost>
+          {children}
+          {confirmRequest && (
+            <Overlay onBack={() => answerConfirmRequest(false)}>
+              <ConfirmDialog {...confirmRequest.options} onAnswer={answerConfirmRequest} />
+            </Overlay>
+          )}
+        </OverlayHost>
+        {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+      </ConfirmContext>
+    </ToastContext>
+  );
+}

@@ -1,0 +1,94 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { durationsMs } from '@/theme/metrics';
+
+import type { ToastOptions } from './useToast';
+
+const TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 7000;
+/** Clears a footer, or the tab bar together with the floating button. */
+const BOTTOM_OFFSET = 140;
+
+interface ToastProps {
+  toast: ToastOptions;
+  onDismiss: () => void;
+}
+
+export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
+  const { message, detail, icon, action } = toast;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${toast.message} ${toast.detail ?? ''}`);
+    const timeoutId = setTimeout(onDismiss, toast.action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, onDismiss]);
+
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeInDown.duration(durationsMs.normal)}
+      style={[styles.toast, { bottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET }]}
+    >
+      <Pressable onPress={onDismiss} style={styles.content}>
+        {icon && <Icon name={icon} color="onInverse" />}
+        <View style={styles.texts}>
+          <Text weight="medium" color="onInverse" numberOfLines={3}>
+            {message}
+          </Text>
+          {!!detail && (
+            <Text variant="footnote" color="onInverse" numberOfLines={3}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      {action && (
+        <Touchable
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text weight="semibold" color="inversePrimary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    minHeight: sizes.control,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.raised,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  action: { justifyContent: 'center', paddingLeft: spacing.sm, paddingRight: spacing.lg },
+}));

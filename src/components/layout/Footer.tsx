@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/core/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/useTheme';
+
+import { useBottomInset } from './useBottomInset';
+
+interface FooterProps {
+  /** A line above the buttons, such as the reason that one is disabled. */
+  note?: string;
+  children: ReactNode;
+}
+
+/** The bar that holds a screen's main actions. */
+export function Footer({ note, children }: FooterProps): ReactElement {
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+      {!!note && (
+        <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+          {note}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
