@@ -1,0 +1,47 @@
+import { fileURLToPath } from 'node:url';
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from '../src/app.js';
+import { loadConfig } from '../src/config.js';
+import { connectDatabase } from '../src/db/database.js';
+import { migrateDatabase } from '../src/db/migrations.js';
+import { createLogger } from '../src/logger.js';
+import { devDatabaseUrl, ensureDevDatabase } from './postgres.js';
+import { seedDatabase } from './sampleData/seedDatabase.js';
+import { sampleUsers } from './sampleData/users.js';
+import { consoleMailer, signInCodeRoutes } from './signInCodes.js';
+
+const config = loadConfig({
+  PUBLIC_URL: `http://localhost:${process.env.PORT || 3000}`,
+  PHOTO_DIRECTORY: fileURLToPath(new URL('../.data/photos', import.meta.url)),
+  LOG_LEVEL: 'warn',
+  ...process.env,
+  DATABASE_URL: devDatabaseUrl,
+});
+const logger = createLogger(config.logLevel);
+
+await ensureDevDatabase();
+const database = connectDatabase(config.databaseUrl, logger);
+await migrateDatabase(database);
+await seedDatabase(database);
+
+const app = await buildApp({
+  config,
+  logger,
+  database,
+  mailer: consoleMailer,
+});
+await app.register(signInCodeRoutes);
+
+closeWithGrace({ logger: false }, async ({ err }) => {
+  if (err) console.error(err);
+  await app.close();
+  await database.$client.end();
+});
+
+const address = await app.listen({ host: config.host, port: config.port });
+const { Mia, Jonas, Sora, Noor } = sampleUsers;
+console.log(`Branchline API: ${address}`);
+console.log(
+  `Test logins: ${Mia.email} (owner), ${Jonas.email} and ${Sora.email} (members), ${Noor.email} (no trips)`,
+);
+console.log('Sign-in codes are printed here.');

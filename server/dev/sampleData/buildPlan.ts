@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
+import type { CreateChange } from '../../src/modules/records/changes.js';
+import type { CreateFields, ResourceName } from '../../src/modules/records/resources.js';
+import type { SampleBranch, SampleItem, SampleTrip, SampleUserName } from './types.js';
+
+const SORT_INDEX_STEP = 1024;
+
+interface Position {
+  day: string;
+  index: number;
+  optionId?: string;
+}
+
+interface SamplePlan {
+  changes: CreateChange[];
+  votes: { voter: SampleUserName; branchId: string; optionId: string }[];
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return DateTime.fromISO(date).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
+}
+
+function toInstant(date: string, time: string, zone: string): string {
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate().toISOString();
+}
+
+/** Converts a sample trip's nested, undated description into the changes that create it. */
+export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
+  const plan: SamplePlan = { changes: [], votes: [] };
+
+  function addRecord<Name extends ResourceName>(
+    resource: Name,
+    fields: CreateFields<Name>,
+    id = randomUUID(),
+  ): string {
+    plan.changes.push({ resource, action: 'create', id, fields });
+    return id;
+  }
+
+  function addItem(item: SampleItem, { day, index, optionId }: Position): void {
+    const { start, end, nights = 0, place, todo, timeZone = sample.fields.timeZone, ...fields } = item;
+    const [placeName, lat, lon] = place ?? [];
+    const startAt = start && toInstant(day, start, timeZone);
+    const endAt = end && toInstant(addDays(day, nights), end, item.endTimeZone ?? timeZone);
+    const done = endAt !== undefined && Date.parse(endAt) < Date.now();
+    const sortIndex = (index + 1) * SORT_INDEX_STEP;
+
+    const itemId = addRecord('items', {
+      ...fields,
+      optionId,
+      day,
+      sortIndex,
+      startAt,
+      endAt,
+      timeZone,
+      placeName,
+      lat,
+      lon,
+      done,
+    });
+    if (todo) addRecord('todos', { ...todo, itemId });
+  }
+
+  function addBranch({ label, options }: SampleBranch, { day, index }: Position): void {
+    const branchId = randomUUID();
+    let chosenOptionId: string | undefined;
+
+    for (const [optionIndex, { items, isChosen, voters = [], ...fields }] of options.entries()) {
+      const optionId = addRecord('options', {
+        ...fields,
+        branchId,
+        sortIndex: (optionIndex + 1) * SORT_INDEX_STEP,
+      });
+      items.forEach((item, itemIndex) => addItem(item, { day, index: itemIndex, optionId }));
+      plan.votes.push(...voters.map((voter) => ({ voter, branchId, optionId })));
+      if (isChosen) chosenOptionId = optionId;
+    }
+    addRecord('branches', { label, day, sortIndex: (index + 1) * SORT_INDEX_STEP, chosenOptionId }, branchId);
+  }
+
+  for (const [dayIndex, nodes] of sample.days.entries()) {
+    const day = addDays(startDate, dayIndex);
+    for (const [index, node] of nodes.entries()) {
+      if ('options' in node) addBranch(node, { day, index });
+      else addItem(node, { day, index });
+    }
+  }
+  for (const { dayIndex, ...fields } of sample.costLines) {
+    addRecord('costLines', { ...fields, date: dayIndex === undefined ? null : addDays(startDate, dayIndex) });
+  }
+  for (const todo of sample.todos) addRecord('todos', todo);
+  for (const phrase of sample.phrases) addRecord('phrases', phrase);
+
+  return plan;
+}
