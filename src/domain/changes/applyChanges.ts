@@ -1,4 +1,4 @@
-import type { TripSnapshot, Vote } from '@/api/types';
+import type { Todo, TripSnapshot, Vote } from '@/api/types';
 
 import {
   UNSYNCED_UPDATED_AT,
@@ -39,6 +39,11 @@ function applyVoteChange(votes: Vote[], { branchId, optionId }: VoteChange, user
   return optionId === null ? otherVotes : [...otherVotes, { branchId, userId, optionId }];
 }
 
+function unlinkTodos(todos: Todo[], deletedItemId: string): Todo[] {
+  if (!todos.some((todo) => todo.itemId === deletedItemId)) return todos;
+  return todos.map((todo) => (todo.itemId === deletedItemId ? { ...todo, itemId: null } : todo));
+}
+
 function applyChange(snapshot: TripSnapshot, change: RecordChange, userId: string): TripSnapshot {
   const serverFields = { tripId: snapshot.trip.id, updatedBy: userId };
   switch (change.resource) {
@@ -47,7 +52,11 @@ function applyChange(snapshot: TripSnapshot, change: RecordChange, userId: strin
         ? snapshot
         : { ...snapshot, trip: { ...snapshot.trip, ...change.fields } };
     case 'items':
-      return { ...snapshot, items: applyResourceChange(snapshot.items, change, serverFields) };
+      return {
+        ...snapshot,
+        items: applyResourceChange(snapshot.items, change, serverFields),
+        todos: change.action === 'delete' ? unlinkTodos(snapshot.todos, change.id) : snapshot.todos,
+      };
     case 'branches':
       return { ...snapshot, branches: applyResourceChange(snapshot.branches, change, serverFields) };
     case 'options':
@@ -75,10 +84,18 @@ export function applyChanges(snapshot: TripSnapshot, changes: RecordChange[], us
   return changes.reduce((result, change) => applyChange(result, change, userId), snapshot);
 }
 
+/** Like the server, this hides the votes for a deleted option last, so that a later undo brings them back. */
 export function applyChangeSets(
   snapshot: TripSnapshot,
   changeSets: ChangeSet[],
   userId: string,
 ): TripSnapshot {
-  return changeSets.reduce((result, { changes }) => applyChanges(result, changes, userId), snapshot);
+  const result = applyChanges(
+    snapshot,
+    changeSets.flatMap(({ changes }) => changes),
+    userId,
+  );
+  const optionIds = new Set(result.options.map((option) => option.id));
+  const votes = result.votes.filter((vote) => optionIds.has(vote.optionId));
+  return votes.length === result.votes.length ? result : { ...result, votes };
 }

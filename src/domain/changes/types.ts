@@ -27,6 +27,7 @@ export const SERVER_FIELD_NAMES = [
   'revision',
   'createdByAi',
   'blobUrl',
+  'memberCount',
 ] as const;
 
 export type RecordFields<R extends Resource> = Omit<RecordByResource[R], (typeof SERVER_FIELD_NAMES)[number]>;
@@ -73,7 +74,24 @@ export interface VoteChange {
   previousOptionId: string | null;
 }
 
-export type RecordChange = { [R in Resource]: ResourceChange<R> }[Resource] | VoteChange;
+export type AnyResourceChange = { [R in Resource]: ResourceChange<R> }[Resource];
+
+/** An update or delete, which names the version that it replaces. */
+export type VersionedChange = Exclude<AnyResourceChange, { action: 'create' }>;
+
+export type RecordChange = AnyResourceChange | VoteChange;
+
+export type AnyRecord = RecordByResource[Resource];
+
+/** The fields of a record of any resource, for code that handles them by name. */
+export type FieldValues = Record<string, unknown>;
+
+/** A record as the server holds it; `record` is null if it was deleted. */
+export interface StoredRecord {
+  resource: Resource;
+  id: string;
+  record: AnyRecord | null;
+}
 
 /** One user edit. It holds at most one change per record and applies whole or not at all. */
 export interface ChangeSet {

@@ -1,0 +1,84 @@
+import { pick } from 'es-toolkit';
+
+import { buildUpdateChanges, getRecordFields } from './buildChanges';
+import { isReorder, isVersionedChange } from './inspectChanges';
+import { hasSameValues, mergeFields } from './mergeFields';
+import type { AnyRecord, FieldValues, RecordChange, Resource, VersionedChange } from './types';
+
+type AnyUpdateChange = Extract<VersionedChange, { action: 'update' }>;
+
+/** Values that someone else set and the user's edit overwrote. */
+export interface Replacement {
+  /** The update that brings the overwritten values back. */
+  restoreChange: RecordChange;
+  /** The member who last wrote the record. */
+  updatedBy: string | null;
+}
+
+export interface Rebase {
+  changes: RecordChange[];
+  replacements: Replacement[];
+  /** The current records that differ from what the user saw, in more than their order. */
+  conflictingRecords: AnyRecord[];
+}
+
+/** Returns whether `record` differs from what the user saw when making `change`, in more than `sortIndex`. */
+export function hasChangedSince(change: VersionedChange, record: AnyRecord): boolean {
+  const seenFields: FieldValues = change.action === 'update' ? change.baseFields : change.previousFields;
+  const fieldNames = Object.keys(seenFields).filter((name) => name !== 'sortIndex');
+  return !hasSameValues(seenFields, getRecordFields<Resource>(record), fieldNames);
+}
+
+/**
+ * Gives `change` the version of `record` if that is the record that the user saw. A user's consecutive edits
+ * all start from the same version, and would otherwise be refused as stale.
+ */
+export function adoptVersion(change: VersionedChange, record: AnyRecord | undefined): VersionedChange {
+  return record && !hasChangedSince(change, record) ? { ...change, updatedAt: record.updatedAt } : change;
+}
+
+export function rebaseUpdate(
+  change: AnyUpdateChange,
+  record: AnyRecord,
+): { change: RecordChange; replacements: Replacement[] } {
+  const { resource } = change;
+  const { updatedAt, updatedBy } = record;
+  const baseFields: FieldValues = getRecordFields<Resource>(record);
+  const { fields, replacedFields } = mergeFields(resource, change.baseFields, change.fields, baseFields);
+  const previousFields = pick(baseFields, Object.keys(fields));
+  const restoreChanges = buildUpdateChanges<Resource>(resource, { ...record, ...fields }, replacedFields);
+  return {
+    change: { ...change, updatedAt, fields, previousFields, baseFields } as RecordChange,
+    replacements: (restoreChanges as RecordChange[]).map((restoreChange) => ({ restoreChange, updatedBy })),
+  };
+}
+
+/**
+ * Returns `changes` as edits of `currentRecords`, the versions with which the server refused them.
+ * Returns null if one of them deletes a record that has changed, because that would discard unseen work.
+ */
+export function rebaseChanges(changes: RecordChange[], currentRecords: AnyRecord[]): Rebase | null {
+  const currentRecordById = new Map(currentRecords.map((record) => [record.id, record]));
+  const rebase: Rebase = { changes: [], replacements: [], conflictingRecords: [] };
+
+  for (const change of changes) {
+    const record = isVersionedChange(change) && currentRecordById.get(change.id);
+    if (!record) {
+      rebase.changes.push(change);
+    } else if (change.action === 'delete') {
+      if (hasChangedSince(change, record)) return null;
+      rebase.changes.push(adoptVersion(change, record));
+    } else {
+      const rebasedUpdate = rebaseUpdate(change, record);
+      rebase.changes.push(rebasedUpdate.change);
+      rebase.replacements.push(...rebasedUpdate.replacements);
+      if (!isReorder(change) && hasChangedSince(change, record)) rebase.conflictingRecords.push(record);
+    }
+  }
+  return rebase;
+}
+
+/** Returns whether nothing that the user entered is lost if the record of `change` no longer exists. */
+export function isObsoleteWithoutRecord(change: RecordChange): boolean {
+  return change.action === 'delete' || isReorder(change);
+}

@@ -1,0 +1,7 @@
+import type { ApiClient } from '@/api/client';
+
+import { useEngine } from './EngineContext';
+
+export function useApiClient(): ApiClient {
+  return useEngine().api;
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useEngine } from './EngineContext';
+
+export function useIsOnline(): boolean {
+  return useStore(useEngine().connectivity.store, (state) => state.isOnline);
+}

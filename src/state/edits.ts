@@ -1,0 +1,67 @@
+import { sumBy } from 'es-toolkit';
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { RecordChange } from '@/domain/changes/types';
+
+import { useIsOnline } from './connectivity';
+import { hasPendingTripCreate, selectQueue } from './engine/EditQueues';
+import type { TripQueue } from './engine/queueTypes';
+import { isUploadPending } from './engine/UploadQueue';
+import { useEngine } from './EngineContext';
+
+/**
+ * The returned function applies `changes` at once and queues them as one edit.
+ *
+ * @param tripId null to edit the user's private phrases
+ */
+export function useEditTrip(tripId: string | null): (changes: RecordChange[]) => void {
+  const { editor } = useEngine();
+  return useCallback((changes) => editor.enqueueChanges(tripId, changes), [editor, tripId]);
+}
+
+/** Returns whether the trip exists only on this phone so far. */
+export function useIsTripNew(tripId: string | null): boolean {
+  return useStore(useEngine().queues.store, (queues) => hasPendingTripCreate(selectQueue(queues, tripId)));
+}
+
+/** Returns how many edits and photos, of all trips, the server does not have yet. */
+export function usePendingCount(): number {
+  const { queues, uploads } = useEngine();
+  const editCount = useStore(queues.store, (state) => sumBy(Object.values(state), ({ pending }) => pending.length));
+  const uploadCount = useStore(uploads.store, (state) => state.uploads.filter(isUploadPending).length);
+  return editCount + uploadCount;
+}
+
+function listPendingRecordIds({ pending }: TripQueue): string[] {
+  return pending
+    .flatMap(({ changes }) => changes)
+    .map((change) => (change.action === 'vote' ? change.branchId : change.id));
+}
+
+/** An edit that is only in flight is not marked, because the mark would flash on every tap. */
+function useIsQueueWaiting(tripId: string | null): boolean {
+  const isOnline = useIsOnline();
+  const isRetrying = useStore(useEngine().sender.store, ({ retryingTripIds }) => retryingTripIds.includes(tripId));
+  return !isOnline || isRetrying;
+}
+
+/** Returns the IDs of the records whose edits are waiting for a connection or a retry. */
+export function useUnsyncedRecordIds(tripId: string | null): ReadonlySet<string> {
+  const isWaiting = useIsQueueWaiting(tripId);
+  const recordIds = useStore(
+    useEngine().queues.store,
+    useShallow((queues) => (isWaiting ? listPendingRecordIds(selectQueue(queues, tripId)) : [])),
+  );
+  return useMemo(() => new Set(recordIds), [recordIds]);
+}
+
+/** Like `useUnsyncedRecordIds`, but re-renders only when the answer for `recordId` changes. */
+export function useIsRecordUnsynced(tripId: string | null, recordId: string): boolean {
+  const isWaiting = useIsQueueWaiting(tripId);
+  return useStore(
+    useEngine().queues.store,
+    (queues) => isWaiting && listPendingRecordIds(selectQueue(queues, tripId)).includes(recordId),
+  );
+}

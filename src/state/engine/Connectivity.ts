@@ -1,0 +1,51 @@
+import { noop } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import type { NetworkMonitor } from '@/services/types';
+
+const PROBE_INTERVAL_MS = 5000;
+
+/**
+ * Tracks whether the API server is reachable. The system can only tell that it is not: iOS reports a
+ * captive portal as connected, so only an answered request turns the state back to online.
+ */
+export class Connectivity {
+  readonly store = createStore(() => ({ isOnline: true }));
+
+  /** @param sendProbe sends a request whose outcome reaches `setOnline` */
+  constructor(
+    private readonly network: NetworkMonitor,
+    private readonly sendProbe: () => Promise<unknown>,
+  ) {}
+
+  get isOnline(): boolean {
+    return this.store.getState().isOnline;
+  }
+
+  setOnline(isOnline: boolean): void {
+    if (isOnline !== this.isOnline) this.store.setState({ isOnline });
+  }
+
+  probeServer(): void {
+    this.sendProbe().catch(noop);
+  }
+
+  /** Returns the function that stops monitoring. */
+  startMonitoring(onReconnect: () => void): () => void {
+    const probeTimer = setInterval(() => {
+      if (!this.isOnline) this.probeServer();
+    }, PROBE_INTERVAL_MS);
+    const unsubscribeFromNetwork = this.network.subscribe((isConnected) => {
+      if (isConnected) this.probeServer();
+      else this.setOnline(false);
+    });
+    const unsubscribeFromStore = this.store.subscribe(({ isOnline }) => {
+      if (isOnline) onReconnect();
+    });
+    return () => {
+      clearInterval(probeTimer);
+      unsubscribeFromNetwork();
+      unsubscribeFromStore();
+    };
+  }
+}

@@ -1,0 +1,62 @@
+import { partition, pick } from 'es-toolkit';
+
+import type { TripSnapshot, User } from '@/api/types';
+import { isBatchable } from '@/domain/changes/inspectChanges';
+import { buildNewTripSnapshot } from '@/domain/changes/pendingTrips';
+import type { RecordChange } from '@/domain/changes/types';
+import type { DeviceServices } from '@/services/types';
+
+import type { EditQueues } from './EditQueues';
+import type { EditSender } from './EditSender';
+import type { Edit } from './queueTypes';
+import type { RecordLists } from './RecordLists';
+import type { TripCache } from './TripCache';
+import type { TripViews } from './TripViews';
+
+interface Dependencies extends Pick<DeviceServices, 'createId' | 'getNowMs'> {
+  queues: EditQueues;
+  sender: EditSender;
+  trips: TripCache;
+  lists: RecordLists;
+  views: TripViews;
+  getUser: () => User;
+}
+
+/** Votes, trip fields and private phrases have no batch route, so each of those is an edit of its own. */
+function groupIntoRequests(tripId: string | null, changes: RecordChange[]): RecordChange[][] {
+  const [batch, singleChanges] = partition(changes, (change) => tripId !== null && isBatchable(change));
+  return [batch, ...singleChanges.map((change) => [change])].filter((group) => group.length > 0);
+}
+
+/** The write path: every edit enters its trip's queue here, online or not. */
+export class TripEditor {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Returns the trip as the user sees it, with the unsynced edits applied. */
+  getView(tripId: string): TripSnapshot | undefined {
+    const { views, trips, queues, getUser } = this.dependencies;
+    const sources = { snapshot: trips.getSnapshot(tripId), queue: queues.getQueue(tripId), user: getUser() };
+    return views.getView(tripId, sources);
+  }
+
+  /** @param tripId null for changes to private phrases */
+  enqueueChanges(tripId: string | null, changes: RecordChange[]): void {
+    if (changes.length === 0) return;
+    const { queues, sender, createId, getNowMs } = this.dependencies;
+    const trip = tripId ? this.describeTrip(tripId, changes) : null;
+    const createdAt = new Date(getNowMs()).toISOString();
+    queues.addEdits(
+      tripId,
+      groupIntoRequests(tripId, changes).map((group) => ({ id: createId(), changes: group, trip, createdAt })),
+    );
+    sender.scheduleEdits(tripId);
+  }
+
+  private describeTrip(tripId: string, changes: RecordChange[]): Edit['trip'] {
+    const { lists, getUser } = this.dependencies;
+    const view = this.getView(tripId) ?? buildNewTripSnapshot(changes, getUser());
+    const trip = view?.trip ?? lists.getRecords('trips', null)?.find(({ id }) => id === tripId);
+    // A form can be saved just after its trip is gone. The edit then ends in "Changes to review".
+    return trip ? pick(trip, ['id', 'title', 'currency']) : { id: tripId, title: '', currency: '' };
+  }
+}

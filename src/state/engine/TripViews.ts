@@ -1,0 +1,38 @@
+import type { TripSnapshot, User } from '@/api/types';
+import { applyChangeSets } from '@/domain/changes/applyChanges';
+import { buildNewTripSnapshot } from '@/domain/changes/pendingTrips';
+import { shareSnapshot } from '@/domain/changes/shareRecords';
+
+import type { TripQueue } from './queueTypes';
+
+interface ViewSources {
+  snapshot: TripSnapshot | undefined;
+  queue: TripQueue;
+  user: User;
+}
+
+function buildView({ snapshot, queue, user }: ViewSources): TripSnapshot | undefined {
+  const revision = snapshot?.trip.revision ?? -1;
+  const changeSets = [...queue.acknowledged.filter((edit) => edit.revision > revision), ...queue.pending];
+  const baseSnapshot = snapshot ?? buildNewTripSnapshot(changeSets[0]?.changes ?? [], user);
+  return baseSnapshot && applyChangeSets(baseSnapshot, changeSets, user.id);
+}
+
+/** Memoizes each trip's optimistic view: its snapshot with the user's unsynced edits applied. */
+export class TripViews {
+  private readonly cache = new Map<string, ViewSources & { view: TripSnapshot | undefined }>();
+
+  /** Every caller gets the same object, and a record keeps its identity until one of its values changes. */
+  getView(tripId: string, sources: ViewSources): TripSnapshot | undefined {
+    const cached = this.cache.get(tripId);
+    if (cached && cached.snapshot === sources.snapshot && cached.queue === sources.queue) return cached.view;
+    const nextView = buildView(sources);
+    const view = nextView && shareSnapshot(cached?.view, nextView);
+    this.cache.set(tripId, { ...sources, view });
+    return view;
+  }
+
+  clear(): void {
+    this.cache.clear();
+  }
+}

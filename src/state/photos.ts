@@ -1,0 +1,48 @@
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { buildAuthHeaders } from '@/api/client';
+import { getPhotoUrl, type PhotoSize } from '@/api/photos';
+import type { PickedPhoto } from '@/services/photos';
+
+import { getPhotoFileName } from './engine/PhotoCache';
+import { isUploadPending } from './engine/UploadQueue';
+import { useEngine } from './EngineContext';
+
+/** The `source` of an image view. */
+export interface PhotoUri {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** Returns the photo's file if it is on the phone, or else its address on the server. */
+export function usePhotoUri(tripId: string, photoId: string | null, size: PhotoSize): PhotoUri | null {
+  const { api, photos, authStore } = useEngine();
+  const token = useStore(authStore, (state) => state.token);
+  const fileUri = useStore(photos.store, (uris) => photoId && uris[getPhotoFileName({ tripId, photoId })]);
+  return useMemo(() => {
+    if (!photoId) return null;
+    if (fileUri) return { uri: fileUri };
+    return { uri: getPhotoUrl(api, { tripId, photoId }, size), headers: buildAuthHeaders(token) };
+  }, [api, tripId, photoId, size, fileUri, token]);
+}
+
+/** The returned function queues a photo for upload and returns the ID that a record can name at once. */
+export function useAddPhoto(tripId: string): (photo: PickedPhoto) => Promise<string> {
+  const { uploads } = useEngine();
+  return useCallback((photo) => uploads.addPhoto(tripId, photo.uri), [uploads, tripId]);
+}
+
+/** Returns the sent share of a pending upload from 0 to 1, or null if the photo is not waiting for upload. */
+export function useUploadProgress(photoId: string | null): number | null {
+  return useStore(useEngine().uploads.store, ({ uploads, activeUpload }) => {
+    if (!uploads.some((upload) => upload.photoId === photoId && isUploadPending(upload))) return null;
+    return activeUpload?.photoId === photoId ? activeUpload.progress : 0;
+  });
+}
+
+/** The returned function reads a photo as a data URI, and downloads it first if necessary. */
+export function useReadPhotoDataUri(): (tripId: string, photoId: string) => Promise<string> {
+  const { photos } = useEngine();
+  return useCallback((tripId, photoId) => photos.readDataUri({ tripId, photoId }), [photos]);
+}
