@@ -20,7 +20,11 @@ export class ApiError extends Error {
   /** The properties of the response body other than `code` and `message`. */
   readonly details: Record<string, unknown>;
 
-  constructor(code: string, message: string, { status, retryAfterMs = 0, details = {} }: ApiErrorOptions = {}) {
+  constructor(
+    code: string,
+    message: string,
+    { status, retryAfterMs = 0, details = {} }: ApiErrorOptions = {},
+  ) {
     super(message);
     this.code = code;
     this.status = status ?? null;

@@ -76,7 +76,11 @@ export async function sendChangeSet(
   const singleChange = changes.length === 1 ? changes[0] : undefined;
   const request = singleChange
     ? buildSingleRequest(singleChange, trip?.id ?? null)
-    : { method: 'POST', url: `/trips/${trip?.id}/batch`, data: { changes: resourceChanges.map(buildBatchEntry) } };
+    : {
+        method: 'POST',
+        url: `/trips/${trip?.id}/batch`,
+        data: { changes: resourceChanges.map(buildBatchEntry) },
+      };
   const currencyHeader = trip && changes.some(hasAmount) ? { 'Trip-Currency': trip.currency } : {};
 
   const { data, headers } = await api.request({

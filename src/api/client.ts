@@ -66,7 +66,8 @@ export function createApiClient(
     onReachability(!isNetworkError(apiError));
 
     // A late 401 for an earlier session's token must not end the current session.
-    const hasCurrentToken = error.config?.headers.Authorization === buildAuthHeaders(getToken()).Authorization;
+    const hasCurrentToken =
+      error.config?.headers.Authorization === buildAuthHeaders(getToken()).Authorization;
     if (apiError.code === 'unauthorized' && hasCurrentToken) onUnauthorized();
     throw apiError;
   }

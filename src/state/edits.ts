@@ -29,7 +29,9 @@ export function useIsTripNew(tripId: string | null): boolean {
 /** Returns how many edits and photos, of all trips, the server does not have yet. */
 export function usePendingCount(): number {
   const { queues, uploads } = useEngine();
-  const editCount = useStore(queues.store, (state) => sumBy(Object.values(state), ({ pending }) => pending.length));
+  const editCount = useStore(queues.store, (state) =>
+    sumBy(Object.values(state), ({ pending }) => pending.length),
+  );
   const uploadCount = useStore(uploads.store, (state) => state.uploads.filter(isUploadPending).length);
   return editCount + uploadCount;
 }
@@ -43,7 +45,9 @@ function listPendingRecordIds({ pending }: TripQueue): string[] {
 /** An edit that is only in flight is not marked, because the mark would flash on every tap. */
 function useIsQueueWaiting(tripId: string | null): boolean {
   const isOnline = useIsOnline();
-  const isRetrying = useStore(useEngine().sender.store, ({ retryingTripIds }) => retryingTripIds.includes(tripId));
+  const isRetrying = useStore(useEngine().sender.store, ({ retryingTripIds }) =>
+    retryingTripIds.includes(tripId),
+  );
   return !isOnline || isRetrying;
 }
 

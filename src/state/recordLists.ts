@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { AlbumEntry, Comment, Phrase } from '@/api/types';
 import { applyResourceChange } from '@/domain/changes/applyChanges';
-import type { RecordByResource, ResourceChange } from '@/domain/changes/types';
+import type { FieldValues, RecordByResource, ResourceChange } from '@/domain/changes/types';
 
 import { useCurrentUser } from './auth';
 import { useIsTripNew } from './edits';
@@ -30,7 +30,7 @@ function applyEdit<R extends ListResource>(
   userId: string,
 ): RecordByResource[R][] {
   const authorFields = resource === 'phrases' ? { userId } : { authorId: userId, createdAt };
-  const serverFields = { tripId: trip?.id ?? null, updatedBy: userId, ...authorFields };
+  const serverFields: FieldValues = { tripId: trip?.id ?? null, updatedBy: userId, ...authorFields };
   const listChanges = changes.filter((change) => change.resource === resource) as ResourceChange<R>[];
   return listChanges.reduce(
     (result, change) => applyResourceChange(result, change, serverFields as Partial<RecordByResource[R]>),

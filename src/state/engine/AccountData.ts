@@ -98,7 +98,9 @@ export class AccountData {
     const snapshots = await Promise.all(
       sortBy(upcomingTrips, ['startDate']).map(({ id, revision }) => {
         const snapshot = trips.getSnapshot(id);
-        return snapshot?.trip.revision === revision ? snapshot : queryClient.query(trips.buildSnapshotQuery(id));
+        return snapshot?.trip.revision === revision
+          ? snapshot
+          : queryClient.query(trips.buildSnapshotQuery(id));
       }),
     );
     await photos.keepPhotos(snapshots.flatMap(listSnapshotPhotos));

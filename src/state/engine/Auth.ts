@@ -36,7 +36,12 @@ interface Dependencies extends Pick<DeviceServices, 'platform' | 'tokenStore'> {
 }
 
 export function createAuthStore(): StoreApi<AuthState> {
-  return createStore<AuthState>(() => ({ status: 'restoring', token: null, lastUser: null, hasExpired: false }));
+  return createStore<AuthState>(() => ({
+    status: 'restoring',
+    token: null,
+    lastUser: null,
+    hasExpired: false,
+  }));
 }
 
 export function selectCurrentUser({ status, lastUser }: AuthState): User {

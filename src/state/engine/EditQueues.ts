@@ -72,16 +72,14 @@ export class EditQueues {
 
   acknowledgeEdit(tripId: string | null, edit: PendingEdit, acknowledgement: Acknowledgement): void {
     const { id, changes, trip, createdAt } = edit;
-    const newReviews = edit.replacements.map(
-      ({ restoreChange, updatedBy }, index): ReviewEntry => ({
-        id: `${id}/${index}`,
-        changes: [restoreChange],
-        trip,
-        createdAt,
-        reason: REPLACED_REASON,
-        updatedBy,
-      }),
-    );
+    const newReviews = edit.replacements.map(({ restoreChange, updatedBy }, index): ReviewEntry => ({
+      id: `${id}/${index}`,
+      changes: [restoreChange],
+      trip,
+      createdAt,
+      reason: REPLACED_REASON,
+      updatedBy,
+    }));
     this.updateQueue(tripId, ({ pending, acknowledged, reviews }) => ({
       pending: pending.filter((pendingEdit) => pendingEdit.id !== id),
       // Private phrases have no snapshot to wait for.

@@ -97,7 +97,10 @@ export class EditSender {
     const { queues, trips, lists } = this.dependencies;
     const results = queues.getQueue(tripId).acknowledged.flatMap((edit) => edit.results);
     const snapshot = tripId ? trips.getSnapshot(tripId) : undefined;
-    return results.findLast(({ id }) => id === change.id)?.record ?? findRecord({ tripId, snapshot, lists }, change);
+    return (
+      results.findLast(({ id }) => id === change.id)?.record ??
+      findRecord({ tripId, snapshot, lists }, change)
+    );
   }
 
   private async handleAcknowledgement(
@@ -141,7 +144,11 @@ export class EditSender {
   }
 
   /** Drops a delete or reorder of the missing record and keeps the rest of the edit; rejects anything else. */
-  private async handleMissingRecord(tripId: string | null, edit: PendingEdit, error: ApiError): Promise<void> {
+  private async handleMissingRecord(
+    tripId: string | null,
+    edit: PendingEdit,
+    error: ApiError,
+  ): Promise<void> {
     const { queues, trips, lists } = this.dependencies;
     const missingChange = edit.changes.filter(isVersionedChange).find(({ id }) => id === error.details.id);
     if (!missingChange || !isObsoleteWithoutRecord(missingChange)) {

@@ -13,7 +13,7 @@ type StoredRow<Value> = { value: Value } | { chunkKeys: string[] };
 
 function splitText(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const wouldSplitSurrogatePair = (text.codePointAt(start + MAX_CHUNK_LENGTH - 1) ?? 0) > 0xffff;
     const end = start + MAX_CHUNK_LENGTH - (wouldSplitSurrogatePair ? 1 : 0);
     chunks.push(text.slice(start, end));
@@ -102,7 +102,10 @@ export class JsonStorage {
       await this.store.removeItem(key);
     } else {
       const text = JSON.stringify({ value });
-      await this.store.setItem(key, text.length > MAX_CHUNK_LENGTH ? await this.writeChunks(key, text) : text);
+      await this.store.setItem(
+        key,
+        text.length > MAX_CHUNK_LENGTH ? await this.writeChunks(key, text) : text,
+      );
     }
     await this.removeKeys(obsoleteChunkKeys);
   }

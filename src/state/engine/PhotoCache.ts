@@ -23,7 +23,9 @@ export class PhotoCache {
 
   async load(): Promise<void> {
     const fileNames = await this.files.listFileNames();
-    const entries = await Promise.all(fileNames.map(async (name) => [name, await this.files.findFileUri(name)]));
+    const entries = await Promise.all(
+      fileNames.map(async (name) => [name, await this.files.findFileUri(name)]),
+    );
     this.store.setState(Object.fromEntries(entries), true);
   }
 

@@ -36,7 +36,8 @@ export class QueryPersister {
     }
     this.unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData && isPersistedKey(event.query.queryKey)) this.saveQuery(event.query.queryKey).catch(noop);
+      if (hasNewData && isPersistedKey(event.query.queryKey))
+        this.saveQuery(event.query.queryKey).catch(noop);
     });
   }
 

@@ -105,7 +105,8 @@ export class TripCache {
     const knownSnapshot = this.getSnapshot(tripId);
     try {
       const snapshot = await fetchSnapshot(this.api, tripId, knownSnapshot, signal);
-      if (snapshot.trip.revision !== knownSnapshot?.trip.revision) this.handleNewRevision(snapshot, knownSnapshot);
+      if (snapshot.trip.revision !== knownSnapshot?.trip.revision)
+        this.handleNewRevision(snapshot, knownSnapshot);
       return snapshot;
     } catch (error) {
       if (hasErrorCode(error, 'trip_not_found')) this.events.emit({ type: 'tripGone', tripId });

@@ -47,7 +47,12 @@ export class TripEditor {
     const createdAt = new Date(getNowMs()).toISOString();
     queues.addEdits(
       tripId,
-      groupIntoRequests(tripId, changes).map((group) => ({ id: createId(), changes: group, trip, createdAt })),
+      groupIntoRequests(tripId, changes).map((group) => ({
+        id: createId(),
+        changes: group,
+        trip,
+        createdAt,
+      })),
     );
     sender.scheduleEdits(tripId);
   }

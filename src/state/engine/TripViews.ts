@@ -2,6 +2,8 @@ import type { TripSnapshot, User } from '@/api/types';
 import { applyChangeSets } from '@/domain/changes/applyChanges';
 import { buildNewTripSnapshot } from '@/domain/changes/pendingTrips';
 import { shareSnapshot } from '@/domain/changes/shareRecords';
+import { buildTimeline } from '@/domain/timeline/buildTimeline';
+import type { Timeline } from '@/domain/timeline/types';
 
 import type { TripQueue } from './queueTypes';
 
@@ -20,19 +22,29 @@ function buildView({ snapshot, queue, user }: ViewSources): TripSnapshot | undef
 
 /** Memoizes each trip's optimistic view: its snapshot with the user's unsynced edits applied. */
 export class TripViews {
-  private readonly cache = new Map<string, ViewSources & { view: TripSnapshot | undefined }>();
+  private readonly viewByTripId = new Map<string, ViewSources & { view: TripSnapshot | undefined }>();
+  private readonly timelineByTripId = new Map<string, Timeline>();
 
   /** Every caller gets the same object, and a record keeps its identity until one of its values changes. */
   getView(tripId: string, sources: ViewSources): TripSnapshot | undefined {
-    const cached = this.cache.get(tripId);
+    const cached = this.viewByTripId.get(tripId);
     if (cached && cached.snapshot === sources.snapshot && cached.queue === sources.queue) return cached.view;
     const nextView = buildView(sources);
     const view = nextView && shareSnapshot(cached?.view, nextView);
-    this.cache.set(tripId, { ...sources, view });
+    this.viewByTripId.set(tripId, { ...sources, view });
     return view;
   }
 
+  getTimeline(view: TripSnapshot): Timeline {
+    const previousTimeline = this.timelineByTripId.get(view.trip.id);
+    if (previousTimeline?.snapshot === view) return previousTimeline;
+    const timeline = buildTimeline(view, previousTimeline);
+    this.timelineByTripId.set(view.trip.id, timeline);
+    return timeline;
+  }
+
   clear(): void {
-    this.cache.clear();
+    this.timelineByTripId.clear();
+    this.viewByTripId.clear();
   }
 }

@@ -56,7 +56,9 @@ export class UploadQueue {
     this.store.setState({ uploads: (await storage.readValue<Upload[]>(UPLOADS_NAME)) ?? [] });
     this.worker = new QueueWorker({
       findNextTask: () =>
-        this.uploads.find((upload) => isUploadPending(upload) && !hasPendingTripCreate(queues.getQueue(upload.tripId))),
+        this.uploads.find(
+          (upload) => isUploadPending(upload) && !hasPendingTripCreate(queues.getQueue(upload.tripId)),
+        ),
       runTask: (upload, signal) => this.sendUpload(upload, signal),
     });
     // The photos of a new trip wait until its create has left the edit queue.
@@ -131,7 +133,9 @@ export class UploadQueue {
   }
 
   private updateUpload(photoId: string, fields: Partial<Upload>): void {
-    this.setUploads(this.uploads.map((upload) => (upload.photoId === photoId ? { ...upload, ...fields } : upload)));
+    this.setUploads(
+      this.uploads.map((upload) => (upload.photoId === photoId ? { ...upload, ...fields } : upload)),
+    );
   }
 
   private setUploads(uploads: Upload[]): void {

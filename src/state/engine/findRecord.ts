@@ -9,7 +9,10 @@ interface RecordSources {
   lists: RecordLists;
 }
 
-function listRecords({ tripId, snapshot, lists }: RecordSources, resource: Resource): AnyRecord[] | undefined {
+function listRecords(
+  { tripId, snapshot, lists }: RecordSources,
+  resource: Resource,
+): AnyRecord[] | undefined {
   switch (resource) {
     case 'trips':
       return snapshot ? [snapshot.trip] : lists.getRecords(resource, null);

@@ -17,7 +17,12 @@ export function createQueryClient(): QueryClient {
   // loading, or run a mutation long after the user has left. The engine refetches on reconnect.
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: STALE_TIME_MS, retry: shouldRetry, retryDelay: RETRY_DELAY_MS },
+      queries: {
+        networkMode: 'always',
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetry,
+        retryDelay: RETRY_DELAY_MS,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
