@@ -122,7 +122,7 @@ export interface Place {
   id: string;
   name: string;
   label: string;
-  kind: string;
+  kind: 'city' | 'region' | 'country' | 'airport' | 'sight';
   countryCode: string;
   lat: number;
   lon: number;

@@ -48,3 +48,8 @@ export function formatDateRange(
   const rangeText = `${formatDate(startDate)} – ${formatDate(endDate, startMonth === endMonth ? 'dayOfMonth' : 'short')}`;
   return style === 'withYear' ? `${rangeText}, ${endYear}` : rangeText;
 }
+
+/** Formats `range` with its year unless that is the year of `today`. */
+export function formatDateRangeFrom(range: DateRange, today: string): string {
+  return formatDateRange(range, range.startDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+}

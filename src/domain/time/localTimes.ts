@@ -3,6 +3,8 @@ import { getOffsetMinutes } from './timeZones';
 
 // An instant is a UTC string in the format of `Date.prototype.toISOString`.
 
+export const NOON = '12:00';
+
 export interface LocalDateTime {
   date: string;
   /** Clock time as `HH:mm`. */

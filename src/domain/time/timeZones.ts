@@ -12,6 +12,10 @@ const recordsByName = new Map<string, RawTimeZone>([
   ...timeZoneRecords.map((record) => [record.name, record] as const),
 ]);
 
+export function findTimeZoneRecord(timeZone: string): RawTimeZone | undefined {
+  return recordsByName.get(timeZone);
+}
+
 /** A device may know a zone only by an alias (Asia/Calcutta), or not at all if the zone is new. */
 const resolveZone = memoize((timeZone: string): Zone => {
   const record = recordsByName.get(timeZone);

@@ -1,0 +1,86 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { RadioRow } from '@/components/core/RadioRow';
+import { SearchField } from '@/components/core/SearchField';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Sheet } from '@/components/feedback/Sheet';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { searchChoices, type Choice } from './searchChoices';
+
+interface ChoiceListProps {
+  searchLabel: string;
+  choices: Choice[];
+  value: string;
+  /** Returns the text at the end of a row. It is called only for rendered rows. */
+  getDetail: (value: string) => string;
+  onChange: (value: string) => void;
+}
+
+interface ChoiceSheetProps extends ChoiceListProps {
+  title: string;
+  onClose: () => void;
+}
+
+/** Selects one entry of a long, searchable list. */
+export function ChoiceSheet({ title, onChange, onClose, ...listProps }: ChoiceSheetProps): ReactElement {
+  return (
+    <Sheet isVisible isFullHeight title={title} onClose={onClose}>
+      <ChoiceList
+        onChange={(value) => {
+          onChange(value);
+          onClose();
+        }}
+        {...listProps}
+      />
+    </Sheet>
+  );
+}
+
+function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: ChoiceListProps): ReactElement {
+  const { t } = useTranslation('fields');
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const matches = useMemo(
+    () => (deferredQuery ? searchChoices(choices, deferredQuery) : choices),
+    [choices, deferredQuery],
+  );
+
+  return (
+    <>
+      <SearchField label={searchLabel} value={query} onChangeText={setQuery} style={styles.search} />
+      {matches.length === 0 ? (
+        <EmptyState
+          illustration="search"
+          title={t('choices.emptyTitle')}
+          message={t('choices.emptyMessage')}
+        />
+      ) : (
+        <FlatList
+          role="radiogroup"
+          data={matches}
+          keyExtractor={(choice) => choice.value}
+          initialNumToRender={12}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: choice }) => (
+            <RadioRow
+              title={choice.title}
+              subtitle={choice.subtitle}
+              value={getDetail(choice.value)}
+              isSelected={choice.value === value}
+              onPress={() => onChange(choice.value)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+}));

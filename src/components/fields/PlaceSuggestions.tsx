@@ -1,0 +1,144 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { Place } from '@/api/types';
+import { Icon } from '@/components/core/Icon';
+import { ListRow, type ListRowProps } from '@/components/core/ListRow';
+import { Banner } from '@/components/feedback/Banner';
+import { limits } from '@/domain/limits';
+import { formatCoordinates, hasCoordinates } from '@/domain/places/coordinates';
+import { parsePlaceText } from '@/domain/places/parsePlaceText';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import type { IconName } from '@/theme/icons';
+import { useTheme } from '@/theme/useTheme';
+
+import { EMPTY_PLACE, type PlaceChangeHandler, type PlaceValue } from './placeValue';
+import { findLengthError } from './validators';
+
+const PLACE_ICONS: Record<Place['kind'], IconName> = {
+  city: 'city-variant-outline',
+  region: 'map-outline',
+  country: 'flag-outline',
+  airport: 'airplane',
+  sight: 'camera-outline',
+};
+
+export interface PlaceSuggestionsProps {
+  text: string;
+  value: PlaceValue;
+  search: { places: Place[]; status: 'ready' | 'loading' | 'offline' | 'error' };
+  /** Which text of a search result becomes the name: "Kyoto" or the label "Kyoto, Japan". */
+  nameField: 'name' | 'label';
+  onChange: PlaceChangeHandler;
+}
+
+export function PlaceSuggestions({
+  text,
+  value,
+  search,
+  nameField,
+  onChange,
+}: PlaceSuggestionsProps): ReactElement {
+  const { t } = useTranslation('fields');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const parsedText = parsePlaceText(text);
+  const name = parsedText.type === 'location' ? parsedText.name : text;
+
+  const error =
+    parsedText.type === 'error'
+      ? t(`place.errors.${parsedText.error}`)
+      : findLengthError(name, limits.titleLength);
+  if (error) return <Banner tone="danger" message={error} />;
+
+  if (parsedText.type === 'location') {
+    const { lat, lon } = parsedText;
+    return (
+      <SuggestionRow
+        icon="crosshairs-gps"
+        title={t('place.useText', { name })}
+        subtitle={t('place.pinnedAt', { coordinates: formatCoordinates(parsedText) })}
+        onPress={() => onChange({ name, lat, lon })}
+      />
+    );
+  }
+
+  const isNewName = name !== '' && name !== value.name;
+  return (
+    <>
+      {isNewName && (
+        <SuggestionRow
+          icon="form-textbox"
+          title={t('place.useText', { name })}
+          subtitle={t('place.withoutPin')}
+          trailing={search.status === 'loading' && <ActivityIndicator aria-hidden color={colors.textMuted} />}
+          onPress={() => onChange({ ...EMPTY_PLACE, name })}
+        />
+      )}
+      {isNewName && hasCoordinates(value) && (
+        <SuggestionRow
+          icon="pencil-outline"
+          title={t('place.rename', { name })}
+          subtitle={t('place.keepPin', { name: value.name })}
+          onPress={() => onChange({ ...value, name })}
+        />
+      )}
+      {!isNewName && value.name !== '' && (
+        <SuggestionRow
+          icon="map-marker-off-outline"
+          title={t('place.remove', { name: value.name })}
+          color="danger"
+          onPress={() => onChange(EMPTY_PLACE)}
+        />
+      )}
+      {search.places.map((place) => (
+        <SuggestionRow
+          key={place.id}
+          aria-label={place.label}
+          icon={PLACE_ICONS[place.kind]}
+          title={place.name}
+          subtitle={place.label === place.name ? undefined : place.label}
+          onPress={() => onChange({ name: place[nameField], lat: place.lat, lon: place.lon }, place)}
+        />
+      ))}
+      {(search.status === 'offline' || search.status === 'error') && (
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={t(`place.${search.status}`)}
+          style={styles.banner}
+        />
+      )}
+      {!isNewName && <Banner icon="content-paste" message={t('place.pasteHint')} style={styles.banner} />}
+    </>
+  );
+}
+
+function SuggestionRow({ icon, ...rowProps }: ListRowProps & { icon: IconName }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ListRow
+      aria-label={rowProps.title}
+      isPadded={false}
+      leading={
+        <View style={styles.iconTile}>
+          <Icon name={icon} color={rowProps.color ?? 'primary'} />
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceSunken,
+  },
+  banner: { marginTop: spacing.sm },
+}));

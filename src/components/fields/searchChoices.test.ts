@@ -1,0 +1,19 @@
+import { searchChoices } from './searchChoices';
+
+const CHOICES = [
+  { value: 'America/Los_Angeles', title: 'Los Angeles', subtitle: 'United States', keywords: ['San Diego'] },
+  { value: 'America/Sao_Paulo', title: 'Sao Paulo', subtitle: 'Brazil', keywords: [] },
+];
+
+it.each([
+  ['são', ['Sao Paulo']],
+  ['united DIEGO', ['Los Angeles']],
+  ['America/Los_Angeles', ['Los Angeles']],
+  ['geles', []],
+])('matches %j against the start of any word', (query, expected) => {
+  expect(searchChoices(CHOICES, query).map(({ title }) => title)).toEqual(expected);
+});
+
+it('lists a match of the title before a match of a keyword', () => {
+  expect(searchChoices(CHOICES, 'sa').map(({ title }) => title)).toEqual(['Sao Paulo', 'Los Angeles']);
+});

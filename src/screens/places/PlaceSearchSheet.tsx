@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { SearchField } from '@/components/core/SearchField';
+import { Sheet } from '@/components/feedback/Sheet';
+import { PlaceSuggestions } from '@/components/fields/PlaceSuggestions';
+import type { PlaceChangeHandler, PlaceValue } from '@/components/fields/placeValue';
+import { limits } from '@/domain/limits';
+import { hasCoordinates } from '@/domain/places/coordinates';
+import { parsePlaceText } from '@/domain/places/parsePlaceText';
+import { usePlaceSearch } from '@/state/places';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+export interface PlaceSearchProps {
+  value: PlaceValue;
+  /**
+   * The trip that the place belongs to. Results near its destination rank higher and get their short
+   * name. Without a trip a result gets its full label, as a destination needs.
+   */
+  trip?: Pick<Trip, 'destLat' | 'destLon'>;
+  onChange: PlaceChangeHandler;
+}
+
+interface PlaceSearchSheetProps extends PlaceSearchProps {
+  title: string;
+  onClose: () => void;
+}
+
+export function PlaceSearchSheet({
+  title,
+  onChange,
+  onClose,
+  ...searchProps
+}: PlaceSearchSheetProps): ReactElement {
+  return (
+    <Sheet isVisible isFullHeight title={title} onClose={onClose}>
+      <PlaceSearch
+        onChange={(value, place) => {
+          onChange(value, place);
+          onClose();
+        }}
+        {...searchProps}
+      />
+    </Sheet>
+  );
+}
+
+function PlaceSearch({ value, trip, onChange }: PlaceSearchProps): ReactElement {
+  const { t } = useTranslation('fields');
+  const styles = useStyles();
+  const [rawText, setRawText] = useState(value.name);
+
+  const text = rawText.replace(/\s+/g, ' ').trim();
+  const isSearchable = text.length <= limits.titleLength && parsePlaceText(text).type === 'text';
+  const destination = { lat: trip?.destLat ?? null, lon: trip?.destLon ?? null };
+  const search = usePlaceSearch(isSearchable ? text : '', hasCoordinates(destination) ? destination : null);
+
+  return (
+    <>
+      <SearchField
+        label={t('place.search')}
+        value={rawText}
+        onChangeText={setRawText}
+        autoCapitalize="words"
+        autoFocus
+        style={styles.search}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.suggestions}>
+        <PlaceSuggestions
+          text={text}
+          value={value}
+          search={search}
+          nameField={trip ? 'name' : 'label'}
+          onChange={onChange}
+        />
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  suggestions: { padding: spacing.gutter, paddingTop: 0 },
+}));
