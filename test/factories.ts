@@ -1,15 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Branch, CostLine, Item, Member, Option, Trip, TripSnapshot } from '@/api/types';
+import type { Branch, CostLine, Item, Member, Option, Trip, TripSnapshot, User } from '@/api/types';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const TRIP_ID = '00000000-0000-4000-8000-000000000002';
+export const OTHER_USER_ID = '00000000-0000-4000-8000-000000000003';
 export const FIRST_DAY = '2027-04-05';
 
 const VERSION_FIELDS = { updatedAt: '2027-03-01T00:00:00.000Z', updatedBy: USER_ID };
 
 export function buildRecordBase() {
   return { id: randomUUID(), tripId: TRIP_ID, ...VERSION_FIELDS };
+}
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    id: USER_ID,
+    email: 'mia@example.com',
+    displayName: 'Mia',
+    notificationsEnabled: true,
+    createdAt: '2027-03-01T00:00:00.000Z',
+    ...overrides,
+  };
 }
 
 export function buildTrip(overrides: Partial<Trip> = {}): Trip {

@@ -1,16 +1,11 @@
 import type { DeviceServices } from '@/services/types';
 
 import type { ApiClient } from './client';
-import type { User } from './types';
+import type { Session, User } from './types';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
 export type ProfileFields = Partial<Pick<User, 'displayName' | 'notificationsEnabled'>>;
-
-export interface Session {
-  token: string;
-  user: User;
-}
 
 interface Credentials {
   email: string;

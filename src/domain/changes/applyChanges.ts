@@ -34,9 +34,13 @@ export function applyResourceChange<R extends Resource>(
   return records.map((record) => (record.id === change.id ? { ...record, ...change.fields } : record));
 }
 
-function applyVoteChange(votes: Vote[], { branchId, optionId }: VoteChange, userId: string): Vote[] {
+function applyVoteChange(
+  { trip, votes }: TripSnapshot,
+  { branchId, optionId }: VoteChange,
+  userId: string,
+): Vote[] {
   const otherVotes = votes.filter((vote) => vote.branchId !== branchId || vote.userId !== userId);
-  return optionId === null ? otherVotes : [...otherVotes, { branchId, userId, optionId }];
+  return optionId === null ? otherVotes : [...otherVotes, { tripId: trip.id, branchId, userId, optionId }];
 }
 
 function unlinkTodos(todos: Todo[], deletedItemId: string): Todo[] {
@@ -71,7 +75,7 @@ function applyChange(snapshot: TripSnapshot, change: RecordChange, userId: strin
         phrases: applyResourceChange(snapshot.phrases, change, { ...serverFields, userId }),
       };
     case 'votes':
-      return { ...snapshot, votes: applyVoteChange(snapshot.votes, change, userId) };
+      return { ...snapshot, votes: applyVoteChange(snapshot, change, userId) };
     case 'albumEntries':
     case 'comments':
       // These are paged separately from the snapshot.

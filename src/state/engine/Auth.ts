@@ -9,10 +9,9 @@ import {
   revokeSession,
   updateCurrentUser,
   type ProfileFields,
-  type Session,
 } from '@/api/auth';
 import type { ApiClient } from '@/api/client';
-import type { User } from '@/api/types';
+import type { Session, User } from '@/api/types';
 import type { DeviceServices } from '@/services/types';
 
 import type { AccountData } from './AccountData';
