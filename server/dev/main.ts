@@ -1,10 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
-import { buildApp } from '../src/app.js';
+import { createPhotoStorage } from '../src/adapters/createPhotoStorage.js';
+import { buildApp, type AppDependencies } from '../src/app.js';
 import { loadConfig } from '../src/config.js';
 import { connectDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrations.js';
+import { startWorker } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
+import { createFakeAiPush } from './fakeAiPush.js';
 import { devDatabaseUrl, ensureDevDatabase } from './postgres.js';
 import { seedDatabase } from './sampleData/seedDatabase.js';
 import { sampleUsers } from './sampleData/users.js';
@@ -24,17 +27,21 @@ const database = connectDatabase(config.databaseUrl, logger);
 await migrateDatabase(database);
 await seedDatabase(database);
 
-const app = await buildApp({
+const dependencies: AppDependencies = {
   config,
   logger,
   database,
   mailer: consoleMailer,
-});
+  photoStorage: createPhotoStorage(config.photoStorage),
+  push: createFakeAiPush(({ title, body }) => console.log(`Push notification: ${title}: ${body}`)),
+};
+const worker = await startWorker(dependencies);
+const app = await buildApp(dependencies);
 await app.register(signInCodeRoutes);
 
 closeWithGrace({ logger: false }, async ({ err }) => {
   if (err) console.error(err);
-  await app.close();
+  await Promise.all([app.close(), worker.stop()]);
   await database.$client.end();
 });
 

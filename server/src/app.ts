@@ -2,14 +2,22 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { AiPush } from './adapters/aiPush.js';
 import type { Mailer } from './adapters/mailer.js';
+import type { PhotoStorage } from './adapters/photoStorage.js';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 import { limits } from './limits.js';
 import { albumRoutes } from './modules/album/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { inviteLinkRoutes } from './modules/invites/linkRoutes.js';
+import { inviteRoutes } from './modules/invites/routes.js';
+import { memberRoutes } from './modules/members/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
+import { photoRoutes } from './modules/photos/routes.js';
 import { phraseRoutes } from './modules/phrases/routes.js';
+import { pushRoutes } from './modules/push/routes.js';
 import { recordRoutes } from './modules/records/routes.js';
 import { tripRoutes } from './modules/trips/routes.js';
 import { userRoutes } from './modules/users/routes.js';
@@ -25,10 +33,13 @@ import { zodPlugin } from './plugins/zod.js';
 
 /** What the entry point constructs and owns. */
 export interface AppDependencies {
-  config: Pick<Config, 'publicUrl' | 'rateLimitPerMinute' | 'trustedProxies'>;
+  config: Pick<Config, 'publicUrl' | 'appLinks' | 'rateLimitPerMinute' | 'trustedProxies'>;
   logger: FastifyBaseLogger;
   database: Database;
   mailer: Mailer;
+  photoStorage: PhotoStorage;
+  /** Null leaves notifications in the in-app list only. */
+  push: AiPush | null;
 }
 
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
@@ -61,6 +72,12 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(voteRoutes, dependencies);
   await app.register(phraseRoutes, dependencies);
   await app.register(albumRoutes, dependencies);
+  await app.register(photoRoutes, dependencies);
+  await app.register(memberRoutes, dependencies);
+  await app.register(inviteRoutes, dependencies);
+  await app.register(inviteLinkRoutes, dependencies);
+  await app.register(notificationRoutes, dependencies);
+  await app.register(pushRoutes, dependencies);
 
   return app;
 }

@@ -20,6 +20,12 @@ export interface MailConfig {
   from: string;
 }
 
+/** What iOS and Android verify before they let the app open invite links directly. */
+export interface AppLinkConfig {
+  appleTeamId: string | null;
+  androidCertificateFingerprints: string[];
+}
+
 export type PhotoStorageConfig = { type: 'disk'; directory: string } | ({ type: 's3' } & S3Config);
 
 export interface Config {
@@ -35,6 +41,7 @@ export interface Config {
   ai: AiConfig | null;
   searchBaseUrl: string | null;
   pushGatewayUrl: string | null;
+  appLinks: AppLinkConfig;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -46,12 +53,10 @@ export class ConfigError extends Error {
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const logLevelSchema = z.enum(['silent', 'error', 'warn', 'info', 'debug']);
-const addressListSchema = z
-  .string()
-  .transform((list) => list.split(',').map((address) => address.trim()))
-  .pipe(
-    z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected IP addresses or CIDR ranges')),
-  );
+const commaSeparatedSchema = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
+const addressListSchema = commaSeparatedSchema.pipe(
+  z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected IP addresses or CIDR ranges')),
+);
 
 /** Parses one variable; an empty one counts as unset. The error omits the value, which may be a secret. */
 function readSetting<Value>(env: Environment, name: string, schema: z.ZodType<Value>): Value {
@@ -76,6 +81,26 @@ function loadPhotoStorageConfig(env: Environment): PhotoStorageConfig {
     bucket: readSetting(env, 'S3_BUCKET', z.string()),
     accessKeyId: readSetting(env, 'S3_ACCESS_KEY_ID', z.string()),
     secretAccessKey: readSetting(env, 'S3_SECRET_ACCESS_KEY', z.string()),
+  };
+}
+
+function loadAppLinkConfig(env: Environment): AppLinkConfig {
+  const teamIdSchema = z.string().regex(/^[A-Z0-9]{10}$/);
+  const fingerprintsSchema = commaSeparatedSchema.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+    ),
+  );
+  return {
+    appleTeamId: readSetting(env, 'APPLE_TEAM_ID', teamIdSchema.nullable().default(null)),
+    androidCertificateFingerprints: readSetting(
+      env,
+      'ANDROID_CERTIFICATE_SHA256',
+      fingerprintsSchema.default([]),
+    ),
   };
 }
 
@@ -116,6 +141,7 @@ export function loadConfig(env: Environment): Config {
     photoStorage: loadPhotoStorageConfig(env),
     ai: env.AI_BASE_URL ? loadAiConfig(env) : null,
     searchBaseUrl: readSetting(env, 'SEARCH_BASE_URL', httpUrlSchema.nullable().default(null)),
+    appLinks: loadAppLinkConfig(env),
     pushGatewayUrl: readSetting(env, 'PUSH_GATEWAY_URL', httpUrlSchema.nullable().default(null)),
   };
 }

@@ -37,6 +37,17 @@ export const statusByErrorCode = {
   too_many_album_entries: 422,
   too_many_comments: 422,
   amount_too_large: 422,
+
+  // Photos
+  photo_too_large: 413,
+  invalid_photo: 422,
+  too_many_pixels: 422,
+  storage_unavailable: 503,
+
+  // Invites
+  platform_mismatch: 403,
+  invite_invalid: 404,
+  too_many_members: 422,
 } as const;
 
 export type ErrorCode = keyof typeof statusByErrorCode;

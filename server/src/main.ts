@@ -1,8 +1,11 @@
 import closeWithGrace from 'close-with-grace';
+import { createPhotoStorage } from './adapters/createPhotoStorage.js';
+import { createGorushPush } from './adapters/gorushPush.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
-import { buildApp } from './app.js';
+import { buildApp, type AppDependencies } from './app.js';
 import { loadConfig, loadMailConfig } from './config.js';
 import { connectDatabase } from './db/database.js';
+import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 
 // Longer than the slowest request, a fast AI draft.
@@ -12,16 +15,20 @@ const config = loadConfig(process.env);
 const logger = createLogger(config.logLevel);
 const database = connectDatabase(config.databaseUrl, logger);
 
-const app = await buildApp({
+const dependencies: AppDependencies = {
   config,
   logger,
   database,
   mailer: createSmtpMailer(loadMailConfig(process.env)),
-});
+  photoStorage: createPhotoStorage(config.photoStorage),
+  push: config.pushGatewayUrl ? createGorushPush(config.pushGatewayUrl) : null,
+};
+const worker = await startWorker(dependencies);
+const app = await buildApp(dependencies);
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
   logger[err ? 'error' : 'info']({ signal, err }, 'Shutting down');
-  await app.close();
+  await Promise.all([app.close(), worker.stop()]);
   await database.$client.end();
 });
 

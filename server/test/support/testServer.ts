@@ -8,6 +8,7 @@ import { createSession } from '../../src/modules/auth/sessions.js';
 import { incrementTripRevision } from '../../src/modules/writes/revisions.js';
 import type { Platform } from '../../src/schemas/fields.js';
 import { createFakeDependencies } from '../fakes/fakeDependencies.js';
+import { runQueuedJobs } from './jobs.js';
 import { createTestClient, type TestClient } from './testClient.js';
 import { createTestDatabase } from './testDatabase.js';
 
@@ -53,5 +54,13 @@ export async function startTestServer<Overrides extends Partial<AppDependencies>
     return member;
   }
 
-  return { ...dependencies, app, databaseUrl, anonymous: createTestClient(app), createUser, createMember };
+  return {
+    ...dependencies,
+    app,
+    databaseUrl,
+    anonymous: createTestClient(app),
+    createUser,
+    createMember,
+    runJobs: () => runQueuedJobs(dependencies),
+  };
 }

@@ -1,5 +1,8 @@
 import { ApiError } from '../../errors.js';
-import type { Write } from '../writes/types.js';
+import { describeChanges } from '../notifications/activities.js';
+import { notifyMembers } from '../notifications/delivery.js';
+import { deleteAlbumPhotos } from '../photos/deletion.js';
+import type { TripWrite, Write } from '../writes/types.js';
 import { isStaleVersion } from '../writes/versions.js';
 import type {
   AppliedChange,
@@ -72,6 +75,11 @@ async function loadTargetRecords(
   return recordById;
 }
 
+async function applySideEffects(write: TripWrite, changes: AppliedChange[]): Promise<void> {
+  await deleteAlbumPhotos(write, changes);
+  for (const activity of describeChanges(changes)) await notifyMembers(write, activity);
+}
+
 /** The one write path for records. `changes` holds at most one change per ID, in any order. */
 export async function applyChanges(write: Write, changes: RecordChange[]): Promise<AppliedChange[]> {
   const creates = changes.filter((change) => change.action === 'create');
@@ -95,6 +103,7 @@ export async function applyChanges(write: Write, changes: RecordChange[]): Promi
   })) as AppliedChange[];
 
   await assertInvariants(write, appliedChanges);
+  if (write.trip) await applySideEffects({ ...write, trip: write.trip }, appliedChanges);
   return appliedChanges;
 }
 

@@ -1,9 +1,12 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias, type PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { getOnlyRow, memoizeStatement, type Database, type Transaction } from '../../db/database.js';
+import { photos } from '../../db/schema/photos.js';
 import { memberships, trips } from '../../db/schema/trips.js';
 import { ApiError, ValidationError } from '../../errors.js';
 import { limits } from '../../limits.js';
+import { notifyMembers } from '../notifications/delivery.js';
+import { deletePhotos } from '../photos/deletion.js';
 import { assertNoForeignPhotos } from '../records/invariants.js';
 import { runUserWrite } from '../writes/service.js';
 import type { TripWrite, WriteOrigin, WriteOutcome } from '../writes/types.js';
@@ -70,14 +73,21 @@ export function createTrip(
 }
 
 export async function setTripFields(
-  { transaction, userId, trip }: TripWrite,
+  write: TripWrite,
   fields: PgUpdateSetSource<typeof trips>,
 ): Promise<Trip> {
+  const { transaction, userId, trip } = write;
   const rows = await transaction
     .update(trips)
     .set({ ...fields, ...getNextVersion(trips, userId) })
     .where(eq(trips.id, trip.id))
     .returning();
+  await notifyMembers(write, {
+    type: 'plan_changed',
+    targetType: 'trip',
+    targetId: trip.id,
+    summary: 'changed the trip details',
+  });
   return getOnlyRow(rows);
 }
 
@@ -101,5 +111,6 @@ export async function updateTrip(write: TripWrite, { updatedAt, ...fields }: Upd
 
 export async function deleteTrip(write: TripWrite): Promise<void> {
   assertTripOwner(write);
+  await deletePhotos(write.transaction, eq(photos.tripId, write.trip.id));
   await write.transaction.delete(trips).where(eq(trips.id, write.trip.id));
 }

@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/database.js';
 import { branches, options } from '../../db/schema/records.js';
 import { votes } from '../../db/schema/votes.js';
 import { ApiError } from '../../errors.js';
+import { notifyMembers } from '../notifications/delivery.js';
 import { createRecordNotFoundError } from '../records/repository.js';
 import type { TripWrite } from '../writes/types.js';
 import type { Vote } from './schemas.js';
@@ -23,13 +24,10 @@ export function listVotes(transaction: Transaction, tripId: string): Promise<Vot
     .orderBy(votes.branchId, votes.userId);
 }
 
-export async function setVote(
-  { transaction, userId, trip }: TripWrite,
-  branchId: string,
-  optionId: string,
-): Promise<Vote> {
+export async function setVote(write: TripWrite, branchId: string, optionId: string): Promise<Vote> {
+  const { transaction, userId, trip } = write;
   const [branch] = await transaction
-    .select({ matchingOptionId: options.id })
+    .select({ label: branches.label, matchingOptionId: options.id })
     .from(branches)
     .leftJoin(options, and(eq(options.branchId, branches.id), eq(options.id, optionId)))
     .where(and(eq(branches.tripId, trip.id), eq(branches.id, branchId)));
@@ -50,6 +48,12 @@ export async function setVote(
       target: [votes.tripId, votes.userId, votes.branchId],
       set: { optionId, orphanedSince: null },
     });
+  await notifyMembers(write, {
+    type: 'vote_cast',
+    targetType: 'branch',
+    targetId: branchId,
+    summary: `voted on “${branch.label}”`,
+  });
   return vote;
 }
 

@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import { memoizeStatement, type Transaction } from '../../db/database.js';
 import { memberships, trips } from '../../db/schema/trips.js';
 import { createTripNotFoundError } from '../trips/membership.js';
@@ -22,19 +22,26 @@ export async function incrementTripRevision(transaction: Transaction, tripId: st
   return trip;
 }
 
-/** Increments the revision of every trip of a user. Locking in ID order prevents deadlocks. */
-export async function incrementUserTripRevisions(transaction: Transaction, userId: string): Promise<Trip[]> {
+/** Increments the revision of every trip in the subquery `tripIds`. Locking in ID order prevents deadlocks. */
+export async function incrementTripRevisions(transaction: Transaction, tripIds: SQLWrapper): Promise<Trip[]> {
   const lockedTripIds = transaction
     .select({ id: trips.id })
     .from(trips)
-    .innerJoin(memberships, eq(memberships.tripId, trips.id))
-    .where(eq(memberships.userId, userId))
+    .where(inArray(trips.id, tripIds))
     .orderBy(trips.id)
-    .for('no key update', { of: trips });
+    .for('no key update');
 
   return transaction
     .update(trips)
     .set({ revision: nextRevision })
     .where(inArray(trips.id, lockedTripIds))
     .returning();
+}
+
+export function incrementUserTripRevisions(transaction: Transaction, userId: string): Promise<Trip[]> {
+  const tripIds = transaction
+    .select({ tripId: memberships.tripId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return incrementTripRevisions(transaction, tripIds);
 }

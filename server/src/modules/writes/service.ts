@@ -32,6 +32,10 @@ export function runTripWrite<Result>(
   });
 }
 
+export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+}
+
 /** Wraps a write that has no trip to lock: creating a trip, or changing a private phrase. */
 export function runUserWrite<Result>(
   database: Database,
@@ -39,11 +43,7 @@ export function runUserWrite<Result>(
   performWrite: (transaction: Transaction) => Promise<WriteOutcome<Result>>,
 ): Promise<WriteOutcome<Result>> {
   return runIdempotentTransaction(database, origin, async (transaction) => {
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, origin.userId))
-      .for('no key update');
+    await lockUser(transaction, origin.userId);
     return performWrite(transaction);
   });
 }

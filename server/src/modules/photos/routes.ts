@@ -1,0 +1,67 @@
+import multipart from '@fastify/multipart';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { ApiError } from '../../errors.js';
+import { limits } from '../../limits.js';
+import { tripParamsSchema } from '../trips/schemas.js';
+import type { PhotoDependencies } from './files.js';
+import {
+  binarySchema,
+  photoParamsSchema,
+  photoQuerySchema,
+  photoSchema,
+  uploadPhotoSchema,
+} from './schemas.js';
+import { downloadPhoto, uploadPhoto } from './service.js';
+
+export const photoRoutes: FastifyPluginAsyncZod<PhotoDependencies> = async (app, dependencies) => {
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { fileSize: limits.photoBytes, files: 1, fields: 4, fieldSize: 100 },
+  });
+
+  app.setErrorHandler((error) => {
+    if (!(error instanceof app.multipartErrors.RequestFileTooLargeError)) throw error;
+    throw new ApiError('photo_too_large', `file must not exceed ${limits.photoBytes} bytes`);
+  });
+
+  app.post(
+    '/trips/:tripId/photos',
+    {
+      schema: {
+        operationId: 'uploadPhoto',
+        consumes: ['multipart/form-data'],
+        params: tripParamsSchema,
+        body: uploadPhotoSchema,
+        response: { 201: photoSchema },
+      },
+    },
+    (request, reply) => {
+      reply.status(201);
+      return uploadPhoto(dependencies, {
+        ...request.body,
+        tripId: request.params.tripId,
+        authorId: request.user.id,
+      });
+    },
+  );
+
+  app.get(
+    '/trips/:tripId/photos/:photoId',
+    {
+      schema: {
+        operationId: 'downloadPhoto',
+        params: photoParamsSchema,
+        querystring: photoQuerySchema,
+        response: { 200: { content: { 'image/jpeg': { schema: binarySchema } } } },
+      },
+    },
+    async (request, reply) => {
+      const { tripId, photoId } = request.params;
+      const content = await downloadPhoto(dependencies, { tripId, id: photoId }, request.query.size);
+      return reply
+        .type('image/jpeg')
+        .header('Cache-Control', 'private, max-age=31536000, immutable')
+        .send(content);
+    },
+  );
+};

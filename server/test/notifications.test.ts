@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { notifications } from '../src/db/schema/notifications.js';
+import {
+  buildCreateChange,
+  buildUpdateChange,
+  createBranch,
+  createItem,
+  createRecord,
+} from './support/factories.js';
+import { createSharedTrip, listNotificationTexts } from './support/sharing.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+describe('trip activity', () => {
+  it('notifies another member of a new item, with its source', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+
+    const item = await createItem(member, trip.id, { title: 'Museum' });
+
+    expect((await owner.get('/notifications')).body).toMatchObject({
+      data: [
+        {
+          text: 'Jonas added “Museum”',
+          tripTitle: 'Berlin',
+          targetType: 'item',
+          targetId: item.id,
+          read: false,
+        },
+      ],
+      unreadCount: 1,
+    });
+  });
+
+  it('never notifies the actor', async () => {
+    const { member, trip } = await createSharedTrip(server);
+
+    await createItem(member, trip.id);
+
+    expect(await listNotificationTexts(member)).toEqual([]);
+  });
+
+  it('reports making a branch as one change, named after the branch', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const item = await createItem(owner, trip.id);
+    const [branchId, optionId] = [randomUUID(), randomUUID()];
+
+    await member.post(`/trips/${trip.id}/batch`, {
+      changes: [
+        buildUpdateChange('items', item, { optionId }),
+        buildCreateChange('options', { id: optionId, branchId, name: 'A' }),
+        buildCreateChange('branches', { id: branchId, label: 'Morning', day: item.day }),
+      ],
+    });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas added “Morning”']);
+  });
+
+  it('reports a choice', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { branch, optionB } = await createBranch(owner, trip.id);
+
+    await member.patch(`/trips/${trip.id}/branches/${branch.id}`, {
+      chosenOptionId: optionB.id,
+      updatedAt: branch.updatedAt,
+    });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas made a choice for “Dinner”']);
+  });
+
+  it('reports a vote', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { branch, optionA } = await createBranch(owner, trip.id);
+
+    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas voted on “Dinner”']);
+  });
+
+  it('reports a comment, with its album entry as the source', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const entry = await createRecord(owner, `/trips/${trip.id}/album-entries`, {
+      type: 'note',
+      text: 'Sunny',
+    });
+
+    await createRecord(member, `/trips/${trip.id}/comments`, { entryId: entry.id, text: 'Lucky' });
+
+    expect((await owner.get('/notifications')).body.data).toMatchObject([
+      { text: 'Jonas commented in the album', targetId: entry.id },
+    ]);
+  });
+
+  it('does not report ticking an item', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const item = await createItem(owner, trip.id);
+
+    await member.patch(`/trips/${trip.id}/items/${item.id}`, { done: true, updatedAt: item.updatedAt });
+
+    expect(await listNotificationTexts(owner)).toEqual([]);
+  });
+});
+
+describe('bursts', () => {
+  it('merges photos of one actor', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+
+    await Promise.all(
+      Array.from({ length: 12 }, () =>
+        createRecord(member, `/trips/${trip.id}/album-entries`, { type: 'photo', photoId: randomUUID() }),
+      ),
+    );
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas added 12 photos']);
+  });
+
+  it('keeps different actors apart', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const otherMember = await server.createMember(trip.id, { displayName: 'Sora' });
+
+    await createItem(member, trip.id);
+    await createItem(otherMember, trip.id);
+
+    expect(await listNotificationTexts(owner)).toEqual(['Sora added “Museum”', 'Jonas added “Museum”']);
+  });
+
+  it('does not merge into a notification that was read', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    await createItem(member, trip.id);
+    await owner.post('/notifications/read');
+
+    await createItem(member, trip.id, { title: 'Zoo' });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas added “Zoo”', 'Jonas added “Museum”']);
+  });
+
+  it('does not merge into a notification that is older than 15 minutes', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    await createItem(member, trip.id);
+    await server.database
+      .update(notifications)
+      .set({ createdAt: new Date(Date.now() - 16 * 60_000).toISOString() });
+
+    await createItem(member, trip.id, { title: 'Zoo' });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas added “Zoo”', 'Jonas added “Museum”']);
+  });
+});
+
+describe('POST /notifications/:notificationId/read', () => {
+  it.each([
+    ['marks the caller’s notification as read', 'owner', 0],
+    ['ignores another user’s notification', 'member', 1],
+  ] as const)('%s', async (_title, callerRole, expectedUnreadCount) => {
+    const { trip, ...users } = await createSharedTrip(server);
+    await createItem(users.member, trip.id);
+    const [notification] = (await users.owner.get('/notifications')).body.data;
+
+    await users[callerRole].post(`/notifications/${notification.id}/read`);
+
+    expect((await users.owner.get('/notifications')).body.unreadCount).toBe(expectedUnreadCount);
+  });
+});
