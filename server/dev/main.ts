@@ -7,6 +7,8 @@ import { connectDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { startWorker } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
+import { createDatabasePlaceSearch } from '../src/modules/places/databasePlaceSearch.js';
+import { importPlaces } from '../src/modules/places/import/importPlaces.js';
 import { createFakeAiPush } from './fakeAiPush.js';
 import { devDatabaseUrl, ensureDevDatabase } from './postgres.js';
 import { seedDatabase } from './sampleData/seedDatabase.js';
@@ -25,6 +27,7 @@ const logger = createLogger(config.logLevel);
 await ensureDevDatabase();
 const database = connectDatabase(config.databaseUrl, logger);
 await migrateDatabase(database);
+await importPlaces(database);
 await seedDatabase(database);
 
 const dependencies: AppDependencies = {
@@ -32,6 +35,7 @@ const dependencies: AppDependencies = {
   logger,
   database,
   mailer: consoleMailer,
+  placeSearch: createDatabasePlaceSearch(database),
   photoStorage: createPhotoStorage(config.photoStorage),
   push: createFakeAiPush(({ title, body }) => console.log(`Push notification: ${title}: ${body}`)),
 };

@@ -18,6 +18,8 @@ import { notificationRoutes } from './modules/notifications/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
 import { phraseRoutes } from './modules/phrases/routes.js';
 import { pushRoutes } from './modules/push/routes.js';
+import type { PlaceSearch } from './modules/places/placeSearch.js';
+import { placeRoutes } from './modules/places/routes.js';
 import { recordRoutes } from './modules/records/routes.js';
 import { tripRoutes } from './modules/trips/routes.js';
 import { userRoutes } from './modules/users/routes.js';
@@ -40,6 +42,7 @@ export interface AppDependencies {
   photoStorage: PhotoStorage;
   /** Null leaves notifications in the in-app list only. */
   push: AiPush | null;
+  placeSearch: PlaceSearch;
 }
 
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
@@ -78,6 +81,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(inviteLinkRoutes, dependencies);
   await app.register(notificationRoutes, dependencies);
   await app.register(pushRoutes, dependencies);
+  await app.register(placeRoutes, dependencies);
 
   return app;
 }

@@ -7,6 +7,7 @@ import { loadConfig, loadMailConfig } from './config.js';
 import { connectDatabase } from './db/database.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
+import { createDatabasePlaceSearch } from './modules/places/databasePlaceSearch.js';
 
 // Longer than the slowest request, a fast AI draft.
 const SHUTDOWN_TIMEOUT_MS = 40_000;
@@ -25,6 +26,8 @@ const dependencies: AppDependencies = {
 };
 const worker = await startWorker(dependencies);
 const app = await buildApp(dependencies);
+  placeSearch: createDatabasePlaceSearch(database),
+});
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
   logger[err ? 'error' : 'info']({ signal, err }, 'Shutting down');

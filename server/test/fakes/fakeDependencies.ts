@@ -4,6 +4,7 @@ import type { Database } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeMailer } from './fakeMailer.js';
 import { createFakePhotoStorage } from './fakePhotoStorage.js';
+import { createFakePlaceSearch } from './fakePlaceSearch.js';
 
 /** Returns a fake for every dependency but the database. Set LOG_LEVEL to see the server's log. */
 export function createFakeDependencies(database: Database) {
@@ -19,5 +20,6 @@ export function createFakeDependencies(database: Database) {
     mailer: createFakeMailer(),
     photoStorage: createFakePhotoStorage(),
     push: createFakeAiPush(),
+    placeSearch: createFakePlaceSearch(),
   } satisfies AppDependencies;
 }
