@@ -9,7 +9,7 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const YEAR_RULE = `year must be between ${MIN_YEAR} and ${MAX_YEAR}`;
 
-function hasSupportedYear(isoText: string): boolean {
+export function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }

@@ -9,6 +9,10 @@ interface Version {
   updatedAt: string;
 }
 
+interface TripRecord extends Version {
+  tripId: string;
+}
+
 export function buildTripInput(fields: object = {}) {
   return {
     id: randomUUID(),
@@ -53,6 +57,17 @@ export async function createRecord(user: TestClient, path: string, fields: objec
   const response = await user.post(path, { id: randomUUID(), ...fields });
   expect(response.status, JSON.stringify(response.body)).toBe(201);
   return response.body;
+}
+
+export function updateRecord(user: TestClient, resourcePath: string, record: TripRecord, fields: object) {
+  return user.patch(`/trips/${record.tripId}/${resourcePath}/${record.id}`, {
+    ...fields,
+    updatedAt: record.updatedAt,
+  });
+}
+
+export function deleteRecord(user: TestClient, resourcePath: string, record: TripRecord) {
+  return user.delete(`/trips/${record.tripId}/${resourcePath}/${record.id}?updatedAt=${record.updatedAt}`);
 }
 
 export function createTrip(user: TestClient, fields: object = {}): Promise<Trip> {

@@ -2,11 +2,14 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { branches, costLines, items } from '../../db/schema/records.js';
 import { trips } from '../../db/schema/trips.js';
+import { ValidationError } from '../../errors.js';
+import { hasSupportedYear } from '../../schemas/fields.js';
 import type { Item } from '../records/schemas.js';
 import type { TripWrite } from '../writes/types.js';
 import { getNextVersion } from '../writes/versions.js';
 import type { ShiftDatesInput, Trip } from './schemas.js';
 import { setTripFields } from './service.js';
+import { loadSnapshot } from './snapshot.js';
 
 type ItemTimes = Pick<Item, 'id' | 'startAt' | 'endAt' | 'timeZone' | 'endTimeZone'>;
 
@@ -51,6 +54,24 @@ async function shiftItems({ transaction, userId, trip }: TripWrite, dayCount: nu
     .where(eq(items.id, sql`shifted.id`));
 }
 
+/** Records can lie far outside the trip's dates, so a valid start date can still move one out of range. */
+async function assertSupportedYears({ transaction, trip }: TripWrite): Promise<void> {
+  const snapshot = await loadSnapshot(transaction, trip.id);
+  const unsupportedDate = [
+    snapshot.trip.endDate,
+    ...snapshot.items.flatMap((item) => [item.day, item.startAt, item.endAt]),
+    ...snapshot.branches.map((branch) => branch.day),
+    ...snapshot.costLines.map((costLine) => costLine.date),
+  ].find((date) => date && !hasSupportedYear(date));
+
+  if (unsupportedDate) {
+    throw new ValidationError(
+      'startDate',
+      `startDate moves a record to an unsupported year (${unsupportedDate})`,
+    );
+  }
+}
+
 /** Moves the trip with its items, branches and cost lines. Album entries keep the dates they happened on. */
 export async function shiftTripDates(
   write: TripWrite,
@@ -78,5 +99,6 @@ export async function shiftTripDates(
     .set({ date: sql`${costLines.date} + ${dayCount}::integer`, ...getNextVersion(costLines, userId) })
     .where(and(eq(costLines.tripId, trip.id), isNotNull(costLines.date)));
 
+  await assertSupportedYears(write);
   return shiftedTrip;
 }

@@ -1,0 +1,10 @@
+export function sendConcurrently<Response>(count: number, sendRequest: (index: number) => Promise<Response>) {
+  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+}
+
+/** Returns how many responses have each status, such as `{ 200: 1, 409: 3 }`. */
+export function countStatuses(responses: { status: number }[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
