@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
@@ -13,20 +14,31 @@ import {
 } from './schemas.js';
 import { downloadPhoto, uploadPhoto } from './service.js';
 
+/** Replaces the plugin's `attachFieldsToBody`, which answers 500 for a malformed form. */
+async function parseMultipartBody(request: FastifyRequest): Promise<void> {
+  const body: Record<string, unknown> = {};
+  try {
+    for await (const part of request.parts()) {
+      body[part.fieldname] = part.type === 'file' ? await part.toBuffer() : part.value;
+    }
+  } catch (cause) {
+    if (cause instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError('photo_too_large', `file must not exceed ${limits.photoBytes} bytes`);
+    }
+    throw new ApiError('bad_request', 'The body must be multipart/form-data with id and file', { cause });
+  }
+  request.body = body;
+}
+
 export const photoRoutes: FastifyPluginAsyncZod<PhotoDependencies> = async (app, dependencies) => {
   await app.register(multipart, {
-    attachFieldsToBody: 'keyValues',
     limits: { fileSize: limits.photoBytes, files: 1, fields: 4, fieldSize: 100 },
-  });
-
-  app.setErrorHandler((error) => {
-    if (!(error instanceof app.multipartErrors.RequestFileTooLargeError)) throw error;
-    throw new ApiError('photo_too_large', `file must not exceed ${limits.photoBytes} bytes`);
   });
 
   app.post(
     '/trips/:tripId/photos',
     {
+      preValidation: parseMultipartBody,
       schema: {
         operationId: 'uploadPhoto',
         consumes: ['multipart/form-data'],

@@ -1,0 +1,97 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { phrases } from '../src/db/schema/records.js';
+import { trips } from '../src/db/schema/trips.js';
+import { createBranch, createItem, createRecord, createTrip, getSnapshot } from './support/factories.js';
+import { createPhoto } from './support/photos.js';
+import { createSharedTrip } from './support/sharing.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+describe('DELETE /me', () => {
+  it('invalidates the token', async () => {
+    const user = await server.createUser();
+
+    expect((await user.delete('/me')).status).toBe(204);
+    expect((await user.get('/me')).status).toBe(401);
+  });
+
+  it('deletes an unshared trip with its files', async () => {
+    const user = await server.createUser();
+    const trip = await createTrip(user);
+    await createPhoto(user, trip.id);
+
+    await user.delete('/me');
+    await server.runJobs();
+
+    expect(await server.database.$count(trips, eq(trips.id, trip.id))).toBe(0);
+    expect(server.photoStorage.countFiles(trip.id)).toBe(0);
+  });
+
+  it('passes a shared trip, with its plan, to the longest-standing member', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    await server.createMember(trip.id);
+    await createItem(owner, trip.id, { title: 'Museum' });
+
+    await owner.delete('/me');
+
+    expect(await getSnapshot(member, trip.id)).toMatchObject({
+      trip: { ownerId: member.id },
+      members: [{ userId: member.id, role: 'owner' }, { role: 'member' }],
+      items: [{ title: 'Museum', updatedBy: null }],
+    });
+  });
+
+  it('deletes the user’s votes, album entries and comments', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { branch, optionA } = await createBranch(owner, trip.id);
+    const entry = await createRecord(owner, `/trips/${trip.id}/album-entries`, {
+      type: 'note',
+      text: 'Sunny',
+    });
+    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+    await createRecord(member, `/trips/${trip.id}/album-entries`, { type: 'note', text: 'Rainy' });
+    await createRecord(member, `/trips/${trip.id}/comments`, { entryId: entry.id, text: 'Lucky' });
+
+    await member.delete('/me');
+
+    expect((await getSnapshot(owner, trip.id)).votes).toEqual([]);
+    expect((await owner.get(`/trips/${trip.id}/album-entries`)).body.data).toEqual([entry]);
+    expect((await owner.get(`/trips/${trip.id}/comments`)).body.data).toEqual([]);
+  });
+
+  it('removes the user’s photos from a trip that they have left', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const ownerPhoto = await createPhoto(owner, trip.id);
+    const memberPhoto = await createPhoto(member, trip.id);
+    await createItem(owner, trip.id, { photoIds: [memberPhoto.id, ownerPhoto.id] });
+    await owner.patch(`/trips/${trip.id}`, { coverPhotoId: memberPhoto.id, updatedAt: trip.updatedAt });
+    await member.delete(`/trips/${trip.id}/members/${member.id}`);
+    const { revision } = (await getSnapshot(owner, trip.id)).trip;
+
+    await member.delete('/me');
+    await server.runJobs();
+
+    expect(await getSnapshot(owner, trip.id)).toMatchObject({
+      trip: { coverPhotoId: null, revision: revision + 1 },
+      items: [{ photoIds: [ownerPhoto.id] }],
+    });
+    expect(server.photoStorage.countFiles(memberPhoto.id)).toBe(0);
+  });
+
+  it('deletes private phrases and keeps those of a shared trip', async () => {
+    const { member, trip } = await createSharedTrip(server);
+    await createRecord(member, '/phrases', { source: 'Private', target: 'Privat', lang: 'de' });
+    await createRecord(member, '/phrases', {
+      source: 'Shared',
+      target: 'Geteilt',
+      lang: 'de',
+      tripId: trip.id,
+    });
+
+    await member.delete('/me');
+
+    expect(await server.database.select().from(phrases)).toMatchObject([{ source: 'Shared', userId: null }]);
+  });
+});

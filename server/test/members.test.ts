@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { createBranch, createItem, getSnapshot } from './support/factories.js';
+import { createInvite, createSharedTrip, listNotificationTexts } from './support/sharing.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+describe('DELETE /trips/:tripId/members/:userId', () => {
+  it.each(['owner', 'member'] as const)('ends the membership when the %s requests it', async (callerRole) => {
+    const { trip, ...users } = await createSharedTrip(server);
+
+    await users[callerRole].delete(`/trips/${trip.id}/members/${users.member.id}`);
+
+    expect((await users.member.get('/trips')).body.data).toEqual([]);
+  });
+
+  it('forbids a member to remove another', async () => {
+    const { member, trip } = await createSharedTrip(server);
+    const otherMember = await server.createMember(trip.id);
+
+    expect((await member.delete(`/trips/${trip.id}/members/${otherMember.id}`)).status).toBe(403);
+  });
+
+  it('forbids the owner to leave', async () => {
+    const { owner, trip } = await createSharedTrip(server);
+
+    expect((await owner.delete(`/trips/${trip.id}/members/${owner.id}`)).status).toBe(403);
+  });
+
+  it('revokes the trip’s open codes on removal', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { code } = await createInvite(owner, trip.id);
+
+    await owner.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    expect((await member.post(`/invites/${code}/accept`)).body.code).toBe('invite_invalid');
+  });
+
+  it('keeps the member’s items and drops their votes', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { branch, optionA } = await createBranch(owner, trip.id);
+    const item = await createItem(member, trip.id);
+    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+
+    await owner.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    expect(await getSnapshot(owner, trip.id)).toMatchObject({ items: [item], votes: [] });
+  });
+
+  it('removes the trip from the member’s inbox', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    await createItem(owner, trip.id);
+
+    await owner.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    expect(await listNotificationTexts(member)).toEqual([]);
+  });
+});
