@@ -75,3 +75,9 @@ export function useOpenTrip(tripId: string): void {
     return () => clearInterval(timer);
   }, [isSuccess, isOnline, trips, photos, tripId]);
 }
+
+/** Returns a function that reads the trip with unsynced edits applied, without subscribing to it. */
+export function useReadTripSnapshot(tripId: string): () => TripSnapshot | undefined {
+  const { editor } = useEngine();
+  return useCallback(() => editor.getView(tripId), [editor, tripId]);
+}

@@ -26,3 +26,5 @@ export const tagStyles: Record<OptionTag, CategoryStyle> = {
   cheaper: { icon: 'piggy-bank-outline', color: '#047857' },
   quiet: { icon: 'leaf', color: '#B45309' },
 };
+
+export const doneStyle: CategoryStyle = { icon: 'check-bold', color: '#047857' };

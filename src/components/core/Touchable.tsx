@@ -1,5 +1,8 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+/** Tells whether a drag or swipe around a `Touchable` is in progress, so that its release is not a press. */
+export const IsGestureActiveContext = createContext<() => boolean>(() => false);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   style?: StyleProp<ViewStyle>;
@@ -11,13 +14,18 @@ export function Touchable({
   role = 'button',
   style,
   isDisabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const isGestureActive = useContext(IsGestureActiveContext);
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (!isGestureActive()) onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

@@ -1,0 +1,57 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/core/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { useTripPlan, type TripPlanResult } from '@/state/tripPlan';
+
+export type ReadyTripPlan = Extract<TripPlanResult, { status: 'ready' }>;
+
+const defaultSkeleton = (
+  <Skeleton>
+    <SkeletonRows />
+  </Skeleton>
+);
+
+interface TripPlanBoundaryProps {
+  tripId: string;
+  /** Shown only while the plan is not available. */
+  header: ReactNode;
+  skeleton?: ReactNode;
+  children: (plan: ReadyTripPlan) => ReactNode;
+}
+
+/** Renders `children` with the trip's plan, or else a loading, offline, error or trip-gone screen. */
+export function TripPlanBoundary({
+  tripId,
+  header,
+  skeleton = defaultSkeleton,
+  children,
+}: TripPlanBoundaryProps): ReactNode {
+  const { t } = useTranslation('timeline');
+  const navigation = useNavigation();
+  const plan = useTripPlan(tripId);
+  if (plan.status === 'ready') return children(plan);
+
+  return (
+    <Screen>
+      {header}
+      {plan.status === 'loading' && skeleton}
+      {(plan.status === 'error' || plan.status === 'offline') && (
+        <ErrorState isOffline={plan.status === 'offline'} onRetry={() => void plan.refresh()} />
+      )}
+      {plan.status === 'gone' && (
+        <EmptyState illustration="map" title={t('tripGone.title')} message={t('tripGone.message')}>
+          <Button
+            label={t('tripGone.backToTrips')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Trips'))}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
