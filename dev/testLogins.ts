@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { User } from '@/api/types';
+import type { Session } from '@/api/types';
 import type { DeviceServices } from '@/services/types';
 
 /** The accounts that server/dev creates. */
@@ -9,11 +9,6 @@ export const TEST_LOGINS = [
   { email: 'jonas@example.com', name: 'Jonas', description: "A member of Mia's Kyoto trip" },
   { email: 'new@example.com', name: 'Empty account', description: 'No trips yet' },
 ];
-
-export interface TestSession {
-  token: string;
-  user: User;
-}
 
 /** Returns the last code that the dev server mailed to `email`. */
 export async function fetchSignInCode(apiUrl: string, email: string): Promise<string> {
@@ -26,9 +21,9 @@ export async function createTestSession(
   apiUrl: string,
   email: string,
   platform: DeviceServices['platform'],
-): Promise<TestSession> {
+): Promise<Session> {
   await axios.post(`${apiUrl}/auth/request-code`, { email });
   const code = await fetchSignInCode(apiUrl, email);
-  const response = await axios.post<TestSession>(`${apiUrl}/auth/verify`, { email, code, platform });
+  const response = await axios.post<Session>(`${apiUrl}/auth/verify`, { email, code, platform });
   return response.data;
 }

@@ -1,3 +1,4 @@
+import type { Session } from '@/api/types';
 import type { DeviceServices } from '@/services/types';
 
 /** The state of one simulated phone. It lives in localStorage, which the preview page shares with its frames. */
@@ -5,6 +6,8 @@ export interface DeviceSettings {
   apiUrl: string;
   platform: DeviceServices['platform'];
   token: string | null;
+  /** A test login that replaces the phone's account at its next start. */
+  pendingSession: Session | null;
   isOffline: boolean;
   isCameraDenied: boolean;
   showsTestLogins: boolean;
@@ -17,6 +20,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   platform: 'ios',
   token: null,
+  pendingSession: null,
   isOffline: false,
   isCameraDenied: false,
   showsTestLogins: true,

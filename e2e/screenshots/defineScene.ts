@@ -1,0 +1,55 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+import type { Account } from '../support/account';
+import { test } from '../support/fixtures';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const MAX_CAPTURE_ATTEMPTS = 6;
+const GAP_PX = 24;
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const REGULAR_INSETS = { top: 47, bottom: 34 };
+const SMALL_INSETS = { top: 20, bottom: 0 };
+
+/** Captures until two images in a row are equal. A spinner never settles, so the attempts are bounded. */
+async function captureSettledImage(page: Page, variant: string, name: string) {
+  let image = await page.screenshot();
+  for (let attempt = 1; attempt < MAX_CAPTURE_ATTEMPTS; attempt++) {
+    const previousImage = image;
+    image = await page.screenshot();
+    if (image.equals(previousImage)) break;
+  }
+  await mkdir(`${OUTPUT_DIRECTORY}/${variant}`, { recursive: true });
+  await writeFile(`${OUTPUT_DIRECTORY}/${variant}/${name}.png`, image);
+  return image;
+}
+
+/**
+ * Declares a screenshot of the state that `arrangeScene` leaves. It is saved in light, in dark and on a small
+ * phone, and as one image of the three side by side.
+ */
+export function defineScene(
+  name: string,
+  arrangeScene: (fixtures: { page: Page; account: Account }) => Promise<void>,
+) {
+  test(name, async ({ page, account }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: REGULAR_INSETS });
+    await arrangeScene({ page, account });
+    const lightImage = await captureSettledImage(page, 'light', name);
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    const darkImage = await captureSettledImage(page, 'dark', name);
+
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SMALL_INSETS });
+    const smallImage = await captureSettledImage(page, 'small', name);
+
+    const join = { across: 3, shim: GAP_PX, background: '#808080' };
+    await sharp([lightImage, darkImage, smallImage], { join }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+  });
+}

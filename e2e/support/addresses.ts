@@ -1,0 +1,5 @@
+export const API_PORT = Number(process.env.E2E_PORT ?? 3100);
+export const PREVIEW_PORT = API_PORT + 1;
+
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;

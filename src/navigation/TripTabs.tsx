@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useOpenTrip } from '@/state/tripSnapshot';
+
+import { renderScreenLayout } from './renderScreenLayout';
+import { TripIdContext } from './TripIdContext';
+import { TripTabBar } from './TripTabBar';
+import type { RootScreenProps, TripTabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TripTabParamList>();
+
+export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
+  const { tripId } = route.params;
+  useOpenTrip(tripId);
+
+  return (
+    <TripIdContext value={tripId}>
+      <Tab.Navigator
+        backBehavior="none"
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        tabBar={(tabBarProps) => <TripTabBar {...tabBarProps} />}
+      >
+        {null}
+      </Tab.Navigator>
+    </TripIdContext>
+  );
+}
