@@ -43,7 +43,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run --silent dev:temporary',
+      command: 'npm run --silent dev -- --e2e',
       cwd: 'server',
       env: { PORT: String(API_PORT), RATE_LIMIT_PER_MINUTE: '100000' },
       url: `${API_URL}/health`,

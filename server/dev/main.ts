@@ -10,21 +10,21 @@ import { createLogger } from '../src/logger.js';
 import { createDatabasePlaceSearch } from '../src/modules/places/databasePlaceSearch.js';
 import { importPlaces } from '../src/modules/places/import/importPlaces.js';
 import { createFakeAiPush } from './fakeAiPush.js';
-import { devDatabaseUrl, ensureDevDatabase } from './postgres.js';
+import { ensureDevDatabase, recreateE2eDatabase } from './postgres.js';
 import { seedDatabase } from './sampleData/seedDatabase.js';
 import { sampleUsers } from './sampleData/users.js';
 import { consoleMailer, signInCodeRoutes } from './signInCodes.js';
 
+const databaseUrl = process.argv.includes('--e2e') ? await recreateE2eDatabase() : await ensureDevDatabase();
 const config = loadConfig({
   PUBLIC_URL: `http://localhost:${process.env.PORT || 3000}`,
   PHOTO_DIRECTORY: fileURLToPath(new URL('../.data/photos', import.meta.url)),
   LOG_LEVEL: 'warn',
   ...process.env,
-  DATABASE_URL: devDatabaseUrl,
+  DATABASE_URL: databaseUrl,
 });
 const logger = createLogger(config.logLevel);
 
-await ensureDevDatabase();
 const database = connectDatabase(config.databaseUrl, logger);
 await migrateDatabase(database);
 await importPlaces(database);

@@ -38,16 +38,25 @@ export async function dropDatabase(name: string): Promise<void> {
   await queryMaintenanceDatabase(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
 }
 
-/** Creates the database that `devDatabaseUrl` names if it is missing, or exits with a one-line reason. */
-export async function ensureDevDatabase(): Promise<void> {
+/** Returns `devDatabaseUrl` after creating its database if that is missing, or exits with a one-line reason. */
+export async function ensureDevDatabase(): Promise<string> {
   const { host, pathname } = new URL(devDatabaseUrl);
   const name = decodeURIComponent(pathname.slice(1));
   try {
     if (!(await listDatabaseNames()).includes(name)) await createDatabase(name);
+    return devDatabaseUrl;
   } catch (error) {
     // When every address of a host name refuses, Node's AggregateError has a code and no message.
     const { message, code } = error as NodeJS.ErrnoException;
     console.error(`Cannot use PostgreSQL at ${host} (${message || code}). Start it, or set DATABASE_URL.`);
     process.exit(1);
   }
+}
+
+/** Returns the URL of an empty database for the Playwright tests. */
+export async function recreateE2eDatabase(): Promise<string> {
+  const name = 'branchline_e2e';
+  await dropDatabase(name);
+  await createDatabase(name);
+  return getDatabaseUrl(name);
 }

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/core/Button';
@@ -36,10 +36,15 @@ function AndroidTimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const { formatClockTime } = useTimeFormatter();
   const [isDialogOpen, setIsDialogOpen] = useState(true);
 
-  function handleValueChange(_event: unknown, date: Date): void {
-    setIsDialogOpen(false);
-    onChange(toClockTime(date));
-  }
+  // The picker resets its dial whenever one of these callbacks changes.
+  const closeDialog = useCallback(() => setIsDialogOpen(false), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      closeDialog();
+      onChange(toClockTime(date));
+    },
+    [closeDialog, onChange],
+  );
 
   return (
     <>
@@ -56,7 +61,7 @@ function AndroidTimePicker({ value, onChange }: TimePickerProps): ReactElement {
           is24Hour={locale.uses24HourClock}
           value={toPickerDate(value)}
           onValueChange={handleValueChange}
-          onDismiss={() => setIsDialogOpen(false)}
+          onDismiss={closeDialog}
         />
       )}
     </>
