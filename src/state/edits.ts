@@ -36,6 +36,11 @@ export function usePendingCount(): number {
   return editCount + uploadCount;
 }
 
+/** Returns whether an edit of any trip has failed and waits for its next attempt. */
+export function useIsRetrying(): boolean {
+  return useStore(useEngine().sender.store, ({ retryingTripIds }) => retryingTripIds.length > 0);
+}
+
 function listPendingRecordIds({ pending }: TripQueue): string[] {
   return pending
     .flatMap(({ changes }) => changes)

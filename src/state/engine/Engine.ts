@@ -15,6 +15,7 @@ import { Preferences } from './Preferences';
 import { createQueryClient } from './queryClient';
 import { QueryPersister } from './QueryPersister';
 import { RecordLists } from './RecordLists';
+import { Reviews } from './Reviews';
 import { SyncEvents } from './SyncEvents';
 import { TripCache } from './TripCache';
 import { TripEditor } from './TripEditor';
@@ -42,6 +43,7 @@ export class Engine {
   readonly queues: EditQueues;
   readonly sender: EditSender;
   readonly editor: TripEditor;
+  readonly reviews: Reviews;
   readonly photos: PhotoCache;
   readonly uploads: UploadQueue;
   readonly account: AccountData;
@@ -69,6 +71,7 @@ export class Engine {
     this.sender = new EditSender({ ...this, getUser });
     this.editor = new TripEditor({ ...this, createId, getNowMs, getUser });
     this.uploads = new UploadQueue({ ...this, createId, photoFiles });
+    this.reviews = new Reviews(this);
     this.account = new AccountData({ ...this, getNowMs });
     this.auth = new Auth({ ...this, platform, tokenStore });
 

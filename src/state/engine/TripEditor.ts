@@ -39,11 +39,14 @@ export class TripEditor {
     return views.getView(tripId, sources);
   }
 
-  /** @param tripId null for changes to private phrases */
-  enqueueChanges(tripId: string | null, changes: RecordChange[]): void {
+  /**
+   * @param tripId null for changes to private phrases
+   * @param originalTrip the trip at the time of `changes`, if they were made earlier
+   */
+  enqueueChanges(tripId: string | null, changes: RecordChange[], originalTrip?: Edit['trip']): void {
     if (changes.length === 0) return;
     const { queues, sender, createId, getNowMs } = this.dependencies;
-    const trip = tripId ? this.describeTrip(tripId, changes) : null;
+    const trip = tripId ? (originalTrip ?? this.describeTrip(tripId, changes)) : null;
     const createdAt = new Date(getNowMs()).toISOString();
     queues.addEdits(
       tripId,
@@ -58,10 +61,12 @@ export class TripEditor {
   }
 
   private describeTrip(tripId: string, changes: RecordChange[]): Edit['trip'] {
-    const { lists, getUser } = this.dependencies;
-    const view = this.getView(tripId) ?? buildNewTripSnapshot(changes, getUser());
-    const trip = view?.trip ?? lists.getRecords('trips', null)?.find(({ id }) => id === tripId);
-    // A form can be saved just after its trip is gone. The edit then ends in "Changes to review".
-    return trip ? pick(trip, ['id', 'title', 'currency']) : { id: tripId, title: '', currency: '' };
+    const { lists, views, getUser } = this.dependencies;
+    const trip =
+      (this.getView(tripId) ?? buildNewTripSnapshot(changes, getUser()))?.trip ??
+      lists.getRecords('trips', null)?.find(({ id }) => id === tripId) ??
+      views.findLastShownTrip(tripId);
+    if (!trip) throw new Error(`tripId (${tripId}) names no trip that the app has shown`);
+    return pick(trip, ['id', 'title', 'currency']);
   }
 }

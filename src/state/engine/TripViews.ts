@@ -1,4 +1,4 @@
-import type { TripSnapshot, User } from '@/api/types';
+import type { Trip, TripSnapshot, User } from '@/api/types';
 import { applyChangeSets } from '@/domain/changes/applyChanges';
 import { buildNewTripSnapshot } from '@/domain/changes/pendingTrips';
 import { shareSnapshot } from '@/domain/changes/shareRecords';
@@ -23,6 +23,7 @@ function buildView({ snapshot, queue, user }: ViewSources): TripSnapshot | undef
 /** Memoizes each trip's optimistic view: its snapshot with the user's unsynced edits applied. */
 export class TripViews {
   private readonly viewByTripId = new Map<string, ViewSources & { view: TripSnapshot | undefined }>();
+  private readonly lastTripById = new Map<string, Trip>();
   private readonly timelineByTripId = new Map<string, Timeline>();
 
   /** Every caller gets the same object, and a record keeps its identity until one of its values changes. */
@@ -32,7 +33,13 @@ export class TripViews {
     const nextView = buildView(sources);
     const view = nextView && shareSnapshot(cached?.view, nextView);
     this.viewByTripId.set(tripId, { ...sources, view });
+    if (view) this.lastTripById.set(tripId, view.trip);
     return view;
+  }
+
+  /** Returns the trip as it was last shown. A form can still be saved just after its trip is gone. */
+  findLastShownTrip(tripId: string): Trip | undefined {
+    return this.lastTripById.get(tripId);
   }
 
   getTimeline(view: TripSnapshot): Timeline {
@@ -44,6 +51,7 @@ export class TripViews {
   }
 
   clear(): void {
+    this.lastTripById.clear();
     this.timelineByTripId.clear();
     this.viewByTripId.clear();
   }

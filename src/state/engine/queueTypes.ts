@@ -21,8 +21,11 @@ export type AcknowledgedEdit = ChangeSet & Acknowledgement;
 /** The reason of a review entry whose `changes` bring back another member's overwritten values. */
 export const REPLACED_REASON = 'replaced';
 
+/** The reason of a review entry that is still pending, and has failed on the server too often. */
+export const STALLED_REASON = 'stalled';
+
 export interface ReviewEntry extends Edit {
-  /** `REPLACED_REASON`, or the error code with which the server rejected `changes`. */
+  /** One of the reasons above, or the error code with which the server rejected `changes`. */
   reason: string;
   /** The member whose values were replaced. */
   updatedBy: string | null;

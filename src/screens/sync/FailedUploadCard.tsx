@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCodeMessage } from '@/api/errorMessage';
+import { useConfirm } from '@/components/feedback/useConfirm';
+import { usePhotoUri } from '@/state/photos';
+import type { FailedUpload } from '@/state/reviews';
+import { useTrips } from '@/state/trips';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { ReviewCardLayout } from './ReviewCardLayout';
+
+export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactElement {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const confirm = useConfirm();
+  const source = usePhotoUri(upload.tripId, upload.photoId, 'thumbnail');
+  const trip = useTrips().trips?.find(({ id }) => id === upload.tripId);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('review.discardPhotoTitle'),
+      message: t('review.discardMessage'),
+      confirmLabel: t('review.actions.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) upload.discard();
+  }
+
+  return (
+    <ReviewCardLayout
+      tripTitle={trip?.title ?? t('review.photo')}
+      badgeLabel={t('review.badges.notUploaded')}
+      isUnsaved
+      message={getErrorCodeMessage(upload.errorCode ?? 'unknown')}
+      secondaryAction={{ label: t('review.actions.discard'), onPress: confirmDiscard }}
+      primaryAction={trip ? { label: t('review.actions.retry'), onPress: upload.retry } : null}
+    >
+      <Image source={source} accessibilityLabel={t('review.photo')} style={styles.photo} />
+    </ReviewCardLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  photo: { aspectRatio: 2, borderRadius: radii.control, backgroundColor: colors.surfaceSunken },
+}));

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/core/Badge';
+import { Card } from '@/components/core/Card';
+import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+interface CardAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ReviewCardLayoutProps {
+  tripTitle: string;
+  badgeLabel: string;
+  /** Whether the card holds work of the user's that the server does not have. */
+  isUnsaved: boolean;
+  message: string;
+  secondaryAction: CardAction;
+  primaryAction: CardAction | null;
+  children: ReactNode;
+}
+
+export function ReviewCardLayout({
+  tripTitle,
+  badgeLabel,
+  isUnsaved,
+  message,
+  secondaryAction,
+  primaryAction,
+  children,
+}: ReviewCardLayoutProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="label" color="textMuted" numberOfLines={1} style={styles.fill}>
+          {tripTitle}
+        </Text>
+        <Badge
+          label={badgeLabel}
+          tone={isUnsaved ? 'danger' : 'warning'}
+          icon={isUnsaved ? 'cloud-alert' : 'account-sync-outline'}
+        />
+      </View>
+      {children}
+      <Text variant="footnote" color="textMuted">
+        {message}
+      </Text>
+      <View style={styles.actions}>
+        <Button {...secondaryAction} variant="outlined" size="medium" style={styles.fill} />
+        {primaryAction && <Button {...primaryAction} size="medium" style={styles.fill} />}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+}));
