@@ -21,6 +21,8 @@ export interface SheetAction {
   isDestructive?: boolean;
   isDisabled?: boolean;
   isHidden?: boolean;
+  /** Skips `onClose`, because `onPress` replaces the menu with another sheet. */
+  isSubmenu?: boolean;
 }
 
 interface ActionSheetProps extends Pick<
@@ -42,7 +44,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
                 key={index}
                 action={action}
                 onPress={() => {
-                  sheetProps.onClose();
+                  if (!action.isSubmenu) sheetProps.onClose();
                   action.onPress();
                 }}
               />
@@ -77,6 +79,7 @@ function ActionRow({ action, onPress }: { action: SheetAction; onPress: () => vo
       trailing={
         !!action.badge && <Badge label={action.badge} tone={action.isDisabled ? 'neutral' : 'warning'} />
       }
+      hasChevron={action.isSubmenu}
       isPadded={false}
       isDisabled={action.isDisabled}
       onPress={onPress}
