@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { TripEditorScreen } from '@/screens/tripEditor/TripEditorScreen';
+import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { useAuthState } from '@/state/auth';
 
 import { renderScreenLayout } from './renderScreenLayout';
@@ -14,8 +18,12 @@ export function RootNavigator(): ReactElement {
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {user?.displayName === '' && <Stack.Screen name="DisplayName" component={DisplayNameScreen} />}
       {user && user.displayName !== '' && (
         <Stack.Group>
+          <Stack.Screen name="Trips" component={TripsScreen} />
+          <Stack.Screen name="TripEditor" component={TripEditorScreen} />
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
         </Stack.Group>
       )}

@@ -1,5 +1,5 @@
 import { plainToInstance, type ClassConstructor } from 'class-transformer';
-import { getIn, useFormik, type FormikProps } from 'formik';
+import { getIn, useFormik, type FormikHelpers, type FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { validateForm } from './validators';
@@ -10,7 +10,7 @@ interface FormOptions<Values> {
   /** Read once, when the form mounts. */
   initialValues: NoInfer<Values>;
   /** Receives valid values with the class's transforms applied. */
-  onSubmit: (values: Values) => void | Promise<void>;
+  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => void | Promise<void>;
 }
 
 /** A property name, or a path below it such as `options.0.name`. */
@@ -49,7 +49,7 @@ export function useForm<Values extends object>({
   const formik = useFormik<Values>({
     initialValues,
     validate: (values) => validateForm(formClass, values),
-    onSubmit: async (values) => onSubmit(plainToInstance(formClass, values)),
+    onSubmit: async (values, helpers) => onSubmit(plainToInstance(formClass, values), helpers),
   });
 
   function getError(path: string): string | undefined {

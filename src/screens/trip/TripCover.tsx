@@ -7,8 +7,12 @@ import { TripCoverScene } from '@/components/covers/TripCoverScene';
 import { usePhotoUri } from '@/state/photos';
 import { durationsMs } from '@/theme/metrics';
 
+interface TripCoverProps {
+  trip: Pick<Trip, 'id' | 'destination' | 'destLat' | 'destLon' | 'coverPhotoId'>;
+}
+
 /** Fills its parent with the trip's cover photo. The drawn scene shows until that loads, or if there is none. */
-export function TripCover({ trip }: { trip: Trip }): ReactElement {
+export function TripCover({ trip }: TripCoverProps): ReactElement {
   const photoSource = usePhotoUri(trip.id, trip.coverPhotoId, 'full');
   return (
     <>

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { Field } from '@/components/core/Field';
+import { Text } from '@/components/core/Text';
+import { useInputStyles } from '@/components/core/useInputStyles';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { CODE_LENGTH, normalizeCode } from './authForms';
+
+interface CodeInputProps {
+  value: string;
+  error?: string;
+  onChange: (code: string) => void;
+}
+
+/** One invisible input lies over the boxes, so that paste and the keyboard's code suggestion work. */
+export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+
+  return (
+    <Field error={error}>
+      <View>
+        <View aria-hidden style={styles.boxes}>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                inputStyles.frame,
+                styles.box,
+                !!error && inputStyles.invalid,
+                isFocused && index === activeIndex && inputStyles.focused,
+              ]}
+            >
+              <Text variant="title" isTabular>
+                {value[index]}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          aria-label={t('code.label')}
+          value={value}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          onChangeText={(text) => onChange(normalizeCode(text))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  boxes: { flexDirection: 'row', gap: spacing.sm },
+  box: { flex: 1, justifyContent: 'center', minHeight: 56, paddingHorizontal: 0 },
+  // iOS sends no touches to a view with an opacity below 0.01.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+}));

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/core/Button';
+import { useBackHandler } from '@/components/feedback/useBackHandler';
+import { useAuth } from '@/state/auth';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { CODE_LENGTH } from './authForms';
+import { AuthLayout } from './AuthLayout';
+import { CodeInput } from './CodeInput';
+import { ResendCodeButton } from './ResendCodeButton';
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const { verifyCode } = useAuth();
+  const styles = useStyles();
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isVerifying, setIsVerifying] = useState(false);
+  useBackHandler(true, onChangeEmail);
+
+  async function submitCode(enteredCode: string): Promise<void> {
+    if (enteredCode.length < CODE_LENGTH) return setErrorMessage(t('code.incomplete'));
+    setIsVerifying(true);
+    try {
+      await verifyCode(email, enteredCode);
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      if (hasErrorCode(error, 'invalid_code')) setCode('');
+      setIsVerifying(false);
+    }
+  }
+
+  function changeCode(nextCode: string): void {
+    if (nextCode === code || isVerifying) return;
+    setCode(nextCode);
+    setErrorMessage(undefined);
+    if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
+  }
+
+  return (
+    <AuthLayout title={t('code.title')} message={t('code.message', { email })}>
+      <CodeInput value={code} error={errorMessage} onChange={changeCode} />
+      <Button label={t('code.submit')} isLoading={isVerifying} onPress={() => submitCode(code)} />
+      <View style={styles.links}>
+        <Button label={t('code.changeEmail')} variant="text" size="small" onPress={onChangeEmail} />
+        <ResendCodeButton
+          email={email}
+          onSettled={(error) => setErrorMessage(error ? getErrorMessage(error) : undefined)}
+        />
+      </View>
+    </AuthLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -spacing.md,
+    marginVertical: -spacing.xs,
+  },
+}));

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/core/Button';
+import { TextField } from '@/components/core/TextField';
+import { useForm } from '@/components/fields/useForm';
+import { useAuth } from '@/state/auth';
+
+import { DisplayNameForm } from './authForms';
+import { AuthLayout } from './AuthLayout';
+
+export function DisplayNameScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const { updateProfile } = useAuth();
+  const form = useForm({
+    formClass: DisplayNameForm,
+    initialValues: { displayName: '' },
+    onSubmit: ({ displayName }, { setFieldError }) =>
+      updateProfile({ displayName }).catch((error) => setFieldError('displayName', getErrorMessage(error))),
+  });
+
+  return (
+    <AuthLayout title={t('displayName.title')} message={t('displayName.message')}>
+      <TextField
+        label={t('displayName.label')}
+        icon="account-outline"
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+        {...form.bindText('displayName')}
+      />
+      <Button label={t('displayName.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </AuthLayout>
+  );
+}

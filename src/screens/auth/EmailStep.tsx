@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/core/Button';
+import { TextField } from '@/components/core/TextField';
+import { useForm } from '@/components/fields/useForm';
+import { useAuth } from '@/state/auth';
+
+import { EmailForm } from './authForms';
+import { AuthLayout } from './AuthLayout';
+
+interface EmailStepProps {
+  initialEmail: string;
+  hasSessionExpired: boolean;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const { requestCode } = useAuth();
+  const form = useForm({
+    formClass: EmailForm,
+    initialValues: { email: initialEmail },
+    async onSubmit({ email }, { setFieldError }) {
+      try {
+        await requestCode(email);
+        onCodeSent(email);
+      } catch (error) {
+        setFieldError(
+          'email',
+          hasErrorCode(error, 'validation_failed') ? t('email.invalid') : getErrorMessage(error),
+        );
+      }
+    },
+  });
+
+  return (
+    <AuthLayout
+      title={t(hasSessionExpired ? 'expired.title' : 'email.title')}
+      message={t(hasSessionExpired ? 'expired.message' : 'email.message')}
+    >
+      <TextField
+        label={t('email.label')}
+        icon="email-outline"
+        placeholder={t('email.placeholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+        {...form.bindText('email')}
+      />
+      <Button label={t('email.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </AuthLayout>
+  );
+}

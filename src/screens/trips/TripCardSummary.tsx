@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { AvatarStack } from '@/components/core/AvatarStack';
+import { Badge } from '@/components/core/Badge';
+import { Text } from '@/components/core/Text';
+import { SkeletonBlock } from '@/components/feedback/Skeleton';
+import type { Timeline } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useTripPlan } from '@/state/tripPlan';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+/** The members, open decisions and total below a trip's cover. */
+export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation('trips');
+  const styles = useStyles();
+  const { status, timeline } = useTripPlan(trip.id);
+
+  if (status === 'loading') return <TripCardSummarySkeleton />;
+  if (!timeline) {
+    return (
+      <View style={styles.summary}>
+        <Badge
+          label={t(status === 'offline' ? 'card.notDownloaded' : 'card.unavailable')}
+          icon="cloud-off-outline"
+        />
+      </View>
+    );
+  }
+  const { members } = timeline.snapshot;
+  return (
+    <View style={styles.summary}>
+      {members.length > 1 && <AvatarStack members={members} size={28} />}
+      <ProgressBadge timeline={timeline} />
+      <Total timeline={timeline} />
+    </View>
+  );
+}
+
+export function TripCardSummarySkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      <SkeletonBlock width={96} height={24} radius={12} />
+      <SkeletonBlock width={72} style={styles.total} />
+    </View>
+  );
+}
+
+function ProgressBadge({ timeline }: { timeline: Timeline }): ReactElement {
+  const { t } = useTranslation('trips');
+  const { undecidedCount, branches, snapshot } = timeline;
+  if (undecidedCount > 0)
+    return <Badge label={t('card.undecided', { count: undecidedCount })} tone="warning" />;
+  if (branches.length > 0) return <Badge label={t('card.allDecided')} icon="check" tone="success" />;
+  return <Badge label={t('card.planCount', { count: snapshot.items.length })} />;
+}
+
+function Total({ timeline }: { timeline: Timeline }): ReactElement | null {
+  const { t } = useTranslation('trips');
+  const styles = useStyles();
+  const { formatAmount } = useMoneyFormatter(timeline.snapshot.trip.currency);
+  const { minMinor, maxMinor } = timeline.totalRange;
+  if (maxMinor === 0) return null;
+  const amount = formatAmount(minMinor);
+  return (
+    <Text variant="subheading" isTabular style={styles.total}>
+      {minMinor === maxMinor ? amount : t('card.totalFrom', { amount })}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  total: { marginLeft: 'auto' },
+}));

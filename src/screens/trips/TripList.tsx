@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl } from 'react-native';
+
+import type { TripSummary } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { Chip } from '@/components/core/Chip';
+import { ChipRow } from '@/components/core/ChipRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useScrollContentStyles } from '@/components/layout/ScrollContent';
+import { filterTrips, TRIP_FILTERS, type TripFilter } from '@/domain/trips/tripList';
+import { useNowMs } from '@/hooks/useClock';
+import { useTheme } from '@/theme/useTheme';
+
+import { TripCard } from './TripCard';
+
+interface TripListProps {
+  trips: TripSummary[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function TripList({ trips, onRefresh }: TripListProps): ReactElement {
+  const { t } = useTranslation('trips');
+  const { colors } = useTheme();
+  const styles = useScrollContentStyles();
+  const nowMs = useNowMs();
+  const [selectedFilter, setSelectedFilter] = useState<TripFilter>();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const hasUpcomingTrips = filterTrips(trips, 'upcoming', nowMs).length > 0;
+  const activeFilter = selectedFilter ?? (hasUpcomingTrips ? 'upcoming' : 'all');
+  const emptyKey = activeFilter === 'past' ? 'noPast' : 'noUpcoming';
+
+  function refreshTrips(): void {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <>
+      <ChipRow role="tablist" isScrollable>
+        {TRIP_FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            role="tab"
+            label={t(`filters.${filter}`)}
+            isSelected={filter === activeFilter}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ChipRow>
+      <FlatList
+        key={activeFilter}
+        data={filterTrips(trips, activeFilter, nowMs)}
+        renderItem={({ item: trip }) => <TripCard trip={trip} nowMs={nowMs} />}
+        // Each mounted card loads its trip.
+        initialNumToRender={4}
+        windowSize={3}
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl refreshing={isRefreshing} tintColor={colors.textMuted} onRefresh={refreshTrips} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={activeFilter === 'past' ? 'album' : 'map'}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          >
+            <Button label={t('showAll')} variant="text" onPress={() => setSelectedFilter('all')} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Columns } from '@/components/layout/Columns';
+import { Footer } from '@/components/layout/Footer';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { useTrips } from '@/state/trips';
+
+import { DraftWithAiButton, NewTripButton } from './CreateTripButtons';
+import { TripList } from './TripList';
+import { TripsEmptyState } from './TripsEmptyState';
+import { TripsSkeleton } from './TripsSkeleton';
+
+export function TripsScreen(): ReactElement {
+  const { t } = useTranslation('trips');
+  const { trips, status, refresh } = useTrips();
+  const isEmpty = trips?.length === 0;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} leading="none" />
+      <SyncBanner />
+      {status === 'loading' && <TripsSkeleton />}
+      {(status === 'error' || status === 'offline') && (
+        <ErrorState isOffline={status === 'offline'} onRetry={refresh} />
+      )}
+      {trips && (isEmpty ? <TripsEmptyState /> : <TripList trips={trips} onRefresh={refresh} />)}
+      {!isEmpty && (
+        <Footer>
+          <Columns>
+            <DraftWithAiButton />
+            <NewTripButton />
+          </Columns>
+        </Footer>
+      )}
+    </Screen>
+  );
+}
