@@ -21,13 +21,12 @@ const dependencies: AppDependencies = {
   logger,
   database,
   mailer: createSmtpMailer(loadMailConfig(process.env)),
+  placeSearch: createDatabasePlaceSearch(database),
   photoStorage: createPhotoStorage(config.photoStorage),
   push: config.pushGatewayUrl ? createGorushPush(config.pushGatewayUrl) : null,
 };
 const worker = await startWorker(dependencies);
 const app = await buildApp(dependencies);
-  placeSearch: createDatabasePlaceSearch(database),
-});
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
   logger[err ? 'error' : 'info']({ signal, err }, 'Shutting down');

@@ -121,6 +121,7 @@ describe('searchPlaces', () => {
     ['Amalfi Coast', 'Amalfi Coast, Italy'],
     ['Yosemite', 'Yosemite National Park, United States'],
     ['Eiffel Tower', 'Eiffel Tower, Paris, France'],
+    ['golden gate', 'Golden Gate Bridge, San Francisco, United States'],
     ['the louvre', 'Louvre Museum, Paris, France'],
   ])('finds the sight or informal region "%s"', expectFirstLabel);
 

@@ -13,6 +13,7 @@ export type Option = Schemas['Option'];
 export type Phrase = Schemas['Phrase'];
 export type Session = Schemas['Session'];
 export type Todo = Schemas['Todo'];
+export type Place = Schemas['Place'];
 export type Trip = Schemas['Trip'];
 export type TripSnapshot = Schemas['TripSnapshot'];
 export type TripSummary = Schemas['TripSummary'];
@@ -21,16 +22,3 @@ export type Vote = Schemas['Vote'];
 
 export type ItemKind = Item['kind'];
 export type OptionTag = NonNullable<Option['tag']>;
-
-export interface Place {
-  id: string;
-  name: string;
-  label: string;
-  kind: 'city' | 'region' | 'country' | 'airport' | 'sight';
-  countryCode: string;
-  lat: number;
-  lon: number;
-  timeZone: string;
-  currency: string;
-  language: string | null;
-}

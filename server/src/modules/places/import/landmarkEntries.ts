@@ -28,7 +28,7 @@ const LANDMARK_PROMINENCE = 7;
 /** People add or omit these: "Louvre" and "Louvre Museum", "Kinkaku-ji" and "Kinkaku-ji Temple". */
 const GENERIC_WORDS = (
   'art basilica bay beach bridge by castle cathedral coast desert falls fountain gallery garden gardens ' +
-  'gate island islands lake market memorial monastery mount museum national of palace park shrine square ' +
+  'island islands lake market memorial monastery mount museum national of palace park shrine square ' +
   'station temple the tower valley'
 ).split(' ');
 
