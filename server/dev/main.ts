@@ -28,7 +28,6 @@ const logger = createLogger(config.logLevel);
 const database = connectDatabase(config.databaseUrl, logger);
 await migrateDatabase(database);
 await importPlaces(database);
-await seedDatabase(database);
 
 const dependencies: AppDependencies = {
   config,
@@ -39,6 +38,8 @@ const dependencies: AppDependencies = {
   photoStorage: createPhotoStorage(config.photoStorage),
   push: createFakeAiPush(({ title, body }) => console.log(`Push notification: ${title}: ${body}`)),
 };
+await seedDatabase(dependencies);
+
 const worker = await startWorker(dependencies);
 const app = await buildApp(dependencies);
 await app.register(signInCodeRoutes);

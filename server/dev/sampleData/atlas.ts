@@ -1,3 +1,4 @@
+import { atlasAlbum } from './albums.js';
 import type { SampleTrip } from './types.js';
 
 /** A past trip. */
@@ -38,6 +39,7 @@ export const atlasTrip: SampleTrip = {
     ],
     [{ start: '09:30', end: '14:30', kind: 'transport', title: 'Drive back to Marrakesh', costMinor: 38_000, place: ['Marrakesh Airport (RAK)', 31.6069, -8.0363] }],
   ],
+  album: atlasAlbum,
   costLines: [{ label: 'Rental car', amountMinor: 128_000 }],
   todos: [{ text: 'Return the car with a full tank', done: true }],
   phrases: [{ source: 'Thank you', target: 'شكرا', transliteration: 'shukran', lang: 'ar' }],

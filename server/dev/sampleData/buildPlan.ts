@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
 import type { CreateChange } from '../../src/modules/records/changes.js';
 import type { CreateFields, ResourceName } from '../../src/modules/records/resources.js';
-import type { SampleBranch, SampleItem, SampleTrip, SampleUserName } from './types.js';
+import type { SampleBranch, SampleItem, SamplePhoto, SampleTrip, SampleUserName } from './types.js';
 
 const SORT_INDEX_STEP = 1024;
 
@@ -15,6 +15,7 @@ interface Position {
 interface SamplePlan {
   changes: CreateChange[];
   votes: { voter: SampleUserName; branchId: string; optionId: string }[];
+  photos: SamplePhoto[];
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -27,7 +28,7 @@ function toInstant(date: string, time: string, zone: string): string {
 
 /** Converts a sample trip's nested, undated description into the changes that create it. */
 export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
-  const plan: SamplePlan = { changes: [], votes: [] };
+  const plan: SamplePlan = { changes: [], votes: [], photos: [] };
 
   function addRecord<Name extends ResourceName>(
     resource: Name,
@@ -38,8 +39,23 @@ export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
     return id;
   }
 
+  function addPhoto(fileName: string): string {
+    const id = randomUUID();
+    plan.photos.push({ id, fileName, author: 'Mia' });
+    return id;
+  }
+
   function addItem(item: SampleItem, { day, index, optionId }: Position): void {
-    const { start, end, nights = 0, place, todo, timeZone = sample.fields.timeZone, ...fields } = item;
+    const {
+      start,
+      end,
+      nights = 0,
+      place,
+      photos,
+      todo,
+      timeZone = sample.fields.timeZone,
+      ...fields
+    } = item;
     const [placeName, lat, lon] = place ?? [];
     const startAt = start && toInstant(day, start, timeZone);
     const endAt = end && toInstant(addDays(day, nights), end, item.endTimeZone ?? timeZone);
@@ -58,6 +74,7 @@ export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
       lat,
       lon,
       done,
+      photoIds: photos?.map(addPhoto),
     });
     if (todo) addRecord('todos', { ...todo, itemId });
   }

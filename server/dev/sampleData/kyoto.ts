@@ -1,3 +1,4 @@
+import { kyotoAlbum } from './albums.js';
 import { kyotoDays } from './kyotoDays.js';
 import type { SampleTrip } from './types.js';
 
@@ -21,6 +22,7 @@ export const kyotoTrip: SampleTrip = {
   },
   members: ['Jonas', 'Sora'],
   days: kyotoDays,
+  album: kyotoAlbum,
   costLines: [
     { label: 'eSIMs', amountMinor: 2_610 },
     { label: 'Transit card deposits', amountMinor: 1_500, dayIndex: 0 },

@@ -1,3 +1,4 @@
+import { lisbonAlbum } from './albums.js';
 import type { SampleTrip } from './types.js';
 
 /** An ongoing trip: today is its second day, which has a rain plan. */
@@ -55,6 +56,7 @@ export const lisbonTrip: SampleTrip = {
         endTimeZone: 'Europe/Berlin', reservationCode: 'LS4K9D', notes: 'Paid with the outbound flight.', todo: { text: 'Check in for the flight home' } },
     ],
   ],
+  album: lisbonAlbum,
   costLines: [{ label: 'City tax', amountMinor: 1_300, dayIndex: 2 }],
   todos: [{ text: 'Post the postcards' }],
   phrases: [

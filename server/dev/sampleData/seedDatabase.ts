@@ -1,43 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { DateTime } from 'luxon';
-import { runTransaction, type Database, type Transaction } from '../../src/db/database.js';
+import { runTransaction } from '../../src/db/database.js';
 import { memberships } from '../../src/db/schema/trips.js';
 import { users } from '../../src/db/schema/users.js';
+import type { PhotoDependencies } from '../../src/modules/photos/files.js';
+import { uploadPhoto } from '../../src/modules/photos/service.js';
+import type { CreateFields } from '../../src/modules/records/resources.js';
 import { applyChanges } from '../../src/modules/records/service.js';
 import { insertTrip } from '../../src/modules/trips/service.js';
 import { setVote } from '../../src/modules/votes/service.js';
+import type { TripWrite } from '../../src/modules/writes/types.js';
 import { atlasTrip } from './atlas.js';
 import { addDays, buildPlan } from './buildPlan.js';
 import { kyotoTrip } from './kyoto.js';
 import { lisbonTrip } from './lisbon.js';
-import type { SampleTrip } from './types.js';
+import type { SamplePhoto, SampleTrip, SampleUserName } from './types.js';
 import { sampleUsers } from './users.js';
 
-async function seedTrip(transaction: Transaction, sample: SampleTrip): Promise<void> {
-  const ownerId = sampleUsers.Mia.id;
-  const today = DateTime.now().setZone(sample.fields.timeZone).startOf('day');
-  const startDate = sample.getStartDate(today).toFormat('yyyy-MM-dd');
-  const endDate = addDays(startDate, sample.days.length - 1);
-  const { changes, votes } = buildPlan(sample, startDate);
+function setAuthor(write: TripWrite, name: SampleUserName): TripWrite {
+  return { ...write, userId: sampleUsers[name].id };
+}
 
-  const trip = await insertTrip(transaction, ownerId, { ...sample.fields, startDate, endDate });
-  await applyChanges({ transaction, trip, userId: ownerId }, changes);
+/** The owner and then each member join a week apart. */
+async function seedMembers({ transaction, trip }: TripWrite, sample: SampleTrip): Promise<void> {
+  const planningStart = DateTime.min(DateTime.now(), DateTime.fromISO(trip.startDate)).minus({ weeks: 4 });
 
-  for (const name of sample.members) {
+  for (const [index, name] of (['Mia', ...sample.members] as const).entries()) {
+    const joinedAt = planningStart.plus({ weeks: index }).toJSDate().toISOString();
     await transaction
       .insert(memberships)
-      .values({ tripId: trip.id, userId: sampleUsers[name].id, role: 'member' });
-  }
-  for (const { voter, branchId, optionId } of votes) {
-    await setVote({ transaction, trip, userId: sampleUsers[voter].id }, branchId, optionId);
+      .values({ tripId: trip.id, userId: sampleUsers[name].id, role: 'member', joinedAt })
+      .onConflictDoUpdate({ target: [memberships.tripId, memberships.userId], set: { joinedAt } });
   }
 }
 
-/** Loads the sample accounts and trips, unless the database already has a user. */
-export async function seedDatabase(database: Database): Promise<void> {
-  if ((await database.$count(users)) > 0) return;
+/** Returns the photos that the new entries name. */
+async function seedAlbum(write: TripWrite, sample: SampleTrip): Promise<SamplePhoto[]> {
+  const photos: SamplePhoto[] = [];
 
-  await runTransaction(database, async (transaction) => {
-    await transaction.insert(users).values(Object.values(sampleUsers));
-    for (const sample of [atlasTrip, lisbonTrip, kyotoTrip]) await seedTrip(transaction, sample);
+  for (const { dayIndex, author, photo: fileName, place, text, comments = [] } of sample.album) {
+    const entryId = randomUUID();
+    const [placeName, lat, lon] = place ?? [];
+    const fields: CreateFields<'albumEntries'> = {
+      type: place ? 'place' : 'note',
+      day: addDays(write.trip.startDate, dayIndex),
+      placeName,
+      lat,
+      lon,
+      text,
+    };
+    if (fileName) {
+      fields.type = 'photo';
+      fields.photoId = randomUUID();
+      photos.push({ id: fields.photoId, fileName, author });
+    }
+
+    await applyChanges(setAuthor(write, author), [
+      { resource: 'albumEntries', action: 'create', id: entryId, fields },
+    ]);
+    for (const [commentAuthor, commentText] of comments) {
+      await applyChanges(setAuthor(write, commentAuthor), [
+        { resource: 'comments', action: 'create', id: randomUUID(), fields: { entryId, text: commentText } },
+      ]);
+    }
+  }
+  return photos;
+}
+
+async function seedTrip(dependencies: PhotoDependencies, sample: SampleTrip): Promise<void> {
+  const today = DateTime.now().setZone(sample.fields.timeZone).startOf('day');
+  const startDate = sample.getStartDate(today).toFormat('yyyy-MM-dd');
+  const endDate = addDays(startDate, sample.days.length - 1);
+  const plan = buildPlan(sample, startDate);
+
+  const albumPhotos = await runTransaction(dependencies.database, async (transaction) => {
+    const trip = await insertTrip(transaction, sampleUsers.Mia.id, { ...sample.fields, startDate, endDate });
+    const write = { transaction, trip, userId: trip.ownerId };
+
+    await applyChanges(write, plan.changes);
+    await seedMembers(write, sample);
+    for (const { voter, branchId, optionId } of plan.votes)
+      await setVote(setAuthor(write, voter), branchId, optionId);
+    return seedAlbum(write, sample);
   });
+
+  const uploads = [...plan.photos, ...albumPhotos].map(async ({ id, fileName, author }) => {
+    const file = await readFile(new URL(`../samplePhotos/${fileName}.jpg`, import.meta.url));
+    await uploadPhoto(dependencies, { id, tripId: sample.fields.id, authorId: sampleUsers[author].id, file });
+  });
+  await Promise.all(uploads);
+}
+
+/** Loads the sample accounts and trips, unless the database already has a user. */
+export async function seedDatabase(dependencies: PhotoDependencies): Promise<void> {
+  if ((await dependencies.database.$count(users)) > 0) return;
+
+  await dependencies.database.insert(users).values(Object.values(sampleUsers));
+  for (const sample of [atlasTrip, lisbonTrip, kyotoTrip]) await seedTrip(dependencies, sample);
 }

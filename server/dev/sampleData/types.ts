@@ -18,6 +18,8 @@ export interface SampleItem extends Pick<
   timeZone?: string;
   endTimeZone?: string;
   place?: SamplePlace;
+  /** Names of files in dev/samplePhotos, without the extension. */
+  photos?: string[];
   todo?: CreateFields<'todos'>;
 }
 
@@ -32,6 +34,21 @@ export interface SampleBranch {
   options: SampleOption[];
 }
 
+export interface SampleAlbumEntry {
+  dayIndex: number;
+  author: SampleUserName;
+  photo?: string;
+  place?: SamplePlace;
+  text?: string;
+  comments?: [author: SampleUserName, text: string][];
+}
+
+export interface SamplePhoto {
+  id: string;
+  fileName: string;
+  author: SampleUserName;
+}
+
 export interface SampleTrip {
   /** The ID is fixed because it selects the trip's generated cover. */
   fields: Omit<CreateTripInput, 'startDate' | 'endDate'> & { createdByAi?: boolean };
@@ -42,4 +59,5 @@ export interface SampleTrip {
   costLines: { label: string; amountMinor: number; dayIndex?: number }[];
   todos: CreateFields<'todos'>[];
   phrases: CreateFields<'phrases'>[];
+  album: SampleAlbumEntry[];
 }

@@ -1,8 +1,10 @@
-import { ConfigError, type PhotoStorageConfig } from '../config.js';
+import type { PhotoStorageConfig } from '../config.js';
 import { createDiskPhotoStorage } from './diskPhotoStorage.js';
 import type { PhotoStorage } from './photoStorage.js';
+import { createS3Client, createS3PhotoStorage } from './s3PhotoStorage.js';
 
 export function createPhotoStorage(config: PhotoStorageConfig): PhotoStorage {
-  if (config.type === 's3') throw new ConfigError('S3_ENDPOINT is not supported; set PHOTO_DIRECTORY');
-  return createDiskPhotoStorage(config.directory);
+  return config.type === 's3'
+    ? createS3PhotoStorage(createS3Client(config), config.bucket)
+    : createDiskPhotoStorage(config.directory);
 }

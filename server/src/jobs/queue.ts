@@ -3,6 +3,7 @@ import type { QueryExecutor } from '../db/database.js';
 
 /** The payload of every background job, by job name. Payloads hold IDs, never users' text. */
 export interface JobPayloads {
+  deleteExpiredData: object;
   sendPush: { notificationId: string };
   deletePhotoFiles: { photos: { tripId: string; id: string }[] };
 }

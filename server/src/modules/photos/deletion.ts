@@ -1,5 +1,5 @@
-import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
+import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
+import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { albumEntries, items } from '../../db/schema/records.js';
 import { trips } from '../../db/schema/trips.js';
@@ -30,6 +30,19 @@ async function clearCoverPhotos(transaction: Transaction, condition: SQL | undef
     .where(and(eq(photos.tripId, trips.id), eq(photos.id, trips.coverPhotoId), condition));
 }
 
+/** Matches the photos that an item or an album entry names. */
+export function isShownInRecord(executor: QueryExecutor): SQL {
+  const referringEntries = executor
+    .select()
+    .from(albumEntries)
+    .where(and(eq(albumEntries.tripId, photos.tripId), eq(albumEntries.photoId, photos.id)));
+  const referringItems = executor
+    .select()
+    .from(items)
+    .where(and(eq(items.tripId, photos.tripId), sql`${photos.id} = any(${items.photoIds})`));
+  return sql`(${exists(referringEntries)} or ${exists(referringItems)})`;
+}
+
 /** Deletes the photos of the album entries that `changes` deleted, unless an item or another entry shows them. */
 export async function deleteAlbumPhotos(
   { transaction, trip }: TripWrite,
@@ -40,21 +53,11 @@ export async function deleteAlbumPhotos(
   );
   if (photoIds.length === 0) return;
 
-  const referringEntries = transaction
-    .select()
-    .from(albumEntries)
-    .where(and(eq(albumEntries.tripId, trip.id), eq(albumEntries.photoId, photos.id)));
-  const referringItems = transaction
-    .select()
-    .from(items)
-    .where(and(eq(items.tripId, trip.id), sql`${photos.id} = any(${items.photoIds})`));
   const isUnused = and(
     eq(photos.tripId, trip.id),
     inArray(photos.id, photoIds),
-    notExists(referringEntries),
-    notExists(referringItems),
+    not(isShownInRecord(transaction)),
   );
-
   await clearCoverPhotos(transaction, isUnused);
   await deletePhotos(transaction, isUnused);
 }
