@@ -108,7 +108,6 @@ export function buildOption(overrides: Partial<Option> & Pick<Option, 'branchId'
 export function buildCostLine(overrides: Partial<CostLine> = {}): CostLine {
   return {
     ...buildRecordBase(),
-    itemId: null,
     label: 'Insurance',
     date: null,
     amountMinor: null,

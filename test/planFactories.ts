@@ -50,7 +50,9 @@ export function buildPlanSnapshot(nodeSpecs: NodeSpec[], overrides: Partial<Trip
     const optionId = option.id;
     if (isChosen) branch.chosenOptionId = optionId;
     snapshot.options.push(option);
-    snapshot.votes.push(...voterIds.map((userId) => ({ branchId: branch.id, optionId, userId })));
+    snapshot.votes.push(
+      ...voterIds.map((userId) => ({ tripId: branch.tripId, branchId: branch.id, optionId, userId })),
+    );
     items.forEach((item, itemIndex) => {
       snapshot.items.push(
         buildItem({ optionId, day: branch.day, sortIndex: toSortIndex(itemIndex), ...item }),
