@@ -130,7 +130,7 @@ const OPERATIONS = {
       timeline,
       { day: day.date, label: text, kind: 'meal', startTime: pick(START_TIMES), options },
       createId,
-    );
+    ).changes;
   },
   renameBranch: ({ branch, text }) => branch && renameBranch(branch.branch, text),
   flattenBranch: ({ timeline, choice }) => choice && flattenBranch(timeline, choice),

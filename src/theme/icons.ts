@@ -27,4 +27,11 @@ export const tagStyles: Record<OptionTag, CategoryStyle> = {
   quiet: { icon: 'leaf', color: '#B45309' },
 };
 
+/** The plans that "Switch plan" offers. */
+export const planStyles = {
+  ...tagStyles,
+  cheapest: { icon: 'tag-arrow-down', color: '#047857' },
+  mostVoted: { icon: 'heart', color: '#BE123C' },
+} satisfies Record<string, CategoryStyle>;
+
 export const doneStyle: CategoryStyle = { icon: 'check-bold', color: '#047857' };

@@ -82,7 +82,7 @@ describe('addDecision', () => {
   const evening = buildPlan([{ title: 'Show', ...buildTimes('21:00') }]);
 
   it('creates an undecided branch with one item per option', () => {
-    expect(applyEdit(evening, addDecision(evening, decision, randomUUID)).branches[0]).toMatchObject({
+    expect(applyEdit(evening, addDecision(evening, decision, randomUUID).changes).branches[0]).toMatchObject({
       chosenOption: null,
       options: [
         { option: { name: 'Ramen' }, items: [{ title: 'Ramen', kind: 'meal', costMinor: 1200 }] },
@@ -92,7 +92,7 @@ describe('addDecision', () => {
   });
 
   it('puts a decision with a time at its chronological position', () => {
-    const changes = addDecision(evening, { ...decision, startTime: '19:00' }, randomUUID);
+    const changes = addDecision(evening, { ...decision, startTime: '19:00' }, randomUUID).changes;
 
     expect(listDayTitles(applyEdit(evening, changes))).toEqual(['Dinner', 'Show']);
   });

@@ -15,6 +15,9 @@ export type MakeBranchDisabledReason = 'emptySelection' | 'notOnMainLine' | 'dif
 export interface CreatedBranch {
   changes: RecordChange[];
   branchId: string;
+}
+
+export interface CreatedBranchFromItems extends CreatedBranch {
   /** Option B, which the user fills next. */
   emptyOptionId: string;
 }
@@ -73,7 +76,7 @@ export function createBranchFromItems(
   timeline: Timeline,
   { itemIds, label, tags }: BranchFromItems,
   createId: CreateId,
-): CreatedBranch {
+): CreatedBranchFromItems {
   const range = findSelectedRange(timeline, itemIds);
   if (typeof range === 'string')
     throw new Error(`itemIds (${itemIds.join()}) cannot form a branch: ${range}`);
@@ -106,7 +109,7 @@ export function createBranchFromItems(
 }
 
 /** Makes the main-line `item` the main plan of a new branch, beside an empty backup. */
-export function addBackup(timeline: Timeline, item: Item, createId: CreateId): CreatedBranch {
+export function addBackup(timeline: Timeline, item: Item, createId: CreateId): CreatedBranchFromItems {
   return createBranchFromItems(
     timeline,
     { itemIds: [item.id], label: item.title, tags: ['main', 'backup'] },
@@ -115,7 +118,7 @@ export function addBackup(timeline: Timeline, item: Item, createId: CreateId): C
 }
 
 /** Creates an undecided branch. Each option gets one item of the same name, which holds its price. */
-export function addDecision(timeline: Timeline, decision: NewDecision, createId: CreateId): RecordChange[] {
+export function addDecision(timeline: Timeline, decision: NewDecision, createId: CreateId): CreatedBranch {
   const { day, label, kind, startTime } = decision;
   const timeZone = getDefaultTimeZone(timeline, { day, optionId: null });
   const startAt = startTime === null ? null : toInstant({ date: day, time: startTime }, timeZone);
@@ -140,9 +143,11 @@ export function addDecision(timeline: Timeline, decision: NewDecision, createId:
       buildCreateChange('items', createId(), { ...itemFields, optionId, title: name, costMinor }),
     ];
   });
-  return [
-    buildCreateChange('branches', branchId, { label, day, sortIndex, chosenOptionId: null }),
-    ...optionChanges,
-    ...siblingChanges,
-  ];
+  const branchChange = buildCreateChange('branches', branchId, {
+    label,
+    day,
+    sortIndex,
+    chosenOptionId: null,
+  });
+  return { changes: [branchChange, ...optionChanges, ...siblingChanges], branchId };
 }

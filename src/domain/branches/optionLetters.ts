@@ -1,12 +1,12 @@
-const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+export const OPTION_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 /** An option that the user has not named has its letter as its name. */
 export function isLetterName(name: string): boolean {
-  return LETTERS.includes(name);
+  return OPTION_LETTERS.includes(name);
 }
 
 export function getFirstUnusedLetter(usedLetters: string[]): string {
-  const letter = LETTERS.find((candidate) => !usedLetters.includes(candidate));
+  const letter = OPTION_LETTERS.find((candidate) => !usedLetters.includes(candidate));
   if (!letter) throw new RangeError(`usedLetters (${usedLetters.join()}) contains every letter`);
   return letter;
 }

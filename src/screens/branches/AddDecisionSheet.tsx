@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ItemKind } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { Chip } from '@/components/core/Chip';
+import { ChipRow } from '@/components/core/ChipRow';
+import { TextField } from '@/components/core/TextField';
+import { Sheet } from '@/components/feedback/Sheet';
+import { useForm } from '@/components/fields/useForm';
+import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { addDecision } from '@/domain/branches/createBranches';
+import type { Timeline } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { useServices } from '@/services/ServicesContext';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { kindStyles } from '@/theme/icons';
+
+import { DecisionForm, getDefaultLabel, toNewDecision } from './addDecision/DecisionForm';
+import { DecisionOptionFields } from './addDecision/DecisionOptionFields';
+import { DecisionTimeField } from './addDecision/DecisionTimeField';
+import { DayChip } from './DayChip';
+import { createBlankOption } from './PricedOptionForm';
+
+const INITIAL_OPTION_COUNT = 3;
+const KINDS: ItemKind[] = ['meal', 'sight', 'stay', 'transport', 'other'];
+
+interface AddDecisionSheetProps {
+  timeline: Timeline;
+  /** The date that the sheet starts with. */
+  day: string;
+  onAdded?: (branch: { date: string; nodeId: string }) => void;
+  onClose: () => void;
+}
+
+export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisionSheetProps): ReactElement {
+  const { t } = useTranslation(['branches', 'common']);
+  const { trip } = timeline.snapshot;
+  const { createId } = useServices();
+  const styles = useStyles();
+  const money = useMoneyFormatter(trip.currency);
+  const applyEdit = useUndoableEdit(trip.id);
+  const confirmDiscard = useConfirmDiscard();
+
+  const form = useForm({
+    formClass: DecisionForm,
+    initialValues: {
+      ...new DecisionForm(),
+      day,
+      options: range(INITIAL_OPTION_COUNT).map(() => createBlankOption(money)),
+    },
+    onSubmit(values) {
+      const { changes, branchId } = addDecision(timeline, toNewDecision(values), createId);
+      if (!applyEdit(changes, t('toasts.decisionAdded'))) return;
+      onClose();
+      onAdded?.({ date: values.day, nodeId: branchId });
+    },
+  });
+
+  async function requestClose(): Promise<void> {
+    const { label, options } = form.values;
+    const hasText = label !== '' || options.some(({ name, price }) => name !== '' || price !== '');
+    if (!hasText || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t('addDecision.title')}
+      headerAccessory={<DayChip trip={trip} {...form.bindValue('day')} />}
+      footer={<Button label={t('addDecision.submit')} icon="source-branch" onPress={form.submitForm} />}
+      onClose={requestClose}
+    >
+      <ChipRow isScrollable role="radiogroup" aria-label={t('addDecision.kind')} style={styles.kinds}>
+        {KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={t(`common:kinds.${kind}`)}
+            icon={kindStyles[kind].icon}
+            isSelected={kind === form.values.kind}
+            onPress={() => void form.setFieldValue('kind', kind)}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.row}>
+        <TextField
+          label={t('addDecision.label')}
+          placeholder={getDefaultLabel(form.values.kind)}
+          style={styles.label}
+          {...form.bindText('label')}
+        />
+        <View style={styles.time}>
+          <DecisionTimeField {...form.bindValue('startTime')} />
+        </View>
+      </View>
+      <DecisionOptionFields form={form} money={money} />
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  kinds: { marginHorizontal: -spacing.gutter },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  label: { flex: 1 },
+  time: { width: '38%' },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/core/Text';
+import type { TimelineOption } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+
+interface OptionCostProps {
+  option: TimelineOption;
+  currency: string;
+}
+
+/** An option's cost at the end of a row, with a note if that cost is incomplete. */
+export function OptionCost({ option, currency }: OptionCostProps): ReactElement {
+  const { t } = useTranslation('branches');
+  const { formatAmount } = useMoneyFormatter(currency);
+  const isEmpty = option.items.length === 0;
+  return (
+    <View>
+      <Text weight="semibold" color={isEmpty ? 'textMuted' : 'text'} align="right" isTabular>
+        {isEmpty ? t('emptyOption') : formatAmount(option.costMinor)}
+      </Text>
+      {option.missingCount > 0 && (
+        <Text variant="caption" color="warning" align="right">
+          {t('missingAmounts', { count: option.missingCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
