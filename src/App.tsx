@@ -19,13 +19,18 @@ import { fontAssets } from '@/theme/fontAssets';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
+  function handleError(error: Error): void {
+    services.crashReporter.reportError(error);
+    hideSplashScreen();
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
-              <ErrorBoundary onError={() => hideSplashScreen()}>
+              <ErrorBoundary onError={handleError}>
                 <StateProvider>
                   <ThemedApp />
                 </StateProvider>

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Branch, CostLine, Item, Member, Option, Trip, TripSnapshot, User } from '@/api/types';
+import type {
+  Branch,
+  CostLine,
+  Invite,
+  Item,
+  Member,
+  Notification,
+  Option,
+  Trip,
+  TripSnapshot,
+  User,
+} from '@/api/types';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const TRIP_ID = '00000000-0000-4000-8000-000000000002';
@@ -53,6 +64,37 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     role: 'owner',
     joinedAt: '2027-03-01T00:00:00.000Z',
     displayName: 'Mia',
+    ...overrides,
+  };
+}
+
+export function buildInvite({ code = 'K7QM2XHD', ...overrides }: Partial<Invite> = {}): Invite {
+  return {
+    code,
+    url: `https://api.branchline.test/join/${code}`,
+    tripId: TRIP_ID,
+    createdBy: OTHER_USER_ID,
+    platform: 'ios',
+    expiresAt: '2027-03-31T10:00:00.000Z',
+    usedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides: Partial<Notification> = {}): Notification {
+  return {
+    id: randomUUID(),
+    userId: USER_ID,
+    tripId: TRIP_ID,
+    tripTitle: 'Berlin in spring',
+    actorId: OTHER_USER_ID,
+    actorName: 'Jonas',
+    type: 'member_joined',
+    targetType: 'member',
+    targetId: OTHER_USER_ID,
+    text: 'Jonas joined the trip',
+    read: false,
+    createdAt: '2027-03-24T09:00:00.000Z',
     ...overrides,
   };
 }

@@ -2,12 +2,14 @@ import { clipboard } from '@/services/expo/clipboard';
 import { readDeviceLocale } from '@/services/expo/deviceLocale';
 import type { DeviceServices } from '@/services/types';
 
+import { appLinks } from './appLinks';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { readDeviceSettings } from './deviceSettings';
 import { links } from './links';
 import { createApiConnection, createNetworkMonitor } from './network';
 import { createPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
+import { createPushService } from './push';
 import { createKeyValueStore, createTokenStore } from './storage';
 
 /** Returns the services of the simulated phone `deviceId`. Each ID has storage of its own. */
@@ -22,6 +24,9 @@ export function createBrowserServices(deviceId: string): DeviceServices {
     keyValueStore: createKeyValueStore(deviceId),
     network: createNetworkMonitor(deviceId),
     links,
+    appLinks,
+    push: createPushService(deviceId),
+    crashReporter: { reportError: (error) => window.reportError(error) },
     clipboard,
     photoFiles: createPhotoFiles(deviceId),
     photoPicker: createPhotoPicker(deviceId),

@@ -9,6 +9,7 @@ export const limits = {
   costLinesPerTrip: 2_000,
   todosPerTrip: 2_000,
   phrasesPerTrip: 2_000,
+  membersPerTrip: 50,
   optionsPerBranch: 12,
   linksPerItem: 20,
   photosPerItem: 20,

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 
+import { useStoreInviteLinks } from '@/screens/members/useInviteLinks';
 import { useAuthState } from '@/state/auth';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
@@ -12,6 +13,7 @@ import { RootNavigator } from './RootNavigator';
 export function AppNavigation(): ReactElement {
   const theme = useNavigationTheme();
   const { user } = useAuthState();
+  useStoreInviteLinks();
 
   useEffect(() => {
     // The window shows behind screens during transitions.

@@ -3,10 +3,15 @@ import type { ReactElement } from 'react';
 
 import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
+import { MembersScreen } from '@/screens/members/MembersScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TripEditorScreen } from '@/screens/tripEditor/TripEditorScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { useAuthState } from '@/state/auth';
 
+import { renderHomeLayout } from './renderHomeLayout';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TripTabs } from './TripTabs';
 import type { RootStackParamList } from './types';
@@ -22,7 +27,11 @@ export function RootNavigator(): ReactElement {
       {user?.displayName === '' && <Stack.Screen name="DisplayName" component={DisplayNameScreen} />}
       {user && user.displayName !== '' && (
         <Stack.Group>
-          <Stack.Screen name="Trips" component={TripsScreen} />
+          <Stack.Screen name="Trips" component={TripsScreen} layout={renderHomeLayout} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="JoinTrip" component={JoinTripScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TripEditor" component={TripEditorScreen} />
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
         </Stack.Group>

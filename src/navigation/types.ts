@@ -35,6 +35,7 @@ export type RootStackParamList = {
   Decisions: { tripId: string };
 
   AiDraft: undefined;
+  AiDraftJob: { jobId: string };
 
   Members: { tripId: string };
   JoinTrip: { code?: string } | undefined;

@@ -1,7 +1,10 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { AppLinks } from './appLinks';
+import type { CrashReporter } from './crashReporter';
 import type { PhotoFiles, PhotoPicker } from './photos';
+import type { PushService } from './push';
 
 export interface ApiConnection {
   baseUrl: string;
@@ -70,6 +73,9 @@ export interface DeviceServices {
   keyValueStore: KeyValueStore;
   network: NetworkMonitor;
   links: LinkOpener;
+  appLinks: AppLinks;
+  push: PushService;
+  crashReporter: CrashReporter;
   clipboard: Clipboard;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;

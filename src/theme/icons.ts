@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import type { ItemKind, OptionTag } from '@/api/types';
+import type { ItemKind, Notification, OptionTag } from '@/api/types';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -35,3 +35,14 @@ export const planStyles = {
 } satisfies Record<string, CategoryStyle>;
 
 export const doneStyle: CategoryStyle = { icon: 'check-bold', color: '#047857' };
+
+export const notificationStyles: Record<Notification['type'], CategoryStyle> = {
+  member_joined: { icon: 'account-plus', color: '#7C3AED' },
+  plan_changed: { icon: 'pencil', color: '#2563EB' },
+  option_chosen: { icon: 'check-bold', color: '#047857' },
+  vote_cast: { icon: 'heart', color: '#E11D48' },
+  photo_added: { icon: 'image', color: '#0E7490' },
+  comment_added: { icon: 'comment', color: '#B45309' },
+  draft_ready: { icon: 'creation', color: '#2563EB' },
+  draft_failed: { icon: 'alert', color: '#B91C1C' },
+};

@@ -1,4 +1,4 @@
-import type { Member, TripSnapshot, User, Vote } from '@/api/types';
+import type { Invite, Member, Notification, TripSnapshot, User, Vote } from '@/api/types';
 import type { RecordByResource, Resource } from '@/domain/changes/types';
 
 import { HttpError } from './HttpError';
@@ -9,6 +9,8 @@ export interface Database extends RecordTables {
   users: User[];
   sessions: { token: string; userId: string; platform: 'ios' | 'android' }[];
   members: Member[];
+  invites: Invite[];
+  notifications: Notification[];
   votes: Vote[];
   photos: { id: string; tripId: string; authorId: string }[];
 }
@@ -19,6 +21,8 @@ export function createDatabase(): Database {
     sessions: [],
     trips: [],
     members: [],
+    invites: [],
+    notifications: [],
     items: [],
     branches: [],
     options: [],

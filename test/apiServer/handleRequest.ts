@@ -5,6 +5,8 @@ import type { Route, RouteContext } from './defineRoute';
 import { HttpError } from './HttpError';
 import { albumRoutes } from './routes/album';
 import { authRoutes } from './routes/auth';
+import { memberRoutes } from './routes/members';
+import { notificationRoutes } from './routes/notifications';
 import { photoRoutes } from './routes/photos';
 import { phraseRoutes } from './routes/phrases';
 import { recordRoutes } from './routes/records';
@@ -15,6 +17,8 @@ const routes: Route[] = [
   // One line per route group.
   ...albumRoutes,
   ...authRoutes,
+  ...memberRoutes,
+  ...notificationRoutes,
   ...photoRoutes,
   ...phraseRoutes,
   ...recordRoutes,

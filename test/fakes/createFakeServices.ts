@@ -5,9 +5,11 @@ import { Platform } from 'react-native';
 
 import type { DeviceServices } from '@/services/types';
 
+import { createFakeAppLinks } from './appLinks';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createFakeNetwork } from './network';
 import { createFakePhotoFiles, createFakePhotoPicker } from './photos';
+import { createFakePush } from './push';
 import { createFakeKeyValueStore, createFakeTokenStore } from './storage';
 
 /** Twelve days before the first day of the trip in test/factories.ts. */
@@ -34,6 +36,9 @@ export function createFakeServices(adapter: AxiosAdapter) {
       openExternalUrl: jest.fn(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
     },
+    appLinks: createFakeAppLinks(),
+    push: createFakePush(),
+    crashReporter: { reportError: jest.fn() },
     clipboard: { copyText: jest.fn(async () => {}) },
     photoFiles: createFakePhotoFiles(),
     photoPicker: createFakePhotoPicker(),

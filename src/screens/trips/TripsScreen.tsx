@@ -12,6 +12,7 @@ import { useTrips } from '@/state/trips';
 import { DraftWithAiButton, NewTripButton } from './CreateTripButtons';
 import { TripList } from './TripList';
 import { TripsEmptyState } from './TripsEmptyState';
+import { TripsHeaderActions } from './TripsHeaderActions';
 import { TripsSkeleton } from './TripsSkeleton';
 
 export function TripsScreen(): ReactElement {
@@ -21,7 +22,7 @@ export function TripsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} leading="none" />
+      <ScreenHeader title={t('title')} leading="none" actions={<TripsHeaderActions />} />
       <SyncBanner />
       {status === 'loading' && <TripsSkeleton />}
       {(status === 'error' || status === 'offline') && (

@@ -3,13 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { DeviceServices } from '../types';
+import { appLinks } from './appLinks';
 import { clipboard } from './clipboard';
+import { createCrashReporter } from './crashReporter';
 import { readDeviceLocale } from './deviceLocale';
 import { links } from './links';
 import { NativeTimePicker } from './NativeTimePicker';
 import { network } from './network';
 import { createPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { createPushService } from './push';
 import { tokenStore } from './tokenStore';
 
 export function createDeviceServices(): DeviceServices {
@@ -26,6 +29,9 @@ export function createDeviceServices(): DeviceServices {
     keyValueStore: AsyncStorage,
     network,
     links,
+    appLinks,
+    push: createPushService(),
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     clipboard,
     photoFiles: createPhotoFiles(),
     photoPicker,

@@ -15,6 +15,7 @@ export interface PreferenceValues {
   hasSeenAiNotice: boolean;
   /** The code of an invite link that was opened before sign-in. */
   pendingInviteCode: string | null;
+  sentInviteCodes: string[];
   pickerTarget: PickerTarget | null;
 }
 
@@ -22,6 +23,7 @@ const DEFAULT_VALUES: PreferenceValues = {
   appearance: 'system',
   hasSeenAiNotice: false,
   pendingInviteCode: null,
+  sentInviteCodes: [],
   pickerTarget: null,
 };
 

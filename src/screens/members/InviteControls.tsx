@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import type { TripSnapshot } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { useToast } from '@/components/feedback/useToast';
+import { formatDate } from '@/domain/time/formatDates';
+import { toLocalDateTime } from '@/domain/time/localTimes';
+import { useServices } from '@/services/ServicesContext';
+import { useInvite } from '@/state/members';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { InviteCodeBox } from './InviteCodeBox';
+import { useSendInvite } from './useSendInvite';
+
+export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'members'>): ReactElement {
+  const { t } = useTranslation(['members', 'common']);
+  const styles = useStyles();
+  const { locale, platform } = useServices();
+  const showToast = useToast();
+  const { invite, status, refresh, createNewInvite, isCreating } = useInvite(trip.id, members);
+  const { sentCodes, shareInvite, copyInvite } = useSendInvite(trip);
+
+  if (status === 'error') {
+    return (
+      <Banner
+        tone="danger"
+        message={t('invite.failed')}
+        action={{ label: t('common:retry'), onPress: refresh }}
+      />
+    );
+  }
+
+  // A code admits one person, so sharing again takes a new one.
+  const isSent = invite !== undefined && sentCodes.includes(invite.code);
+  const shareLabel = t(isSent ? 'invite.shareAnother' : 'invite.share');
+  const expiryDate = invite && formatDate(toLocalDateTime(invite.expiresAt, locale.timeZone).date);
+
+  function showError(error: unknown): void {
+    showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+  }
+
+  async function shareUnsentInvite(): Promise<void> {
+    await shareInvite(invite && !isSent ? invite : await createNewInvite());
+  }
+
+  return (
+    <>
+      <InviteCodeBox invite={invite} isOffline={status === 'offline'} onCopy={copyInvite} />
+      <Text variant="footnote" color="textMuted">
+        {t(isSent ? 'invite.sent' : `invite.audience.${platform}`)}{' '}
+        {expiryDate && t('invite.expiry', { date: expiryDate })}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          variant="outlined"
+          label={t('invite.newCode')}
+          isDisabled={!invite || isCreating}
+          onPress={() => createNewInvite().catch(showError)}
+          style={styles.secondaryAction}
+        />
+        <Button
+          icon={platform === 'ios' ? 'export-variant' : 'share-variant'}
+          label={status === 'offline' ? t('common:offline') : shareLabel}
+          isDisabled={!invite || isCreating}
+          onPress={() => shareUnsentInvite().catch(showError)}
+          style={styles.primaryAction}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  secondaryAction: { flexGrow: 1 },
+  primaryAction: { flexGrow: 6 },
+}));

@@ -1,0 +1,79 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Notification } from '@/api/types';
+import { Avatar } from '@/components/core/Avatar';
+import { IconTile } from '@/components/core/IconTile';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { useServices } from '@/services/ServicesContext';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { notificationStyles } from '@/theme/icons';
+
+const AVATAR_SIZE = 40;
+
+interface NotificationRowProps {
+  notification: Notification;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles();
+  const { locale } = useServices();
+  const { formatTime } = useTimeFormatter();
+
+  const { text, read, type, actorId, actorName, tripTitle, createdAt } = notification;
+  const details = compact([tripTitle, formatTime(createdAt, locale.timeZone)]);
+
+  return (
+    <Touchable
+      aria-label={compact([!read && t('unread'), text, ...details]).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {actorId ? (
+        <View>
+          <Avatar userId={actorId} displayName={actorName ?? ''} size={AVATAR_SIZE} />
+          <View style={styles.typeBadge}>
+            <IconTile {...notificationStyles[type]} shape="circle" size={20} />
+          </View>
+        </View>
+      ) : (
+        <IconTile {...notificationStyles[type]} shape="circle" size={AVATAR_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <Text weight={read ? 'regular' : 'semibold'} numberOfLines={3}>
+          {text}
+        </Text>
+        <Text variant="footnote" color="textMuted" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
+      </View>
+      {!read && <View style={styles.unreadDot} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  typeBadge: {
+    position: 'absolute',
+    right: -7,
+    bottom: -5,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errorMessage';
+import { Button } from '@/components/core/Button';
+import { TextField } from '@/components/core/TextField';
+import { Sheet } from '@/components/feedback/Sheet';
+import { useForm } from '@/components/fields/useForm';
+import { DisplayNameForm } from '@/screens/auth/authForms';
+import { useAuth, useCurrentUser } from '@/state/auth';
+import { useIsOnline } from '@/state/connectivity';
+
+export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const { updateProfile } = useAuth();
+
+  const form = useForm({
+    formClass: DisplayNameForm,
+    initialValues: { displayName: user.displayName },
+    async onSubmit({ displayName }) {
+      try {
+        await updateProfile({ displayName });
+        onClose();
+      } catch (error) {
+        form.setFieldError('displayName', getErrorMessage(error));
+      }
+    },
+  });
+
+  return (
+    <Sheet
+      isVisible
+      title={t('displayName.title')}
+      footer={
+        <Button
+          label={t(isOnline ? 'common:save' : 'common:offline')}
+          isDisabled={!isOnline}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+      onClose={onClose}
+    >
+      <TextField
+        label={t('displayName.label')}
+        hint={t('displayName.hint')}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+        {...form.bindText('displayName')}
+      />
+    </Sheet>
+  );
+}
