@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { useOpenTrip } from '@/state/tripSnapshot';
 
 import { renderScreenLayout } from './renderScreenLayout';
@@ -22,7 +23,7 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
         screenLayout={renderScreenLayout}
         tabBar={(tabBarProps) => <TripTabBar {...tabBarProps} />}
       >
-        {null}
+        <Tab.Screen name="Timeline" component={TimelineScreen} />
       </Tab.Navigator>
     </TripIdContext>
   );

@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { useScrollOffset, type SharedValue } from 'react-native-reanimated';
+
+import type { Timeline, TimelineDay } from '@/domain/timeline/types';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/useTheme';
+
+import { DaySection } from './DaySection';
+import { isFirstOutsideDay } from './displayOrder';
+import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
+import { UpNextCard } from './rows/UpNextCard';
+import type { DispatchCommand } from './types';
+import type { DayScroll } from './useDayScroll';
+import { useMoveNode } from './useMoveNode';
+import { useTimelineTrip } from './useTimelineTrip';
+
+interface DayListProps {
+  timeline: Timeline;
+  days: TimelineDay[];
+  today: string;
+  selectedItemIds: string[] | null;
+  dayScroll: DayScroll;
+  /** Receives the scroll offset on the UI thread. */
+  scrollOffset: SharedValue<number>;
+  /** The height of the list's top that the expanded hero covers. */
+  topInset: number;
+  dispatch: DispatchCommand;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function DayList({
+  timeline,
+  days,
+  today,
+  selectedItemIds,
+  dayScroll,
+  scrollOffset,
+  topInset,
+  dispatch,
+  onRefresh,
+}: DayListProps): ReactElement {
+  const { activeDate, focus, scrollViewRef, attachList, markListLoaded, updateActiveDate, revealRow } =
+    dayScroll;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const trip = useTimelineTrip(timeline.snapshot);
+  const moveNode = useMoveNode(timeline);
+  const [initialIndex] = useState(() => days.findIndex((day) => day.date === activeDate));
+  const [listHeight, setListHeight] = useState(0);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useScrollOffset(scrollViewRef, scrollOffset);
+
+  function refreshTrip(): void {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  function renderDay(day: TimelineDay): ReactElement {
+    // The last day fills the list, so that it can scroll to the top like any other.
+    const lastDayStyle = day === days.at(-1) && [styles.lastDay, { minHeight: listHeight }];
+    return (
+      // The key prevents recycling, which would carry one day's drag state and measurements to another.
+      <View key={day.date} style={[styles.day, lastDayStyle]}>
+        {isFirstOutsideDay(days, day) && <OutsideDatesBanner />}
+        {day.date === today && <UpNextCard timeline={timeline} dispatch={dispatch} />}
+        <DaySection
+          day={day}
+          trip={trip}
+          isToday={day.date === today}
+          selectedItemIds={selectedItemIds}
+          focus={focus?.date === day.date ? focus : null}
+          scrollViewRef={scrollViewRef}
+          dispatch={dispatch}
+          onMove={moveNode}
+          revealRow={revealRow}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        ref={attachList}
+        data={days}
+        keyExtractor={(day) => day.date}
+        renderItem={({ item: day }) => renderDay(day)}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        ListHeaderComponent={<View style={{ height: topInset }} />}
+        onLoad={markListLoaded}
+        onScroll={(event) => updateActiveDate(event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        showsVerticalScrollIndicator={false}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshTrip}
+            progressViewOffset={topInset}
+            tintColor={colors.textMuted}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  container: { flex: 1 },
+  day: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  lastDay: { paddingBottom: sizes.fabClearance },
+}));

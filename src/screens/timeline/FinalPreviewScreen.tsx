@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TripSnapshot } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { ListCard } from '@/components/core/ListCard';
+import { ListRow } from '@/components/core/ListRow';
+import { Text } from '@/components/core/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Footer } from '@/components/layout/Footer';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Section } from '@/components/layout/Section';
+import type { Timeline } from '@/domain/timeline/types';
+import type { RootScreenProps } from '@/navigation/types';
+import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+import { spacing } from '@/theme/metrics';
+
+import { TripTotal } from './header/TripTotal';
+import { ReadOnlyTimeline } from './ReadOnlyTimeline';
+import { ItemCost } from './rows/ItemCost';
+
+export function FinalPreviewScreen({ route }: RootScreenProps<'FinalPreview'>): ReactElement {
+  const { t } = useTranslation('timeline');
+  return (
+    <TripPlanBoundary tripId={route.params.tripId} header={<ScreenHeader title={t('finalPreview.title')} />}>
+      {({ timeline, snapshot }) => (
+        <Screen>
+          <ScreenHeader title={t('finalPreview.title')} subtitle={snapshot.trip.title} />
+          <FinalPlan timeline={timeline} />
+        </Screen>
+      )}
+    </TripPlanBoundary>
+  );
+}
+
+function FinalPlan({ timeline }: { timeline: Timeline }): ReactElement {
+  const { t } = useTranslation('timeline');
+  const navigation = useNavigation();
+  const { snapshot, undecidedCount } = timeline;
+
+  if (timeline.days.every((day) => day.nodes.length === 0)) {
+    return (
+      <EmptyState
+        illustration="timeline"
+        title={t('finalPreview.emptyTitle')}
+        message={t('finalPreview.emptyMessage')}
+      >
+        <Button label={t('finalPreview.backToTimeline')} onPress={navigation.goBack} />
+      </EmptyState>
+    );
+  }
+
+  const undecidedBanner = (
+    <Banner
+      tone="warning"
+      icon="source-branch"
+      message={t('finalPreview.undecided', { count: undecidedCount })}
+      action={{
+        label: t('finalPreview.decide'),
+        onPress: () => navigation.navigate('Decisions', { tripId: snapshot.trip.id }),
+      }}
+    />
+  );
+  return (
+    <>
+      <ReadOnlyTimeline
+        snapshot={snapshot}
+        isFinal
+        header={undecidedCount > 0 ? undecidedBanner : undefined}
+        footer={<OtherCosts snapshot={snapshot} />}
+      />
+      <Footer>
+        <View style={styles.total}>
+          <Text variant="subheading" color="textMuted">
+            {t('finalPreview.total')}
+          </Text>
+          <TripTotal timeline={timeline} variant="title" color="text" />
+        </View>
+      </Footer>
+    </>
+  );
+}
+
+function OtherCosts({ snapshot: { costLines, trip } }: { snapshot: TripSnapshot }): ReactElement | null {
+  const { t } = useTranslation('timeline');
+  if (costLines.length === 0) return null;
+  return (
+    <Section title={t('finalPreview.otherCosts')} style={styles.otherCosts}>
+      <ListCard>
+        {costLines.map(({ id, label, amountMinor }) => (
+          <ListRow
+            key={id}
+            title={label}
+            trailing={<ItemCost costMinor={amountMinor} currency={trip.currency} />}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  otherCosts: { paddingTop: spacing.xl },
+});

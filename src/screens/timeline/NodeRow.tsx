@@ -1,0 +1,81 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Touchable } from '@/components/core/Touchable';
+import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
+
+import { BranchCard } from './branch/BranchCard';
+import { BranchHeader } from './branch/BranchHeader';
+import { ItemRow } from './rows/ItemRow';
+import type { MoveProps } from './SortableNodeList';
+import type { DispatchCommand, FocusTarget, TimelineTrip } from './types';
+
+interface NodeRowProps {
+  node: TimelineNode;
+  trip: TimelineTrip;
+  overlapByItemId: TimelineDay['overlapByItemId'];
+  /** Set only if it names this node. */
+  focus: FocusTarget | null;
+  moveProps: MoveProps;
+  dispatch: DispatchCommand;
+  revealRow: (row: View) => void;
+}
+
+/** A draggable item or branch. */
+export function NodeRow({
+  node,
+  trip,
+  overlapByItemId,
+  focus,
+  moveProps,
+  dispatch,
+  revealRow,
+}: NodeRowProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const rowRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (focus && rowRef.current) revealRow(rowRef.current);
+  }, [focus, revealRow]);
+
+  return (
+    <View ref={rowRef} collapsable={false}>
+      {node.type === 'item' ? (
+        <Sortable.Handle>
+          <ItemRow
+            item={node.item}
+            trip={trip}
+            overlappedItem={overlapByItemId[node.id]}
+            isFocused={focus !== null}
+            moveProps={moveProps}
+            dispatch={dispatch}
+          />
+        </Sortable.Handle>
+      ) : (
+        <BranchCard
+          node={node}
+          trip={trip}
+          overlapByItemId={overlapByItemId}
+          focus={focus}
+          dispatch={dispatch}
+          header={
+            <Sortable.Handle>
+              <Touchable
+                aria-label={t('actionsFor', { title: node.branch.label })}
+                accessibilityHint={node.chosenOption ? undefined : t('branch.undecided')}
+                onPress={() =>
+                  dispatch({ type: 'openSheet', sheet: { type: 'branchMenu', branchId: node.id } })
+                }
+                {...moveProps}
+              >
+                <BranchHeader node={node} hasMenuIcon />
+              </Touchable>
+            </Sortable.Handle>
+          }
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import type { TripSnapshot } from '@/api/types';
+import { Card } from '@/components/core/Card';
+import { KindIcon } from '@/components/core/KindIcon';
+import { Text } from '@/components/core/Text';
+import { buildTimeline } from '@/domain/timeline/buildTimeline';
+import { resolveFinalPlan } from '@/domain/timeline/finalPlan';
+import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { BranchCard } from './branch/BranchCard';
+import { UndecidedBranchRow } from './branch/UndecidedBranchRow';
+import { isFirstOutsideDay, sortDaysForDisplay } from './displayOrder';
+import { DayHeader } from './rows/DayHeader';
+import { ItemSummary } from './rows/ItemSummary';
+import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
+import { Rail, RAIL_ICON_SIZE, RailRow } from './rows/Rail';
+import { StayRow } from './rows/StayRow';
+import { useTimelineTrip } from './useTimelineTrip';
+
+interface ReadOnlyTimelineProps {
+  snapshot: TripSnapshot;
+  /** Replaces each decided branch with the items of its chosen option. */
+  isFinal?: boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** A scrolling list of any snapshot's days in the timeline layout, with no way to edit them. */
+export function ReadOnlyTimeline({
+  snapshot,
+  isFinal = false,
+  header,
+  footer,
+}: ReadOnlyTimelineProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  const trip = useTimelineTrip(snapshot);
+  const days = useMemo(() => {
+    const timeline = buildTimeline(snapshot);
+    return sortDaysForDisplay(isFinal ? resolveFinalPlan(timeline) : timeline.days);
+  }, [snapshot, isFinal]);
+
+  function renderNode(node: TimelineNode, { overlapByItemId }: TimelineDay): ReactElement {
+    if (node.type === 'item') {
+      return (
+        <RailRow key={node.id} icon={<KindIcon kind={node.item.kind} size={RAIL_ICON_SIZE} shape="circle" />}>
+          <Card accessible isPadded={false}>
+            <ItemSummary item={node.item} trip={trip} overlappedItem={overlapByItemId[node.id]} />
+          </Card>
+        </RailRow>
+      );
+    }
+    if (isFinal) return <UndecidedBranchRow key={node.id} node={node} currency={trip.currency} />;
+    return <BranchCard key={node.id} node={node} trip={trip} overlapByItemId={overlapByItemId} />;
+  }
+
+  function renderDay(day: TimelineDay): ReactElement {
+    const rows = [
+      ...day.stays.map((stay) => <StayRow key={stay.item.id} stay={stay} />),
+      ...day.nodes.map((node) => renderNode(node, day)),
+    ];
+    return (
+      <View style={styles.day}>
+        {isFirstOutsideDay(days, day) && <OutsideDatesBanner />}
+        <DayHeader day={day} currency={trip.currency} />
+        <Rail>{rows.slice(0, -1)}</Rail>
+        {rows.at(-1) ?? <Text color="textMuted">{t('day.free')}</Text>}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={days}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item: day }) => renderDay(day)}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  day: { paddingTop: spacing.sm },
+}));

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AccessibilityProps, ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { playLightHaptic, playSelectionHaptic } from '@/components/core/haptics';
+import { IsGestureActiveContext } from '@/components/core/Touchable';
+import { useGestureGuard } from '@/components/core/useGestureGuard';
+import type { TimelineNode } from '@/domain/timeline/types';
+import { durationsMs } from '@/theme/metrics';
+
+import { TimeConflictSheet } from './sheets/TimeConflictSheet';
+import type { MoveNode, PendingMove } from './useMoveNode';
+
+const LONG_PRESS_DELAY_MS = 350;
+
+/** The screen reader actions that stand in for dragging. Spread them on the row's main control. */
+export type MoveProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+
+interface SortableNodeListProps {
+  nodes: TimelineNode[];
+  /** Must wrap the part of the row that starts a drag in `Sortable.Handle`. */
+  renderNode: (node: TimelineNode, options: { moveProps: MoveProps }) => ReactElement;
+  onMove: MoveNode;
+  /** The container to scroll when a row is dragged to its edge. */
+  scrollableRef?: AnimatedRef<ScrollView>;
+}
+
+/** Reorders rows by long press and drag, and asks what to do if a drop contradicts a row's time. */
+export function SortableNodeList({
+  nodes,
+  renderNode,
+  onMove,
+  scrollableRef,
+}: SortableNodeListProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const { isGestureActive, beginGesture, endGesture } = useGestureGuard();
+  // The grid keeps the dropped order until its data changes, so Cancel needs data to change back from.
+  const [pendingDrop, setPendingDrop] = useState<{ move: PendingMove; droppedNodes: TimelineNode[] } | null>(
+    null,
+  );
+
+  function moveNode(node: TimelineNode | undefined, toIndex: number, droppedNodes: TimelineNode[]): void {
+    const move = node && onMove(node, toIndex);
+    if (move) setPendingDrop({ move, droppedNodes });
+  }
+
+  function getMoveProps(node: TimelineNode, index: number): MoveProps {
+    return {
+      accessibilityActions: [
+        ...(index > 0 ? [{ name: 'moveUp', label: t('move.up') }] : []),
+        ...(index < nodes.length - 1 ? [{ name: 'moveDown', label: t('move.down') }] : []),
+      ],
+      onAccessibilityAction: ({ nativeEvent }) =>
+        moveNode(node, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1), nodes),
+    };
+  }
+
+  return (
+    <IsGestureActiveContext value={isGestureActive}>
+      <Sortable.Grid
+        data={pendingDrop?.droppedNodes ?? nodes}
+        renderItem={({ item: node, index }) => renderNode(node, { moveProps: getMoveProps(node, index) })}
+        scrollableRef={scrollableRef}
+        customHandle
+        overDrag="vertical"
+        enableActiveItemSnap={false}
+        reorderTriggerOrigin="touch"
+        dragActivationDelay={LONG_PRESS_DELAY_MS}
+        activationAnimationDuration={durationsMs.fast}
+        dropAnimationDuration={durationsMs.normal}
+        activeItemScale={1.03}
+        inactiveItemOpacity={0.7}
+        onDragStart={() => {
+          beginGesture();
+          playLightHaptic();
+        }}
+        onOrderChange={playSelectionHaptic}
+        onDragEnd={({ data, fromIndex, toIndex }) => {
+          endGesture();
+          if (toIndex !== fromIndex) moveNode(data[toIndex], toIndex, data);
+        }}
+      />
+      {pendingDrop && <TimeConflictSheet move={pendingDrop.move} onClose={() => setPendingDrop(null)} />}
+    </IsGestureActiveContext>
+  );
+}

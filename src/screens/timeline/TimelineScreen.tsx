@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useTripId } from '@/navigation/TripIdContext';
+import type { TripTabProps } from '@/navigation/types';
+import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+
+import { TimelineSkeleton } from './TimelineSkeleton';
+import { TimelineView } from './TimelineView';
+
+export function TimelineScreen({ route }: TripTabProps<'Timeline'>): ReactElement {
+  const { t } = useTranslation('navigation');
+  return (
+    <TripPlanBoundary
+      tripId={useTripId()}
+      header={<ScreenHeader title={t('tabs.Timeline')} />}
+      skeleton={<TimelineSkeleton />}
+    >
+      {({ timeline, refresh }) => (
+        <TimelineView timeline={timeline} requestedFocus={route.params?.focus} onRefresh={refresh} />
+      )}
+    </TripPlanBoundary>
+  );
+}

@@ -1,0 +1,111 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Fab } from '@/components/core/Fab';
+import { Screen } from '@/components/layout/Screen';
+import { isDateInRange } from '@/domain/time/calendarDates';
+import type { Timeline } from '@/domain/timeline/types';
+import { useToday } from '@/hooks/useClock';
+import type { TimelineFocus } from '@/navigation/types';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
+
+import { DayList } from './DayList';
+import { sortDaysForDisplay } from './displayOrder';
+import { EmptyTimeline } from './EmptyTimeline';
+import { DayStrip } from './header/DayStrip';
+import { ESTIMATED_SUMMARY_HEIGHT, TripHero } from './header/TripHero';
+import { resolveFocus } from './resolveFocus';
+import { SelectionFooter } from './SelectionFooter';
+import { TimelineSheets } from './sheets/TimelineSheets';
+import { useDayScroll } from './useDayScroll';
+import { useTimelineCommands } from './useTimelineCommands';
+
+interface TimelineViewProps {
+  timeline: Timeline;
+  requestedFocus?: TimelineFocus;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineViewProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const { trip } = timeline.snapshot;
+  const today = useToday(trip.timeZone);
+  const days = useMemo(() => sortDaysForDisplay(timeline.days), [timeline.days]);
+  const dayScroll = useDayScroll(days, isDateInRange(today, trip) ? today : trip.startDate);
+  const { activeDate, scrollToTarget, setFocus } = dayScroll;
+  const { dispatch, sheet, closeSheet, selectedItemIds, endSelection } = useTimelineCommands(timeline);
+  const scrollOffset = useSharedValue(0);
+  const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
+  const isEmpty = days.every((day) => day.nodes.length === 0);
+
+  const applyFocus = useEffectEvent((focus: TimelineFocus) => {
+    const target = resolveFocus(timeline, focus);
+    if (target) void scrollToTarget(target);
+  });
+  useEffect(() => {
+    if (requestedFocus && dayScroll.isListLoaded) applyFocus(requestedFocus);
+  }, [requestedFocus, dayScroll.isListLoaded]);
+
+  return (
+    <Screen>
+      <TripHero
+        timeline={timeline}
+        scrollOffset={scrollOffset}
+        collapseDistance={isEmpty ? 0 : summaryHeight}
+        selection={selectedItemIds && { count: selectedItemIds.length, onEnd: endSelection }}
+        onSummaryHeightChange={setSummaryHeight}
+        onMenuPress={() => dispatch({ type: 'openSheet', sheet: { type: 'tripMenu', date: activeDate } })}
+      >
+        <SyncBanner />
+        <DayStrip
+          days={days}
+          activeDate={activeDate}
+          today={today}
+          onDayPress={(date) => void scrollToTarget({ date })}
+          onSwitchPlanPress={
+            timeline.branches.length > 0
+              ? () => dispatch({ type: 'openSheet', sheet: { type: 'switchPlan', date: activeDate } })
+              : undefined
+          }
+        />
+      </TripHero>
+
+      {isEmpty ? (
+        <EmptyTimeline date={activeDate} dispatch={dispatch} />
+      ) : (
+        <DayList
+          timeline={timeline}
+          days={days}
+          today={today}
+          selectedItemIds={selectedItemIds}
+          dayScroll={dayScroll}
+          scrollOffset={scrollOffset}
+          topInset={summaryHeight}
+          dispatch={dispatch}
+          onRefresh={onRefresh}
+        />
+      )}
+
+      {selectedItemIds && (
+        <SelectionFooter timeline={timeline} selectedItemIds={selectedItemIds} onEnd={endSelection} />
+      )}
+      {!selectedItemIds && !isEmpty && (
+        <Fab
+          label={t('add.button')}
+          onPress={() => dispatch({ type: 'openSheet', sheet: { type: 'add', date: activeDate } })}
+        />
+      )}
+      {sheet && (
+        <TimelineSheets
+          key={sheet.type}
+          sheet={sheet}
+          timeline={timeline}
+          dispatch={dispatch}
+          onFocus={setFocus}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

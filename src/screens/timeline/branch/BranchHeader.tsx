@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/core/Badge';
+import { Icon } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
+import type { BranchNode } from '@/domain/timeline/types';
+import { useIsRecordUnsynced } from '@/state/edits';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { Mark } from '../rows/Mark';
+
+interface BranchHeaderProps {
+  node: BranchNode;
+  hasMenuIcon?: boolean;
+}
+
+export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  const isWaitingToSync = useIsRecordUnsynced(node.branch.tripId, node.id);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text variant="subheading" numberOfLines={2}>
+          {node.branch.label}
+        </Text>
+        {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('waitingToSync')} />}
+      </View>
+      {node.chosenOption ? (
+        <Text variant="footnote" color="textMuted">
+          {t('branch.options', { count: node.options.length })}
+        </Text>
+      ) : (
+        <Badge tone="warning" label={t('branch.undecided')} />
+      )}
+      {hasMenuIcon && <Icon name="dots-horizontal" color="textMuted" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flex: 1 },
+}));

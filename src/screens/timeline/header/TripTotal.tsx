@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text, type TextProps } from '@/components/core/Text';
+import { useCountingNumber } from '@/components/core/useCountingNumber';
+import type { Timeline } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+
+export function TripTotal({ timeline, ...textProps }: TextProps & { timeline: Timeline }): ReactElement {
+  const { t } = useTranslation('timeline');
+  const { formatRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
+  const minMinor = useCountingNumber(timeline.totalRange.minMinor);
+  const maxMinor = useCountingNumber(timeline.totalRange.maxMinor);
+  const isRange = timeline.totalRange.minMinor !== timeline.totalRange.maxMinor;
+
+  return (
+    <Text
+      aria-label={t('hero.total', { total: formatRange(timeline.totalRange) })}
+      color="onImage"
+      isTabular
+      {...textProps}
+    >
+      {formatRange({ minMinor, maxMinor: isRange ? maxMinor : minMinor })}
+    </Text>
+  );
+}

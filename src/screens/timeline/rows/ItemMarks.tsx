@@ -1,0 +1,87 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '@/api/types';
+import { formatDuration } from '@/domain/time/formatTimes';
+import { getEndDayOffset, getEndTimeZone, hasOtherTimeZone } from '@/domain/time/itemTimes';
+import { getDurationMinutes } from '@/domain/time/localTimes';
+import { getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
+import { useIsRecordUnsynced } from '@/state/edits';
+
+import type { TripFormat } from '../types';
+import { Mark, type MarkProps } from './Mark';
+
+interface ItemMarksProps {
+  item: Item;
+  trip: TripFormat;
+  overlappedItem?: Item;
+  isPlaceHidden?: boolean;
+}
+
+export function ItemMarks({
+  item,
+  trip,
+  overlappedItem,
+  isPlaceHidden = false,
+}: ItemMarksProps): ReactElement | null {
+  const { t } = useTranslation('timeline');
+  const isWaitingToSync = useIsRecordUnsynced(trip.id, item.id);
+  const { startAt, endAt, placeName, photoIds, links } = item;
+
+  const endDayOffset = getEndDayOffset(item);
+  const nightCount = item.kind === 'stay' ? endDayOffset : 0;
+  const otherTimeZone = isSameTimeZone(item.timeZone, trip.timeZone) ? getEndTimeZone(item) : item.timeZone;
+  // The duration is shown only where it cannot be read from the two clock times.
+  const crossesDayOrZone = endDayOffset !== 0 || !isSameTimeZone(item.timeZone, getEndTimeZone(item));
+  const duration =
+    startAt &&
+    endAt &&
+    crossesDayOrZone &&
+    nightCount === 0 &&
+    formatDuration(getDurationMinutes(startAt, endAt));
+
+  const marks = compact<MarkProps | false>([
+    !!overlappedItem && {
+      icon: 'alert-outline',
+      text: t('item.overlaps', { title: overlappedItem.title }),
+      isWarning: true,
+    },
+    hasOtherTimeZone(item, trip.timeZone) && {
+      icon: 'earth',
+      text: t('item.otherZone', { city: getZoneCity(otherTimeZone) }),
+      isWarning: true,
+    },
+    !!duration && { icon: 'timer-outline', text: duration },
+    nightCount > 0 && { icon: 'weather-night', text: t('stay.nights', { count: nightCount }) },
+    !isPlaceHidden &&
+      !!placeName &&
+      placeName !== item.title && { icon: 'map-marker-outline', text: placeName },
+    !!item.reservationCode && { icon: 'ticket-confirmation-outline', text: t('item.booked') },
+    photoIds.length > 0 && {
+      icon: 'image-outline',
+      text: `${photoIds.length}`,
+      label: t('item.photos', { count: photoIds.length }),
+    },
+    links.length > 0 && {
+      icon: 'link-variant',
+      text: `${links.length}`,
+      label: t('item.links', { count: links.length }),
+    },
+    isWaitingToSync && { icon: 'cloud-upload-outline', text: t('waitingToSync') },
+  ]);
+  if (marks.length === 0) return null;
+
+  return (
+    <View style={styles.marks}>
+      {marks.map((mark) => (
+        <Mark key={mark.icon} {...mark} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingTop: 1 },
+});

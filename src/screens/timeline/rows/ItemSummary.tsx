@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Item } from '@/api/types';
+import { Text } from '@/components/core/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import type { TripFormat } from '../types';
+import { ItemCost } from './ItemCost';
+import { ItemMarks } from './ItemMarks';
+import { useItemTimeLabel } from './useItemTimeLabel';
+
+interface ItemSummaryProps {
+  item: Item;
+  trip: TripFormat;
+  overlappedItem?: Item;
+  /** Leaves room for a button below the cost. */
+  hasMenuButton?: boolean;
+}
+
+/** The content of an item's card. */
+export function ItemSummary({
+  item,
+  trip,
+  overlappedItem,
+  hasMenuButton = false,
+}: ItemSummaryProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  const timeLabel = useItemTimeLabel(item);
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.topLine}>
+        <Text variant="label" color="textMuted" isTabular style={styles.time}>
+          {timeLabel ?? t('item.anyTime')}
+        </Text>
+        <ItemCost costMinor={item.costMinor} currency={trip.currency} />
+      </View>
+      <View style={hasMenuButton && styles.besideMenuButton}>
+        <Text
+          variant="subheading"
+          color={item.done ? 'textMuted' : 'text'}
+          numberOfLines={2}
+          style={item.done && styles.done}
+        >
+          {item.title}
+        </Text>
+        <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingVertical: 10 },
+  topLine: { flexDirection: 'row', gap: spacing.sm },
+  time: { flex: 1 },
+  besideMenuButton: { paddingRight: spacing.xl },
+  done: { textDecorationLine: 'line-through' },
+}));

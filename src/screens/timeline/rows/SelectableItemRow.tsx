@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Item } from '@/api/types';
+import { Card } from '@/components/core/Card';
+import { CheckMark } from '@/components/core/CheckMark';
+import { KindIcon } from '@/components/core/KindIcon';
+
+import type { TripFormat } from '../types';
+import { ItemSummary } from './ItemSummary';
+import { RAIL_ICON_SIZE, RailRow } from './Rail';
+
+interface SelectableItemRowProps {
+  item: Item;
+  trip: TripFormat;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function SelectableItemRow({
+  item,
+  trip,
+  isSelected,
+  onToggle,
+}: SelectableItemRowProps): ReactElement {
+  return (
+    <RailRow icon={<KindIcon kind={item.kind} size={RAIL_ICON_SIZE} shape="circle" />}>
+      <Card
+        role="checkbox"
+        aria-label={item.title}
+        aria-checked={isSelected}
+        isSelected={isSelected}
+        isPadded={false}
+        onPress={onToggle}
+        style={styles.card}
+      >
+        <ItemSummary item={item} trip={trip} />
+        <CheckMark isChecked={isSelected} />
+      </Card>
+    </RailRow>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 } });

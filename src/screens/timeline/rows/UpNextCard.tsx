@@ -1,0 +1,114 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/core/Badge';
+import { Chip } from '@/components/core/Chip';
+import { ChipRow } from '@/components/core/ChipRow';
+import { Text } from '@/components/core/Text';
+import { MS_PER_MINUTE } from '@/domain/time/calendarDates';
+import { formatDuration } from '@/domain/time/formatTimes';
+import { getNodeTimeSpan } from '@/domain/timeline/timeSpans';
+import type { Timeline } from '@/domain/timeline/types';
+import { findUpNext } from '@/domain/timeline/upNext';
+import { useNowMs } from '@/hooks/useClock';
+import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { gradients } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { getNodeTitle } from '../nodeLabels';
+import type { DispatchCommand } from '../types';
+import { useCopyReservationCode } from '../useCopyReservationCode';
+
+interface UpNextCardProps {
+  timeline: Timeline;
+  dispatch: DispatchCommand;
+}
+
+export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElement | null {
+  const { t } = useTranslation('timeline');
+  const { formatItemTimes } = useTimeFormatter();
+  const copyReservationCode = useCopyReservationCode();
+  const styles = useStyles();
+  const upNext = findUpNext(timeline, useNowMs());
+  if (!upNext) return null;
+
+  const { node, startsInMs } = upNext;
+  const item = node.type === 'item' ? node.item : null;
+  const reservationCode = item?.reservationCode;
+  const timeSpan = getNodeTimeSpan(node);
+  const details = [timeSpan && formatItemTimes(timeSpan), item?.placeName].filter(Boolean).join(' · ');
+
+  return (
+    <LinearGradient
+      role="region"
+      aria-label={t('upNext.title')}
+      colors={gradients.brand}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="label" color="onImage">
+          {t('upNext.title')}
+        </Text>
+        {startsInMs !== null && (
+          <Badge
+            tone="onImage"
+            icon="clock-outline"
+            label={
+              startsInMs > 0
+                ? t('upNext.startsIn', { duration: formatDuration(Math.ceil(startsInMs / MS_PER_MINUTE)) })
+                : t('upNext.now')
+            }
+          />
+        )}
+      </View>
+      <Text variant="title" color="onImage" numberOfLines={2}>
+        {getNodeTitle(node)}
+      </Text>
+      {details !== '' && (
+        <Text variant="footnote" color="onImage" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
+      <ChipRow style={styles.actions}>
+        {node.type === 'branch' && (
+          <Chip
+            icon="source-branch"
+            label={t('upNext.decide')}
+            onPress={() => dispatch({ type: 'compareOptions', node })}
+          />
+        )}
+        {item && (
+          <Chip
+            icon="check"
+            label={t('itemMenu.markDone')}
+            onPress={() => dispatch({ type: 'toggleDone', item })}
+          />
+        )}
+        {!!reservationCode && (
+          <Chip
+            icon="content-copy"
+            label={reservationCode}
+            aria-label={t('upNext.copyCode', { reservationCode })}
+            onPress={() => void copyReservationCode(reservationCode)}
+          />
+        )}
+      </ChipRow>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  card: {
+    gap: spacing.xxs,
+    marginVertical: spacing.xs,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderRadius: radii.cover,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
+  actions: { paddingTop: 10 },
+}));

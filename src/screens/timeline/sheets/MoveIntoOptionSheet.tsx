@@ -1,0 +1,68 @@
+import { partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import type { Item } from '@/api/types';
+import { ListRow } from '@/components/core/ListRow';
+import { OptionLetter } from '@/components/core/OptionLetter';
+import { Sheet } from '@/components/feedback/Sheet';
+import { formatTripDay } from '@/components/fields/formatTripDay';
+import { useScrollContentStyles } from '@/components/layout/ScrollContent';
+import { Section } from '@/components/layout/Section';
+import type { BranchOption } from '@/domain/timeline/nodes';
+import type { BranchNode, Timeline } from '@/domain/timeline/types';
+import { getOptionName } from '@/screens/branches/optionNames';
+
+interface MoveIntoOptionSheetProps {
+  timeline: Timeline;
+  item: Item;
+  onSelect: (destination: BranchOption) => void;
+  onClose: () => void;
+}
+
+export function MoveIntoOptionSheet({
+  timeline,
+  item,
+  onSelect,
+  onClose,
+}: MoveIntoOptionSheetProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useScrollContentStyles();
+  const [sameDayBranches, otherBranches] = partition(
+    timeline.branches,
+    (node) => node.branch.day === item.day,
+  );
+
+  function renderBranch(node: BranchNode): ReactElement {
+    return (
+      <Section title={`${node.branch.label} · ${formatTripDay(node.branch.day, timeline.snapshot.trip)}`}>
+        <View>
+          {node.options.map((option) => (
+            <ListRow
+              key={option.id}
+              title={getOptionName(option)}
+              leading={<OptionLetter letter={option.letter} isChosen={option === node.chosenOption} />}
+              isPadded={false}
+              isDisabled={option.id === item.optionId}
+              onPress={() => {
+                onClose();
+                onSelect({ node, option });
+              }}
+            />
+          ))}
+        </View>
+      </Section>
+    );
+  }
+
+  return (
+    <Sheet isVisible isFullHeight title={t('move.intoOption')} subtitle={item.title} onClose={onClose}>
+      <FlatList
+        data={[...sameDayBranches, ...otherBranches]}
+        renderItem={({ item: node }) => renderBranch(node)}
+        contentContainerStyle={styles.content}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Item, Trip } from '@/api/types';
+import type { BranchOption } from '@/domain/timeline/nodes';
+import type { BranchNode } from '@/domain/timeline/types';
+
+/** The trip fields that a row needs. A whole `Trip` changes with every edit and would render every day again. */
+export type TripFormat = Pick<Trip, 'id' | 'currency' | 'timeZone'>;
+
+export interface TimelineTrip extends TripFormat, Pick<Trip, 'createdByAi'> {
+  isShared: boolean;
+}
+
+/** The node to bring into view, and the option to show if it is a branch. */
+export interface FocusTarget {
+  date: string;
+  nodeId?: string;
+  optionId?: string;
+}
+
+export type TimelineSheet =
+  | { type: 'tripMenu' | 'add' | 'addDecision' | 'switchPlan'; date: string }
+  | { type: 'itemMenu'; itemId: string }
+  | { type: 'branchMenu'; branchId: string };
+
+/** What a row asks the screen to do. */
+export type TimelineCommand =
+  | { type: 'openSheet'; sheet: TimelineSheet }
+  | { type: 'addItem'; date: string; optionId?: string }
+  | { type: 'editItem' | 'toggleDone' | 'toggleSelected'; item: Item }
+  | { type: 'startSelection' }
+  | { type: 'editBranch' | 'compareOptions' | 'decideLater'; node: BranchNode }
+  | { type: 'chooseOption'; choice: BranchOption };
+
+export type DispatchCommand = (command: TimelineCommand) => void;

@@ -1,0 +1,82 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/feedback/ActionSheet';
+import { useConfirm } from '@/components/feedback/useConfirm';
+import type { Timeline } from '@/domain/timeline/types';
+import { useCurrentUser } from '@/state/auth';
+import { useDeleteTrip } from '@/state/trips';
+
+interface TripMenuSheetProps {
+  timeline: Timeline;
+  onOpenSheet: (type: 'switchPlan') => void;
+  onClose: () => void;
+}
+
+export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const deleteTrip = useDeleteTrip();
+  const { trip, members } = timeline.snapshot;
+  const tripId = trip.id;
+  const isOwner = trip.ownerId === useCurrentUser().id;
+  const hasBranches = timeline.branches.length > 0;
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deleteTrip.title'),
+      message: t(members.length > 1 ? 'deleteTrip.sharedMessage' : 'deleteTrip.message', {
+        title: trip.title,
+      }),
+      confirmLabel: t('tripMenu.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.dispatch(StackActions.popTo('Trips'));
+    deleteTrip(trip);
+  }
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'eye-outline',
+      label: t('tripMenu.previewFinal'),
+      onPress: () => navigation.navigate('FinalPreview', { tripId }),
+    },
+    {
+      icon: 'source-branch',
+      label: t('tripMenu.decisions'),
+      badge: timeline.undecidedCount > 0 ? t('toDecide', { count: timeline.undecidedCount }) : undefined,
+      onPress: () => navigation.navigate('Decisions', { tripId }),
+    },
+    {
+      icon: 'swap-horizontal',
+      label: t('tripMenu.switchPlan'),
+      description: hasBranches ? undefined : t('tripMenu.switchPlanDisabled'),
+      isDisabled: !hasBranches,
+      onPress: () => onOpenSheet('switchPlan'),
+    },
+    {
+      icon: 'pencil-outline',
+      label: t('tripMenu.edit'),
+      onPress: () => navigation.navigate('TripEditor', { tripId }),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('tripMenu.delete'),
+      isDestructive: true,
+      isHidden: !isOwner,
+      onPress: () => void confirmDeletion(),
+    },
+  ];
+  return (
+    <ActionSheet
+      isVisible
+      title={trip.title}
+      subtitle={trip.destination}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}
