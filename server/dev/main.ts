@@ -11,6 +11,7 @@ import { createDatabasePlaceSearch } from '../src/modules/places/databasePlaceSe
 import { importPlaces } from '../src/modules/places/import/importPlaces.js';
 import { createFakeAiPush } from './fakeAiPush.js';
 import { ensureDevDatabase, recreateE2eDatabase } from './postgres.js';
+import { createDevAi } from './sampleAi/createDevAi.js';
 import { seedDatabase } from './sampleData/seedDatabase.js';
 import { sampleUsers } from './sampleData/users.js';
 import { consoleMailer, signInCodeRoutes } from './signInCodes.js';
@@ -35,6 +36,7 @@ const dependencies: AppDependencies = {
   database,
   mailer: consoleMailer,
   placeSearch: createDatabasePlaceSearch(database),
+  ...createDevAi(config),
   photoStorage: createPhotoStorage(config.photoStorage),
   push: createFakeAiPush(({ title, body }) => console.log(`Push notification: ${title}: ${body}`)),
 };

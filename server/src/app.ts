@@ -3,11 +3,14 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { AiPush } from './adapters/aiPush.js';
+import type { ItineraryModel } from './adapters/itineraryModel.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { PhotoStorage } from './adapters/photoStorage.js';
+import type { WebSearch } from './adapters/webSearch.js';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 import { limits } from './limits.js';
+import { aiRoutes } from './modules/ai/routes.js';
 import { albumRoutes } from './modules/album/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -39,6 +42,8 @@ export interface AppDependencies {
   logger: FastifyBaseLogger;
   database: Database;
   mailer: Mailer;
+  itineraryModel: ItineraryModel | null;
+  webSearch: WebSearch | null;
   photoStorage: PhotoStorage;
   /** Null leaves notifications in the in-app list only. */
   push: AiPush | null;
@@ -75,6 +80,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(voteRoutes, dependencies);
   await app.register(phraseRoutes, dependencies);
   await app.register(albumRoutes, dependencies);
+  await app.register(aiRoutes, dependencies);
   await app.register(photoRoutes, dependencies);
   await app.register(memberRoutes, dependencies);
   await app.register(inviteRoutes, dependencies);

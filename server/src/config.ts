@@ -113,6 +113,10 @@ export function loadAiConfig(env: Environment): AiConfig {
   };
 }
 
+export function loadSearchBaseUrl(env: Environment): string | null {
+  return readSetting(env, 'SEARCH_BASE_URL', httpUrlSchema.nullable().default(null));
+}
+
 export function loadDatabaseUrl(env: Environment): string {
   return readSetting(env, 'DATABASE_URL', z.url({ protocol: /^postgres(ql)?$/ }));
 }
@@ -140,7 +144,7 @@ export function loadConfig(env: Environment): Config {
     trustedProxies: readSetting(env, 'TRUST_PROXY', addressListSchema.default([])),
     photoStorage: loadPhotoStorageConfig(env),
     ai: env.AI_BASE_URL ? loadAiConfig(env) : null,
-    searchBaseUrl: readSetting(env, 'SEARCH_BASE_URL', httpUrlSchema.nullable().default(null)),
+    searchBaseUrl: loadSearchBaseUrl(env),
     appLinks: loadAppLinkConfig(env),
     pushGatewayUrl: readSetting(env, 'PUSH_GATEWAY_URL', httpUrlSchema.nullable().default(null)),
   };

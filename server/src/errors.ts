@@ -48,6 +48,21 @@ export const statusByErrorCode = {
   platform_mismatch: 403,
   invite_invalid: 404,
   too_many_members: 422,
+
+  // AI
+  ai_unavailable: 503,
+  ai_search_unavailable: 503,
+  ai_daily_limit: 429,
+  too_many_ai_jobs: 429,
+  ai_trip_required: 403,
+  ai_job_not_found: 404,
+  ai_job_not_done: 409,
+  ai_target_changed: 409,
+  ai_no_target: 422,
+  ai_target_free: 422,
+  ai_target_unpriced: 422,
+  ai_target_too_short: 422,
+  ai_target_too_large: 422,
 } as const;
 
 export type ErrorCode = keyof typeof statusByErrorCode;

@@ -40,4 +40,7 @@ export const limits = {
   hourlyInviteFailuresPerUser: 10,
   runningAiJobsPerUser: 3,
   dailyAiRequestsPerUser: 100,
+  interestsPerDraft: 12,
+  interestLength: 40,
+  itemsPerAlternativeRequest: 40,
 } as const;

@@ -1,6 +1,8 @@
 import closeWithGrace from 'close-with-grace';
+import { createChatCompletionsModel } from './adapters/chatCompletionsModel.js';
 import { createPhotoStorage } from './adapters/createPhotoStorage.js';
 import { createGorushPush } from './adapters/gorushPush.js';
+import { createSearxngSearch } from './adapters/searxngSearch.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { buildApp, type AppDependencies } from './app.js';
 import { loadConfig, loadMailConfig } from './config.js';
@@ -22,6 +24,8 @@ const dependencies: AppDependencies = {
   database,
   mailer: createSmtpMailer(loadMailConfig(process.env)),
   placeSearch: createDatabasePlaceSearch(database),
+  itineraryModel: config.ai ? createChatCompletionsModel(config.ai) : null,
+  webSearch: config.searchBaseUrl ? createSearxngSearch(config.searchBaseUrl) : null,
   photoStorage: createPhotoStorage(config.photoStorage),
   push: config.pushGatewayUrl ? createGorushPush(config.pushGatewayUrl) : null,
 };

@@ -4,6 +4,8 @@ import type { QueryExecutor } from '../db/database.js';
 /** The payload of every background job, by job name. Payloads hold IDs, never users' text. */
 export interface JobPayloads {
   deleteExpiredData: object;
+  runQualityDraft: { jobId: string };
+  failOverdueAiJobs: { userId: string };
   sendPush: { notificationId: string };
   deletePhotoFiles: { photos: { tripId: string; id: string }[] };
 }

@@ -1,0 +1,68 @@
+import { defineVenue, type City } from '../catalog.js';
+
+export const lisbon: City = {
+  name: 'Lisbon',
+  pattern: /^(lisbon|lisboa)(, portugal)?$/i,
+  currency: 'EUR',
+  fare: 2,
+  transitName: 'Tram',
+  meals: [
+    { name: 'Savoury pastries', price: 5, isVegetarian: true },
+    { name: 'Bifana', price: 6, isVegetarian: false },
+    { name: 'Soup and salad', price: 8, isVegetarian: true },
+    { name: 'Piri-piri chicken', price: 12, isVegetarian: false },
+    { name: 'Grilled sardines', price: 14, isVegetarian: false },
+    { name: 'Goan curry', price: 15, isVegetarian: true },
+    { name: 'Petiscos', price: 20, isVegetarian: true },
+    { name: 'Bacalhau', price: 22, isVegetarian: false },
+    { name: 'Seafood rice', price: 28, isVegetarian: false },
+    { name: 'Fado supper', price: 55, isVegetarian: false },
+  ],
+  areas: [
+    {
+      name: 'Alfama',
+      theme: 'Castle and viewpoints',
+      venues: [
+        defineVenue('São Jorge Castle', 38.7139, -9.1335, 15, 'history', 'kids'),
+        defineVenue('Santa Luzia viewpoint', 38.7117, -9.1303, 0, 'nature'),
+        defineVenue('Campo de Santa Clara', 38.7156, -9.1251, 0, 'shopping', 'food'),
+        defineVenue('Senhora do Monte viewpoint', 38.7191, -9.1328, 0, 'nature'),
+        defineVenue('Cerca da Graça garden', 38.7172, -9.1322, 0, 'quiet', 'nature'),
+        defineVenue('Lisbon Cathedral', 38.7099, -9.1326, 5, 'indoor', 'history'),
+        defineVenue('São Vicente de Fora', 38.7147, -9.1276, 8, 'indoor', 'quiet', 'art'),
+        defineVenue('Fado Museum', 38.7111, -9.1276, 5, 'indoor', 'art'),
+        defineVenue('Roman Theatre Museum', 38.7104, -9.1323, 3, 'indoor', 'quiet'),
+      ],
+    },
+    {
+      name: 'Belém',
+      theme: 'Monuments by the river',
+      venues: [
+        defineVenue('Belém Tower', 38.6916, -9.216, 15, 'history'),
+        defineVenue('Jerónimos Monastery', 38.6979, -9.2067, 18, 'history', 'art'),
+        defineVenue('Monument to the Discoveries', 38.6936, -9.2057, 10, 'history'),
+        defineVenue('Pastéis de Belém', 38.6975, -9.2032, 4, 'indoor', 'food'),
+        defineVenue('Tropical Botanical Garden', 38.6995, -9.2033, 5, 'quiet', 'nature'),
+        defineVenue('Vasco da Gama garden', 38.6962, -9.2022, 0, 'quiet', 'kids'),
+        defineVenue('National Coach Museum', 38.6968, -9.1983, 15, 'indoor', 'kids'),
+        defineVenue('MAAT', 38.6959, -9.1934, 11, 'indoor', 'art'),
+        defineVenue('Maritime Museum', 38.6971, -9.2081, 8, 'indoor', 'quiet'),
+      ],
+    },
+    {
+      name: 'Chiado',
+      theme: 'Squares and bookshops',
+      venues: [
+        defineVenue('Praça do Comércio', 38.7076, -9.1365, 0, 'history'),
+        defineVenue('Carmo Convent', 38.7121, -9.1403, 7, 'history'),
+        defineVenue('Rua Augusta Arch', 38.7084, -9.1368, 4, 'kids', 'shopping'),
+        defineVenue('São Pedro de Alcântara viewpoint', 38.7153, -9.1442, 0, 'nature'),
+        defineVenue('Príncipe Real garden', 38.7163, -9.1487, 0, 'quiet', 'nature'),
+        defineVenue('Lisbon Botanical Garden', 38.7181, -9.149, 5, 'quiet'),
+        defineVenue('Ribeira Market', 38.7069, -9.1459, 0, 'indoor', 'food'),
+        defineVenue('Bertrand bookshop', 38.7107, -9.1412, 0, 'indoor', 'shopping'),
+        defineVenue('Chiado Museum', 38.7088, -9.1411, 10, 'indoor', 'quiet', 'art'),
+      ],
+    },
+  ],
+};

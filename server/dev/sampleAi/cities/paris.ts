@@ -1,0 +1,65 @@
+import { defineVenue, type City } from '../catalog.js';
+
+export const paris: City = {
+  name: 'Paris',
+  pattern: /^paris(, france)?$/i,
+  currency: 'EUR',
+  fare: 2.5,
+  transitName: 'Metro',
+  meals: [
+    { name: 'Filled baguettes', price: 7, isVegetarian: true },
+    { name: 'Falafel', price: 10, isVegetarian: true },
+    { name: 'Crêpes', price: 13, isVegetarian: true },
+    { name: 'Croque-monsieur', price: 14, isVegetarian: false },
+    { name: 'Bouillon classics', price: 18, isVegetarian: false },
+    { name: 'Couscous', price: 20, isVegetarian: true },
+    { name: 'Cheese and wine', price: 26, isVegetarian: true },
+    { name: 'Steak frites', price: 28, isVegetarian: false },
+    { name: 'Bistro menu', price: 38, isVegetarian: false },
+    { name: 'Tasting menu', price: 85, isVegetarian: false },
+  ],
+  areas: [
+    {
+      name: 'Latin Quarter',
+      theme: 'Islands and gardens',
+      venues: [
+        defineVenue('Notre-Dame', 48.853, 2.3499, 0, 'indoor', 'history'),
+        defineVenue('Luxembourg Gardens', 48.8462, 2.3372, 0, 'nature', 'kids'),
+        defineVenue('Rue Mouffetard', 48.8426, 2.3497, 0, 'food', 'shopping'),
+        defineVenue('Jardin des Plantes', 48.844, 2.3596, 0, 'nature'),
+        defineVenue('Arènes de Lutèce', 48.8451, 2.3529, 0, 'quiet', 'history'),
+        defineVenue('Sainte-Chapelle', 48.8554, 2.345, 19, 'indoor', 'art'),
+        defineVenue('Panthéon', 48.8462, 2.3461, 13, 'indoor'),
+        defineVenue('Cluny Museum', 48.8505, 2.3441, 12, 'indoor', 'quiet', 'art'),
+      ],
+    },
+    {
+      name: 'Tuileries',
+      theme: 'Palaces along the Seine',
+      venues: [
+        defineVenue('Louvre', 48.8606, 2.3376, 22, 'indoor', 'art', 'history'),
+        defineVenue('Tuileries Garden', 48.8635, 2.3275, 0, 'nature', 'kids'),
+        defineVenue('Seine cruise from Pont Neuf', 48.8576, 2.3409, 17, 'kids'),
+        defineVenue('Rue Montorgueil', 48.8647, 2.3469, 0, 'food'),
+        defineVenue('Palais-Royal garden', 48.865, 2.3378, 0, 'quiet', 'history'),
+        defineVenue('Musée d’Orsay', 48.86, 2.3266, 16, 'indoor', 'art'),
+        defineVenue('Musée de l’Orangerie', 48.8638, 2.3227, 13, 'indoor'),
+        defineVenue('Galerie Vivienne', 48.8666, 2.3397, 0, 'indoor', 'quiet', 'shopping'),
+      ],
+    },
+    {
+      name: 'Montmartre',
+      theme: 'Hilltop village streets',
+      venues: [
+        defineVenue('Sacré-Cœur dome', 48.8867, 2.3431, 8, 'history'),
+        defineVenue('Place du Tertre', 48.8865, 2.3408, 0, 'art', 'shopping'),
+        defineVenue('Rue des Martyrs', 48.8796, 2.3401, 0, 'food'),
+        defineVenue('Square Louise-Michel', 48.885, 2.3435, 0, 'kids', 'nature'),
+        defineVenue('Montmartre Cemetery', 48.8877, 2.3302, 0, 'quiet', 'history'),
+        defineVenue('Montmartre Museum', 48.888, 2.3406, 15, 'indoor', 'quiet', 'art'),
+        defineVenue('Dalí Paris', 48.8865, 2.3398, 16, 'indoor'),
+        defineVenue('Gustave Moreau Museum', 48.8779, 2.3345, 8, 'indoor', 'quiet'),
+      ],
+    },
+  ],
+};

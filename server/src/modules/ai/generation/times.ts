@@ -1,0 +1,69 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import type { Violation } from './violations.js';
+
+export const MINUTE_MS = 60_000;
+const MAX_DURATION_MS = 12 * 60 * MINUTE_MS;
+/** An end before this clock time, and before its start, is on the next date. */
+const LATEST_OVERNIGHT_END = '05:00';
+
+const clockTimeSchema = z.string().regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/, 'must be a 24-hour time, HH:MM');
+
+export const clockSpanSchema = z.object({
+  start: clockTimeSchema.describe('Local time, HH:MM'),
+  end: clockTimeSchema,
+});
+
+export type ClockSpan = z.infer<typeof clockSpanSchema>;
+
+/** Epoch milliseconds. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+export interface LocalDay {
+  date: string;
+  timeZone: string;
+}
+
+export function listDates(startDate: string, endDate: string): string[] {
+  const start = DateTime.fromISO(startDate, { zone: 'utc' });
+  const dayCount = DateTime.fromISO(endDate, { zone: 'utc' }).diff(start, 'days').days + 1;
+  return Array.from({ length: dayCount }, (_, index) => start.plus({ days: index }).toFormat('yyyy-MM-dd'));
+}
+
+export function getWeekday(date: string): string {
+  return DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat('cccc');
+}
+
+export function formatClockSpan({ startMs, endMs }: TimeSpan, timeZone: string): ClockSpan {
+  const formatTime = (epochMs: number): string =>
+    DateTime.fromMillis(epochMs, { zone: timeZone }).toFormat('HH:mm');
+  return { start: formatTime(startMs), end: formatTime(endMs) };
+}
+
+export function resolveClockSpan({ start, end }: ClockSpan, { date, timeZone }: LocalDay): TimeSpan {
+  const parseTime = (time: string): DateTime => DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+  const isOvernight = end < start && end <= LATEST_OVERNIGHT_END;
+  return {
+    startMs: parseTime(start).toMillis(),
+    endMs: (isOvernight ? parseTime(end).plus({ days: 1 }) : parseTime(end)).toMillis(),
+  };
+}
+
+/** Checks that each span ends after it starts, and starts no earlier than the previous one ends. */
+export function findTimeViolations(clockSpans: ClockSpan[], day: LocalDay): Violation[] {
+  const messages: string[] = [];
+  let previousEndMs = -Infinity;
+  for (const clockSpan of clockSpans) {
+    const { startMs, endMs } = resolveClockSpan(clockSpan, day);
+    const label = `${clockSpan.start}-${clockSpan.end}`;
+    if (endMs <= startMs || endMs - startMs > MAX_DURATION_MS) {
+      messages.push(`${label} must end after it starts, within 12 hours.`);
+    }
+    if (startMs < previousEndMs) messages.push(`${label} starts before the previous entry ends.`);
+    previousEndMs = endMs;
+  }
+  return messages.map((message) => ({ rule: 'times', message }));
+}
