@@ -13,6 +13,7 @@ import map from './locales/en/map.json';
 import members from './locales/en/members.json';
 import navigation from './locales/en/navigation.json';
 import notifications from './locales/en/notifications.json';
+import photos from './locales/en/photos.json';
 import phrases from './locales/en/phrases.json';
 import settings from './locales/en/settings.json';
 import sync from './locales/en/sync.json';
@@ -35,6 +36,7 @@ export const englishResources = {
   members,
   navigation,
   notifications,
+  photos,
   phrases,
   settings,
   sync,

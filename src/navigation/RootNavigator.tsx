@@ -8,6 +8,7 @@ import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { FinalPreviewScreen } from '@/screens/timeline/FinalPreviewScreen';
+import { ItemEditorScreen } from '@/screens/itemEditor/ItemEditorScreen';
 import { TripEditorScreen } from '@/screens/tripEditor/TripEditorScreen';
 import { TripsScreen } from '@/screens/trips/TripsScreen';
 import { useAuthState } from '@/state/auth';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="JoinTrip" component={JoinTripScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
           <Stack.Screen name="FinalPreview" component={FinalPreviewScreen} />
         </Stack.Group>

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PickedPhoto } from '@/services/photos';
+
 /** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
 export interface TimelineFocus {
   day?: string;
@@ -26,7 +28,11 @@ export type RootStackParamList = {
   TripEditor: { tripId?: string } | undefined;
   Trip: { tripId: string } & Partial<NavigatorScreenParams<TripTabParamList>>;
 
-  ItemEditor: { tripId: string; itemId: string } | { tripId: string; day: string; optionId?: string };
+  ItemEditor: ({ itemId: string } | { day: string; optionId?: string }) & {
+    tripId: string;
+    /** The unsaved input and the result of a photo pick during which Android terminated the process. */
+    recovery?: { editedValues: object; photos: PickedPhoto[] };
+  };
   FinalPreview: { tripId: string };
   CostLineEditor: { tripId: string; costLineId?: string };
 

@@ -29,6 +29,8 @@ export const lightColors = {
   /** A translucent fill behind `onImage` content. */
   imageScrim: 'rgba(15, 23, 42, 0.45)',
   backdrop: 'rgba(15, 23, 42, 0.5)',
+  /** Behind a full-screen photo. */
+  photoBackground: '#000000',
 };
 
 export type Colors = typeof lightColors;
@@ -61,6 +63,7 @@ export const darkColors: Colors = {
   onImage: '#FFFFFF',
   imageScrim: 'rgba(2, 6, 23, 0.5)',
   backdrop: 'rgba(2, 6, 23, 0.7)',
+  photoBackground: '#000000',
 };
 
 /** The foreground and background of each meaning that a badge, banner or icon can carry. */

@@ -71,7 +71,10 @@ export function useForm<Values extends object>({
     bindValue: (name) => ({
       value: formik.values[name],
       error: getError(name),
-      onChange: (value) => void formik.setFieldValue(name, value),
+      onChange: (value) => {
+        void formik.setFieldTouched(name, true, false);
+        void formik.setFieldValue(name, value);
+      },
     }),
   };
 }

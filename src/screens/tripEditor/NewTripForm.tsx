@@ -31,6 +31,8 @@ export function NewTripForm(): ReactElement {
   const disableGuard = useUnsavedChangesGuard(form.dirty);
 
   function createTrip(values: TripForm): void {
+    // A second tap can arrive before the screen has unmounted.
+    if (!navigation.isFocused()) return;
     editTrip([buildCreateChange('trips', tripId, { ...toTripFields(values), coverPhotoId: null })]);
     disableGuard();
     navigation.dispatch(StackActions.replace('Trip', { tripId }));

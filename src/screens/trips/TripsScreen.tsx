@@ -6,6 +6,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { usePickRecovery } from '@/screens/photos/usePickRecovery';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { useTrips } from '@/state/trips';
 
@@ -18,6 +19,7 @@ import { TripsSkeleton } from './TripsSkeleton';
 export function TripsScreen(): ReactElement {
   const { t } = useTranslation('trips');
   const { trips, status, refresh } = useTrips();
+  usePickRecovery();
   const isEmpty = trips?.length === 0;
 
   return (

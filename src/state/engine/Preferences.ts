@@ -8,7 +8,13 @@ import { PREFERENCES_NAME } from './storageNames';
 export type PickerTarget =
   | { type: 'album'; tripId: string }
   | { type: 'cover'; tripId: string }
-  | { type: 'item'; tripId: string; itemId: string };
+  | {
+      type: 'item';
+      tripId: string;
+      subject: { itemId: string } | { day: string; optionId?: string };
+      /** The values of the item form that were not saved yet. */
+      editedValues: object;
+    };
 
 export interface PreferenceValues {
   appearance: 'system' | 'light' | 'dark';

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import type { Item } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { IconButton } from '@/components/core/IconButton';
+import { formatTripDay } from '@/components/fields/formatTripDay';
+import { useForm } from '@/components/fields/useForm';
+import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
+import { Footer } from '@/components/layout/Footer';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { DEFAULT_ITEM_FIELDS, getDefaultTimeZone } from '@/domain/timeline/editItems';
+import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
+import type { Timeline } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import type { RootStackParamList } from '@/navigation/types';
+
+import { buildItemValues, ItemForm, type EditableItemFields } from './itemForm';
+import { ItemFormFields } from './ItemFormFields';
+import { PhotosField } from './PhotosField';
+import { useItemEdits } from './useItemEdits';
+import { useItemPhotoPicker } from './useItemPhotoPicker';
+
+interface ItemEditorProps extends SequenceKey {
+  timeline: Timeline;
+  /** The item as it was when the editor opened, or null for a new one. */
+  openedItem: Item | null;
+  params: RootStackParamList['ItemEditor'];
+}
+
+function buildNewItem(timeline: Timeline, sequenceKey: SequenceKey): EditableItemFields {
+  const timeZone = getDefaultTimeZone(timeline, sequenceKey);
+  return { ...DEFAULT_ITEM_FIELDS, kind: 'sight', title: '', day: sequenceKey.day, timeZone };
+}
+
+export function ItemEditor({ timeline, openedItem, day, optionId, params }: ItemEditorProps): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useNavigation();
+  const { trip } = timeline.snapshot;
+  const money = useMoneyFormatter(trip.currency);
+  const { saveItem, deleteItem } = useItemEdits(timeline, openedItem, optionId);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [initialValues] = useState(() =>
+    buildItemValues(openedItem ?? buildNewItem(timeline, { day, optionId }), money),
+  );
+  const form = useForm({ formClass: ItemForm, initialValues, onSubmit: saveAndClose });
+  const picker = useItemPhotoPicker(form, params);
+  const disableGuard = useUnsavedChangesGuard(form.dirty);
+
+  function closeEditor(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function saveAndClose(values: ItemForm): void {
+    // A second tap can arrive before the screen has unmounted.
+    if (navigation.isFocused() && saveItem(initialValues, values)) closeEditor();
+  }
+
+  function deleteAndClose(): void {
+    deleteItem();
+    closeEditor();
+  }
+
+  async function submitOrShowErrors(): Promise<void> {
+    const { title, schedule } = await form.validateForm();
+    if (title || schedule) scrollViewRef.current?.scrollTo({ y: 0 });
+    await form.submitForm();
+  }
+
+  const dayText = formatTripDay(form.values.schedule.startDate, trip);
+  const letter = findOption(timeline, optionId)?.option.letter;
+
+  return (
+    <FormScreen
+      scrollViewRef={scrollViewRef}
+      header={
+        <ScreenHeader
+          title={t(openedItem ? 'editPlan' : 'newPlan')}
+          subtitle={letter ? t('optionSubtitle', { day: dayText, letter }) : dayText}
+          leading="close"
+          actions={
+            openedItem && (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('deletePlan')}
+                color="danger"
+                onPress={deleteAndClose}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Footer note={form.errorSummary}>
+          <Button label={t('common:save')} isDisabled={picker.isPicking} onPress={submitOrShowErrors} />
+        </Footer>
+      }
+    >
+      <ItemFormFields form={form} timeline={timeline} optionId={optionId} />
+      <PhotosField tripId={trip.id} picker={picker} {...form.bindValue('photoIds')} />
+    </FormScreen>
+  );
+}

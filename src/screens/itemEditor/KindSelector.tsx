@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ItemKind } from '@/api/types';
+import { Icon } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { kindStyles } from '@/theme/icons';
+
+const ITEM_KINDS: ItemKind[] = ['sight', 'meal', 'transport', 'stay', 'other'];
+
+interface KindSelectorProps {
+  value: ItemKind;
+  onChange: (kind: ItemKind) => void;
+}
+
+export function KindSelector({ value, onChange }: KindSelectorProps): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('kind')} style={styles.row}>
+      {ITEM_KINDS.map((kind) => {
+        const isSelected = kind === value;
+        const contentColor = isSelected ? 'onImage' : 'textMuted';
+        return (
+          <Touchable
+            key={kind}
+            role="radio"
+            aria-label={t(`common:kinds.${kind}`)}
+            aria-checked={isSelected}
+            onPress={() => onChange(kind)}
+            style={[styles.tile, isSelected && { backgroundColor: kindStyles[kind].color }]}
+          >
+            <Icon name={kindStyles[kind].icon} color={contentColor} />
+            <Text variant="caption" weight="semibold" color={contentColor}>
+              {t(`common:kinds.${kind}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 48,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { formatTripDay } from '@/components/fields/formatTripDay';
+import { pickChanged } from '@/components/fields/pickChanged';
+import { createItem, deleteItems, updateItem } from '@/domain/timeline/editItems';
+import type { Timeline } from '@/domain/timeline/types';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { useServices } from '@/services/ServicesContext';
+
+import { toItemFields, type ItemForm } from './itemForm';
+
+interface ItemEdits {
+  /** Returns false if a limit of the trip prevents the edit. */
+  saveItem: (initialValues: ItemForm, values: ItemForm) => boolean;
+  deleteItem: () => void;
+}
+
+/** @param openedItem the item as it was when the form opened, or null for a new one */
+export function useItemEdits(
+  timeline: Timeline,
+  openedItem: Item | null,
+  optionId: string | null,
+): ItemEdits {
+  const { t } = useTranslation('items');
+  const { createId } = useServices();
+  const { trip, items } = timeline.snapshot;
+  const applyEdit = useUndoableEdit(trip.id);
+  const currentItem = items.find(({ id }) => id === openedItem?.id);
+
+  return {
+    saveItem(initialValues, values) {
+      const fields = toItemFields(values, trip.currency);
+      const dayText = formatTripDay(fields.day, trip);
+      // If another member deleted the item meanwhile, the user's input is kept as a new item.
+      if (!openedItem || !currentItem) {
+        return applyEdit(createItem(timeline, { ...fields, optionId }, createId), t('toasts.added'), dayText);
+      }
+      const changedFields = pickChanged(toItemFields(initialValues, trip.currency), fields);
+      return applyEdit(updateItem(timeline, openedItem, changedFields), t('toasts.saved'), dayText);
+    },
+    deleteItem() {
+      if (currentItem)
+        applyEdit(deleteItems(timeline, [currentItem]), t('toasts.deleted', { title: currentItem.title }));
+    },
+  };
+}

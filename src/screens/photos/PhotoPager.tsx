@@ -1,0 +1,74 @@
+import { clamp } from 'es-toolkit';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View, type AccessibilityActionEvent } from 'react-native';
+
+import { TripPhoto } from './TripPhoto';
+import { ZoomableView } from './ZoomableView';
+
+const PAGING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface PhotoPagerProps {
+  tripId: string;
+  photoIds: string[];
+  /** The visible photo. The pager scrolls to it only when it mounts. */
+  index: number;
+  width: number;
+  height: number;
+  onIndexChange: (index: number) => void;
+}
+
+/** Shows one photo at a time, with swipe to change it and pinch to zoom. */
+export function PhotoPager({
+  tripId,
+  photoIds,
+  index,
+  width,
+  height,
+  onIndexChange,
+}: PhotoPagerProps): ReactElement {
+  const { t } = useTranslation('photos');
+  const listRef = useRef<FlatList<string>>(null);
+  const [initialIndex] = useState(index);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const clampIndex = (value: number): number => clamp(value, 0, photoIds.length - 1);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    listRef.current?.scrollToIndex({
+      index: clampIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1)),
+    });
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={t('position', { number: index + 1, total: photoIds.length })}
+      accessibilityActions={PAGING_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={{ width, height }}
+    >
+      <FlatList
+        ref={listRef}
+        horizontal
+        pagingEnabled
+        scrollEnabled={!isZoomed}
+        showsHorizontalScrollIndicator={false}
+        data={photoIds}
+        keyExtractor={(photoId) => photoId}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_data, itemIndex) => ({ index: itemIndex, length: width, offset: itemIndex * width })}
+        onScroll={({ nativeEvent }) =>
+          onIndexChange(clampIndex(Math.round(nativeEvent.contentOffset.x / width)))
+        }
+        renderItem={({ item: photoId }) => (
+          <ZoomableView width={width} height={height} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
+            <TripPhoto tripId={tripId} photoId={photoId} size="full" contentFit="contain" />
+          </ZoomableView>
+        )}
+      />
+    </View>
+  );
+}
