@@ -53,6 +53,8 @@ export default withLargerAsyncStorage({
   },
   android: {
     package: APPLICATION_ID,
+    // Firebase's client configuration, without which Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A backup would restore cached trips and a stale edit queue without the token that they belong to.
     allowBackup: false,

@@ -40,7 +40,7 @@ export function NotificationsSection(): ReactElement {
           title={t('notifications.label')}
           subtitle={t(isOnline ? 'notifications.description' : 'common:offline')}
           isChecked={isEnabled && permission === 'granted'}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || !permission}
           onChange={handleChange}
         />
       </ListCard>
