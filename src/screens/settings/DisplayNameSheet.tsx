@@ -19,12 +19,12 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: user.displayName },
-    async onSubmit({ displayName }) {
+    async onSubmit({ displayName }, { setFieldError }) {
       try {
         await updateProfile({ displayName });
         onClose();
       } catch (error) {
-        form.setFieldError('displayName', getErrorMessage(error));
+        setFieldError('displayName', getErrorMessage(error));
       }
     },
   });

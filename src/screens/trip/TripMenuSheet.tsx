@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/feedback/ActionSheet';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import type { Timeline } from '@/domain/timeline/types';
+import { useMembershipCommands } from '@/screens/members/useMembershipCommands';
 import { useCurrentUser } from '@/state/auth';
+import { useIsOnline } from '@/state/connectivity';
 import { useDeleteTrip } from '@/state/trips';
 
 interface TripMenuSheetProps {
@@ -15,12 +17,14 @@ interface TripMenuSheetProps {
 }
 
 export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetProps): ReactElement {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'members', 'common']);
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const deleteTrip = useDeleteTrip();
   const { trip, members } = timeline.snapshot;
   const tripId = trip.id;
+  const { leaveTrip } = useMembershipCommands(trip);
   const isOwner = trip.ownerId === useCurrentUser().id;
   const hasBranches = timeline.branches.length > 0;
 
@@ -58,9 +62,23 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
       onPress: () => onOpenSheet('switchPlan'),
     },
     {
+      icon: 'account-multiple-outline',
+      label: t('members:title'),
+      onPress: () => navigation.navigate('Members', { tripId }),
+    },
+    {
       icon: 'pencil-outline',
       label: t('tripMenu.edit'),
       onPress: () => navigation.navigate('TripEditor', { tripId }),
+    },
+    {
+      icon: 'exit-to-app',
+      label: t('members:leave.action'),
+      badge: isOnline ? undefined : t('common:offline'),
+      isDestructive: true,
+      isDisabled: !isOnline,
+      isHidden: isOwner,
+      onPress: () => void leaveTrip(),
     },
     {
       icon: 'trash-can-outline',
