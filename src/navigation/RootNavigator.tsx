@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { CostLineEditorScreen } from '@/screens/budget/CostLineEditorScreen';
 import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
           <Stack.Screen name="FinalPreview" component={FinalPreviewScreen} />
+          <Stack.Screen name="CostLineEditor" component={CostLineEditorScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

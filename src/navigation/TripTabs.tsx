@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { useOpenTrip } from '@/state/tripSnapshot';
 
@@ -24,6 +25,7 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
         tabBar={(tabBarProps) => <TripTabBar {...tabBarProps} />}
       >
         <Tab.Screen name="Timeline" component={TimelineScreen} />
+        <Tab.Screen name="Budget" component={BudgetScreen} />
       </Tab.Navigator>
     </TripIdContext>
   );

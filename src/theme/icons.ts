@@ -46,3 +46,7 @@ export const notificationStyles: Record<Notification['type'], CategoryStyle> = {
   draft_ready: { icon: 'creation', color: '#2563EB' },
   draft_failed: { icon: 'alert', color: '#B91C1C' },
 };
+
+export const branchStyle: CategoryStyle = { icon: 'source-branch', color: '#2563EB' };
+
+export const extraCostStyle: CategoryStyle = { icon: 'receipt-text-outline', color: '#047857' };

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { Divider } from './Divider';
+
+export interface SegmentPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row of a virtualized list. Consecutive segments look like one `ListCard`. */
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: SegmentPosition & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider isInset />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  segment: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { Icon } from '@/components/core/Icon';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import type { Budget, BudgetTarget } from '@/domain/budget/buildBudget';
+import { buildUpdateChanges } from '@/domain/changes/buildChanges';
+import type { MoneyFormatter } from '@/domain/money/formatMoney';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { i18n } from '@/i18n/i18n';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { AmountSheet } from './AmountSheet';
+import { RangeBar } from './RangeBar';
+
+function describeTarget({ status, differenceRange }: BudgetTarget, money: MoneyFormatter): string {
+  const { minMinor, maxMinor } = differenceRange;
+  if (status === 'over') return i18n.t('budget:total.over', { amount: money.formatRange(differenceRange) });
+  if (status === 'depends') {
+    return i18n.t('budget:total.depends', {
+      under: money.formatAmount(Math.abs(minMinor)),
+      over: money.formatAmount(maxMinor),
+    });
+  }
+  if (minMinor !== maxMinor) return i18n.t('budget:total.withinEitherWay');
+  if (minMinor === 0) return i18n.t('budget:total.exact');
+  return i18n.t('budget:total.under', { amount: money.formatAmount(-minMinor) });
+}
+
+/** Shows the total against the trip's budget, and opens the sheet that sets that budget. */
+export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budget }): ReactElement {
+  const { t } = useTranslation('budget');
+  const styles = useStyles();
+  const money = useMoneyFormatter(trip.currency);
+  const applyEdit = useUndoableEdit(trip.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { target, totalRange } = budget;
+
+  function saveBudget([budgetMinor]: (number | null)[]): void {
+    applyEdit(buildUpdateChanges('trips', trip, { budgetMinor }), t('total.budgetSaved'));
+  }
+
+  return (
+    <>
+      {target ? (
+        <Touchable
+          aria-label={t('total.editBudget', {
+            amount: money.formatAmount(target.budgetMinor),
+            status: describeTarget(target, money),
+          })}
+          style={styles.target}
+          onPress={() => setIsSheetOpen(true)}
+        >
+          <RangeBar
+            range={totalRange}
+            scaleMinor={Math.max(target.budgetMinor, totalRange.maxMinor)}
+            color="onImage"
+            trackColor="imageScrim"
+          />
+          <View style={styles.row}>
+            {target.status !== 'within' && <Icon name="alert-circle" size={16} color="onImage" />}
+            <Text variant="footnote" color="onImage" style={styles.status}>
+              {describeTarget(target, money)}
+            </Text>
+            <Text variant="footnote" color="onImage" isTabular>
+              {money.formatAmount(target.budgetMinor)}
+            </Text>
+            <Icon name="pencil-outline" size={14} color="onImage" />
+          </View>
+        </Touchable>
+      ) : (
+        <Touchable
+          aria-label={t('total.setBudget')}
+          style={[styles.row, styles.prompt]}
+          onPress={() => setIsSheetOpen(true)}
+        >
+          <Icon name="plus-circle-outline" size={18} color="onImage" />
+          <Text variant="label" color="onImage">
+            {t('total.setBudget')}
+          </Text>
+        </Touchable>
+      )}
+      {isSheetOpen && (
+        <AmountSheet
+          title={t('total.budgetTitle')}
+          currency={trip.currency}
+          fields={[{ label: t('total.budgetLabel'), amountMinor: trip.budgetMinor }]}
+          onSave={saveBudget}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  target: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flex: 1 },
+  prompt: { alignSelf: 'flex-start', minHeight: sizes.touchTarget },
+}));

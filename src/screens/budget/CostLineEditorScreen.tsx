@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import type { RootScreenProps } from '@/navigation/types';
+import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+
+import { CostLineEditor } from './CostLineEditor';
+
+export function CostLineEditorScreen({ route }: RootScreenProps<'CostLineEditor'>): ReactElement {
+  const { t } = useTranslation('budget');
+  const { tripId, costLineId } = route.params;
+  const title = t(costLineId ? 'editor.editTitle' : 'editor.newTitle');
+
+  return (
+    <TripPlanBoundary tripId={tripId} header={<ScreenHeader title={title} leading="close" />}>
+      {({ snapshot }) => (
+        <CostLineEditor
+          title={title}
+          trip={snapshot.trip}
+          initialCostLine={snapshot.costLines.find(({ id }) => id === costLineId)}
+        />
+      )}
+    </TripPlanBoundary>
+  );
+}

@@ -1,0 +1,75 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { Badge } from '@/components/core/Badge';
+import { Text } from '@/components/core/Text';
+import { useCountingNumber } from '@/components/core/useCountingNumber';
+import type { Budget } from '@/domain/budget/buildBudget';
+import type { CostRange } from '@/domain/budget/costRange';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { gradients } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { BudgetTargetButton } from './BudgetTargetButton';
+
+/** The window width that one character of the `display` variant needs, the card's margins included. */
+const DISPLAY_CHARACTER_WIDTH = 20;
+
+interface TotalCardProps {
+  trip: Trip;
+  budget: Budget;
+  isUndecided: boolean;
+}
+
+export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactElement {
+  const { t } = useTranslation('budget');
+  const styles = useStyles();
+  const { formatRange } = useMoneyFormatter(trip.currency);
+
+  return (
+    <LinearGradient
+      role="group"
+      aria-label={t('total.title')}
+      colors={gradients.brand}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <View style={styles.titleRow}>
+        <Text variant="label" weight="medium" color="onImage">
+          {t('total.title')}
+        </Text>
+        {isUndecided && <Badge label={t('undecided')} tone="warning" />}
+      </View>
+      <CountingTotal currency={trip.currency} range={budget.totalRange} />
+      {trip.partySize > 1 && (
+        <Text variant="footnote" color="onImage">
+          {t('total.perPerson', { amount: formatRange(budget.perPersonRange), count: trip.partySize })}
+        </Text>
+      )}
+      <BudgetTargetButton trip={trip} budget={budget} />
+    </LinearGradient>
+  );
+}
+
+function CountingTotal({ currency, range }: { currency: string; range: CostRange }): ReactElement {
+  const { formatRange } = useMoneyFormatter(currency);
+  const { width } = useWindowDimensions();
+  const minMinor = useCountingNumber(range.minMinor);
+  const maxMinor = useCountingNumber(range.maxMinor);
+  const fitsDisplayVariant = formatRange(range).length * DISPLAY_CHARACTER_WIDTH <= width;
+
+  return (
+    <Text variant={fitsDisplayVariant ? 'display' : 'title'} color="onImage" isTabular>
+      {formatRange({ minMinor, maxMinor })}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  card: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.sm, borderRadius: radii.cover },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
+}));

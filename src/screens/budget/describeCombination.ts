@@ -1,0 +1,27 @@
+import type { Combination } from '@/domain/budget/combinations';
+import { i18n } from '@/i18n/i18n';
+import { getOptionName } from '@/screens/branches/optionNames';
+
+const MAX_NAMED_CHOICES = 3;
+const SEPARATOR = ' · ';
+
+export function isDescribedByDifferences({ choices }: Combination): boolean {
+  return choices.length > MAX_NAMED_CHOICES;
+}
+
+/** Names every option, or with many branches only those that differ from the current choices. */
+export function describeCombination(combination: Combination): string {
+  const { choices, differences, isCurrent } = combination;
+  if (!isDescribedByDifferences(combination))
+    return choices.map(({ option }) => getOptionName(option)).join(SEPARATOR);
+  if (isCurrent) return i18n.t('budget:combinations.currentChoices');
+
+  const parts = differences
+    .slice(0, MAX_NAMED_CHOICES)
+    .map(({ node, option }) =>
+      i18n.t('budget:combinations.difference', { branch: node.branch.label, option: getOptionName(option) }),
+    );
+  const unnamedCount = differences.length - parts.length;
+  if (unnamedCount > 0) parts.push(i18n.t('budget:combinations.more', { count: unnamedCount }));
+  return parts.join(SEPARATOR);
+}
