@@ -69,8 +69,7 @@ export function createChatCompletionsModel(config: AiConfig): ItineraryModel {
           messages,
           response_format: { type: 'json_schema', json_schema: { ...replyFormat, strict: true } },
         },
-        // The client never removes its abort listener, so each request gets a signal of its own.
-        { signal: AbortSignal.any([signal]) },
+        { signal },
       );
     } catch (error) {
       signal.throwIfAborted();

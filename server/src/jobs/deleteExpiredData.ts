@@ -9,6 +9,7 @@ import { options } from '../db/schema/records.js';
 import { trips, writeResults } from '../db/schema/trips.js';
 import { sessions, signInCodes } from '../db/schema/users.js';
 import { votes } from '../db/schema/votes.js';
+import { deleteExpiredAiJobs } from '../modules/ai/jobs/deleteExpiredJobs.js';
 import { deletePhotos, isShownInRecord } from '../modules/photos/deletion.js';
 import { isVotedOption } from '../modules/votes/service.js';
 
@@ -65,6 +66,7 @@ export async function deleteExpiredData(database: Database): Promise<void> {
   await database.delete(inviteFailures).where(isOlderThan(inviteFailures.createdAt, RATE_LIMIT_WINDOW));
   await database.delete(writeResults).where(isOlderThan(writeResults.createdAt, GRACE_PERIOD));
   await database.delete(notifications).where(isOlderThan(notifications.createdAt, NOTIFICATION_RETENTION));
+  await deleteExpiredAiJobs(database);
   await deleteOrphanedVotes(database);
   await deleteUnreferencedPhotos(database);
 }

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Item, Option } from '../../records/schemas.js';
 import type { GenerationContext } from '../generation/context.js';
 import { hasCoordinates } from '../generation/coordinates.js';
-import { mapWithProgress } from '../generation/progress.js';
 import { buildItem, buildRecordBase, SORT_INDEX_STEP, type ItemContext } from '../generation/records.js';
 import { requestReply } from '../generation/requestReply.js';
 import { listDates } from '../generation/times.js';
 import { buildTripData } from '../generation/tripData.js';
-import { createRepeatViolation, SightRegistry } from '../generation/venues.js';
+import { createRepeatViolation, isStop, SightRegistry } from '../generation/venues.js';
 import type {
   AlternativeProposal,
   AlternativeResult,
@@ -101,7 +100,10 @@ function buildProposal(
   };
 }
 
-/** Generates one option for each target. Rejects if any of them stays invalid. */
+/**
+ * Generates one option for each target, and rejects if any stays invalid. Targets run in sequence,
+ * because concurrent ones would all pick the same nearby place.
+ */
 export async function generateAlternatives(
   context: GenerationContext,
   request: AlternativeRequest,
@@ -115,14 +117,22 @@ export async function generateAlternatives(
   });
   const registry = createSightRegistry(request);
 
-  const proposals = await mapWithProgress(context, 'alternatives', targetContexts, async (targetContext) => {
+  const proposals: AlternativeProposal[] = [];
+  for (const targetContext of targetContexts) {
+    context.reportProgress({
+      step: 'alternatives',
+      completedCount: proposals.length,
+      totalCount: targetContexts.length,
+    });
     const ownerId = getOwnerId(targetContext.target);
-    const data = buildAlternativeData(type, trip, targetContext, registry.listOtherTitles(ownerId));
+    const proposedTitles = proposals.flatMap(({ items }) => items.filter(isStop).map(({ title }) => title));
+    const excludedTitles = new Set([...proposedTitles, ...registry.listOtherTitles(ownerId)]);
+    const data = buildAlternativeData(type, trip, targetContext, [...excludedTitles]);
     const alternative = await requestReply(context, promptByAlternativeType[type], data, (reply) => [
       ...findAlternativeViolations(reply, type, { ...targetContext, currency }),
       ...registry.registerSights(ownerId, reply.items).map(createRepeatViolation),
     ]);
-    return buildProposal(alternative, request, targetContext);
-  });
+    proposals.push(buildProposal(alternative, request, targetContext));
+  }
   return { isSample: context.model.isSample, currency, proposals };
 }

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import pLimit from 'p-limit';
 import type { ItineraryModel, ModelTier } from '../../../adapters/itineraryModel.js';
 import type { AiJobProgress } from '../schemas.js';
@@ -53,6 +54,8 @@ export async function runGeneration<Result>(
   ];
   const signal = AbortSignal.any([context.signal, controller.signal]);
   const optionalRepairSignal = AbortSignal.any([signal, repairController.signal]);
+  // Each request adds an abort listener, and the signals live only as long as this call.
+  setMaxListeners(Infinity, signal, optionalRepairSignal);
   const model = limitConcurrency(context.model, concurrencyByTier[context.tier]);
 
   try {

@@ -10,7 +10,7 @@ import { findJob, narrowJob } from './repository.js';
 
 export const timeoutMsByMode: Record<AiJob['mode'], number> = {
   fast: 30_000,
-  alternative: 30_000,
+  alternative: 60_000,
   quality: 15 * 60_000,
 };
 
