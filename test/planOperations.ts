@@ -10,6 +10,7 @@ import {
 import { deleteBranch, flattenBranch, renameBranch } from '@/domain/branches/editBranches';
 import {
   addOption,
+  addPricedOption,
   canAddOption,
   canDeleteOption,
   deleteOption,
@@ -137,6 +138,11 @@ const OPERATIONS = {
   deleteBranch: ({ timeline, branch }) => branch && deleteBranch(timeline, branch),
   addOption: ({ branch, createId }) =>
     branch && canAddOption(branch) && addOption(branch, {}, createId).changes,
+  addPricedOption: ({ timeline, branch, text, createId }) =>
+    branch &&
+    canAddOption(branch) &&
+    addPricedOption(timeline, branch, { name: text, tag: 'rain', notes: '', costMinor: 700 }, createId)
+      .changes,
   updateOption: ({ choice, text, pick }) =>
     choice && updateOption(choice.option.option, { name: text, notes: text, tag: pick(TAGS) }),
   duplicateOption: ({ choice, text, createId }) =>

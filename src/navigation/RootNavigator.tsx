@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { CostLineEditorScreen } from '@/screens/budget/CostLineEditorScreen';
+import { BranchEditorScreen } from '@/screens/branches/BranchEditorScreen';
+import { CompareScreen } from '@/screens/branches/CompareScreen';
+import { DecisionsScreen } from '@/screens/branches/DecisionsScreen';
 import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
@@ -40,6 +43,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
           <Stack.Screen name="FinalPreview" component={FinalPreviewScreen} />
           <Stack.Screen name="CostLineEditor" component={CostLineEditorScreen} />
+          <Stack.Screen name="BranchEditor" component={BranchEditorScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="Decisions" component={DecisionsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyEdit, buildPlan, buildPricedOption, getOptionByName } from '../../../test/planFactories';
-import { addOption, deleteOption, duplicateOption, moveOption } from './editOptions';
+import {
+  applyEdit,
+  buildPlan,
+  buildPricedOption,
+  buildTimes,
+  getOptionByName,
+} from '../../../test/planFactories';
+import { addOption, addPricedOption, deleteOption, duplicateOption, moveOption } from './editOptions';
 
 const listNames = (timeline) => timeline.branches[0].options.map(({ option }) => option.name);
 
@@ -12,6 +18,25 @@ describe('addOption', () => {
     const { changes } = addOption(timeline.branches[0], {}, randomUUID);
 
     expect(listNames(applyEdit(timeline, changes))).toEqual(['Ramen', 'C', 'B']);
+  });
+});
+
+describe('addPricedOption', () => {
+  it("holds the price in an item with the kind and start of the branch's first item", () => {
+    const timeline = buildPlan([
+      { options: [{ name: 'Ramen', items: [{ kind: 'meal', ...buildTimes('19:00') }] }] },
+    ]);
+
+    const { changes } = addPricedOption(
+      timeline,
+      timeline.branches[0],
+      { name: 'Udon', costMinor: 900 },
+      randomUUID,
+    );
+
+    expect(getOptionByName(applyEdit(timeline, changes), 'Udon').option.items).toMatchObject([
+      { title: 'Udon', costMinor: 900, kind: 'meal', ...buildTimes('19:00') },
+    ]);
   });
 });
 

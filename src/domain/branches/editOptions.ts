@@ -7,9 +7,9 @@ import {
 } from '@/domain/changes/buildChanges';
 import type { RecordChange } from '@/domain/changes/types';
 import { limits } from '@/domain/limits';
-import { deleteItems } from '@/domain/timeline/editItems';
-import type { BranchOption } from '@/domain/timeline/nodes';
-import { allocatePosition } from '@/domain/timeline/sortIndexes';
+import { DEFAULT_ITEM_FIELDS, deleteItems, getDefaultTimeZone } from '@/domain/timeline/editItems';
+import { listAllItems, type BranchOption } from '@/domain/timeline/nodes';
+import { allocatePosition, getSpacedSortIndex } from '@/domain/timeline/sortIndexes';
 import type { BranchNode, CreateId, Timeline } from '@/domain/timeline/types';
 
 import { clearChoice } from './choices';
@@ -62,6 +62,30 @@ export function addOption(
   createId: CreateId,
 ): CreatedOption {
   return insertOption(node, node.options.length, details, createId);
+}
+
+/** Appends an option with one item of the same name, which takes the kind and start of the branch's first item. */
+export function addPricedOption(
+  timeline: Timeline,
+  node: BranchNode,
+  { costMinor, ...details }: OptionDetails & { costMinor: number },
+  createId: CreateId,
+): CreatedOption {
+  const { changes, optionId } = addOption(node, details, createId);
+  const { day } = node.branch;
+  const [firstItem] = listAllItems(node);
+  const itemChange = buildCreateChange('items', createId(), {
+    ...DEFAULT_ITEM_FIELDS,
+    optionId,
+    day,
+    sortIndex: getSpacedSortIndex(0),
+    title: details.name,
+    costMinor,
+    kind: firstItem?.kind ?? 'other',
+    startAt: firstItem?.startAt ?? null,
+    timeZone: firstItem?.timeZone ?? getDefaultTimeZone(timeline, { day, optionId: null }),
+  });
+  return { changes: [...changes, itemChange], optionId };
 }
 
 /** Inserts a copy after `option`. The copy has no tag, so that each tagged plan keeps its option. */

@@ -9,20 +9,21 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 interface OptionCostProps {
   option: TimelineOption;
   currency: string;
+  align?: 'left' | 'right';
 }
 
-/** An option's cost at the end of a row, with a note if that cost is incomplete. */
-export function OptionCost({ option, currency }: OptionCostProps): ReactElement {
+/** An option's cost, with a note if that cost is incomplete. */
+export function OptionCost({ option, currency, align = 'right' }: OptionCostProps): ReactElement {
   const { t } = useTranslation('branches');
   const { formatAmount } = useMoneyFormatter(currency);
   const isEmpty = option.items.length === 0;
   return (
     <View>
-      <Text weight="semibold" color={isEmpty ? 'textMuted' : 'text'} align="right" isTabular>
+      <Text weight="semibold" color={isEmpty ? 'textMuted' : 'text'} align={align} isTabular>
         {isEmpty ? t('emptyOption') : formatAmount(option.costMinor)}
       </Text>
       {option.missingCount > 0 && (
-        <Text variant="caption" color="warning" align="right">
+        <Text variant="caption" color="warning" align={align}>
           {t('missingAmounts', { count: option.missingCount })}
         </Text>
       )}

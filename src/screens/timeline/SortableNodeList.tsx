@@ -18,35 +18,33 @@ const LONG_PRESS_DELAY_MS = 350;
 /** The screen reader actions that stand in for dragging. Spread them on the row's main control. */
 export type MoveProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 
-interface SortableNodeListProps {
-  nodes: TimelineNode[];
+interface SortableNodeListProps<Node extends TimelineNode> {
+  nodes: Node[];
   /** Must wrap the part of the row that starts a drag in `Sortable.Handle`. */
-  renderNode: (node: TimelineNode, options: { moveProps: MoveProps }) => ReactElement;
+  renderNode: (node: Node, options: { moveProps: MoveProps }) => ReactElement;
   onMove: MoveNode;
   /** The container to scroll when a row is dragged to its edge. */
   scrollableRef?: AnimatedRef<ScrollView>;
 }
 
 /** Reorders rows by long press and drag, and asks what to do if a drop contradicts a row's time. */
-export function SortableNodeList({
+export function SortableNodeList<Node extends TimelineNode>({
   nodes,
   renderNode,
   onMove,
   scrollableRef,
-}: SortableNodeListProps): ReactElement {
+}: SortableNodeListProps<Node>): ReactElement {
   const { t } = useTranslation('timeline');
   const { isGestureActive, beginGesture, endGesture } = useGestureGuard();
   // The grid keeps the dropped order until its data changes, so Cancel needs data to change back from.
-  const [pendingDrop, setPendingDrop] = useState<{ move: PendingMove; droppedNodes: TimelineNode[] } | null>(
-    null,
-  );
+  const [pendingDrop, setPendingDrop] = useState<{ move: PendingMove; droppedNodes: Node[] } | null>(null);
 
-  function moveNode(node: TimelineNode | undefined, toIndex: number, droppedNodes: TimelineNode[]): void {
+  function moveNode(node: Node | undefined, toIndex: number, droppedNodes: Node[]): void {
     const move = node && onMove(node, toIndex);
     if (move) setPendingDrop({ move, droppedNodes });
   }
 
-  function getMoveProps(node: TimelineNode, index: number): MoveProps {
+  function getMoveProps(node: Node, index: number): MoveProps {
     return {
       accessibilityActions: [
         ...(index > 0 ? [{ name: 'moveUp', label: t('move.up') }] : []),

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/core/Button';
+import { FieldButton } from '@/components/core/FieldButton';
+import { IconButton } from '@/components/core/IconButton';
+import { TextField } from '@/components/core/TextField';
+import { formatTripDay } from '@/components/fields/formatTripDay';
+import { FormSkeleton } from '@/components/fields/FormSkeleton';
+import { useForm } from '@/components/fields/useForm';
+import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
+import { IsText } from '@/components/fields/validators';
+import { Columns } from '@/components/layout/Columns';
+import { Footer } from '@/components/layout/Footer';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Section } from '@/components/layout/Section';
+import { renameBranch } from '@/domain/branches/editBranches';
+import { limits } from '@/domain/limits';
+import { i18n } from '@/i18n/i18n';
+import type { RootScreenProps } from '@/navigation/types';
+import { MoveToDaySheet } from '@/screens/timeline/sheets/MoveToDaySheet';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { AddOptionButton, getOptionLimitNote } from './AddOptionButton';
+import { BranchBoundary, type BranchProps } from './BranchBoundary';
+import { DeleteBranchSheet } from './editor/DeleteBranchSheet';
+import { OptionEditorCard } from './editor/OptionEditorCard';
+import { useScrollToEnd } from './useScrollToEnd';
+
+class BranchForm {
+  @IsText(limits.titleLength, () => i18n.t('branches:form.labelRequired'))
+  label = '';
+}
+
+export function BranchEditorScreen({ route }: RootScreenProps<'BranchEditor'>): ReactElement {
+  const { t } = useTranslation('branches');
+  return (
+    <BranchBoundary
+      {...route.params}
+      header={<ScreenHeader title={t('editor.title')} />}
+      skeleton={<FormSkeleton />}
+    >
+      {(branch) => <BranchEditor {...branch} />}
+    </BranchBoundary>
+  );
+}
+
+/** Done saves the label. Every other edit applies at once and has its own Undo. */
+function BranchEditor({ timeline, node }: BranchProps): ReactElement {
+  const { t } = useTranslation(['branches', 'common', 'timeline']);
+  const { trip } = timeline.snapshot;
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const applyEdit = useUndoableEdit(trip.id);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
+  const [openedBranch] = useState(node.branch);
+  const [sheet, setSheet] = useState<'day' | 'delete' | null>(null);
+
+  const form = useForm({
+    formClass: BranchForm,
+    initialValues: { label: openedBranch.label },
+    onSubmit({ label }) {
+      applyEdit(renameBranch(openedBranch, label), t('toasts.renamed'));
+      closeEditor();
+    },
+  });
+  const disableGuard = useUnsavedChangesGuard(form.dirty);
+
+  function closeEditor(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      scrollViewRef={scrollViewRef}
+      header={
+        <ScreenHeader
+          title={t('editor.title')}
+          actions={
+            <IconButton
+              icon="trash-can-outline"
+              color="danger"
+              label={t('editor.delete')}
+              onPress={() => setSheet('delete')}
+            />
+          }
+        />
+      }
+      footer={
+        <Footer note={form.errorSummary ?? getOptionLimitNote(node)}>
+          <Columns>
+            <AddOptionButton timeline={timeline} node={node} onAdded={requestScroll} />
+            <Button label={t('common:done')} onPress={form.submitForm} />
+          </Columns>
+        </Footer>
+      }
+    >
+      <TextField
+        label={t('editor.label')}
+        placeholder={t('editor.labelPlaceholder')}
+        returnKeyType="done"
+        {...form.bindText('label')}
+      />
+      <FieldButton
+        label={t('day')}
+        icon="calendar"
+        value={formatTripDay(node.branch.day, trip)}
+        onPress={() => setSheet('day')}
+      />
+      <Section title={t('timeline:branch.options', { count: node.options.length })}>
+        <View style={styles.options} onLayout={handleLayout}>
+          {node.options.map((option) => (
+            <OptionEditorCard key={option.id} timeline={timeline} node={node} option={option} />
+          ))}
+        </View>
+      </Section>
+      {sheet === 'day' && <MoveToDaySheet timeline={timeline} node={node} onClose={() => setSheet(null)} />}
+      {sheet === 'delete' && (
+        <DeleteBranchSheet
+          timeline={timeline}
+          node={node}
+          onDelete={closeEditor}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ options: { gap: spacing.md } }));

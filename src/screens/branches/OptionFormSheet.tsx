@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OptionTag } from '@/api/types';
+import { Button } from '@/components/core/Button';
+import { Chip } from '@/components/core/Chip';
+import { ChipRow } from '@/components/core/ChipRow';
+import { Field } from '@/components/core/Field';
+import { TextField } from '@/components/core/TextField';
+import { Sheet } from '@/components/feedback/Sheet';
+import { MoneyField } from '@/components/fields/MoneyField';
+import { useForm } from '@/components/fields/useForm';
+import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { IsText, readAmountMinor } from '@/components/fields/validators';
+import type { OptionDetails } from '@/domain/branches/editOptions';
+import { limits } from '@/domain/limits';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { tagStyles } from '@/theme/icons';
+
+import { createBlankOption, PricedOptionForm } from './PricedOptionForm';
+
+const TAG_CHOICES: (OptionTag | null)[] = [null, 'main', 'backup', 'rain', 'slower', 'cheaper', 'quiet'];
+
+class OptionForm extends PricedOptionForm {
+  tag: OptionTag | null = null;
+
+  @IsText(limits.notesLength)
+  notes = '';
+}
+
+interface OptionFormSheetProps {
+  /** The option's name if the user leaves that field blank. */
+  letter: string;
+  currency: string;
+  /** Undefined for a new option. Only a new option has a price field. */
+  details?: OptionDetails;
+  onSubmit: (details: OptionDetails, costMinor: number | null) => void;
+  onClose: () => void;
+}
+
+export function OptionFormSheet({
+  letter,
+  currency,
+  details,
+  onSubmit,
+  onClose,
+}: OptionFormSheetProps): ReactElement {
+  const { t } = useTranslation(['branches', 'common']);
+  const money = useMoneyFormatter(currency);
+  const confirmDiscard = useConfirmDiscard();
+  const form = useForm({
+    formClass: OptionForm,
+    initialValues: {
+      ...createBlankOption(money),
+      name: details && details.name !== letter ? details.name : '',
+      tag: details?.tag ?? null,
+      notes: details?.notes ?? '',
+    },
+    onSubmit: ({ name, tag, notes, price }) =>
+      onSubmit({ name: name || letter, tag, notes }, readAmountMinor(price, money)),
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t(details ? 'optionSheet.editTitle' : 'addOption')}
+      footer={<Button label={t(details ? 'common:save' : 'common:add')} onPress={form.submitForm} />}
+      onClose={requestClose}
+    >
+      <TextField
+        label={t('optionSheet.name')}
+        placeholder={t('unnamedOption', { letter })}
+        {...form.bindText('name')}
+      />
+      {!details && (
+        <MoneyField
+          currency={currency}
+          label={t('optionSheet.price')}
+          hint={t('optionSheet.priceHint')}
+          {...form.bindText('price')}
+        />
+      )}
+      <Field label={t('optionSheet.tag')} hint={t('optionSheet.tagHint')}>
+        <ChipRow role="radiogroup" aria-label={t('optionSheet.tag')}>
+          {TAG_CHOICES.map((tag) => (
+            <Chip
+              key={tag ?? 'none'}
+              role="radio"
+              label={t(tag ? `tags.${tag}` : 'optionSheet.noTag')}
+              icon={tag ? tagStyles[tag].icon : undefined}
+              isSelected={tag === form.values.tag}
+              onPress={() => void form.setFieldValue('tag', tag)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <TextField
+        multiline
+        label={t('optionSheet.notes')}
+        placeholder={t('optionSheet.notesPlaceholder')}
+        {...form.bindText('notes')}
+      />
+    </Sheet>
+  );
+}

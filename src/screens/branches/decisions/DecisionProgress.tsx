@@ -1,0 +1,49 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/core/Text';
+import type { Timeline } from '@/domain/timeline/types';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { gradients } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactElement {
+  const { t } = useTranslation('branches');
+  const styles = useStyles();
+  const { formatRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
+  const { undecidedCount, totalRange } = timeline;
+  const totalCount = timeline.branches.length;
+  const decidedCount = totalCount - undecidedCount;
+
+  return (
+    <LinearGradient accessible colors={gradients.brand} start={[0, 0]} end={[1, 1]} style={styles.card}>
+      <Text variant="title" color="onImage">
+        {undecidedCount > 0 ? t('decisions.open', { count: undecidedCount }) : t('decisions.allDecided')}
+      </Text>
+      <Text variant="footnote" color="onImage" isTabular>
+        {t('tripTotal', { total: formatRange(totalRange) })}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${(decidedCount / totalCount) * 100}%` }]} />
+      </View>
+      <Text variant="caption" color="onImage">
+        {t('decisions.progress', { decidedCount, totalCount })}
+      </Text>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: { gap: spacing.xxs, padding: spacing.lg, borderRadius: radii.cover },
+  track: {
+    height: 8,
+    marginTop: spacing.md,
+    marginBottom: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    overflow: 'hidden',
+  },
+  fill: { height: '100%', backgroundColor: colors.onImage },
+}));
