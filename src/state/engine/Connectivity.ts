@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, throttle } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from '@/services/types';
@@ -32,18 +32,22 @@ export class Connectivity {
 
   /** Returns the function that stops monitoring. */
   startMonitoring(onReconnect: () => void): () => void {
+    // A request that always fails while others succeed would otherwise be repeated in a tight loop.
+    const reportReconnect = throttle(onReconnect, PROBE_INTERVAL_MS);
     const probeTimer = setInterval(() => {
       if (!this.isOnline) this.probeServer();
     }, PROBE_INTERVAL_MS);
     const unsubscribeFromNetwork = this.network.subscribe((isConnected) => {
-      if (isConnected) this.probeServer();
-      else this.setOnline(false);
+      if (isConnected) return this.probeServer();
+      reportReconnect.cancel();
+      this.setOnline(false);
     });
     const unsubscribeFromStore = this.store.subscribe(({ isOnline }) => {
-      if (isOnline) onReconnect();
+      if (isOnline) reportReconnect();
     });
     return () => {
       clearInterval(probeTimer);
+      reportReconnect.cancel();
       unsubscribeFromNetwork();
       unsubscribeFromStore();
     };

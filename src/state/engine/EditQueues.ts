@@ -60,7 +60,12 @@ export class EditQueues {
   }
 
   addEdits(tripId: string | null, edits: Edit[]): void {
-    const newEdits = edits.map((edit) => ({ ...edit, replacements: [], serverErrorCount: 0 }));
+    const newEdits = edits.map((edit) => ({
+      ...edit,
+      isRebased: false,
+      replacements: [],
+      serverErrorCount: 0,
+    }));
     this.updateQueue(tripId, ({ pending }) => ({ pending: [...pending, ...newEdits] }));
   }
 
@@ -123,10 +128,11 @@ export class EditQueues {
     const key = getQueueKey(tripId);
     const previousQueue = this.getQueue(tripId);
     const queue = { ...previousQueue, ...getFields(previousQueue), tripId };
-    const isEmpty = queue.pending.length + queue.acknowledged.length + queue.reviews.length === 0;
-    this.storage
-      .writeValue(QUEUE_PREFIX + key, isEmpty ? undefined : queue)
-      .catch(() => this.events.emit({ type: 'queueWriteFailed' }));
+    const hasUnsyncedEntries = queue.pending.length + queue.reviews.length > 0;
+    const isEmpty = !hasUnsyncedEntries && queue.acknowledged.length === 0;
+    this.storage.writeValue(QUEUE_PREFIX + key, isEmpty ? undefined : queue).catch(() => {
+      if (hasUnsyncedEntries) this.events.emit({ type: 'queueWriteFailed' });
+    });
     this.store.setState({ [key]: queue });
   }
 }

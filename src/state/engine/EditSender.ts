@@ -5,7 +5,7 @@ import { ApiError, isRejection } from '@/api/ApiError';
 import { getCurrentRecords, sendChangeSet, type Acknowledgement } from '@/api/changeSets';
 import type { ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
-import { isTripDelete, isVersionedChange } from '@/domain/changes/inspectChanges';
+import { isTripCreate, isTripDelete, isVersionedChange } from '@/domain/changes/inspectChanges';
 import { adoptVersion, isObsoleteWithoutRecord, rebaseChanges } from '@/domain/changes/rebaseChanges';
 import type { AnyRecord, VersionedChange } from '@/domain/changes/types';
 
@@ -70,7 +70,7 @@ export class EditSender {
       this.workerByTripId.get(tripId) ??
       new QueueWorker({
         findNextTask: () => this.dependencies.queues.getQueue(tripId).pending[0],
-        runTask: (edit, signal) => this.sendEdit(tripId, edit, signal),
+        runTask: (edit, signal) => this.sendEdit(tripId, this.adoptVersions(tripId, edit), signal),
       });
     this.workerByTripId.set(tripId, worker);
     return worker;
@@ -80,10 +80,7 @@ export class EditSender {
     const { api, storage, queues } = this.dependencies;
     // The values that a merge overwrites must be on the phone before the server drops them.
     if (edit.replacements.length > 0) await storage.waitUntilIdle();
-    const changes = edit.changes.map((change) =>
-      isVersionedChange(change) ? adoptVersion(change, this.findServerRecord(tripId, change)) : change,
-    );
-    await sendChangeSet(api, { id: edit.id, changes }, edit.trip, signal).then(
+    await sendChangeSet(api, edit, edit.trip, signal).then(
       (acknowledgement) => this.handleAcknowledgement(tripId, edit, acknowledgement),
       (error) => this.handleError(tripId, edit, error),
     );
@@ -92,15 +89,18 @@ export class EditSender {
     if (isQueueEmpty && !signal.aborted) this.pruneAcknowledged(tripId).catch(noop);
   }
 
-  /** Returns the latest version of the changed record that the server has sent. */
-  private findServerRecord(tripId: string | null, change: VersionedChange): AnyRecord | undefined {
+  /** Returns `edit` with the versions that the user's earlier edits have produced since it was made. */
+  private adoptVersions(tripId: string | null, edit: PendingEdit): PendingEdit {
+    if (edit.isRebased) return edit;
     const { queues, trips, lists } = this.dependencies;
-    const results = queues.getQueue(tripId).acknowledged.flatMap((edit) => edit.results);
-    const snapshot = tripId ? trips.getSnapshot(tripId) : undefined;
-    return (
-      results.findLast(({ id }) => id === change.id)?.record ??
-      findRecord({ tripId, snapshot, lists }, change)
+    const results = queues.getQueue(tripId).acknowledged.flatMap((acknowledged) => acknowledged.results);
+    const sources = { tripId, snapshot: tripId ? trips.getSnapshot(tripId) : undefined, lists };
+    const findLatestRecord = (change: VersionedChange): AnyRecord | undefined =>
+      results.findLast(({ id }) => id === change.id)?.record ?? findRecord(sources, change);
+    const changes = edit.changes.map((change) =>
+      isVersionedChange(change) ? adoptVersion(change, findLatestRecord(change)) : change,
     );
+    return { ...edit, changes };
   }
 
   private async handleAcknowledgement(
@@ -124,19 +124,19 @@ export class EditSender {
       this.setRetrying(tripId, true);
       throw error;
     }
-    if (error.code === 'stale_write') this.handleStaleWrite(tripId, edit, error);
+    if (error.code === 'stale_write') await this.handleStaleWrite(tripId, edit, error);
     else if (error.code === 'record_not_found') await this.handleMissingRecord(tripId, edit, error);
     else if (error.code === 'trip_not_found' && tripId) events.emit({ type: 'tripGone', tripId });
-    else queues.rejectEdits(tripId, [edit.id], error.code);
+    else await this.rejectEdit(tripId, edit, error);
   }
 
-  private handleStaleWrite(tripId: string | null, edit: PendingEdit, error: ApiError): void {
+  private async handleStaleWrite(tripId: string | null, edit: PendingEdit, error: ApiError): Promise<void> {
     const { queues, events, getUser } = this.dependencies;
     const rebase = rebaseChanges(edit.changes, getCurrentRecords(error));
-    if (!rebase) return queues.rejectEdits(tripId, [edit.id], error.code);
+    if (!rebase) return this.rejectEdit(tripId, edit, error);
 
     const replacements = [...edit.replacements, ...rebase.replacements];
-    queues.updateEdit(tripId, edit.id, { changes: rebase.changes, replacements });
+    queues.updateEdit(tripId, edit.id, { changes: rebase.changes, replacements, isRebased: true });
     const hasReplacedValues = rebase.replacements.length > 0;
     if (hasReplacedValues || rebase.conflictingRecords.some((record) => record.updatedBy !== getUser().id)) {
       events.emit({ type: 'conflict', hasReplacedValues });
@@ -149,19 +149,27 @@ export class EditSender {
     edit: PendingEdit,
     error: ApiError,
   ): Promise<void> {
-    const { queues, trips, lists } = this.dependencies;
+    const { queues } = this.dependencies;
     const missingChange = edit.changes.filter(isVersionedChange).find(({ id }) => id === error.details.id);
     if (!missingChange || !isObsoleteWithoutRecord(missingChange)) {
-      return queues.rejectEdits(tripId, [edit.id], error.code);
+      return this.rejectEdit(tripId, edit, error);
     }
 
-    // The cached data still holds the record, which would reappear once the change is dropped.
-    await lists.storeResult(tripId, { resource: missingChange.resource, id: missingChange.id, record: null });
-    if (tripId) await trips.refreshSnapshot(tripId);
-
+    await this.refreshServerData(tripId);
     const changes = edit.changes.filter((change) => change !== missingChange);
     if (changes.length > 0) queues.updateEdit(tripId, edit.id, { changes });
     else queues.discardEntries(tripId, [edit.id]);
+  }
+
+  private async rejectEdit(tripId: string | null, edit: PendingEdit, error: ApiError): Promise<void> {
+    if (!edit.changes.some(isTripCreate)) await this.refreshServerData(tripId);
+    this.dependencies.queues.rejectEdits(tripId, [edit.id], error.code);
+  }
+
+  /** A refused change proves the cached data stale, and that data shows again once the change is removed. */
+  private async refreshServerData(tripId: string | null): Promise<void> {
+    const { trips, lists } = this.dependencies;
+    await (tripId ? trips.refreshSnapshot(tripId) : lists.refreshRecords('phrases', null));
   }
 
   private async pruneAcknowledged(tripId: string | null): Promise<void> {

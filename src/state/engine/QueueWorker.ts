@@ -21,17 +21,14 @@ export class QueueWorker<Task> {
   constructor(private readonly source: WorkSource<Task>) {}
 
   /** Runs the tasks now. Resolves when none is left, and rejects with the error of one that failed. */
-  async flush(): Promise<void> {
-    clearTimeout(this.retryTimer);
-    this.retryTimer = undefined;
-    const task = this.findNextTask();
-    if (task) this.activeRun ??= this.runTasks(task);
-    await this.activeRun;
+  flush(): Promise<void> {
+    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    return this.startRun();
   }
 
   /** Runs the tasks in the background, unless the worker is waiting to retry. */
   schedule(): void {
-    if (this.retryTimer === undefined) this.flush().catch(noop);
+    if (this.retryTimer === undefined) this.startRun().catch(noop);
   }
 
   /** Aborts the running task and waits for it to end. A stopped worker cannot be restarted. */
@@ -39,6 +36,14 @@ export class QueueWorker<Task> {
     this.abortController.abort();
     await this.activeRun?.catch(noop);
     clearTimeout(this.retryTimer);
+  }
+
+  private async startRun(): Promise<void> {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    const task = this.findNextTask();
+    if (task) this.activeRun ??= this.runTasks(task);
+    await this.activeRun;
   }
 
   private findNextTask(): Task | undefined {
@@ -60,7 +65,7 @@ export class QueueWorker<Task> {
   }
 
   private scheduleRetry(minDelayMs: number): void {
-    this.retryTimer = setTimeout(() => this.flush().catch(noop), Math.max(this.retryDelayMs, minDelayMs));
+    this.retryTimer = setTimeout(() => this.startRun().catch(noop), Math.max(this.retryDelayMs, minDelayMs));
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 }

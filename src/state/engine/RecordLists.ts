@@ -53,6 +53,10 @@ export class RecordLists {
     return this.queryClient.getQueryData(buildListKey(resource, tripId));
   }
 
+  refreshRecords(resource: ListResource, tripId: string | null): Promise<AnyRecord[]> {
+    return this.queryClient.query({ ...this.buildQuery(resource, tripId), staleTime: 0 });
+  }
+
   /** Copies `result` into its list, if it belongs to one, and resolves when that list is stored. */
   async storeResult(tripId: string | null, result: StoredRecord): Promise<void> {
     if (!isListResource(result.resource, tripId)) return;

@@ -66,10 +66,10 @@ export class TripCache {
   }
 
   /** Returns a snapshot that was requested after this call. */
-  async refreshSnapshot(tripId: string): Promise<TripSnapshot> {
+  refreshSnapshot(tripId: string): Promise<TripSnapshot> {
     const query = { ...this.buildSnapshotQuery(tripId), staleTime: 0 };
-    const hasEarlierRequest = this.queryClient.isFetching({ queryKey: query.queryKey }) > 0;
-    if (hasEarlierRequest) await this.queryClient.query(query).catch(noop);
+    // This restarts a request in flight, whose callers then get the newer response too.
+    void this.queryClient.refetchQueries({ queryKey: query.queryKey, fetchStatus: 'fetching' });
     return this.queryClient.query(query);
   }
 

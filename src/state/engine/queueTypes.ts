@@ -10,6 +10,8 @@ export interface Edit extends ChangeSet {
 }
 
 export interface PendingEdit extends Edit {
+  /** Whether `changes` has its versions from a 409, which are newer than any on the phone. */
+  isRebased: boolean;
   /** What merges have made this edit overwrite. Each becomes a review entry once the edit is stored. */
   replacements: Replacement[];
   /** How many times the server answered this edit with status 500. */

@@ -1,0 +1,125 @@
+import { buildDeleteChange } from '@/domain/changes/buildChanges';
+
+import { buildItem, TRIP_ID, USER_ID } from '../../../test/factories';
+import { advanceTime, startEngine } from '../../../test/startEngine';
+
+const FIVE_ATTEMPTS_MS = 15_000;
+const museum = buildItem({ title: 'Museum', costMinor: 1200 });
+let phone: Awaited<ReturnType<typeof startEngine>>;
+
+beforeEach(async () => {
+  phone = await startEngine({ items: [museum] });
+});
+
+async function applyFirstEntry() {
+  phone.engine.reviews.applyEntry(phone.getReviews()[0]!);
+  await advanceTime();
+}
+
+it('restores a replaced value', async () => {
+  phone.server.updateRecord('items', museum.id, { title: 'Palace' });
+  await phone.updateItem(museum.id, { title: 'Gallery', costMinor: 900 });
+
+  await applyFirstEntry();
+
+  expect(phone.getServerItems()).toMatchObject([{ title: 'Palace', costMinor: 900 }]);
+  expect(phone.getReviews()).toEqual([]);
+});
+
+it('restores an edit of a deleted item by creating the item again', async () => {
+  phone.server.deleteRecord('items', museum.id);
+  await phone.updateItem(museum.id, { title: 'Gallery' });
+
+  await applyFirstEntry();
+
+  expect(phone.getServerItems()).toMatchObject([{ id: museum.id, title: 'Gallery', costMinor: 1200 }]);
+});
+
+it('keeps the edits of a removed member through a restart', async () => {
+  phone.server.removeMember(TRIP_ID, USER_ID);
+  await phone.updateItem(museum.id, { title: 'Gallery' });
+
+  await phone.restart();
+
+  expect(phone.getReviews()).toMatchObject([
+    {
+      reason: 'trip_not_found',
+      trip: { title: 'Berlin in spring' },
+      changes: [{ fields: { title: 'Gallery' } }],
+    },
+  ]);
+});
+
+describe('a delete of a record that changed meanwhile', () => {
+  beforeEach(async () => {
+    phone.server.updateRecord('items', museum.id, { notes: 'Tickets bought' });
+    await phone.applyEdit([buildDeleteChange('items', museum)]);
+  });
+
+  it('is listed and not resent', () => {
+    expect(phone.getServerItems()).toHaveLength(1);
+    expect(phone.getReviews()).toMatchObject([{ reason: 'stale_write' }]);
+  });
+
+  it('can be confirmed', async () => {
+    await applyFirstEntry();
+
+    expect(phone.getServerItems()).toEqual([]);
+  });
+});
+
+describe('an amount in an earlier currency', () => {
+  beforeEach(async () => {
+    phone.server.updateRecord('trips', TRIP_ID, { currency: 'JPY' });
+    await phone.updateItem(museum.id, { title: 'Gallery', costMinor: 4000 });
+  });
+
+  it('is listed with its whole edit', () => {
+    expect(phone.getServerItems()).toEqual([museum]);
+    expect(phone.getReviews()).toMatchObject([{ reason: 'currency_changed', trip: { currency: 'EUR' } }]);
+  });
+
+  it('is left out when the rest of the edit is saved', async () => {
+    await applyFirstEntry();
+
+    expect(phone.getServerItems()).toMatchObject([{ title: 'Gallery', costMinor: 1200 }]);
+  });
+});
+
+describe('an edit that the server keeps answering with 500', () => {
+  let endFault: () => void;
+
+  beforeEach(async () => {
+    endFault = phone.server.failRequests({ method: 'PATCH' }, 'internal_error');
+    await phone.updateItem(museum.id, { title: 'Gallery' });
+  });
+
+  it('is listed after the fifth attempt', async () => {
+    await advanceTime(FIVE_ATTEMPTS_MS - 1);
+    expect(phone.getReviews()).toEqual([]);
+
+    await advanceTime(1);
+
+    expect(phone.getReviews()).toMatchObject([{ reason: 'stalled' }]);
+  });
+
+  it('is sent at once on Retry', async () => {
+    await advanceTime(FIVE_ATTEMPTS_MS);
+    endFault();
+
+    await applyFirstEntry();
+
+    expect(phone.getServerItems()).toMatchObject([{ title: 'Gallery' }]);
+  });
+
+  it('lets the next edit through on Discard', async () => {
+    await phone.updateItem(museum.id, { costMinor: 900 });
+    await advanceTime(FIVE_ATTEMPTS_MS);
+    endFault();
+
+    phone.engine.reviews.discardEntry(phone.getReviews()[0]!);
+    await advanceTime();
+
+    expect(phone.getServerItems()).toMatchObject([{ title: 'Museum', costMinor: 900 }]);
+  });
+});
