@@ -3,12 +3,15 @@ import { readDeviceLocale } from '@/services/expo/deviceLocale';
 import type { DeviceServices } from '@/services/types';
 
 import { appLinks } from './appLinks';
+import { BrowserHtmlView } from './BrowserHtmlView';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { readDeviceSettings } from './deviceSettings';
 import { links } from './links';
+import { BrowserMapView } from './map/BrowserMapView';
 import { createApiConnection, createNetworkMonitor } from './network';
 import { createPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
+import { fileSharer, printer } from './printing';
 import { createPushService } from './push';
 import { createKeyValueStore, createTokenStore } from './storage';
 
@@ -30,6 +33,10 @@ export function createBrowserServices(deviceId: string): DeviceServices {
     clipboard,
     photoFiles: createPhotoFiles(deviceId),
     photoPicker: createPhotoPicker(deviceId),
+    printer,
+    fileSharer,
     TimePicker: BrowserTimePicker,
+    MapView: BrowserMapView,
+    HtmlView: BrowserHtmlView,
   };
 }

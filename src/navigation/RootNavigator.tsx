@@ -7,6 +7,7 @@ import { CostLineEditorScreen } from '@/screens/budget/CostLineEditorScreen';
 import { BranchEditorScreen } from '@/screens/branches/BranchEditorScreen';
 import { CompareScreen } from '@/screens/branches/CompareScreen';
 import { DecisionsScreen } from '@/screens/branches/DecisionsScreen';
+import { ExportScreen } from '@/screens/export/ExportScreen';
 import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="BranchEditor" component={BranchEditorScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="Decisions" component={DecisionsScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

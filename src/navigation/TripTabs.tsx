@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { BudgetScreen } from '@/screens/budget/BudgetScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { useOpenTrip } from '@/state/tripSnapshot';
 
@@ -26,6 +27,7 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
       >
         <Tab.Screen name="Timeline" component={TimelineScreen} />
         <Tab.Screen name="Budget" component={BudgetScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
       </Tab.Navigator>
     </TripIdContext>
   );

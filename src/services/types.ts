@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 
 import type { AppLinks } from './appLinks';
 import type { CrashReporter } from './crashReporter';
+import type { MapViewProps } from './map';
 import type { PhotoFiles, PhotoPicker } from './photos';
+import type { FileSharer, HtmlViewProps, Printer } from './printing';
 import type { PushService } from './push';
 
 export interface ApiConnection {
@@ -79,6 +81,11 @@ export interface DeviceServices {
   clipboard: Clipboard;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
+  printer: Printer;
+  fileSharer: FileSharer;
   /** The platform's time control, for use inside a sheet. */
   TimePicker: ComponentType<TimePickerProps>;
+  /** Null in a build that cannot show a map. */
+  MapView: ComponentType<MapViewProps> | null;
+  HtmlView: ComponentType<HtmlViewProps>;
 }

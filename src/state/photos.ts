@@ -1,3 +1,4 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -41,8 +42,14 @@ export function useUploadProgress(photoId: string | null): number | null {
   });
 }
 
-/** The returned function reads a photo as a data URI, and downloads it first if necessary. */
-export function useReadPhotoDataUri(): (tripId: string, photoId: string) => Promise<string> {
+/** Returns the photo as a data URI, after downloading it if necessary. Null until then, or if that fails. */
+export function usePhotoDataUri(tripId: string, photoId: string | null): string | null {
   const { photos } = useEngine();
-  return useCallback((tripId, photoId) => photos.readDataUri({ tripId, photoId }), [photos]);
+  const { data } = useQuery({
+    queryKey: ['photoDataUri', tripId, photoId],
+    queryFn: photoId ? () => photos.readDataUri({ tripId, photoId }) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  return data ?? null;
 }

@@ -6,7 +6,7 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Values of the `boxShadow` style. */
-  shadows: { card: string; raised: string };
+  shadows: { card: string; raised: string; marker: string };
   spacing: typeof spacing;
   radii: typeof radii;
   sizes: typeof sizes;
@@ -19,12 +19,20 @@ export const lightTheme: Theme = {
   ...sharedTokens,
   isDark: false,
   colors: lightColors,
-  shadows: { card: '0 1px 3px rgba(28, 25, 23, 0.09)', raised: '0 8px 20px rgba(30, 41, 89, 0.22)' },
+  shadows: {
+    card: '0 1px 3px rgba(28, 25, 23, 0.09)',
+    raised: '0 8px 20px rgba(30, 41, 89, 0.22)',
+    marker: '0 1px 4px rgba(28, 25, 23, 0.35)',
+  },
 };
 
 export const darkTheme: Theme = {
   ...sharedTokens,
   isDark: true,
   colors: darkColors,
-  shadows: { card: '0 1px 3px rgba(0, 0, 0, 0.24)', raised: '0 8px 20px rgba(0, 0, 0, 0.45)' },
+  shadows: {
+    card: '0 1px 3px rgba(0, 0, 0, 0.24)',
+    raised: '0 8px 20px rgba(0, 0, 0, 0.45)',
+    marker: '0 1px 4px rgba(0, 0, 0, 0.6)',
+  },
 };

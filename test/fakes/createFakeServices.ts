@@ -6,9 +6,11 @@ import { Platform } from 'react-native';
 import type { DeviceServices } from '@/services/types';
 
 import { createFakeAppLinks } from './appLinks';
+import { FakeMapView } from './FakeMapView';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createFakeNetwork } from './network';
 import { createFakePhotoFiles, createFakePhotoPicker } from './photos';
+import { createFakeFileSharer, createFakePrinter, FakeHtmlView } from './printing';
 import { createFakePush } from './push';
 import { createFakeKeyValueStore, createFakeTokenStore } from './storage';
 
@@ -42,6 +44,10 @@ export function createFakeServices(adapter: AxiosAdapter) {
     clipboard: { copyText: jest.fn(async () => {}) },
     photoFiles: createFakePhotoFiles(),
     photoPicker: createFakePhotoPicker(),
+    printer: createFakePrinter(),
+    fileSharer: createFakeFileSharer(),
     TimePicker: FakeTimePicker,
+    MapView: FakeMapView as DeviceServices['MapView'],
+    HtmlView: FakeHtmlView,
   } satisfies DeviceServices;
 }

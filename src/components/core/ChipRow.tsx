@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -6,13 +6,20 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 interface ChipRowProps extends ViewProps {
   /** Scrolls one line from edge to edge instead of wrapping. The parent must have no horizontal padding. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
-export function ChipRow({ isScrollable = false, style, ...viewProps }: ChipRowProps): ReactElement {
+export function ChipRow({
+  isScrollable = false,
+  scrollViewRef,
+  style,
+  ...viewProps
+}: ChipRowProps): ReactElement {
   const styles = useStyles();
   if (!isScrollable) return <View style={[styles.wrapping, style]} {...viewProps} />;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

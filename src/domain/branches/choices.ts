@@ -2,7 +2,7 @@ import type { Item } from '@/api/types';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { RecordChange } from '@/domain/changes/types';
 import { listCountedItems, type BranchOption } from '@/domain/timeline/nodes';
-import type { BranchNode, TimelineOption } from '@/domain/timeline/types';
+import type { BranchNode, TimelineNode, TimelineOption } from '@/domain/timeline/types';
 
 /** Applies one choice, or all the choices of a combination. */
 export function chooseOptions(choices: BranchOption[]): RecordChange[] {
@@ -15,8 +15,8 @@ export function clearChoice(node: BranchNode): RecordChange[] {
   return buildUpdateChanges('branches', node.branch, { chosenOptionId: null });
 }
 
-/** Returns the items with a reservation code in the chosen options of `nodes`. */
-export function listBookedItems(nodes: BranchNode[]): Item[] {
+/** Returns the items with a reservation code among the item nodes and chosen options of `nodes`. */
+export function listBookedItems(nodes: TimelineNode[]): Item[] {
   return nodes.flatMap(listCountedItems).filter((item) => item.reservationCode);
 }
 

@@ -67,6 +67,13 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
       onPress: () => navigation.navigate('Members', { tripId }),
     },
     {
+      icon: 'file-pdf-box',
+      label: t('tripMenu.export'),
+      description: isOnline ? undefined : t('common:offline'),
+      isDisabled: !isOnline,
+      onPress: () => navigation.navigate('Export', { tripId }),
+    },
+    {
       icon: 'pencil-outline',
       label: t('tripMenu.edit'),
       onPress: () => navigation.navigate('TripEditor', { tripId }),

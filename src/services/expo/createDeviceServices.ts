@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
@@ -7,13 +9,24 @@ import { appLinks } from './appLinks';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
 import { readDeviceLocale } from './deviceLocale';
+import { fileSharer } from './fileSharer';
 import { links } from './links';
+import { NativeHtmlView } from './NativeHtmlView';
+import { NativeMapView } from './NativeMapView';
 import { NativeTimePicker } from './NativeTimePicker';
 import { network } from './network';
 import { createPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { printer } from './printer';
 import { createPushService } from './push';
 import { tokenStore } from './tokenStore';
+
+/** Google Maps crashes when it is mounted without an API key. Expo Go has a key of its own. */
+function canShowMap(): boolean {
+  return (
+    Platform.OS === 'ios' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasAndroidMapsKey === true
+  );
+}
 
 export function createDeviceServices(): DeviceServices {
   const baseUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -35,6 +48,10 @@ export function createDeviceServices(): DeviceServices {
     clipboard,
     photoFiles: createPhotoFiles(),
     photoPicker,
+    printer,
+    fileSharer,
     TimePicker: NativeTimePicker,
+    MapView: canShowMap() ? NativeMapView : null,
+    HtmlView: NativeHtmlView,
   };
 }

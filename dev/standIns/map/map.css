@@ -1,0 +1,25 @@
+.map,
+.map.leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  outline: none;
+  background-image: radial-gradient(rgb(135 135 135 / 28%) 1px, transparent 1.4px);
+  background-size: 20px 20px;
+}
+
+.map-note {
+  position: absolute;
+  inset-inline: 0;
+  text-align: center;
+  pointer-events: none;
+}
+
+.map-marker {
+  display: block;
+  width: max-content;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: inherit;
+}

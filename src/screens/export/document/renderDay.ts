@@ -1,0 +1,35 @@
+import { html, type Html } from '@/domain/export/html';
+import { formatDate } from '@/domain/time/formatDates';
+import type { TimelineDay } from '@/domain/timeline/types';
+import { i18n } from '@/i18n/i18n';
+
+import { renderItemRow, renderStayRow, renderUndecidedRow } from './renderRows';
+import type { DocumentOptions } from './types';
+
+function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: DocumentOptions): Html {
+  const isOutsideTrip = dayNumber === null;
+  const title = isOutsideTrip
+    ? i18n.t('export:document.outsideDates')
+    : i18n.t('export:document.dayTitle', { dayNumber });
+  return html`<div class="heading">
+    <h2>${title}</h2>
+    <span class="detail">${formatDate(date, isOutsideTrip ? 'full' : 'long')}</span>
+    ${costRange.maxMinor > 0 && html`<b class="amount">${money.formatRange(costRange)}</b>`}
+  </div>`;
+}
+
+/** `day` comes from the final plan, so each of its branches is undecided. */
+export function renderDay(day: TimelineDay, options: DocumentOptions): Html {
+  const [firstRow = html`<p class="free-day">${i18n.t('export:document.freeDay')}</p>`, ...otherRows] = [
+    ...day.stays.filter((stay) => stay.nightNumber === null).map((stay) => renderStayRow(stay, options)),
+    ...day.nodes.map((node) =>
+      node.type === 'item' ? renderItemRow(node.item, options) : renderUndecidedRow(node, options),
+    ),
+    ...day.stays.filter((stay) => stay.nightNumber !== null).map((stay) => renderStayRow(stay, options)),
+  ];
+  // WebKit ignores `break-after: avoid`, so the heading shares an unbreakable block with the first row.
+  return html`<section>
+    <div class="unbroken">${renderHeading(day, options)} ${firstRow}</div>
+    ${otherRows}
+  </section>`;
+}

@@ -1,0 +1,89 @@
+import { compact } from 'es-toolkit';
+
+import type { Item } from '@/api/types';
+import { html, type Html } from '@/domain/export/html';
+import { formatLink } from '@/domain/links/links';
+import { formatDate } from '@/domain/time/formatDates';
+import { getEndDate, getEndTimeZone } from '@/domain/time/itemTimes';
+import { listAllItems } from '@/domain/timeline/nodes';
+import { getTimeSpan } from '@/domain/timeline/timeSpans';
+import type { BranchNode, StayContinuation, TimelineOption } from '@/domain/timeline/types';
+import { i18n } from '@/i18n/i18n';
+import { getOptionName } from '@/screens/branches/optionNames';
+import { lightColors } from '@/theme/colors';
+import { kindStyles } from '@/theme/icons';
+
+import type { DocumentOptions } from './types';
+
+function renderRow(time: string | null, dotColor: string, content: Html): Html {
+  return html`<div class="row unbroken">
+    <p class="time">${time}</p>
+    <div class="content"><i class="dot" style="${`background: ${dotColor}`}"></i>${content}</div>
+  </div>`;
+}
+
+function formatItemCost({ costMinor }: Item, { money }: DocumentOptions): string | null {
+  if (costMinor === null) return null;
+  return costMinor === 0 ? i18n.t('export:document.free') : money.formatAmount(costMinor);
+}
+
+function formatCheckOut(item: Item, { times }: DocumentOptions): string | null {
+  if (item.kind !== 'stay' || item.endAt === null) return null;
+  return i18n.t('export:document.stayEnd', {
+    date: formatDate(getEndDate(item)),
+    time: times.formatZonedTime(item.endAt, getEndTimeZone(item)),
+  });
+}
+
+export function renderItemRow(item: Item, options: DocumentOptions): Html {
+  const checkOut = formatCheckOut(item, options);
+  const time = options.times.formatItemTimes(checkOut ? { ...item, endAt: null } : item);
+  const details = compact([i18n.t(`kinds.${item.kind}`), item.placeName, checkOut]);
+  const reservationCode = options.includesReservationCodes && item.reservationCode;
+
+  return renderRow(
+    time,
+    kindStyles[item.kind].color,
+    html`<div class="line">
+        <h3>${item.title}</h3>
+        <span class="amount">${formatItemCost(item, options)}</span>
+      </div>
+      <p class="detail">${details.join(' · ')}</p>
+      ${item.notes && html`<pre class="notes">${item.notes}</pre>`}
+      ${item.links.map((url) => html`<p class="detail"><a href="${url}">${formatLink(url)}</a></p>`)}
+      ${reservationCode && html`<p class="code">${i18n.t('export:document.reservation')} <b>${reservationCode}</b></p>`}`,
+  );
+}
+
+export function renderStayRow(
+  { item, nightNumber, nightCount }: StayContinuation,
+  { times }: DocumentOptions,
+): Html {
+  const isCheckOut = nightNumber === null;
+  const label = isCheckOut
+    ? i18n.t('export:document.checkOut')
+    : i18n.t('export:document.night', { nightNumber, nightCount });
+  const time = isCheckOut && item.endAt ? times.formatZonedTime(item.endAt, getEndTimeZone(item)) : null;
+  return renderRow(time, kindStyles.stay.color, html`<p class="stay">${label} · ${item.title}</p>`);
+}
+
+function renderOption(option: TimelineOption, { money }: DocumentOptions): Html {
+  const hasAmount = option.items.length > option.missingCount;
+  const amount = hasAmount ? money.formatAmount(option.costMinor) : i18n.t('export:document.noAmount');
+  return html`<div class="line">
+    <i class="checkbox"></i><span>${getOptionName(option)}</span><span class="amount detail">${amount}</span>
+  </div>`;
+}
+
+export function renderUndecidedRow(node: BranchNode, options: DocumentOptions): Html {
+  const timeSpan = getTimeSpan(listAllItems(node));
+  return renderRow(
+    timeSpan && options.times.formatItemTimes(timeSpan),
+    lightColors.accent,
+    html`<div class="line">
+        <h3>${node.branch.label} <span class="badge">${i18n.t('export:document.undecided')}</span></h3>
+        <span class="amount">${options.money.formatRange(node.costRange)}</span>
+      </div>
+      <div class="options">${node.options.map((option) => renderOption(option, options))}</div>`,
+  );
+}

@@ -1,0 +1,97 @@
+import type { Html } from '@/domain/export/html';
+import type { Paper } from '@/domain/export/paper';
+import { lightColors as colors } from '@/theme/colors';
+
+// Lengths are in rem, so that one font size scales the page down to the preview.
+const RULES = `
+  * { margin: 0; box-sizing: border-box; }
+  html {
+    font: 10pt/1.45 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+    color: ${colors.text};
+    background: ${colors.surface};
+    overflow-wrap: anywhere;
+    -webkit-text-size-adjust: 100%;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  h1 { margin-top: 1.6rem; font-size: 2.8rem; line-height: 1.15; letter-spacing: -0.02em; }
+  h2 { font-size: 1.45rem; }
+  h3 { font-size: 1.1rem; line-height: 1.6rem; font-weight: 600; }
+  a { color: ${colors.primary}; text-decoration: none; }
+  section { margin-top: 2rem; }
+  footer { margin-top: 1.6rem; font-size: 0.85rem; text-align: center; color: ${colors.textMuted}; }
+  footer svg { width: 1.2rem; height: 1.2rem; vertical-align: -0.25rem; }
+
+  .unbroken { break-inside: avoid; }
+  .line, .heading { display: flex; align-items: baseline; gap: 0.8rem; }
+  .amount { margin-left: auto; white-space: nowrap; font-variant-numeric: tabular-nums; }
+  .detail { font-size: 0.92rem; color: ${colors.textMuted}; }
+
+  .art { aspect-ratio: 2.3; overflow: hidden; border-radius: 1.4rem; }
+  .art > * { display: block; width: 100%; height: 100%; object-fit: cover; }
+  .destination { margin-top: 0.2rem; font-size: 1.3rem; color: ${colors.textMuted}; }
+  .facts {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    gap: 0.6rem 1.2rem;
+    margin-top: 1.2rem;
+    padding: 1rem 1.4rem;
+    border-radius: 1rem;
+    background: ${colors.background};
+  }
+  dt { font-size: 0.85rem; color: ${colors.textMuted}; }
+  dd { font-size: 1.1rem; font-weight: 600; }
+
+  .heading { margin-bottom: 0.5rem; padding-bottom: 0.4rem; border-bottom: 0.15rem solid ${colors.primary}; }
+  .heading h2 { flex: none; color: ${colors.primary}; }
+  .heading .detail { font-size: 1.05rem; }
+  .free-day, .stay { line-height: 1.6rem; color: ${colors.textMuted}; }
+
+  /* A row uses a float and not flexbox, which WebKit cannot split when a long note crosses pages. */
+  .row { display: flow-root; }
+  .time {
+    float: left;
+    width: 10.4rem;
+    padding-top: 0.45rem;
+    font-size: 0.92rem;
+    line-height: 1.6rem;
+    font-variant-numeric: tabular-nums;
+  }
+  .content {
+    position: relative;
+    margin-left: 11.2rem;
+    padding: 0.45rem 0 0.45rem 1.4rem;
+    border-left: 0.15rem solid ${colors.border};
+  }
+  .dot { position: absolute; top: 0.8rem; left: -0.52rem; width: 0.9rem; height: 0.9rem; border-radius: 50%; }
+  .notes { margin-top: 0.2rem; font: inherit; font-size: 0.95rem; white-space: pre-wrap; }
+  .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; }
+  .code { margin-top: 0.3rem; line-height: 1.6rem; background: ${colors.surfaceSunken}; }
+  .badge { color: ${colors.warning}; background: ${colors.warningTint}; }
+  .options { margin-top: 0.4rem; padding: 0.5rem 0.9rem; border: 1px dashed ${colors.accent}; border-radius: 0.8rem; }
+  .checkbox { flex: none; width: 0.8rem; height: 0.8rem; border: 1px solid ${colors.outline}; border-radius: 50%; }
+
+  .cost { padding: 0.35rem 0; }
+  .cost + .cost { border-top: 1px solid ${colors.border}; }
+  .total { margin-top: 0.6rem; padding: 0.9rem 1.4rem; border-radius: 1rem; background: ${colors.primaryTint}; }
+
+  @media screen {
+    html { font-size: 12px; }
+    body { max-width: 60rem; margin: auto; padding: 1.2rem; }
+    h1 { font-size: 2.2rem; }
+    .facts > div { min-width: 40%; flex: 1; }
+    .time { width: 4.8rem; }
+    .content { margin-left: 5.6rem; padding-left: 1.1rem; }
+  }
+`;
+
+export function renderStylesheet({ name, marginPt }: Paper): Html {
+  const pageRule = `
+    @page {
+      size: ${name};
+      margin: ${marginPt}pt;
+      @bottom-right { content: counter(page) ' / ' counter(pages); font-size: 8pt; color: ${colors.textMuted}; }
+    }`;
+  return { markup: `<style>${pageRule}${RULES}</style>` };
+}

@@ -1,0 +1,76 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Trip } from '@/api/types';
+import { IconButton } from '@/components/core/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { listDayRoutes, type DayRoute } from '@/domain/map/routes';
+import type { Timeline } from '@/domain/timeline/types';
+import { useTripId } from '@/navigation/TripIdContext';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+import { useServices } from '@/services/ServicesContext';
+
+import { DayFilter } from './DayFilter';
+import { EmptyMap } from './EmptyMap';
+import { MapSkeleton } from './MapSkeleton';
+import { PlaceList } from './PlaceList';
+import { RouteMap } from './RouteMap';
+import { useMapSelection } from './useMapSelection';
+
+export function MapScreen(): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <TripPlanBoundary
+      tripId={useTripId()}
+      header={<ScreenHeader title={t('title')} />}
+      skeleton={<MapSkeleton />}
+    >
+      {({ timeline }) => <TripPlaces timeline={timeline} />}
+    </TripPlanBoundary>
+  );
+}
+
+function TripPlaces({ timeline }: { timeline: Timeline }): ReactElement {
+  const routes = useMemo(() => listDayRoutes(timeline.days), [timeline.days]);
+  const { trip } = timeline.snapshot;
+  return routes.length === 0 ? <EmptyMap trip={trip} /> : <MapOrList trip={trip} allRoutes={routes} />;
+}
+
+function MapOrList({ trip, allRoutes }: { trip: Trip; allRoutes: DayRoute[] }): ReactElement {
+  const { t } = useTranslation('map');
+  const { MapView } = useServices();
+  const [isListShown, setIsListShown] = useState(false);
+  const selection = useMapSelection(trip, allRoutes);
+
+  const header = (
+    <>
+      <ScreenHeader
+        title={t('title')}
+        subtitle={trip.title}
+        actions={
+          MapView && (
+            <IconButton
+              icon={isListShown ? 'map-outline' : 'format-list-bulleted'}
+              label={t(isListShown ? 'showMap' : 'showList')}
+              onPress={() => setIsListShown(!isListShown)}
+            />
+          )
+        }
+      />
+      <SyncBanner />
+      <DayFilter routes={allRoutes} value={selection.date} onChange={selection.selectDate} />
+    </>
+  );
+
+  if (MapView && !isListShown) {
+    return <RouteMap MapView={MapView} trip={trip} selection={selection} header={header} />;
+  }
+  return (
+    <Screen>
+      {header}
+      <PlaceList key={selection.date} trip={trip} routes={selection.routes} />
+    </Screen>
+  );
+}

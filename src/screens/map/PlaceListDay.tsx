@@ -1,0 +1,67 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item, Trip } from '@/api/types';
+import { Badge } from '@/components/core/Badge';
+import { KindIcon } from '@/components/core/KindIcon';
+import { ListCard } from '@/components/core/ListCard';
+import { ListRow } from '@/components/core/ListRow';
+import { formatTripDay } from '@/components/fields/formatTripDay';
+import { Section } from '@/components/layout/Section';
+import { PIN_DIAMETER } from '@/domain/map/markerLayout';
+import type { DayRoute } from '@/domain/map/routes';
+import { formatDistance } from '@/domain/places/coordinates';
+import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { useServices } from '@/services/ServicesContext';
+
+import { describeUnchosenOption } from './describeUnchosenOption';
+import { PinSymbol } from './PinSymbol';
+
+interface PlaceListDayProps {
+  trip: Trip;
+  route: DayRoute;
+  onItemPress: (item: Item) => void;
+}
+
+export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): ReactElement {
+  const { t } = useTranslation('map');
+  const { locale } = useServices();
+  const { formatZonedTime } = useTimeFormatter();
+
+  function describeItem({ startAt, timeZone, placeName, title }: Item): string {
+    return compact([startAt && formatZonedTime(startAt, timeZone), placeName !== title && placeName]).join(
+      ' · ',
+    );
+  }
+
+  return (
+    <Section title={formatTripDay(route.day.date, trip)}>
+      <ListCard>
+        {route.stops.map((stop) => (
+          <ListRow
+            key={stop.item.id}
+            leading={<PinSymbol stop={stop} />}
+            title={stop.item.title}
+            subtitle={
+              stop.unchosenOption ? describeUnchosenOption(stop.unchosenOption) : describeItem(stop.item)
+            }
+            color={stop.unchosenOption ? 'textMuted' : 'text'}
+            value={stop.distanceMeters ? formatDistance(stop.distanceMeters, locale) : undefined}
+            onPress={() => onItemPress(stop.item)}
+          />
+        ))}
+        {route.unpinnedItems.map((item) => (
+          <ListRow
+            key={item.id}
+            leading={<KindIcon kind={item.kind} size={PIN_DIAMETER} />}
+            title={item.title}
+            subtitle={describeItem(item)}
+            trailing={<Badge tone="warning" label={t('unpinned.badge')} />}
+            onPress={() => onItemPress(item)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,127 @@
+import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { Screen } from '@/components/layout/Screen';
+import { layOutMarkers, type PinLayout } from '@/domain/map/markerLayout';
+import type { RouteStop } from '@/domain/map/routes';
+import type { Coordinates } from '@/domain/places/coordinates';
+import type { MapViewProps } from '@/services/map';
+import { useServices } from '@/services/ServicesContext';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/useTheme';
+
+import { HeaderScrim } from './HeaderScrim';
+import { MapControls } from './MapControls';
+import { buildDistanceMarker, buildDraftMarker, buildPinMarker, buildRouteLines } from './mapOverlays';
+import { PinDraftCard, type PinDraft } from './PinDraftCard';
+import { StopCard } from './StopCard';
+import { useMapCamera } from './useMapCamera';
+import type { MapSelection } from './useMapSelection';
+
+interface RouteMapProps {
+  MapView: ComponentType<MapViewProps>;
+  trip: Trip;
+  selection: MapSelection;
+  header: ReactNode;
+}
+
+export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): ReactElement {
+  const { routes, stops, selectedStop, selectItem } = selection;
+  const { colors, isDark } = useTheme();
+  const { locale } = useServices();
+  const styles = useStyles();
+  const camera = useMapCamera(trip, selection);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [draft, setDraft] = useState<PinDraft | null>(null);
+  const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
+
+  function moveDraft({ lat, lon }: Coordinates): void {
+    if (draft) setDraft({ ...draft, position: { lat, lon } });
+  }
+
+  function handlePinPress({ stop, coveredStops }: PinLayout): void {
+    if (draft) return moveDraft(stop.item);
+    selectItem(stop.item.id);
+    if (coveredStops.length > 0) camera.fitPositions([stop, ...coveredStops].map(({ item }) => item));
+  }
+
+  function showStop({ item }: RouteStop): void {
+    selectItem(item.id);
+    camera.revealPosition(item);
+  }
+
+  const activeRoute = routes.find((route) => selectedStop && route.stops.includes(selectedStop));
+  const { pins, distanceLabels } = layOutMarkers({
+    stops,
+    selectedItemId: selectedStop?.item.id ?? null,
+    measuredPath: activeRoute?.plannedPath ?? [],
+    viewport: camera.viewport,
+  });
+  const markers = [
+    ...distanceLabels.map((label) => buildDistanceMarker(label, locale)),
+    ...pins.map((pin) => ({
+      ...buildPinMarker(pin, !draft && pin.stop === selectedStop),
+      onPress: () => handlePinPress(pin),
+    })),
+    ...(draft?.position ? [buildDraftMarker(draft.item, draft.position)] : []),
+  ];
+  const appearance = isDark ? 'dark' : 'light';
+
+  return (
+    <Screen>
+      <MapView
+        // Android reads the appearance once, and caches each marker's bitmap.
+        key={appearance}
+        appearance={appearance}
+        targetViewport={camera.targetViewport}
+        markers={markers}
+        lines={buildRouteLines(routes, activeRoute, colors)}
+        tilePositions={positions}
+        insets={{ top: headerHeight, bottom: footerHeight }}
+        onViewportChange={camera.handleViewportChange}
+        onPress={moveDraft}
+      />
+      <HeaderScrim onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+        {header}
+      </HeaderScrim>
+      <View style={styles.frame} onLayout={camera.handleFrameLayout} />
+      <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        {draft ? (
+          <PinDraftCard
+            trip={trip}
+            draft={draft}
+            onFind={(position) => {
+              moveDraft(position);
+              camera.fitPositions([position]);
+            }}
+            onClose={() => setDraft(null)}
+          />
+        ) : (
+          <>
+            <MapControls
+              trip={trip}
+              routes={routes}
+              onAddPin={(item) => setDraft({ item, position: null })}
+              onFitAll={camera.fitAllStops}
+            />
+            {selectedStop && (
+              <StopCard trip={trip} stop={selectedStop} stops={stops} onStopChange={showStop} />
+            )}
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  frame: { flex: 1, pointerEvents: 'none' },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,10 @@
+import type { BranchOption } from '@/domain/timeline/nodes';
+import { i18n } from '@/i18n/i18n';
+import { getOptionName } from '@/screens/branches/optionNames';
+
+/** Returns "If it rains · Not chosen", or "If it rains · Undecided". */
+export function describeUnchosenOption({ node, option }: BranchOption): string {
+  return i18n.t(node.chosenOption ? 'map:stop.notChosen' : 'map:stop.undecided', {
+    optionName: getOptionName(option),
+  });
+}

@@ -1,0 +1,86 @@
+import type { Item } from '@/api/types';
+import type { DistanceLabelLayout, PinLayout } from '@/domain/map/markerLayout';
+import type { DayRoute } from '@/domain/map/routes';
+import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
+import { i18n } from '@/i18n/i18n';
+import type { MapLine, MapMarker } from '@/services/map';
+import type { DeviceLocale } from '@/services/types';
+import type { Colors } from '@/theme/colors';
+
+import { DISTANCE_LABEL_HEIGHT, DistanceLabel } from './DistanceLabel';
+import { getPinHeight, MapPin, PIN_ANCHOR_Y } from './MapPin';
+
+const Z_INDEXES = { distanceLabel: 1, pin: 2, selectedPin: 3 };
+
+export function buildPinMarker(pin: PinLayout, isSelected: boolean): MapMarker {
+  const { item, symbol } = pin.stop;
+  const count = pin.coveredStops.length;
+  return {
+    key: [item.id, item.kind, item.title, symbol, count, pin.hasLabel, isSelected].join(),
+    position: item,
+    content: <MapPin {...pin} isSelected={isSelected} />,
+    height: getPinHeight(pin),
+    anchorY: PIN_ANCHOR_Y,
+    zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
+    accessibilityLabel: i18n.t(count > 0 ? 'map:clusterLabel' : 'map:pinLabel', {
+      symbol,
+      title: item.title,
+      count,
+    }),
+  };
+}
+
+/** The pin that the user has put on the map and not yet saved. */
+export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
+  const stop = {
+    item: { ...item, lat: position.lat, lon: position.lon },
+    symbol: '+',
+    unchosenOption: null,
+    distanceMeters: null,
+  };
+  return {
+    ...buildPinMarker({ stop, coveredStops: [], hasLabel: true }, true),
+    accessibilityLabel: i18n.t('map:placement.newPin'),
+  };
+}
+
+export function buildDistanceMarker(
+  { id, position, distanceMeters }: DistanceLabelLayout,
+  locale: DeviceLocale,
+): MapMarker {
+  const text = formatDistance(distanceMeters, locale);
+  return {
+    key: [id, text].join(),
+    position,
+    content: <DistanceLabel text={text} />,
+    height: DISTANCE_LABEL_HEIGHT,
+    anchorY: DISTANCE_LABEL_HEIGHT / 2,
+    zIndex: Z_INDEXES.distanceLabel,
+    accessibilityLabel: text,
+  };
+}
+
+/** Draws `activeRoute` in full, with its alternatives, and each other route as a thin line. */
+export function buildRouteLines(
+  routes: DayRoute[],
+  activeRoute: DayRoute | undefined,
+  colors: Colors,
+): MapLine[] {
+  const lines = routes.flatMap((route): MapLine[] => {
+    const { day, plannedPath, alternativePaths } = route;
+    if (route !== activeRoute) {
+      return [{ key: day.date, path: plannedPath, color: colors.outline, width: 2, isDotted: false }];
+    }
+    return [
+      ...alternativePaths.map((path, index) => ({
+        key: `${day.date}:${index}`,
+        path,
+        color: colors.accent,
+        width: 4,
+        isDotted: true,
+      })),
+      { key: `${day.date}:active`, path: plannedPath, color: colors.primary, width: 4, isDotted: false },
+    ];
+  });
+  return lines.filter(({ path }) => path.length > 1);
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { fitViewport, isInViewport, type Size, type Viewport } from '@/domain/map/viewport';
+import { hasCoordinates, type Coordinates } from '@/domain/places/coordinates';
+
+import type { MapSelection } from './useMapSelection';
+
+/** Shows a whole city. */
+const DESTINATION_ZOOM = 11;
+
+export interface MapCamera {
+  /** Where the map was last sent, and where it is after the user's gestures. */
+  targetViewport: Viewport;
+  viewport: Viewport;
+  handleViewportChange: (viewport: Viewport) => void;
+  /** For the view that spans the part of the map that no control covers. */
+  handleFrameLayout: (event: LayoutChangeEvent) => void;
+  fitAllStops: () => void;
+  fitPositions: (positions: Coordinates[]) => void;
+  /** Centres `position` at the current zoom, unless it is already visible. */
+  revealPosition: (position: Coordinates) => void;
+}
+
+/** Fits all stops once the frame is measured and whenever the day filter changes. An edit does not move the map. */
+export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCamera {
+  const windowSize = useWindowDimensions();
+  const [measuredFrameSize, setMeasuredFrameSize] = useState<Size | null>(null);
+  const frameSize = measuredFrameSize ?? windowSize;
+
+  function getOverviewViewport(): Viewport {
+    const destination = { lat: trip.destLat, lon: trip.destLon };
+    if (stops.length === 0 && hasCoordinates(destination))
+      return { center: destination, zoom: DESTINATION_ZOOM };
+    return fitViewport(
+      stops.map(({ item }) => item),
+      frameSize,
+    );
+  }
+
+  const [targetViewport, setTargetViewport] = useState(getOverviewViewport);
+  const [viewport, setViewport] = useState(targetViewport);
+
+  function moveCamera(nextViewport: Viewport): void {
+    setTargetViewport(nextViewport);
+    setViewport(nextViewport);
+  }
+
+  const overviewKey = `${date}:${measuredFrameSize !== null}`;
+  const [fittedOverviewKey, setFittedOverviewKey] = useState(overviewKey);
+  if (overviewKey !== fittedOverviewKey) {
+    setFittedOverviewKey(overviewKey);
+    moveCamera(getOverviewViewport());
+  }
+
+  return {
+    targetViewport,
+    viewport,
+    handleViewportChange: setViewport,
+    handleFrameLayout: (event) => setMeasuredFrameSize(event.nativeEvent.layout),
+    fitAllStops: () => moveCamera(getOverviewViewport()),
+    fitPositions: (positions) => moveCamera(fitViewport(positions, frameSize)),
+    revealPosition(position) {
+      if (!isInViewport(position, viewport, frameSize)) moveCamera({ center: position, zoom: viewport.zoom });
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import MapView, { Marker, Polyline, UrlTile, type LatLng } from 'react-native-maps';
+
+import { toRegion, toViewport } from '@/domain/map/regions';
+import { listRequiredTiles, MAX_TILE_ZOOM } from '@/domain/map/tilePack';
+import type { Coordinates } from '@/domain/places/coordinates';
+import type { MapAppearance } from '@/theme/mapColors';
+import { durationsMs } from '@/theme/metrics';
+
+import type { MapViewProps } from '../map';
+import { extractTiles } from './extractTiles';
+
+const DOT_PATTERN = [1, 9];
+
+interface TileSource {
+  urlTemplate: string;
+  /** Increases when files are added. A mounted overlay does not ask again for a tile that was missing. */
+  revision: number;
+}
+
+function toLatLng({ lat, lon }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function useTileSource(positions: Coordinates[], appearance: MapAppearance): TileSource | null {
+  const [source, setSource] = useState<TileSource | null>(null);
+  useEffect(() => {
+    let isCurrent = true;
+    extractTiles(listRequiredTiles(positions), appearance).then(
+      ({ urlTemplate, writtenCount }) => {
+        if (isCurrent)
+          setSource((previous) => ({ urlTemplate, revision: (previous?.revision ?? 0) + writtenCount }));
+      },
+      // With a full disk, for example, the phone's own map shows at every zoom.
+      () => setSource(null),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [positions, appearance]);
+  return source;
+}
+
+export function NativeMapView({
+  targetViewport,
+  markers,
+  lines,
+  tilePositions,
+  appearance,
+  insets,
+  onViewportChange,
+  onPress,
+}: MapViewProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const tileSource = useTileSource(tilePositions, appearance);
+
+  useEffect(() => {
+    if (isReady) mapRef.current?.animateToRegion(toRegion(targetViewport, width), durationsMs.slow);
+  }, [isReady, targetViewport, width]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(targetViewport, width)}
+      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      userInterfaceStyle={appearance}
+      // The marker layout assumes a flat map with north at the top.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region) => onViewportChange(toViewport(region, width))}
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        if (action !== 'marker-press') onPress({ lat: coordinate.latitude, lon: coordinate.longitude });
+      }}
+    >
+      {tileSource && (
+        <UrlTile
+          key={`${tileSource.urlTemplate}:${tileSource.revision}`}
+          urlTemplate={tileSource.urlTemplate}
+          maximumZ={MAX_TILE_ZOOM}
+          zIndex={-1}
+        />
+      )}
+      {lines.map((line) => (
+        <Polyline
+          // iOS stacks overlays in mounting order, so a line is mounted again after the tiles.
+          key={`${line.key}:${tileSource?.urlTemplate}:${tileSource?.revision}`}
+          coordinates={line.path.map(toLatLng)}
+          strokeColor={line.color}
+          strokeWidth={line.width}
+          lineCap="round"
+          lineDashPattern={line.isDotted ? DOT_PATTERN : undefined}
+        />
+      ))}
+      {markers.map((marker) => (
+        <Marker
+          key={marker.key}
+          coordinate={toLatLng(marker.position)}
+          // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+          anchor={{ x: 0.5, y: marker.anchorY / marker.height }}
+          centerOffset={{ x: 0, y: marker.height / 2 - marker.anchorY }}
+          zIndex={marker.zIndex}
+          accessibilityLabel={marker.accessibilityLabel}
+          onPress={marker.onPress}
+        >
+          {marker.content}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

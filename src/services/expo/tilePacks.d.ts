@@ -1,0 +1,4 @@
+declare module '*.tiles' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

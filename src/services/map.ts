@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import type { Viewport } from '@/domain/map/viewport';
+import type { Coordinates } from '@/domain/places/coordinates';
+import type { MapAppearance } from '@/theme/mapColors';
+
+export interface MapMarker {
+  /** Must change whenever `content` looks different, because Android draws a marker as a cached bitmap. */
+  key: string;
+  position: Coordinates;
+  /** Centred horizontally on `position`. */
+  content: ReactElement;
+  /** The height of `content`, and the distance from its top edge to `position`, in dp. */
+  height: number;
+  anchorY: number;
+  zIndex: number;
+  accessibilityLabel: string;
+  onPress?: () => void;
+}
+
+export interface MapLine {
+  key: string;
+  path: Coordinates[];
+  color: string;
+  width: number;
+  isDotted: boolean;
+}
+
+export interface MapViewProps {
+  /** The map moves here whenever this is a new object. */
+  targetViewport: Viewport;
+  markers: MapMarker[];
+  lines: MapLine[];
+  /** The bundled tiles must be available around these positions. */
+  tilePositions: Coordinates[];
+  appearance: MapAppearance;
+  /** The heights of the controls that cover the map. A viewport's centre lies midway between them. */
+  insets: { top: number; bottom: number };
+  onViewportChange: (viewport: Viewport) => void;
+  onPress: (position: Coordinates) => void;
+}
