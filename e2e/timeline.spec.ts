@@ -1,0 +1,152 @@
+import type { Page } from '@playwright/test';
+
+import type { TripSnapshot } from '@/api/types';
+
+import {
+  buildDinnerTrip,
+  buildSixtyDayTrip,
+  buildThreeItemTrip,
+  buildTimedTrip,
+} from '../test/timelineTrips';
+import { seedTrip, type Account } from './support/account';
+import { openTrip } from './support/app';
+import { expect, test } from './support/fixtures';
+import { dragElement, swipeElement } from './support/touch';
+
+async function openSeededTrip(page: Page, account: Account, snapshot: TripSnapshot) {
+  const tripId = await seedTrip(account, snapshot);
+  await openTrip(page, account);
+  return tripId;
+}
+
+async function selectItems(page: Page, titles: string[]) {
+  await page.getByRole('button', { name: 'Select' }).tap();
+  for (const name of titles) await page.getByRole('checkbox', { name, exact: true }).tap();
+}
+
+/** Compares positions on screen, because a sortable list does not lay out its rows in document order. */
+async function expectRowOrder(page: Page, titles: string[]) {
+  await expect(async () => {
+    const boxes = await Promise.all(
+      titles.map((title) => page.getByText(title, { exact: true }).boundingBox()),
+    );
+    const tops = boxes.map((box) => box!.y);
+    expect(tops).toEqual([...tops].sort((first, second) => first - second));
+  }).toPass({ timeout: 15_000 });
+}
+
+test('acceptance check 2: adjacent items become the chosen option A, beside an empty option B', async ({
+  page,
+  account,
+}) => {
+  const snapshot = buildThreeItemTrip();
+  const { id, links, photoIds } = snapshot.items[1]!;
+  const tripId = await openSeededTrip(page, account, snapshot);
+  await selectItems(page, ['Museum', 'Park']);
+
+  await page.getByRole('button', { name: 'Make branch' }).tap();
+
+  await expect(page.getByRole('group', { name: 'Option A' })).toHaveText(/Chosen.*Museum.*Park/);
+  await expect(page.getByRole('group', { name: 'Option B' })).toContainText('Empty');
+  await expect
+    .poll(async () => (await account.api.get<TripSnapshot>(`/trips/${tripId}`)).data.items)
+    .toContainEqual(expect.objectContaining({ id, links, photoIds, optionId: expect.any(String) }));
+});
+
+test('acceptance check 3: "Make branch" is disabled for items that are not adjacent', async ({
+  page,
+  account,
+}) => {
+  await openSeededTrip(page, account, buildThreeItemTrip());
+
+  await selectItems(page, ['Breakfast', 'Park']);
+
+  await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Make branch' })).toBeDisabled();
+});
+
+test('acceptance check 4: the total follows the option that is swiped to and chosen', async ({
+  page,
+  account,
+}) => {
+  await openSeededTrip(page, account, buildDinnerTrip());
+  await swipeElement(page.getByRole('group', { name: 'Option A' }), { offsetX: -180 });
+  await expect(page.getByRole('group', { name: 'Option B' })).toBeInViewport({ ratio: 0.99 });
+
+  await page.getByRole('button', { name: 'Choose Ramen' }).tap();
+
+  await expect(page.getByLabel('Trip total')).toHaveText('€125.00');
+});
+
+test('a swipe shows the next option without choosing it', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildDinnerTrip());
+
+  await swipeElement(page.getByRole('group', { name: 'Option A' }), { offsetX: -180 });
+
+  await expect(page.getByRole('group', { name: 'Option B' })).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByLabel('Trip total')).toHaveText('€140.00');
+});
+
+test('a long press and drag reorders items, and the order survives a restart', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildThreeItemTrip());
+
+  await dragElement(page.getByText('Breakfast'), page.getByText('Park'));
+  await expect(page.getByText('Moved Breakfast')).toBeVisible();
+  await openTrip(page, account);
+
+  await expectRowOrder(page, ['Museum', 'Park', 'Breakfast']);
+});
+
+test('a drop that contradicts the time takes the suggested time on "Change time"', async ({
+  page,
+  account,
+}) => {
+  await openSeededTrip(page, account, buildTimedTrip());
+  await dragElement(page.getByText('Breakfast'), page.getByText('Museum'));
+
+  await page.getByRole('button', { name: 'Change time' }).tap();
+
+  await expect(page.getByRole('button', { name: /12:00 – 13:00 CEST.*Breakfast/ })).toBeVisible();
+  await expectRowOrder(page, ['Museum', 'Breakfast']);
+});
+
+test('a drop that contradicts the time returns to its position on Cancel', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildTimedTrip());
+  await dragElement(page.getByText('Breakfast'), page.getByText('Museum'));
+
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+
+  await expectRowOrder(page, ['Breakfast', 'Museum']);
+});
+
+test('a vertical swipe on a row scrolls the list under the day strip', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(8));
+
+  await swipeElement(page.getByText('Stop 1.4', { exact: true }), { offsetY: -360 });
+
+  await expect(page.getByText('Stop 1.1', { exact: true })).not.toBeInViewport();
+  await expect(page.getByRole('tablist', { name: 'Days' })).toBeInViewport();
+});
+
+test('the day strip jumps to Day 45 of 1,500 items and mounts only the days near it', async ({
+  page,
+  account,
+}) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(25));
+
+  await page.getByRole('tab', { name: /^Day 45,/ }).tap();
+
+  await expect(page.getByText('Stop 45.1', { exact: true })).toBeInViewport();
+  expect(await page.getByText(/^Stop /).count()).toBeLessThanOrEqual(125);
+});
+
+test('a sheet closes when its title is dragged down', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildThreeItemTrip());
+  await page.getByRole('button', { name: 'Trip menu' }).tap();
+  const deleteButton = page.getByRole('button', { name: 'Delete trip' });
+  await deleteButton.tap({ trial: true });
+
+  await dragElement(page.getByRole('dialog').getByRole('heading'), deleteButton);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
