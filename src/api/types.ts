@@ -2,10 +2,16 @@ import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
+export type AiJob = Schemas['AiJob'];
+export type AiJobSummary = Schemas['AiJobSummary'];
+export type AiStatus = Schemas['AiStatus'];
 export type AlbumEntry = Schemas['AlbumEntry'];
+export type AlternativeProposal = Schemas['AlternativeProposal'];
+export type AlternativeResult = Schemas['AlternativeResult'];
 export type Branch = Schemas['Branch'];
 export type Comment = Schemas['Comment'];
 export type CostLine = Schemas['CostLine'];
+export type DraftResult = Schemas['DraftResult'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type Invite = Schemas['Invite'];
 export type Item = Schemas['Item'];

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AiAlternativeScreen } from '@/screens/ai/alternative/AiAlternativeScreen';
+import { AiDraftJobScreen } from '@/screens/ai/draft/AiDraftJobScreen';
+import { AiDraftScreen } from '@/screens/ai/draft/AiDraftScreen';
 import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { CostLineEditorScreen } from '@/screens/budget/CostLineEditorScreen';
@@ -40,6 +43,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="JoinTrip" component={JoinTripScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+          <Stack.Screen name="AiDraft" component={AiDraftScreen} />
+          <Stack.Screen name="AiDraftJob" component={AiDraftJobScreen} getId={({ params }) => params.jobId} />
+          <Stack.Screen name="AiAlternative" component={AiAlternativeScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
           <Stack.Screen name="FinalPreview" component={FinalPreviewScreen} />

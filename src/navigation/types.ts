@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PickedPhoto } from '@/services/photos';
 
+import type { AlternativeRequest, DraftInput, DraftRequest } from '@/api/ai';
+
 /** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
 export interface TimelineFocus {
   day?: string;
@@ -40,8 +42,10 @@ export type RootStackParamList = {
   Compare: { tripId: string; branchId: string };
   Decisions: { tripId: string };
 
-  AiDraft: undefined;
-  AiDraftJob: { jobId: string };
+  AiDraft: { input?: DraftInput } | undefined;
+  /** With `request`, the screen starts the job. */
+  AiDraftJob: { jobId: string; request?: DraftRequest };
+  AiAlternative: { jobId: string; request: AlternativeRequest };
 
   Members: { tripId: string };
   JoinTrip: { code?: string } | undefined;

@@ -1,4 +1,4 @@
-import type { Invite, Member, Notification, TripSnapshot, User, Vote } from '@/api/types';
+import type { AiJob, AiStatus, Invite, Member, Notification, TripSnapshot, User, Vote } from '@/api/types';
 import type { RecordByResource, Resource } from '@/domain/changes/types';
 
 import { HttpError } from './HttpError';
@@ -11,6 +11,10 @@ export interface Database extends RecordTables {
   members: Member[];
   invites: Invite[];
   notifications: Notification[];
+  aiJobs: AiJob[];
+  aiStatus: AiStatus;
+  /** While set, every new AI job fails with it. */
+  aiJobError: AiJob['error'];
   votes: Vote[];
   photos: { id: string; tripId: string; authorId: string }[];
 }
@@ -23,6 +27,9 @@ export function createDatabase(): Database {
     members: [],
     invites: [],
     notifications: [],
+    aiJobs: [],
+    aiStatus: { hasModel: true, hasWebSearch: true, isSample: false, remainingRequestCount: 100 },
+    aiJobError: null,
     items: [],
     branches: [],
     options: [],

@@ -3,6 +3,7 @@ import { cloneDeep } from 'es-toolkit';
 import { getTrip, type Database } from './database';
 import type { Route, RouteContext } from './defineRoute';
 import { HttpError } from './HttpError';
+import { aiRoutes } from './routes/ai';
 import { albumRoutes } from './routes/album';
 import { authRoutes } from './routes/auth';
 import { memberRoutes } from './routes/members';
@@ -15,6 +16,7 @@ import { voteRoutes } from './routes/votes';
 
 const routes: Route[] = [
   // One line per route group.
+  ...aiRoutes,
   ...albumRoutes,
   ...authRoutes,
   ...memberRoutes,

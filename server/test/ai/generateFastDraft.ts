@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ItineraryModel } from '../../src/adapters/itineraryModel.js';
 import { generateDraft } from '../../src/modules/ai/draft/generateDraft.js';
 import { runGeneration } from '../../src/modules/ai/generation/context.js';
@@ -11,6 +12,6 @@ export function generateFastDraft(model: ItineraryModel, timeoutMs: number, fiel
   return runGeneration(
     { model, tier: 'fast', signal, reportProgress() {}, reportAttempt() {} },
     timeoutMs,
-    (context) => generateDraft(context, input, null),
+    (context) => generateDraft(context, { tripId: randomUUID(), input, webSearch: null }),
   );
 }

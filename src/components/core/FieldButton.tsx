@@ -17,6 +17,7 @@ interface FieldButtonProps extends Pick<FieldProps, 'error' | 'hint' | 'style'> 
   icon?: IconName;
   trailing?: ReactNode;
   isDisabled?: boolean;
+  isLabelHidden?: boolean;
 }
 
 /** A button in the shape of a text field, which opens a picker. */
@@ -28,11 +29,12 @@ export function FieldButton({
   icon,
   trailing = <Icon name="chevron-down" color="textMuted" />,
   isDisabled = false,
+  isLabelHidden = false,
   ...fieldProps
 }: FieldButtonProps): ReactElement {
   const inputStyles = useInputStyles();
   return (
-    <Field label={label} {...fieldProps}>
+    <Field label={isLabelHidden ? undefined : label} {...fieldProps}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         isDisabled={isDisabled}

@@ -14,6 +14,7 @@ interface DateRangeFieldProps {
   value: DateRange | null;
   error?: string;
   hint?: string;
+  isLabelHidden?: boolean;
   /** Receives only an ordered range within the length limit of a trip. */
   onChange: (range: DateRange) => void;
 }

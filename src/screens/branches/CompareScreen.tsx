@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -13,6 +13,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { compareOptions } from '@/domain/branches/optionSummary';
 import { getDayNumber } from '@/domain/time/calendarDates';
 import type { RootScreenProps } from '@/navigation/types';
+import { AddAlternativesSheet } from '@/screens/ai/alternative/AddAlternativesSheet';
+import { AlternativesButton } from '@/screens/ai/alternative/AlternativesButton';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -61,6 +63,7 @@ function Comparison({ timeline, node, onEdit }: BranchProps & { onEdit: () => vo
   const columnWidth = useColumnWidth(options.length);
   const scrollViewRef = useRef<ScrollView>(null);
   const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
+  const [isAddingAlternatives, setIsAddingAlternatives] = useState(false);
   const columnStride = columnWidth + COLUMN_GAP;
   const dayTitle = getDayTitle({ date: day, dayNumber: getDayNumber(day, trip) });
 
@@ -104,8 +107,17 @@ function Comparison({ timeline, node, onEdit }: BranchProps & { onEdit: () => vo
       <Footer note={getOptionLimitNote(node)}>
         <Columns>
           <AddOptionButton timeline={timeline} node={node} onAdded={requestScroll} />
+          {trip.createdByAi && <AlternativesButton onPress={() => setIsAddingAlternatives(true)} />}
         </Columns>
       </Footer>
+      {isAddingAlternatives && (
+        <AddAlternativesSheet
+          timeline={timeline}
+          day={day}
+          branchId={node.id}
+          onClose={() => setIsAddingAlternatives(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ interface PlaceFieldProps extends PlaceSearchProps {
   placeholder?: string;
   error?: string;
   hint?: string;
+  isLabelHidden?: boolean;
 }
 
 /** Takes a search result, free text, coordinates or a map link. */

@@ -5,6 +5,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/core/Button';
 import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
+import { AlternativesButton } from '@/screens/ai/alternative/AlternativesButton';
 
 import { BranchCard } from './branch/BranchCard';
 import { getDayTitle } from './dayLabels';
@@ -75,6 +76,14 @@ export const DaySection = memo(function DaySection({
   return (
     <View role="region" aria-label={getDayTitle(day)}>
       <DayHeader day={day} currency={trip.currency} isToday={isToday}>
+        {!isSelecting && trip.createdByAi && day.nodes.length > 0 && (
+          <AlternativesButton
+            size="small"
+            onPress={() =>
+              dispatch({ type: 'openSheet', sheet: { type: 'addAlternatives', date: day.date } })
+            }
+          />
+        )}
         {!isSelecting && day.nodes.some((node) => node.type === 'item') && (
           <Button
             variant="outlined"

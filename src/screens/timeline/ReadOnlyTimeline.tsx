@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -27,6 +27,8 @@ interface ReadOnlyTimelineProps {
   isFinal?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
+  /** Returns what is shown at the end of a day's header. */
+  renderDayAccessory?: (date: string) => ReactNode;
 }
 
 /** A scrolling list of any snapshot's days in the timeline layout, with no way to edit them. */
@@ -35,6 +37,7 @@ export function ReadOnlyTimeline({
   isFinal = false,
   header,
   footer,
+  renderDayAccessory,
 }: ReadOnlyTimelineProps): ReactElement {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
@@ -66,7 +69,9 @@ export function ReadOnlyTimeline({
     return (
       <View style={styles.day}>
         {isFirstOutsideDay(days, day) && <OutsideDatesBanner />}
-        <DayHeader day={day} currency={trip.currency} />
+        <DayHeader day={day} currency={trip.currency}>
+          {renderDayAccessory?.(day.date)}
+        </DayHeader>
         <Rail>{rows.slice(0, -1)}</Rail>
         {rows.at(-1) ?? <Text color="textMuted">{t('day.free')}</Text>}
       </View>

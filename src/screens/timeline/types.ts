@@ -17,7 +17,7 @@ export interface FocusTarget {
 }
 
 export type TimelineSheet =
-  | { type: 'tripMenu' | 'add' | 'addDecision' | 'switchPlan'; date: string }
+  | { type: 'tripMenu' | 'add' | 'addDecision' | 'switchPlan' | 'addAlternatives'; date: string }
   | { type: 'itemMenu'; itemId: string }
   | { type: 'branchMenu'; branchId: string };
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/feedback/ActionSheet';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import type { Timeline } from '@/domain/timeline/types';
+import { useAlternativesAction } from '@/screens/ai/alternative/useAlternativesAction';
 import { useMembershipCommands } from '@/screens/members/useMembershipCommands';
 import { useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
@@ -12,7 +13,7 @@ import { useDeleteTrip } from '@/state/trips';
 
 interface TripMenuSheetProps {
   timeline: Timeline;
-  onOpenSheet: (type: 'switchPlan') => void;
+  onOpenSheet: (type: 'switchPlan' | 'addAlternatives') => void;
   onClose: () => void;
 }
 
@@ -25,6 +26,7 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
   const { trip, members } = timeline.snapshot;
   const tripId = trip.id;
   const { leaveTrip } = useMembershipCommands(trip);
+  const alternativesAction = useAlternativesAction(trip, () => onOpenSheet('addAlternatives'));
   const isOwner = trip.ownerId === useCurrentUser().id;
   const hasBranches = timeline.branches.length > 0;
 
@@ -61,6 +63,7 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
       isDisabled: !hasBranches,
       onPress: () => onOpenSheet('switchPlan'),
     },
+    alternativesAction,
     {
       icon: 'account-multiple-outline',
       label: t('members:title'),

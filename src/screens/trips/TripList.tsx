@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl } from 'react-native';
 
+import type { DraftJobSummary } from '@/api/ai';
 import type { TripSummary } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { Chip } from '@/components/core/Chip';
@@ -10,16 +11,18 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { filterTrips, TRIP_FILTERS, type TripFilter } from '@/domain/trips/tripList';
 import { useNowMs } from '@/hooks/useClock';
+import { DraftJobCards } from '@/screens/ai/draft/DraftJobCards';
 import { useTheme } from '@/theme/useTheme';
 
 import { TripCard } from './TripCard';
 
 interface TripListProps {
   trips: TripSummary[];
+  draftJobs: DraftJobSummary[];
   onRefresh: () => Promise<unknown>;
 }
 
-export function TripList({ trips, onRefresh }: TripListProps): ReactElement {
+export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactElement {
   const { t } = useTranslation('trips');
   const { colors } = useTheme();
   const styles = useScrollContentStyles();
@@ -60,14 +63,17 @@ export function TripList({ trips, onRefresh }: TripListProps): ReactElement {
         refreshControl={
           <RefreshControl refreshing={isRefreshing} tintColor={colors.textMuted} onRefresh={refreshTrips} />
         }
+        ListHeaderComponent={draftJobs.length > 0 ? <DraftJobCards jobs={draftJobs} /> : null}
         ListEmptyComponent={
-          <EmptyState
-            illustration={activeFilter === 'past' ? 'album' : 'map'}
-            title={t(`${emptyKey}.title`)}
-            message={t(`${emptyKey}.message`)}
-          >
-            <Button label={t('showAll')} variant="text" onPress={() => setSelectedFilter('all')} />
-          </EmptyState>
+          trips.length === 0 ? null : (
+            <EmptyState
+              illustration={activeFilter === 'past' ? 'album' : 'map'}
+              title={t(`${emptyKey}.title`)}
+              message={t(`${emptyKey}.message`)}
+            >
+              <Button label={t('showAll')} variant="text" onPress={() => setSelectedFilter('all')} />
+            </EmptyState>
+          )
         }
       />
     </>

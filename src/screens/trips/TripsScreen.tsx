@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { usePickRecovery } from '@/screens/photos/usePickRecovery';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { useDraftJobs } from '@/state/aiJobs';
 import { useTrips } from '@/state/trips';
 
 import { DraftWithAiButton, NewTripButton } from './CreateTripButtons';
@@ -19,8 +21,9 @@ import { TripsSkeleton } from './TripsSkeleton';
 export function TripsScreen(): ReactElement {
   const { t } = useTranslation('trips');
   const { trips, status, refresh } = useTrips();
+  const draftJobs = useDraftJobs(useIsFocused());
   usePickRecovery();
-  const isEmpty = trips?.length === 0;
+  const isEmpty = trips?.length === 0 && draftJobs.length === 0;
 
   return (
     <Screen>
@@ -30,7 +33,12 @@ export function TripsScreen(): ReactElement {
       {(status === 'error' || status === 'offline') && (
         <ErrorState isOffline={status === 'offline'} onRetry={refresh} />
       )}
-      {trips && (isEmpty ? <TripsEmptyState /> : <TripList trips={trips} onRefresh={refresh} />)}
+      {trips &&
+        (isEmpty ? (
+          <TripsEmptyState />
+        ) : (
+          <TripList trips={trips} draftJobs={draftJobs} onRefresh={refresh} />
+        ))}
       {!isEmpty && (
         <Footer>
           <Columns>

@@ -102,7 +102,7 @@ const draftDaySchema = z.object({
 const draftResultSchema = z
   .object({
     isSample: z.boolean(),
-    tripId: storedIdSchema.describe('The ID of the trip that Accept creates.'),
+    tripId: storedIdSchema.describe("The ID of the trip that Accept creates, which is the job's."),
     title: z.string(),
     days: z.array(draftDaySchema),
     items: z.array(itemSchema),

@@ -62,7 +62,8 @@ export async function startDraft(
 
   const job = await createJob(database, { id, userId, tripId: null, mode, input });
   if (mode === 'quality') return job ?? getJob(database, userId, id);
-  if (job) await runJob(dependencies, job, (context) => generateDraft(context, input, null));
+  const request = { tripId: id, input, webSearch: null };
+  if (job) await runJob(dependencies, job, (context) => generateDraft(context, request));
   return waitForJob(database, userId, id);
 }
 
@@ -76,7 +77,8 @@ export async function runQualityDraft(
   await runJob(
     dependencies,
     job,
-    (context) => generateDraft(context, job.input, requireWebSearch(dependencies)),
+    (context) =>
+      generateDraft(context, { tripId: jobId, input: job.input, webSearch: requireWebSearch(dependencies) }),
     shutdownSignal,
   );
 }

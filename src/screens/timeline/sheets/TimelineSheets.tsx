@@ -6,6 +6,7 @@ import { getDayNumber } from '@/domain/time/calendarDates';
 import { formatDate } from '@/domain/time/formatDates';
 import { findBranch } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
+import { AddAlternativesSheet } from '@/screens/ai/alternative/AddAlternativesSheet';
 import { AddDecisionSheet } from '@/screens/branches/AddDecisionSheet';
 import { SwitchPlanSheet } from '@/screens/branches/SwitchPlanSheet';
 import { TripMenuSheet } from '@/screens/trip/TripMenuSheet';
@@ -72,6 +73,8 @@ export function TimelineSheets({
       return <AddDecisionSheet timeline={timeline} day={sheet.date} onClose={onClose} />;
     case 'switchPlan':
       return <SwitchPlanSheet timeline={timeline} day={sheet.date} onClose={onClose} />;
+    case 'addAlternatives':
+      return <AddAlternativesSheet timeline={timeline} day={sheet.date} onClose={onClose} />;
     case 'itemMenu': {
       const item = timeline.snapshot.items.find(({ id }) => id === sheet.itemId);
       return item && <ItemMenuSheet timeline={timeline} item={item} onFocus={onFocus} onClose={onClose} />;

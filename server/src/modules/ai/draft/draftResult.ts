@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { SearchResult } from '../../../adapters/webSearch.js';
 import type { Item, Option } from '../../records/schemas.js';
 import { getMedianCoordinates, hasCoordinates, type PlausibleArea } from '../generation/coordinates.js';
@@ -12,6 +11,7 @@ export interface PlannedDay extends OutlineDay {
 }
 
 interface GeneratedDraft {
+  tripId: string;
   input: DraftInput;
   outline: Outline;
   days: PlannedDay[];
@@ -75,9 +75,9 @@ function buildSlotRecords(slot: Slot, sortIndex: number, context: SlotContext): 
 }
 
 export function buildDraftResult(draft: GeneratedDraft): DraftResult {
-  const { input, outline, days, searchResults, isSample } = draft;
+  const { tripId, input, outline, days, searchResults, isSample } = draft;
   const context = {
-    tripId: randomUUID(),
+    tripId,
     timeZone: input.timeZone,
     currency: input.currency,
     plausibleArea: getPlausibleArea(draft),
@@ -89,7 +89,7 @@ export function buildDraftResult(draft: GeneratedDraft): DraftResult {
 
   return {
     isSample,
-    tripId: context.tripId,
+    tripId,
     title: outline.title,
     days: days.map(({ date, area, theme, slots }) => ({
       date,

@@ -18,6 +18,14 @@ import {
   stopCountByPace,
 } from './rules.js';
 
+interface DraftRequest {
+  /** The ID that the trip gets on Accept. */
+  tripId: string;
+  input: DraftInput;
+  /** If set, the draft is grounded in its results. */
+  webSearch: WebSearch | null;
+}
+
 function generateOutline(
   context: GenerationContext,
   input: DraftInput,
@@ -74,14 +82,12 @@ function removeRepeatedSights(days: PlannedDay[]): PlannedDay[] {
   });
 }
 
-/** Generates a draft. With `webSearch`, the draft is grounded in search results. */
 export async function generateDraft(
   context: GenerationContext,
-  input: DraftInput,
-  webSearch: WebSearch | null,
+  { tripId, input, webSearch }: DraftRequest,
 ): Promise<DraftResult> {
   const searchResults = webSearch ? await researchTrip(context, webSearch, input) : [];
   const outline = await generateOutline(context, input, searchResults);
   const days = removeRepeatedSights(await generateDays(context, input, outline, searchResults));
-  return buildDraftResult({ input, outline, days, searchResults, isSample: context.model.isSample });
+  return buildDraftResult({ tripId, input, outline, days, searchResults, isSample: context.model.isSample });
 }

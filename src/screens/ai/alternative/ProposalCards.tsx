@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/core/Badge';
+import { Card } from '@/components/core/Card';
+import { OptionLetter } from '@/components/core/OptionLetter';
+import { Text } from '@/components/core/Text';
+import { sumCostsMinor, type ResolvedProposal } from '@/domain/ai/proposals';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { OptionItemRow } from '@/screens/timeline/OptionItemRow';
+import type { TripFormat } from '@/screens/timeline/types';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+/** The width of an item row's icon and the gap after it. */
+const ITEM_TEXT_INSET = 38;
+
+interface ProposalCardProps {
+  proposal: ResolvedProposal;
+  trip: TripFormat;
+}
+
+export function NewOptionCard({ proposal, trip }: ProposalCardProps): ReactElement {
+  const { t } = useTranslation('ai');
+  const styles = useStyles();
+  const { formatAmount } = useMoneyFormatter(trip.currency);
+  const { formatTime } = useTimeFormatter();
+  const { option, items, letter, nextItem } = proposal;
+
+  return (
+    <Card isSelected>
+      <View style={styles.header}>
+        <OptionLetter letter={letter} isChosen />
+        <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+          {option.name}
+        </Text>
+        <Badge tone="primary" icon="creation" label={t('alternatives.new')} />
+      </View>
+      {items.map((item) => (
+        <View key={item.id} accessible>
+          <OptionItemRow item={item} trip={trip} />
+          <Text variant="footnote" color="textMuted" style={styles.reason}>
+            {item.notes}
+          </Text>
+        </View>
+      ))}
+      <View style={styles.footer}>
+        <Text variant="subheading" isTabular>
+          {formatAmount(sumCostsMinor(items))}
+        </Text>
+        {nextItem?.startAt && (
+          <Text variant="footnote" color="textMuted" align="right" numberOfLines={2} style={styles.fill}>
+            {t('alternatives.nextItem', {
+              title: nextItem.title,
+              time: formatTime(nextItem.startAt, nextItem.timeZone),
+            })}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactElement {
+  const { t } = useTranslation('ai');
+  const styles = useStyles();
+  const { formatAmount } = useMoneyFormatter(trip.currency);
+  const { currentLetter, currentItems, isUndecided } = proposal;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <OptionLetter letter={currentLetter} isChosen={false} />
+        <Text role="heading" variant="subheading" style={styles.fill}>
+          {t(isUndecided ? 'alternatives.comparedOption' : 'alternatives.currentPlan')}
+        </Text>
+        <Text variant="subheading" isTabular>
+          {formatAmount(sumCostsMinor(currentItems))}
+        </Text>
+      </View>
+      {currentItems.map((item) => (
+        <OptionItemRow key={item.id} item={item} trip={trip} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  fill: { flex: 1 },
+  reason: { paddingLeft: ITEM_TEXT_INSET, paddingBottom: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DraftRequest } from '@/api/ai';
+import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
+import { useForm } from '@/components/fields/useForm';
+import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
+import { Columns } from '@/components/layout/Columns';
+import { Footer } from '@/components/layout/Footer';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import type { RootScreenProps } from '@/navigation/types';
+import { useServices } from '@/services/ServicesContext';
+import { useAiAvailability } from '@/state/aiStatus';
+import { usePushPermission } from '@/state/push';
+
+import { FailureBanner } from '../FailureBanner';
+import { useAiNotice } from '../useAiNotice';
+import { DestinationAndDates } from './DestinationAndDates';
+import { buildDraftValues, DraftForm, toDraftRequest } from './draftForm';
+import { PreferenceFields } from './PreferenceFields';
+
+export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>): ReactElement {
+  const { t } = useTranslation('ai');
+  const { createId, locale } = useServices();
+  const { errorCode, hasWebSearch } = useAiAvailability();
+  const { runAfterNotice, noticeSheet } = useAiNotice();
+  const { shouldRequestPermission, requestPermission } = usePushPermission();
+  const form = useForm({
+    formClass: DraftForm,
+    initialValues: buildDraftValues(locale, route.params?.input),
+    onSubmit: (values) => runAfterNotice(() => startDraft(toDraftRequest(values))),
+  });
+  // The form stays under the job's screen, so that a failure or Cancel returns to the same input.
+  const isFocused = useIsFocused();
+  useUnsavedChangesGuard(form.dirty && isFocused);
+
+  function startDraft(request: DraftRequest): void {
+    // A second tap can arrive before the job's screen covers this one.
+    if (!navigation.isFocused()) return;
+    if (request.mode === 'quality' && shouldRequestPermission) requestPermission();
+    navigation.navigate('AiDraftJob', { jobId: createId(), request });
+  }
+
+  async function submitInMode(mode: DraftRequest['mode']): Promise<void> {
+    await form.setFieldValue('mode', mode, false);
+    await form.submitForm();
+  }
+
+  const footer = (
+    <Footer note={form.errorSummary}>
+      {errorCode && <FailureBanner code={errorCode} />}
+      <Columns>
+        <Button
+          label={t('modes.quality')}
+          icon="web"
+          variant="tinted"
+          isDisabled={errorCode !== null || !hasWebSearch}
+          onPress={() => submitInMode('quality')}
+        />
+        <Button
+          label={t('modes.fast')}
+          icon="lightning-bolt"
+          isDisabled={errorCode !== null}
+          onPress={() => submitInMode('fast')}
+        />
+      </Columns>
+      {!errorCode && (
+        <Columns>
+          <Text variant="caption" color="textMuted" align="center">
+            {t(hasWebSearch ? 'modeHints.quality' : 'modeHints.noWebSearch')}
+          </Text>
+          <Text variant="caption" color="textMuted" align="center">
+            {t('modeHints.fast')}
+          </Text>
+        </Columns>
+      )}
+    </Footer>
+  );
+
+  return (
+    <FormScreen header={<ScreenHeader title={t('form.title')} leading="close" />} footer={footer}>
+      <DestinationAndDates form={form} />
+      <PreferenceFields form={form} />
+      {noticeSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DraftJob } from '@/api/ai';
+import type { DraftResult, TripSnapshot } from '@/api/types';
+import { Text } from '@/components/core/Text';
+import { TextField } from '@/components/core/TextField';
+import { Banner } from '@/components/feedback/Banner';
+import { useForm } from '@/components/fields/useForm';
+import { IsText } from '@/components/fields/validators';
+import { Footer } from '@/components/layout/Footer';
+import { limits } from '@/domain/limits';
+import { buildTimeline } from '@/domain/timeline/buildTimeline';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { i18n } from '@/i18n/i18n';
+import { ReadOnlyTimeline } from '@/screens/timeline/ReadOnlyTimeline';
+import { useAcceptAiJob } from '@/state/aiJobs';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { AcceptButtons } from '../AcceptButtons';
+import { SampleBanner } from '../SampleBanner';
+import { buildDraftSnapshot } from './buildDraftSnapshot';
+import { DraftCover } from './DraftCover';
+import { DraftDayTheme } from './DraftDayTheme';
+import { DraftSources } from './DraftSources';
+
+class TitleForm {
+  @IsText(limits.tripTitleLength, () => i18n.t('trips:editor.titleRequired'))
+  title = '';
+}
+
+interface DraftPreviewProps {
+  job: DraftJob;
+  result: DraftResult;
+  onDiscard: () => void;
+}
+
+export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): ReactElement {
+  const { t } = useTranslation(['ai', 'trips']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { currency } = job.input;
+  const { formatAmount, formatRange } = useMoneyFormatter(currency);
+  const accept = useAcceptAiJob(job);
+  const form = useForm({
+    formClass: TitleForm,
+    initialValues: { title: result.title },
+    onSubmit: ({ title }) => accept.mutate(title, { onSuccess: openTrip }),
+  });
+
+  const snapshot = useMemo(() => buildDraftSnapshot(job, result), [job, result]);
+  const { totalRange } = useMemo(() => buildTimeline(snapshot), [snapshot]);
+  const overBudgetDays = result.days.filter(({ overBudgetMinor }) => overBudgetMinor > 0);
+  const hasSources = result.items.some(({ links }) => links.length > 0);
+
+  function openTrip({ trip }: TripSnapshot): void {
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Trips' }, { name: 'Trip', params: { tripId: trip.id } }],
+    });
+  }
+
+  const renderDayTheme = useCallback(
+    (date: string) => {
+      const day = result.days.find((candidate) => candidate.date === date);
+      return day && <DraftDayTheme day={day} currency={currency} />;
+    },
+    [result, currency],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <DraftCover jobId={job.id} input={job.input} title={form.values.title.trim() || result.title} />
+      <TextField
+        label={t('trips:editor.title')}
+        icon="pencil-outline"
+        isLabelHidden
+        enterKeyHint="done"
+        {...form.bindText('title')}
+      />
+      {result.isSample && <SampleBanner />}
+      {job.mode === 'quality' && !hasSources && (
+        <Banner tone="warning" icon="web-off" message={t('draft.noSources')} />
+      )}
+      {overBudgetDays.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="wallet-outline"
+          message={t('draft.overBudget', {
+            count: overBudgetDays.length,
+            amount: formatAmount(sumBy(overBudgetDays, ({ overBudgetMinor }) => overBudgetMinor)),
+          })}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <ReadOnlyTimeline
+        snapshot={snapshot}
+        header={header}
+        footer={hasSources ? <DraftSources items={result.items} /> : undefined}
+        renderDayAccessory={renderDayTheme}
+      />
+      <Footer note={form.getError('title')}>
+        <View accessible style={styles.total}>
+          <Text weight="medium" color="textMuted">
+            {t('draft.total')}
+          </Text>
+          <Text variant="title" isTabular>
+            {formatRange(totalRange)}
+          </Text>
+        </View>
+        <AcceptButtons
+          isAccepting={accept.isPending}
+          error={accept.error}
+          onAccept={form.submitForm}
+          onDiscard={onDiscard}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: { gap: spacing.md },
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+}));
