@@ -15,6 +15,8 @@ import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { ReviewChangesScreen } from '@/screens/sync/ReviewChangesScreen';
+import { useSyncToasts } from '@/screens/sync/useSyncToasts';
 import { FinalPreviewScreen } from '@/screens/timeline/FinalPreviewScreen';
 import { ItemEditorScreen } from '@/screens/itemEditor/ItemEditorScreen';
 import { TripEditorScreen } from '@/screens/tripEditor/TripEditorScreen';
@@ -30,6 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { user } = useAuthState();
+  useSyncToasts();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
@@ -40,6 +43,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Trips" component={TripsScreen} layout={renderHomeLayout} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ReviewChanges" component={ReviewChangesScreen} />
           <Stack.Screen name="JoinTrip" component={JoinTripScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TripEditor" component={TripEditorScreen} />

@@ -4,10 +4,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Trip, TripSnapshot, TripSummary } from '@/api/types';
-import { buildCreateChange, buildDeleteChange } from '@/domain/changes/buildChanges';
+import { buildDeleteChange } from '@/domain/changes/buildChanges';
 import { applyChangesToTripList } from '@/domain/changes/pendingTrips';
-import type { RecordChange, RecordFields } from '@/domain/changes/types';
-import { useServices } from '@/services/ServicesContext';
+import type { RecordChange } from '@/domain/changes/types';
 
 import { useCurrentUser } from './auth';
 import type { QueuesByKey } from './engine/EditQueues';
@@ -54,20 +53,6 @@ export function useTrips(): TripsResult {
     engine.resumeSync();
   }, [engine, refetch]);
   return { trips, status: trips ? 'ready' : missingDataStatus, error, refresh };
-}
-
-/** The returned function queues the new trip and returns its ID, which can be opened at once. */
-export function useCreateTrip(): (fields: RecordFields<'trips'>) => string {
-  const { editor } = useEngine();
-  const { createId } = useServices();
-  return useCallback(
-    (fields) => {
-      const tripId = createId();
-      editor.enqueueChanges(tripId, [buildCreateChange('trips', tripId, fields)]);
-      return tripId;
-    },
-    [editor, createId],
-  );
 }
 
 export function useDeleteTrip(): (trip: Trip) => void {

@@ -109,7 +109,7 @@ export const FIELD_FORMATS: FieldFormat[] = [
     format: ({ chosenOptionId }, context) => formatOptionName(chosenOptionId, context),
     emptyValue: 'undecided',
   },
-  { label: 'tag', fieldNames: ['tag'], format: ({ tag }) => tag && i18n.t(`sync:tags.${tag}`) },
+  { label: 'tag', fieldNames: ['tag'], format: ({ tag }) => tag && i18n.t(`branches:tags.${tag}`) },
   { label: 'place', fieldNames: ['placeName', 'lat', 'lon'], format: formatPlace },
   defineAmount('cost', 'costMinor'),
   defineAmount('cost', 'amountMinor'),
