@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import closeWithGrace from 'close-with-grace';
 import { createPhotoStorage } from '../src/adapters/createPhotoStorage.js';
 import { buildApp, type AppDependencies } from '../src/app.js';
 import { loadConfig } from '../src/config.js';
@@ -9,6 +8,7 @@ import { startWorker } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 import { createDatabasePlaceSearch } from '../src/modules/places/databasePlaceSearch.js';
 import { importPlaces } from '../src/modules/places/import/importPlaces.js';
+import { registerShutdown } from '../src/shutdown.js';
 import { createFakeAiPush } from './fakeAiPush.js';
 import { ensureDevDatabase, recreateE2eDatabase } from './postgres.js';
 import { createDevAi } from './sampleAi/createDevAi.js';
@@ -46,11 +46,7 @@ const worker = await startWorker(dependencies);
 const app = await buildApp(dependencies);
 await app.register(signInCodeRoutes);
 
-closeWithGrace({ logger: false }, async ({ err }) => {
-  if (err) console.error(err);
-  await Promise.all([app.close(), worker.stop()]);
-  await database.$client.end();
-});
+registerShutdown(app, worker, database);
 
 const address = await app.listen({ host: config.host, port: config.port });
 const { Mia, Jonas, Sora, Noor } = sampleUsers;

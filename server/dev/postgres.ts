@@ -10,7 +10,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function queryMaintenanceDatabase<Row extends pg.QueryResultRow>(query: string): Promise<Row[]> {
+export async function queryMaintenanceDatabase<Row extends pg.QueryResultRow>(query: string): Promise<Row[]> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,

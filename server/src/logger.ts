@@ -1,5 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { APIError } from 'openai';
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 interface SerializedError {
@@ -11,18 +13,26 @@ interface SerializedError {
 }
 
 const EMAIL_PATTERN = /[^\s<>@]+@[^\s<>@]+/g;
+const MAX_MESSAGE_LENGTH = 1_000;
+const DATA_EXCEPTION_SQLSTATE_CLASS = '22';
 
-/**
- * Logs an allowlist of properties, because errors carry user data: Drizzle's message lists the query's
- * parameters, PostgreSQL's `detail` holds the row, and an SMTP reply quotes the recipient.
- */
+/** Removes the user data that libraries and other servers quote in their error messages. */
+function getSafeMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_SQLSTATE_CLASS))
+    return 'Data exception';
+  if (error instanceof APIError && error.status)
+    return `The model server responded with status ${error.status}`;
+  return error.message.replace(EMAIL_PATTERN, '[email]');
+}
+
+/** Logs an allowlist of properties, because others hold user data: PostgreSQL's `detail` is the whole row. */
 function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error };
 
-  const message = error instanceof DrizzleQueryError ? `Failed query: ${error.query}` : error.message;
   return {
     type: error.constructor.name,
-    message: message.slice(0, 1000).replace(EMAIL_PATTERN, '[email]'),
+    message: getSafeMessage(error).slice(0, MAX_MESSAGE_LENGTH),
     code: 'code' in error ? error.code : undefined,
     stack: error.stack?.replace(error.message, ''),
     cause: error.cause ? serializeError(error.cause) : undefined,

@@ -1,4 +1,3 @@
-import closeWithGrace from 'close-with-grace';
 import { createChatCompletionsModel } from './adapters/chatCompletionsModel.js';
 import { createPhotoStorage } from './adapters/createPhotoStorage.js';
 import { createGorushPush } from './adapters/gorushPush.js';
@@ -10,9 +9,7 @@ import { connectDatabase } from './db/database.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 import { createDatabasePlaceSearch } from './modules/places/databasePlaceSearch.js';
-
-// Longer than the slowest request, a fast AI draft.
-const SHUTDOWN_TIMEOUT_MS = 40_000;
+import { registerShutdown } from './shutdown.js';
 
 const config = loadConfig(process.env);
 const logger = createLogger(config.logLevel);
@@ -32,10 +29,6 @@ const dependencies: AppDependencies = {
 const worker = await startWorker(dependencies);
 const app = await buildApp(dependencies);
 
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
-  logger[err ? 'error' : 'info']({ signal, err }, 'Shutting down');
-  await Promise.all([app.close(), worker.stop()]);
-  await database.$client.end();
-});
+registerShutdown(app, worker, database);
 
 await app.listen({ host: config.host, port: config.port });

@@ -5,6 +5,7 @@ import { photos } from '../src/db/schema/photos.js';
 import { votes } from '../src/db/schema/votes.js';
 import { deleteExpiredData } from '../src/jobs/deleteExpiredData.js';
 import { startWorker } from '../src/jobs/worker.js';
+import { buildDraftRequest } from './ai/factories.js';
 import {
   buildItemInput,
   createBranch,
@@ -49,6 +50,7 @@ describe('expiring rows', () => {
     const { owner, trip } = await createSharedTrip(server);
     await server.anonymous.post('/auth/request-code', { email: owner.email });
     await createInvite(owner, trip.id);
+    await owner.post('/ai/drafts', buildDraftRequest());
     await owner.post('/invites/K7QM2XHD/accept');
     await owner.post(`/trips/${trip.id}/items`, buildItemInput(), { 'Idempotency-Key': randomUUID() });
   }
@@ -56,11 +58,13 @@ describe('expiring rows', () => {
   it.each([
     ['sign_in_codes', '1 hour', 'created_at'],
     ['invite_failures', '1 hour', 'created_at'],
+    ['ai_requests', '1 day', 'created_at'],
     ['invites', '7 days', 'expires_at'],
+    ['ai_jobs', '30 days', 'created_at'],
     ['write_results', '30 days', 'created_at'],
     ['notifications', '90 days', 'created_at'],
     ['sessions', '180 days', 'expires_at'],
-  ])('are kept in %s until %s have passed', async (table, interval, column) => {
+  ])('are kept in %s for %s', async (table, interval, column) => {
     await fillExpiringTables();
     await deleteExpiredData(database);
     expect(await database.$count(sql.raw(table))).toBeGreaterThan(0);

@@ -1,5 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
+import { testConfig } from './fakes/fakeDependencies.js';
 import { countStatuses, sendConcurrently } from './support/concurrency.js';
 import { createItem, createTrip } from './support/factories.js';
 import { startTestServer } from './support/testServer.js';
@@ -7,7 +8,7 @@ import { startTestServer } from './support/testServer.js';
 const PROXY_ADDRESS = '192.0.2.100';
 
 const server = await startTestServer({
-  config: { publicUrl: 'https://branchline.example', rateLimitPerMinute: 3, trustedProxies: [PROXY_ADDRESS] },
+  config: { ...testConfig, rateLimitPerMinute: 3, trustedProxies: [PROXY_ADDRESS] },
 });
 
 async function sendAnonymousRequest(remoteAddress: string, headers: Record<string, string>) {

@@ -1,39 +1,12 @@
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createSmtpMailer } from '../src/adapters/smtpMailer.js';
 import { sendConcurrently } from './support/concurrency.js';
+import { startSmtpServer } from './support/smtpServer.js';
 import { startTestServer } from './support/testServer.js';
 
-const PASSWORD = 'p@ss/word';
-const messageByRecipient = new Map<string, string>();
-const refusedRecipients = new Set<string>();
-
-const smtpServer = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  allowInsecureAuth: true,
-  disableReverseLookup: true,
-  onAuth({ username, password }, _session, callback) {
-    callback(password === PASSWORD ? null : new Error('Invalid password'), { user: username });
-  },
-  onRcptTo({ address }, _session, callback) {
-    callback(refusedRecipients.has(address) ? new Error(`Mailbox ${address} is unavailable`) : null);
-  },
-  async onData(stream, { envelope }, callback) {
-    messageByRecipient.set(envelope.rcptTo[0]!.address, await text(stream));
-    callback();
-  },
-});
-await new Promise<void>((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
-afterAll(() => new Promise<void>((resolve) => smtpServer.close(() => resolve())));
-
-const { port } = smtpServer.server.address() as AddressInfo;
+const { smtpUrl, messageByRecipient, refusedRecipients, getLastCode } = await startSmtpServer();
 const server = await startTestServer({
-  mailer: createSmtpMailer({
-    smtpUrl: `smtp://branchline:${encodeURIComponent(PASSWORD)}@127.0.0.1:${port}`,
-    from: 'Branchline <hello@branchline.example>',
-  }),
+  mailer: createSmtpMailer({ smtpUrl, from: 'Branchline <hello@branchline.example>' }),
 });
 
 function requestCode(email: string) {
@@ -44,7 +17,7 @@ describe('sign-in over SMTP', () => {
   it('delivers a code that signs the user in', async () => {
     const email = 'mia@example.com';
     await requestCode(email);
-    const code = messageByRecipient.get(email)?.match(/^Subject: (\d{6}) is your Branchline code/m)?.[1];
+    const code = getLastCode(email);
 
     const response = await server.anonymous.post('/auth/verify', { email, code, platform: 'android' });
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../src/db/database.js';
 import { photos } from '../src/db/schema/photos.js';
 import { memberships } from '../src/db/schema/trips.js';
 import { incrementTripRevision } from '../src/modules/writes/revisions.js';
+import { waitForBlockedQuery } from './support/concurrency.js';
 import {
   buildItemInput,
   createBranch,
@@ -84,13 +85,6 @@ describe('a record', () => {
 });
 
 describe('membership', () => {
-  function countBlockedQueries() {
-    return server.database.$count(
-      sql`pg_stat_activity`,
-      sql`datname = current_database() and wait_event_type = 'Lock'`,
-    );
-  }
-
   it('treats a malformed trip ID as a missing trip', async () => {
     expect(await user.get('/trips/not-a-uuid')).toMatchObject({
       status: 404,
@@ -105,7 +99,7 @@ describe('membership', () => {
       await incrementTripRevision(transaction, trip.id);
       await transaction.delete(memberships).where(eq(memberships.userId, member.id));
       const pendingResponse = member.post(`/trips/${trip.id}/items`, buildItemInput());
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitForBlockedQuery(server.database);
       return { pendingResponse };
     });
 

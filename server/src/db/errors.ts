@@ -26,8 +26,8 @@ const violationByConstraint: Record<string, Violation> = {
   comments_entry_fk: ['invalid_reference', 'entryId', 'must name an album entry of this trip'],
 };
 
-/** SQLSTATE classes: connection exception, insufficient resources and operator intervention. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+/** SQLSTATE classes: connection exception, insufficient resources, object not ready, operator intervention. */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|55|57)/;
 
 export function createUnavailableError(cause: unknown): ApiError {
   return new ApiError('database_unavailable', 'PostgreSQL is unavailable; retry the request', { cause });

@@ -41,7 +41,7 @@ export function buildValidCompletion({ response_format, messages }: ChatRequest)
 export const ignoreRequest: Handler<unknown> = (_request, reply) => reply.hijack();
 
 /** Serves one route on a free loopback port. Requests go to the handlers in turn; the last one repeats. */
-async function startLoopbackServer<Request>(method: 'GET' | 'POST', url: string) {
+export async function startLoopbackServer<Request>(method: 'GET' | 'POST', url: string) {
   const app = fastify({ forceCloseConnections: true });
   const requests: (Request & { authorization?: string })[] = [];
   let handlers: Handler<Request>[] = [];

@@ -8,15 +8,17 @@ import { createFakePhotoStorage } from './fakePhotoStorage.js';
 import { createFakePlaceSearch } from './fakePlaceSearch.js';
 import { createFakeWebSearch } from './fakeWebSearch.js';
 
+export const testConfig: AppDependencies['config'] = {
+  publicUrl: 'https://branchline.example',
+  rateLimitPerMinute: 1_000_000,
+  trustedProxies: [],
+  appLinks: { appleTeamId: 'ABCDE12345', androidCertificateFingerprints: ['AB:CD'] },
+};
+
 /** Returns a fake for every dependency but the database. Set LOG_LEVEL to see the server's log. */
 export function createFakeDependencies(database: Database) {
   return {
-    config: {
-      publicUrl: 'https://branchline.example',
-      rateLimitPerMinute: 1_000_000,
-      trustedProxies: [],
-      appLinks: { appleTeamId: 'ABCDE12345', androidCertificateFingerprints: ['AB:CD'] },
-    },
+    config: testConfig,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     database,
     mailer: createFakeMailer(),

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { countStatuses, sendConcurrently } from '../support/concurrency.js';
+import {
+  buildCreateChange,
+  buildItemInput,
+  buildTripInput,
+  createBranch,
+  createRecord,
+  createTrip,
+} from '../support/factories.js';
+import { createImage, uploadPhoto } from '../support/photos.js';
+import { createDeployment } from './deployment.js';
+
+const MEGABYTE = 1024 * 1024;
+
+const deployment = await createDeployment();
+const instance = await deployment.startInstance();
+const client = instance.createClient(await deployment.createUser());
+
+/** Inserts copies of one row under new IDs. */
+async function copyRow(table: string, id: string, copyCount: number) {
+  const { rows } = await deployment.database.execute<{ columns: string }>(sql`
+    select string_agg(column_name, ', ') as columns from information_schema.columns
+    where table_name = ${table} and column_name <> 'id' and is_generated = 'NEVER'`);
+  const columns = sql.raw(rows[0]!.columns);
+
+  await deployment.database.execute(sql`
+    insert into ${sql.identifier(table)} (id, ${columns})
+    select gen_random_uuid(), ${columns} from ${sql.identifier(table)}, generate_series(1, ${copyCount})
+    where id = ${id}`);
+}
+
+describe('counts', () => {
+  it.each([
+    ['items', 5_000, 'items', buildItemInput({ id: undefined })],
+    ['branches', 500, 'branches', { label: 'Dinner', day: '2027-03-01' }],
+    ['costLines', 2_000, 'cost_lines', { label: 'Visa' }],
+    ['todos', 2_000, 'todos', { text: 'Pack' }],
+    ['phrases', 2_000, 'phrases', { source: 'Yes', target: 'Ja', lang: 'de' }],
+    ['albumEntries', 10_000, 'album_entries', { type: 'note' }],
+  ])('%s stop at %i per trip', async (resource, maxCount, table, fields) => {
+    const trip = await createTrip(client);
+    const addRecord = () =>
+      client.post(`/trips/${trip.id}/batch`, { changes: [buildCreateChange(resource, fields)] });
+    await copyRow(table, (await addRecord()).body.results[0].id, maxCount - 2);
+
+    expect((await addRecord()).status).toBe(200);
+    expect(await addRecord()).toMatchObject({ status: 422, body: { code: `too_many_${table}` } });
+  });
+
+  it('options stop at 12 per branch, also when they are added at once', async () => {
+    const trip = await createTrip(client);
+    const { branch } = await createBranch(client, trip.id);
+
+    const responses = await sendConcurrently(12, () =>
+      client.post(`/trips/${trip.id}/options`, { id: randomUUID(), branchId: branch.id, name: 'Extra' }),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 201: 10, 422: 2 });
+  });
+
+  it('trips stop at 1,000 per owner', async () => {
+    const owner = instance.createClient(await deployment.createUser());
+    await copyRow('trips', (await createTrip(owner)).id, 999);
+
+    expect((await owner.post('/trips', buildTripInput())).body.code).toBe('too_many_trips');
+  });
+});
+
+describe('item fields', () => {
+  it.each([
+    ['title', 200, (size: number) => 'x'.repeat(size)],
+    ['notes', 10_000, (size: number) => 'x'.repeat(size)],
+    ['links', 20, (size: number) => Array(size).fill('https://example.com')],
+    ['photoIds', 20, (size: number) => Array.from({ length: size }, () => randomUUID())],
+    ['costMinor', 100_000_000_000, (size: number) => size],
+  ])('%s stops at %i', async (field, maxSize, buildValue) => {
+    const path = `/trips/${(await createTrip(client)).id}/items`;
+    await createRecord(client, path, buildItemInput({ [field]: buildValue(maxSize) }));
+
+    const response = await client.post(path, buildItemInput({ [field]: buildValue(maxSize + 1) }));
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { field, message: expect.stringContaining(String(maxSize)) },
+    });
+  });
+});
+
+describe('requests', () => {
+  it.each([
+    [2_500, 200],
+    [2_501, 400],
+  ])('a batch of %i changes gets %i', async (changeCount, expectedStatus) => {
+    const trip = await createTrip(client);
+    const changes = Array.from({ length: changeCount }, () => buildCreateChange('items', buildItemInput()));
+
+    expect((await client.post(`/trips/${trip.id}/batch`, { changes })).status).toBe(expectedStatus);
+  });
+
+  it('two million invalid array elements get 400', async () => {
+    const trip = await createTrip(client);
+
+    const response = await client.post(
+      `/trips/${trip.id}/items`,
+      buildItemInput({ links: Array(2_000_000).fill(0) }),
+    );
+
+    expect(response.status).toBe(400);
+  });
+
+  it('a JSON body above 5 MB gets 413', async () => {
+    const response = await client.post('/trips', buildTripInput({ title: 'x'.repeat(5 * MEGABYTE) }));
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+  });
+
+  it('a photo above 15 MB gets 413', async () => {
+    const trip = await createTrip(client);
+
+    const response = await uploadPhoto(client, trip.id, { file: Buffer.alloc(15 * MEGABYTE + 1) });
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'photo_too_large' } });
+  });
+
+  it('a small JPEG that declares 20,000 × 20,000 pixels gets 422', async () => {
+    const trip = await createTrip(client);
+    const file = await createImage().jpeg().toBuffer();
+    const frameHeaderOffset = file.indexOf('ffc0', 0, 'hex');
+    file.writeUInt16BE(20_000, frameHeaderOffset + 5);
+    file.writeUInt16BE(20_000, frameHeaderOffset + 7);
+
+    expect(await uploadPhoto(client, trip.id, { file })).toMatchObject({
+      status: 422,
+      body: { code: 'too_many_pixels' },
+    });
+  });
+});
