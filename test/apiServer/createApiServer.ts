@@ -30,6 +30,7 @@ type Fault = keyof typeof STATUS_BY_FAULT_CODE | HttpError;
 interface RequestMatcher {
   method?: string;
   path?: string | RegExp;
+  query?: Record<string, string>;
 }
 
 interface Interceptor {
@@ -38,9 +39,10 @@ interface Interceptor {
   respond: (request: ApiRequest) => Promise<ApiResponse | null>;
 }
 
-function isMatch({ method, path }: RequestMatcher, request: ApiRequest) {
+function isMatch({ method, path, query = {} }: RequestMatcher, request: ApiRequest) {
   const isSamePath = typeof path === 'string' ? path === request.path : (path?.test(request.path) ?? true);
-  return isSamePath && (!method || method.toUpperCase() === request.method);
+  const hasQuery = Object.entries(query).every(([name, value]) => request.query[name] === value);
+  return isSamePath && hasQuery && (!method || method.toUpperCase() === request.method);
 }
 
 function buildFaultResponse(fault: Fault) {

@@ -10,7 +10,9 @@ import { memberRoutes } from './routes/members';
 import { notificationRoutes } from './routes/notifications';
 import { photoRoutes } from './routes/photos';
 import { phraseRoutes } from './routes/phrases';
+import { placeRoutes } from './routes/places';
 import { recordRoutes } from './routes/records';
+import { tripOperationRoutes } from './routes/tripOperations';
 import { tripRoutes } from './routes/trips';
 import { voteRoutes } from './routes/votes';
 
@@ -23,7 +25,9 @@ const routes: Route[] = [
   ...notificationRoutes,
   ...photoRoutes,
   ...phraseRoutes,
+  ...placeRoutes,
   ...recordRoutes,
+  ...tripOperationRoutes,
   ...tripRoutes,
   ...voteRoutes,
 ];

@@ -66,15 +66,14 @@ export class ItemForm extends MoneyForm {
 
   /** The last zone that the form filled in. While the schedule still has it, the zone follows the place. */
   defaultTimeZone: string | null = null;
+
+  /** The times that the form filled in when the kind became a stay. */
+  defaultStaySchedule: Schedule | null = null;
 }
 
 /** A stay's end date is explicit, so that a late check-out time cannot shorten it to the first day. */
 function pinStayEndDate(schedule: Schedule, kind: ItemKind): Schedule {
   return kind === 'stay' && schedule.endTime ? { ...schedule, endDate: resolveEndDate(schedule) } : schedule;
-}
-
-function addDefaultStayTimes(schedule: Schedule): Schedule {
-  return setNightCount({ ...moveStartTime(schedule, null), startTime: DEFAULT_CHECK_IN_TIME }, 1);
 }
 
 export function buildItemValues(item: EditableItemFields, money: MoneyFormatter): ItemForm {
@@ -89,24 +88,23 @@ export function buildItemValues(item: EditableItemFields, money: MoneyFormatter)
     links: item.links,
     photoIds: item.photoIds,
     defaultTimeZone: item.startAt || item.endAt ? null : item.timeZone,
+    defaultStaySchedule: null,
     currency: money.currency,
     languageTag: money.languageTag,
   };
 }
 
-/** A stay without times gets the usual ones for one night. They go again if the user leaves them and the kind. */
+/** A stay without times gets default ones for one night. Another kind removes them unless they were edited. */
 export function applyKind(values: ItemForm, kind: ItemKind): ItemForm {
   const { schedule } = values;
-  if (kind === 'stay') {
-    const hasTimes = schedule.startTime !== null || schedule.endTime !== null;
-    return {
-      ...values,
-      kind,
-      schedule: hasTimes ? pinStayEndDate(schedule, kind) : addDefaultStayTimes(schedule),
-    };
+  if (kind !== 'stay' && isEqual(schedule, values.defaultStaySchedule)) {
+    return { ...values, kind, schedule: moveStartTime(schedule, null), defaultStaySchedule: null };
   }
-  const hasDefaultStayTimes = isEqual(schedule, addDefaultStayTimes(schedule));
-  return { ...values, kind, schedule: hasDefaultStayTimes ? moveStartTime(schedule, null) : schedule };
+  if (kind === 'stay' && !schedule.startTime && !schedule.endTime) {
+    const staySchedule = setNightCount({ ...schedule, startTime: DEFAULT_CHECK_IN_TIME }, 1);
+    return { ...values, kind, schedule: staySchedule, defaultStaySchedule: staySchedule };
+  }
+  return { ...values, kind, schedule: pinStayEndDate(schedule, kind) };
 }
 
 export function applyPlace(values: ItemForm, place: PlaceValue, searchResult?: Place): ItemForm {

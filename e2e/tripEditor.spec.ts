@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+
+import { buildBranch, buildItem, buildOption } from '../test/factories';
+import { seedTrip, type Account } from './support/account';
+import { openApp, openTrip } from './support/app';
+import { expect, test } from './support/fixtures';
+import { getButton, getTextbox, selectChoice, selectDateRange, selectPlace } from './support/forms';
+
+async function openEditTrip(page: Page, account: Account) {
+  await openTrip(page, account);
+  await getButton(page, 'Trip menu').tap();
+  await getButton(page, 'Edit trip').tap();
+}
+
+function pollResponse(account: Account, path: string) {
+  return expect.poll(async () => (await account.api.get(path)).data);
+}
+
+for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
+  test.describe(`on a phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('a new trip has the picked dates and the zone and currency of its destination', async ({
+      page,
+      account,
+    }) => {
+      await openApp(page, account);
+      await expect(page.getByText('No trips yet')).toBeVisible();
+      await getButton(page, 'New trip').tap();
+
+      await selectPlace(page, 'Destination', '京都', 'Kyoto, Japan');
+      await selectDateRange(page, '2027-01-19', '2027-02-01');
+      await getButton(page, 'Save').tap();
+
+      await expect(getButton(page, 'Trip menu')).toBeVisible();
+      await pollResponse(account, '/trips').toMatchObject({
+        data: [{ startDate: '2027-01-19', endDate: '2027-02-01', timeZone: 'Asia/Tokyo', currency: 'JPY' }],
+      });
+    });
+  });
+}
+
+test('moving a trip with its plans keeps 09:00 across the change to summer time', async ({
+  page,
+  account,
+}) => {
+  const tripId = await seedTrip(account, {
+    trip: { startDate: '2027-03-01', endDate: '2027-03-10' },
+    items: [buildItem({ day: '2027-03-10', startAt: '2027-03-10T08:00:00.000Z' })],
+  });
+  await openEditTrip(page, account);
+
+  await selectDateRange(page, '2027-03-25', '2027-04-03');
+  await getButton(page, 'Save').tap();
+  await getButton(page, 'Move the plans too').tap();
+
+  await pollResponse(account, `/trips/${tripId}`).toMatchObject({
+    trip: { endDate: '2027-04-03' },
+    items: [{ day: '2027-04-03', startAt: '2027-04-03T07:00:00.000Z' }],
+  });
+});
+
+test('shortening a trip keeps a branch under "Outside trip dates"', async ({ page, account }) => {
+  const branch = buildBranch({ day: '2027-04-09' });
+  const option = buildOption({ branchId: branch.id });
+  await seedTrip(account, {
+    trip: { endDate: '2027-04-09' },
+    branches: [branch],
+    options: [option],
+    items: [buildItem({ day: branch.day, optionId: option.id, title: 'Currywurst' })],
+  });
+  await openEditTrip(page, account);
+
+  await selectDateRange(page, '2027-04-05', '2027-04-07');
+  await getButton(page, 'Save').tap();
+
+  await expect(page.getByText('Outside trip dates', { exact: true })).toBeVisible();
+  await expect(page.getByText('Currywurst').first()).toBeVisible();
+});
+
+test('changing the currency keeps face values and saves the other edits', async ({ page, account }) => {
+  const tripId = await seedTrip(account, {
+    trip: { budgetMinor: 10000 },
+    items: [buildItem({ costMinor: 4000 })],
+  });
+  await openEditTrip(page, account);
+
+  await selectChoice(page, 'Currency', 'JPY');
+  await getTextbox(page, 'Total budget').fill('50,000');
+  await getButton(page, 'Save').tap();
+  await getButton(page, 'Change currency').tap();
+
+  await pollResponse(account, `/trips/${tripId}`).toMatchObject({
+    trip: { currency: 'JPY', budgetMinor: 50000 },
+    items: [{ costMinor: 40 }],
+  });
+});
