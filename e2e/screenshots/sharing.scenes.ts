@@ -69,9 +69,14 @@ defineScene('members-failed', async ({ page, account }) => {
   await page.getByText('Retry').waitFor();
 });
 
-defineScene('members-remove', async ({ page, account }) => {
+defineScene('members-code-sent', async ({ page, account }) => {
   await openOwnMembers(page, account);
   await tapButton(page, /^Copy invite code/);
+  await page.getByText('Invite another').waitFor();
+});
+
+defineScene('members-remove', async ({ page, account }) => {
+  await openOwnMembers(page, account);
   await tapButton(page, /^Remove /);
   await page.getByText('They lose access').waitFor();
 });

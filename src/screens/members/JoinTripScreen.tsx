@@ -75,13 +75,16 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
     >
       <View style={styles.introduction}>
         <Illustration name="members" />
-        <Text color="textMuted" align="center">
-          {t('join.introduction')}
-        </Text>
+        {!error && (
+          <Text color="textMuted" align="center">
+            {t('join.introduction')}
+          </Text>
+        )}
       </View>
       {error && <JoinErrorBanner error={error} />}
       <TextField
         label={t('join.label')}
+        icon="ticket-confirmation-outline"
         placeholder={t('join.placeholder')}
         autoCapitalize="characters"
         autoComplete="off"

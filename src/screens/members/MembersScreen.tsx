@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
@@ -39,7 +40,7 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
             <MemberList trip={trip} members={members} />
             <ListCard>
               <ListRow
-                icon="file-pdf-box"
+                leading={<Icon name="file-pdf-box" size={26} color={isOnline ? 'primary' : 'textMuted'} />}
                 title={t('pdf.title')}
                 subtitle={t('pdf.subtitle')}
                 value={isOnline ? undefined : t('common:offline')}

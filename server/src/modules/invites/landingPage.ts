@@ -14,9 +14,10 @@ const STYLES = `
   main { max-width: 360px; margin: auto; padding: 28px 24px 12px; border-radius: 24px; background: var(--surface);
     box-shadow: 0 8px 28px rgba(15, 23, 42, 0.16); }
   h1 { margin: 0; font-size: 22px; }
+  header, h1, p { text-wrap: balance; }
   p { color: var(--muted); }
   code { display: block; padding: 16px 0; border: 1px dashed var(--border); border-radius: 12px; font: inherit;
-    font-size: 26px; font-weight: 700; letter-spacing: 4px; -webkit-user-select: all; user-select: all; }
+    font-size: 24px; font-weight: 700; letter-spacing: 3px; -webkit-user-select: all; user-select: all; }
   a { display: block; margin-top: 16px; padding: 15px; border-radius: 12px; background: var(--primary);
     color: var(--on-primary); font-weight: 600; text-decoration: none; }`;
 
