@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { buildItem } from '../test/factories';
 import { buildPlanSnapshot, buildPricedOption } from '../test/planFactories';
 import { createAccount, seedTrip } from './support/account';
 import { API_URL } from './support/addresses';
-import { openApp, openTrip } from './support/app';
+import { openApp, openTrip, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
+import { createMember } from './support/sharing';
 
 async function openItemEditor(page: Page, title: string) {
   await page.getByText(title, { exact: true }).tap();
@@ -104,4 +102,22 @@ test('an invite link opened signed out and again after sign-in joins once', asyn
   await tapButton(page, 'Members');
 
   await expect(page.getByText('2 members')).toBeVisible();
+});
+
+test('a notification scrolls to a plan that the phone has not fetched yet', async ({
+  page,
+  account: owner,
+}) => {
+  const tripId = await seedTrip(owner, {
+    items: Array.from({ length: 12 }, () => buildItem({ costMinor: 100 })),
+  });
+  const member = await createMember(owner, tripId, 'Jonas');
+  await openApp(page, owner);
+  await page.getByText('€12.00').waitFor();
+  await member.api.post(`/trips/${tripId}/items`, buildItem({ title: 'Picnic', day: '2027-04-07' }));
+
+  await tapButton(page, /^Notifications/);
+  await tapButton(page, /Jonas added “Picnic”/);
+
+  await expect(page.getByText('Picnic', { exact: true })).toBeInViewport();
 });

@@ -5,7 +5,7 @@ import type { Notification } from '@/api/types';
 import { buildNotification, USER_ID } from '../../test/factories';
 import { seedTrip, type Account } from '../support/account';
 import { API_URL } from '../support/addresses';
-import { openApp, openSampleTrip, openTrip, setDeviceOffline } from '../support/app';
+import { openApp, openSampleTrip, openTrip, setDeviceOffline, tapButton } from '../support/app';
 import { createMember } from '../support/sharing';
 import { defineScene } from './defineScene';
 
@@ -22,10 +22,6 @@ const inboxRows: Partial<Notification>[] = [
   { type: 'plan_changed', text: 'Jonas made 5 changes to the plan', read: true },
   { ...sora, type: 'member_joined', text: 'Sora joined the trip', read: true },
 ];
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 /** Declares a scene that is reached from Trips by tapping `buttonNames`, and shows `expectedText`. */
 function defineHomeScene(

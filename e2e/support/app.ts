@@ -32,6 +32,10 @@ export async function openSampleTrip(page: Page, title = 'Kyoto in spring') {
   await openTrip(page, await signInAccount('mia@example.com'), title);
 }
 
+export function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).tap();
 }

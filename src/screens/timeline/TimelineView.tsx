@@ -43,9 +43,11 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
     const target = resolveFocus(timeline, focus);
     if (target) void scrollToTarget(target);
   });
+  // A notification can name a record that arrives only with the next snapshot.
+  const hasFocusTarget = requestedFocus !== undefined && resolveFocus(timeline, requestedFocus) !== null;
   useEffect(() => {
-    if (requestedFocus && dayScroll.isListLoaded) applyFocus(requestedFocus);
-  }, [requestedFocus, dayScroll.isListLoaded]);
+    if (hasFocusTarget && dayScroll.isListLoaded) applyFocus(requestedFocus);
+  }, [requestedFocus, hasFocusTarget, dayScroll.isListLoaded]);
 
   return (
     <Screen>
