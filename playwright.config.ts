@@ -1,9 +1,9 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const START_TIMEOUT_MS = 600_000;
 
 /** Returns undefined if there is none, which makes Playwright use a browser that it installed. */
@@ -13,7 +13,24 @@ function findChromiumPath(): string | undefined {
 }
 
 // E2E_PORT selects servers that are already running, such as a dev server with Metro beside it.
-const reuseExistingServer = process.env.E2E_PORT !== undefined;
+const usesRunningServers = process.env.E2E_PORT !== undefined;
+
+const webServers: PlaywrightTestConfig['webServer'] = [
+  {
+    command: 'npm run --silent dev -- --e2e',
+    cwd: 'server',
+    env: { PORT: String(API_PORT), RATE_LIMIT_PER_MINUTE: '100000' },
+    url: `${API_URL}/health`,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    timeout: START_TIMEOUT_MS,
+  },
+  {
+    command: `expo export dev/preview --platform web && sirv dev/preview/dist --single --quiet --port ${PREVIEW_PORT}`,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    url: PREVIEW_URL,
+    timeout: START_TIMEOUT_MS,
+  },
+];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -41,22 +58,5 @@ export default defineConfig({
       use: { deviceScaleFactor: 1.5, contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
-  webServer: [
-    {
-      command: 'npm run --silent dev -- --e2e',
-      cwd: 'server',
-      env: { PORT: String(API_PORT), RATE_LIMIT_PER_MINUTE: '100000' },
-      url: `${API_URL}/health`,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-      timeout: START_TIMEOUT_MS,
-      reuseExistingServer,
-    },
-    {
-      command: `expo export dev/preview --platform web && sirv dev/preview/dist --single --quiet --port ${PREVIEW_PORT}`,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      url: PREVIEW_URL,
-      timeout: START_TIMEOUT_MS,
-      reuseExistingServer,
-    },
-  ],
+  webServer: usesRunningServers ? [] : webServers,
 });
