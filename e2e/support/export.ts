@@ -12,5 +12,7 @@ export async function printSharedPdf(page: Page, path: string) {
   await page.getByRole('button', { name: 'Share PDF' }).tap();
   const popup = await popupPromise;
   await popup.getByRole('contentinfo').waitFor();
-  return popup.pdf({ preferCSSPageSize: true, path });
+  const pdf = await popup.pdf({ preferCSSPageSize: true, path });
+  await popup.close();
+  return pdf;
 }

@@ -1,15 +1,8 @@
-import { unescape } from 'es-toolkit';
 import { Text } from 'react-native';
 
 import type { HtmlViewProps, PrintJob } from '@/services/printing';
 
-/** Returns the visible text of a document, with single spaces between its parts. */
-export function extractHtmlText(html: string) {
-  const body = html.slice(html.indexOf('<body'));
-  return unescape(body.replace(/<[^>]*>/g, ' '))
-    .replace(/\s+/g, ' ')
-    .trim();
-}
+import { extractHtmlText } from './extractHtmlText';
 
 export function FakeHtmlView({ html, accessibilityLabel }: HtmlViewProps) {
   return <Text aria-label={accessibilityLabel}>{extractHtmlText(html)}</Text>;

@@ -16,10 +16,13 @@ import { unwrapLongitude } from '@/domain/map/projection';
 import type { Viewport } from '@/domain/map/viewport';
 import type { Coordinates } from '@/domain/places/coordinates';
 import type { MapViewProps } from '@/services/map';
+import { darkColors } from '@/theme/colors';
 import { mapColors } from '@/theme/mapColors';
 
 import { BundledTileLayer } from './BundledTileLayer';
 import { LeafletMarker } from './LeafletMarker';
+
+const GRID_COLORS = { light: mapColors.light.land, dark: darkColors.background };
 
 /** Leaflet repeats the tiles across the antimeridian, but draws a layer only at its literal longitude. */
 function toLatLng({ lat, lon }: Coordinates, centerLon: number): LatLngTuple {
@@ -30,7 +33,7 @@ function toCoordinates(latLng: LatLng): Coordinates {
   return { lat: latLng.lat, lon: latLng.wrap().lng };
 }
 
-/** Draws the bundled tiles. Past their zoom, where a phone shows its own map, the routes lie on a dotted grid. */
+/** Draws the bundled tiles, and a dotted grid at the zoom where a phone shows its own map. */
 export function BrowserMapView({
   targetViewport,
   markers,
@@ -103,7 +106,7 @@ export function BrowserMapView({
 
   return (
     <>
-      <div ref={mountMap} className="map" style={{ backgroundColor: mapColors[appearance].land }} />
+      <div ref={mountMap} className="map" style={{ backgroundColor: GRID_COLORS[appearance] }} />
       <div className="map-note" style={{ top: insets.top }}>
         <Text variant="caption" color="textMuted">
           Preview map: straight lines, no streets

@@ -6,7 +6,7 @@ import { getTilePackAsset } from '@/services/expo/tilePackAssets';
 import type { MapAppearance } from '@/theme/mapColors';
 
 /** The preview has no street map to take over, so it enlarges the last tiles for two more zoom levels. */
-export const MAX_ENLARGED_TILE_ZOOM = MAX_TILE_ZOOM + 2;
+const MAX_ENLARGED_TILE_ZOOM = MAX_TILE_ZOOM + 2;
 
 const fetchTilePack = memoize(async (appearance: MapAppearance): Promise<Uint8Array> => {
   const response = await fetch(getTilePackAsset(appearance).uri);

@@ -8,6 +8,13 @@
   background-size: 20px 20px;
 }
 
+/* At a fractional zoom, tiles that do not overlap leave hairline gaps. */
+.map.leaflet-container img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+  mix-blend-mode: normal;
+}
+
 .map-note {
   position: absolute;
   inset-inline: 0;

@@ -6,11 +6,15 @@ import { projectToPoint, unprojectPoint, unwrapLongitude, type Point } from './p
 import type { PinnedItem, RouteStop } from './routes';
 import { getViewportOffset, isInViewport, type Size, type Viewport } from './viewport';
 
+const LABEL_SIDES = ['below', 'above'] as const;
+type LabelSide = (typeof LABEL_SIDES)[number];
+
 export interface PinLayout {
   stop: RouteStop;
   /** The stops that have no pin of their own, because this one would cover it. */
   coveredStops: RouteStop[];
-  hasLabel: boolean;
+  /** Null if the label fits on neither side. */
+  labelSide: LabelSide | null;
 }
 
 export interface DistanceLabelLayout {
@@ -28,16 +32,16 @@ export interface MarkerLayout {
 /** A rectangle around its centre. */
 type Box = Point & Size;
 
-type Cluster = Omit<PinLayout, 'hasLabel'> & { box: Box };
+type Cluster = Omit<PinLayout, 'labelSide'> & { box: Box };
 
 export const PIN_DIAMETER = 34;
 /** Pins whose centres are closer than this merge. */
-const MIN_PIN_DISTANCE = 26;
-export const PIN_LABEL_SIZE: Size = { width: 132, height: 20 };
+const MIN_PIN_DISTANCE = 32;
+export const PIN_LABEL_SIZE: Size = { width: 124, height: 20 };
 /** From the centre of a pin to the centre of its label. */
-export const PIN_LABEL_OFFSET = 32;
-const LABEL_CHARACTER_WIDTH = 7;
-const LABEL_PADDING = 16;
+const PIN_LABEL_OFFSET = 32;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_PADDING = 14;
 const DISTANCE_LABEL_SIZE: Size = { width: 72, height: 36 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
@@ -56,9 +60,10 @@ function reserveBox(occupiedBoxes: Box[], box: Box): boolean {
   return true;
 }
 
-function getLabelBox(pinCenter: Point, title: string): Box {
+function getLabelBox(pinCenter: Point, title: string, side: LabelSide): Box {
   const width = Math.min(title.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING, PIN_LABEL_SIZE.width);
-  return { x: pinCenter.x, y: pinCenter.y + PIN_LABEL_OFFSET, width, height: PIN_LABEL_SIZE.height };
+  const y = pinCenter.y + (side === 'below' ? PIN_LABEL_OFFSET : -PIN_LABEL_OFFSET);
+  return { x: pinCenter.x, y, width, height: PIN_LABEL_SIZE.height };
 }
 
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
@@ -102,7 +107,8 @@ export function layOutMarkers({
   const pins = clusters.map(({ stop, coveredStops, box }) => ({
     stop,
     coveredStops,
-    hasLabel: reserveBox(occupiedBoxes, getLabelBox(box, stop.item.title)),
+    labelSide:
+      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, stop.item.title, side))) ?? null,
   }));
   const distanceLabels = (windowed(measuredPath, 2) as [PinnedItem, PinnedItem][])
     .map(([from, to]) => ({

@@ -61,7 +61,7 @@ function listAlternatives(node: TimelineNode, index: number, nodes: TimelineNode
     });
 }
 
-export function buildDayRoute(day: TimelineDay): DayRoute {
+function buildDayRoute(day: TimelineDay): DayRoute {
   const plannedPath = listPlannedItems(resolveFinalDay(day).nodes);
   const plannedStops = plannedPath.map((item, index) => ({
     item,

@@ -17,9 +17,9 @@ export interface Size {
 
 const MIN_FIT_ZOOM = 1;
 /** Shows a few streets around a single pin. */
-export const MAX_FIT_ZOOM = 16;
+const MAX_FIT_ZOOM = 16;
 /** The room that the outermost pins and their labels need, on both sides together. */
-const FIT_MARGIN: Size = { width: 130, height: 96 };
+const FIT_MARGIN: Size = { width: 132, height: 104 };
 const WORLD_VIEWPORT: Viewport = { center: { lat: 25, lon: 10 }, zoom: MIN_FIT_ZOOM };
 
 /** Returns the closest viewport that shows all `positions`, across the antimeridian if that is shorter. */

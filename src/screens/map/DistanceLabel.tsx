@@ -22,6 +22,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     height: DISTANCE_LABEL_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },

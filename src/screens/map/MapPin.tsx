@@ -3,29 +3,32 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
 import { PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
+import type { MapMarker } from '@/services/map';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { sizes } from '@/theme/metrics';
 
 import { PinSymbol } from './PinSymbol';
 
-export const PIN_ANCHOR_Y = sizes.touchTarget / 2;
 const MAX_SHOWN_COUNT = 99;
 
-export function getPinHeight({ hasLabel }: PinLayout): number {
-  return sizes.touchTarget + (hasLabel ? PIN_LABEL_SIZE.height : 0);
+export function getPinGeometry({ labelSide }: PinLayout): Pick<MapMarker, 'height' | 'anchorY'> {
+  return {
+    height: sizes.touchTarget + (labelSide ? PIN_LABEL_SIZE.height : 0),
+    anchorY: sizes.touchTarget / 2 + (labelSide === 'above' ? PIN_LABEL_SIZE.height : 0),
+  };
 }
 
 /** Android draws a marker into a bitmap of its bounds, so no part of it may overflow. */
 export function MapPin({
   stop,
   coveredStops,
-  hasLabel,
+  labelSide,
   isSelected,
 }: PinLayout & { isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const isCluster = coveredStops.length > 0;
   return (
-    <View collapsable={false} style={styles.marker}>
+    <View collapsable={false} style={[styles.marker, labelSide === 'above' && styles.reversed]}>
       <View style={[styles.head, isCluster && styles.clusterHead]}>
         <View style={[styles.halo, isSelected && styles.selectedHalo]}>
           <PinSymbol stop={stop} style={styles.symbol} />
@@ -38,7 +41,7 @@ export function MapPin({
           </View>
         )}
       </View>
-      {hasLabel && (
+      {labelSide && (
         <View style={[styles.label, isSelected && styles.selectedLabel]}>
           <Text
             variant="caption"
@@ -57,6 +60,7 @@ export function MapPin({
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   marker: { alignItems: 'center' },
+  reversed: { flexDirection: 'column-reverse' },
   head: { alignItems: 'center' },
   clusterHead: { paddingHorizontal: spacing.md },
   halo: {
@@ -80,9 +84,11 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     maxWidth: PIN_LABEL_SIZE.width,
     height: PIN_LABEL_SIZE.height,
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     borderRadius: radii.small,
     backgroundColor: colors.surface,
   },
-  selectedLabel: { backgroundColor: colors.primary },
+  selectedLabel: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

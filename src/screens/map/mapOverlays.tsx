@@ -1,6 +1,6 @@
 import type { Item } from '@/api/types';
 import type { DistanceLabelLayout, PinLayout } from '@/domain/map/markerLayout';
-import type { DayRoute } from '@/domain/map/routes';
+import type { DayRoute, PinnedItem } from '@/domain/map/routes';
 import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
 import { i18n } from '@/i18n/i18n';
 import type { MapLine, MapMarker } from '@/services/map';
@@ -8,7 +8,7 @@ import type { DeviceLocale } from '@/services/types';
 import type { Colors } from '@/theme/colors';
 
 import { DISTANCE_LABEL_HEIGHT, DistanceLabel } from './DistanceLabel';
-import { getPinHeight, MapPin, PIN_ANCHOR_Y } from './MapPin';
+import { getPinGeometry, MapPin } from './MapPin';
 
 const Z_INDEXES = { distanceLabel: 1, pin: 2, selectedPin: 3 };
 
@@ -16,11 +16,10 @@ export function buildPinMarker(pin: PinLayout, isSelected: boolean): MapMarker {
   const { item, symbol } = pin.stop;
   const count = pin.coveredStops.length;
   return {
-    key: [item.id, item.kind, item.title, symbol, count, pin.hasLabel, isSelected].join(),
+    key: [item.id, item.kind, item.title, symbol, count, pin.labelSide, isSelected].join(),
     position: item,
     content: <MapPin {...pin} isSelected={isSelected} />,
-    height: getPinHeight(pin),
-    anchorY: PIN_ANCHOR_Y,
+    ...getPinGeometry(pin),
     zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
     accessibilityLabel: i18n.t(count > 0 ? 'map:clusterLabel' : 'map:pinLabel', {
       symbol,
@@ -39,7 +38,7 @@ export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
     distanceMeters: null,
   };
   return {
-    ...buildPinMarker({ stop, coveredStops: [], hasLabel: true }, true),
+    ...buildPinMarker({ stop, coveredStops: [], labelSide: 'below' }, true),
     accessibilityLabel: i18n.t('map:placement.newPin'),
   };
 }
@@ -66,21 +65,15 @@ export function buildRouteLines(
   activeRoute: DayRoute | undefined,
   colors: Colors,
 ): MapLine[] {
-  const lines = routes.flatMap((route): MapLine[] => {
-    const { day, plannedPath, alternativePaths } = route;
-    if (route !== activeRoute) {
-      return [{ key: day.date, path: plannedPath, color: colors.outline, width: 2, isDotted: false }];
-    }
-    return [
-      ...alternativePaths.map((path, index) => ({
-        key: `${day.date}:${index}`,
-        path,
-        color: colors.accent,
-        width: 4,
-        isDotted: true,
-      })),
-      { key: `${day.date}:active`, path: plannedPath, color: colors.primary, width: 4, isDotted: false },
-    ];
-  });
-  return lines.filter(({ path }) => path.length > 1);
+  const buildLines = (paths: PinnedItem[][], style: Omit<MapLine, 'key' | 'path'>): MapLine[] =>
+    paths
+      .filter((path) => path.length > 1)
+      .map((path) => ({ key: [style.color, ...path.map((item) => item.id)].join(), path, ...style }));
+  const otherPaths = routes.filter((route) => route !== activeRoute).map((route) => route.plannedPath);
+
+  return [
+    ...buildLines(otherPaths, { color: colors.outline, width: 2, isDotted: false }),
+    ...buildLines(activeRoute?.alternativePaths ?? [], { color: colors.accent, width: 4, isDotted: true }),
+    ...buildLines([activeRoute?.plannedPath ?? []], { color: colors.primary, width: 4, isDotted: false }),
+  ];
 }

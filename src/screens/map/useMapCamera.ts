@@ -23,7 +23,7 @@ export interface MapCamera {
   revealPosition: (position: Coordinates) => void;
 }
 
-/** Fits all stops once the frame is measured and whenever the day filter changes. An edit does not move the map. */
+/** Fits all stops when the frame's width or the day filter changes. An edit does not move the map. */
 export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCamera {
   const windowSize = useWindowDimensions();
   const [measuredFrameSize, setMeasuredFrameSize] = useState<Size | null>(null);
@@ -47,7 +47,7 @@ export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCame
     setViewport(nextViewport);
   }
 
-  const overviewKey = `${date}:${measuredFrameSize !== null}`;
+  const overviewKey = `${date}:${measuredFrameSize?.width}`;
   const [fittedOverviewKey, setFittedOverviewKey] = useState(overviewKey);
   if (overviewKey !== fittedOverviewKey) {
     setFittedOverviewKey(overviewKey);

@@ -16,7 +16,7 @@ export interface MapSelection {
   selectItem: (itemId: string) => void;
 }
 
-/** Starts on today if it has a place. A day or item that loses its place falls back to all days or the first stop. */
+/** Starts on today. A day without a place falls back to all days, and an item to the first stop. */
 export function useMapSelection(trip: Trip, allRoutes: DayRoute[]): MapSelection {
   const today = useToday(trip.timeZone);
   const [requestedDate, selectDate] = useState<string | null>(today);

@@ -17,7 +17,7 @@ export async function extractTiles(tiles: Tile[], appearance: MapAppearance): Pr
   const directory = new Directory(Paths.cache, `map-tiles-${appearance}-${asset.hash}`);
   directory.create({ idempotent: true });
   const cachedNames = new Set(directory.list().map((entry) => entry.name));
-  const getFileName = ({ z, x, y }: Tile): string => `${z}-${x}-${y}.webp`;
+  const getFileName = ({ z, x, y }: Tile): string => `tile-${z}-${x}-${y}.webp`;
   const missingTiles = tiles.filter((tile) => !cachedNames.has(getFileName(tile)));
 
   if (missingTiles.length > 0) {
@@ -26,6 +26,9 @@ export async function extractTiles(tiles: Tile[], appearance: MapAppearance): Pr
     const pack = await new File(localUri).bytes();
     for (const tile of missingTiles) new File(directory, getFileName(tile)).write(readTileImage(pack, tile));
   }
-  // A directory's URI ends with a slash.
-  return { urlTemplate: `${directory.uri}{z}-{x}-{y}.webp`, writtenCount: missingTiles.length };
+  // The placeholders are appended to the URI, because a File would percent-encode their braces.
+  return {
+    urlTemplate: `${new File(directory, 'tile').uri}-{z}-{x}-{y}.webp`,
+    writtenCount: missingTiles.length,
+  };
 }

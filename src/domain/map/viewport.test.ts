@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+
+import { fitViewport, isInViewport } from './viewport';
+
+const FRAME_SIZE = { width: 390, height: 420 };
+
+describe('fitViewport', () => {
+  it('shows a single position at street zoom', () => {
+    expect(fitViewport([{ lat: 35, lon: 135 }], FRAME_SIZE)).toEqual({
+      center: { lat: expect.closeTo(35), lon: expect.closeTo(135) },
+      zoom: 16,
+    });
+  });
+
+  it('centres Tokyo and Los Angeles on the Pacific', () => {
+    const positions = [
+      { lat: 35, lon: 140 },
+      { lat: 34, lon: -118 },
+    ];
+
+    expect(fitViewport(positions, FRAME_SIZE).center.lon).toBeCloseTo(-169);
+  });
+
+  it('contains every position of one continent', () => {
+    const position = fc.record({
+      lat: fc.double({ min: -10, max: 70, noNaN: true }),
+      lon: fc.double({ min: 60, max: 180, noNaN: true }),
+    });
+    const property = fc.property(fc.array(position, { minLength: 1 }), (positions) => {
+      const viewport = fitViewport(positions, FRAME_SIZE);
+      expect(positions.filter((each) => !isInViewport(each, viewport, FRAME_SIZE))).toEqual([]);
+    });
+
+    fc.assert(property, { seed: 1 });
+  });
+});

@@ -1,0 +1,110 @@
+import { getPaper } from '@/domain/export/paper';
+import { getMoneyFormatter } from '@/domain/money/formatMoney';
+import { createTimeFormatter } from '@/domain/time/formatTimes';
+import type { Timeline } from '@/domain/timeline/types';
+
+import { buildCostLine, buildTrip } from '../../../../test/factories';
+import { extractHtmlText } from '../../../../test/fakes/extractHtmlText';
+import { buildPlan, buildPricedOption, buildTimes } from '../../../../test/planFactories';
+import { renderDocument } from './renderDocument';
+import type { DocumentOptions } from './types';
+
+function renderHtml(timeline: Timeline, overrides: Partial<DocumentOptions> = {}) {
+  return renderDocument(timeline, {
+    paper: getPaper('DE'),
+    money: getMoneyFormatter('EUR', 'en-US'),
+    times: createTimeFormatter(true),
+    includesReservationCodes: true,
+    coverPhotoDataUri: null,
+    exportDate: '2027-03-24',
+    ...overrides,
+  });
+}
+
+function renderText(timeline: Timeline) {
+  return extractHtmlText(renderHtml(timeline));
+}
+
+describe('renderDocument', () => {
+  it("shows an item's times, zone, cost, place and notes", () => {
+    const item = {
+      title: 'Museum',
+      costMinor: 1900,
+      placeName: 'Mitte',
+      notes: 'Side door',
+      ...buildTimes('09:00', '11:00'),
+    };
+
+    expect(renderText(buildPlan([item]))).toContain(
+      '09:00 – 11:00 CEST Museum €19.00 Sight · Mitte Side door',
+    );
+  });
+
+  it('heads a day with its date and subtotal', () => {
+    const timeline = buildPlan([{ costMinor: 1900 }, { costMinor: 600 }]);
+
+    expect(renderText(timeline)).toContain('Day 1 Monday, April 5 €25.00');
+  });
+
+  it('shows an undecided branch with its range and option names', () => {
+    const options = [buildPricedOption('Steak', 4000), buildPricedOption('Ramen', 2500)];
+
+    expect(renderText(buildPlan([{ label: 'Dinner', options }]))).toContain(
+      'Dinner Undecided €25.00 – 40.00 Steak €40.00 Ramen €25.00',
+    );
+  });
+
+  it('adds the free cost lines to the total', () => {
+    const costLines = [buildCostLine({ label: 'Insurance', amountMinor: 3000 })];
+
+    expect(renderText(buildPlan([{ costMinor: 1900 }], { costLines }))).toContain(
+      'All days €19.00 Insurance €30.00 Total €49.00',
+    );
+  });
+
+  it('says that a missing amount counts as 0', () => {
+    expect(renderText(buildPlan([{ costMinor: null }]))).toContain('1 missing amount counts as 0.');
+  });
+
+  it('repeats a stay on its later days', () => {
+    const stay = {
+      kind: 'stay',
+      title: 'Hotel Oder',
+      startAt: '2027-04-05T13:00:00.000Z',
+      endAt: '2027-04-07T09:00:00.000Z',
+    } as const;
+
+    expect(renderText(buildPlan([stay]))).toMatch(
+      /Day 2 .* Night 2 of 2 · Hotel Oder Day 3 .* 11:00 CEST Check out · Hotel Oder/,
+    );
+  });
+
+  it('labels a day outside the trip dates', () => {
+    expect(renderText(buildPlan([{ day: '2027-04-09' }]))).toContain(
+      'Outside trip dates Friday, April 9, 2027',
+    );
+  });
+
+  it('embeds the cover photo', () => {
+    const coverPhotoDataUri = 'data:image/jpeg;base64,AAAA';
+
+    expect(renderHtml(buildPlan([{}]), { coverPhotoDataUri })).toContain(`src="${coverPhotoDataUri}"`);
+  });
+
+  it('escapes every field that a user types', () => {
+    const text = '"><u>';
+    const item = {
+      title: text,
+      placeName: text,
+      notes: text,
+      reservationCode: text,
+      links: [`https://example.com/${text}`],
+    };
+    const timeline = buildPlan([item, { label: text, options: [{ name: text }] }], {
+      trip: buildTrip({ title: text, destination: text }),
+      costLines: [buildCostLine({ label: text })],
+    });
+
+    expect(renderHtml(timeline)).not.toContain('<u>');
+  });
+});

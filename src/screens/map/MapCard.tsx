@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { ItemKind } from '@/api/types';
+import { Button, type ButtonProps } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
+import { KindIcon } from '@/components/core/KindIcon';
+import { Text } from '@/components/core/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+/** On a narrower screen the two actions share a row only without their icons. */
+const MIN_WIDTH_FOR_ACTION_ICONS = 360;
+
+type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>;
+
+interface MapCardProps {
+  kind: ItemKind;
+  title: string;
+  details: string[];
+  badge?: ReactNode;
+  /** Icon buttons beside the title. */
+  controls: ReactNode;
+  secondaryAction: CardAction;
+  primaryAction: CardAction;
+}
+
+export function MapCard({
+  kind,
+  title,
+  details,
+  badge,
+  controls,
+  secondaryAction,
+  primaryAction,
+}: MapCardProps): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const hasActionIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ACTION_ICONS;
+
+  function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {
+    return (
+      <Button
+        {...action}
+        icon={hasActionIcons ? icon : undefined}
+        variant={variant}
+        size="medium"
+        style={styles.action}
+      />
+    );
+  }
+
+  return (
+    <Card role="group" aria-label={t('card')} style={styles.card}>
+      {badge}
+      <View style={styles.summary}>
+        <KindIcon kind={kind} />
+        <View aria-live="polite" style={styles.texts}>
+          <Text role="heading" variant="subheading" numberOfLines={2}>
+            {title}
+          </Text>
+          {details.map((detail) => (
+            <Text key={detail} variant="footnote" color="textMuted">
+              {detail}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.controls}>{controls}</View>
+      </View>
+      <View style={styles.actions}>
+        {renderAction(secondaryAction, 'outlined')}
+        {renderAction(primaryAction, 'primary')}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  card: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  // Aligned to the bottom, so that a control stays under the thumb when the height of the text changes.
+  controls: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+}));
