@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSnapshot } from '../factories';
 import { extractHtmlText } from '../fakes/extractHtmlText';
 import { buildPlanSnapshot, buildPricedOption } from '../planFactories';
-import { pressButton, pressByRole, renderTrip } from '../renderApp';
+import { pressButton, renderTrip } from '../renderApp';
 
 function buildDecidedTrip() {
   return buildPlanSnapshot([
@@ -63,7 +63,7 @@ describe('Export', () => {
   it('includes reservation codes when they are switched on', async () => {
     const { getPrintedText } = await openExport();
 
-    await pressByRole('switch', /Include reservation codes/);
+    fireEvent(screen.getByRole('switch', { name: 'Include reservation codes' }), 'valueChange', true);
     await pressButton('Share PDF');
 
     expect(getPrintedText()).toContain('Reservation QX7-4411');
