@@ -7,7 +7,7 @@ import type {
 import { isStop } from '../../src/modules/ai/generation/venues.js';
 import type { AlternativeType } from '../../src/modules/ai/schemas.js';
 import { buildClockSpan, parseClockSpan, type MinuteSpan } from './clock.js';
-import { replaceStops } from './sampleReplacements.js';
+import { replaceStops, replaceTransport } from './sampleReplacements.js';
 
 const textByType: Record<AlternativeType, Pick<Alternative, 'name' | 'summary'>> = {
   rain: { name: 'If it rains', summary: 'The same part of the day, under a roof.' },
@@ -52,21 +52,14 @@ function selectStops({ type, currentPlan }: AlternativeData): Pick<ItemData, 'ki
 }
 
 /** Returns the current plan's transport before and after `span`, which the new plan needs too. */
-function listKeptTransport({ currentPlan, window }: AlternativeData, span: MinuteSpan): AlternativeItem[] {
+function listTransport(data: AlternativeData, span: MinuteSpan): AlternativeItem[] {
+  const { currentPlan, window } = data;
   return currentPlan.items.flatMap(({ time, ...item }) => {
     if (!time || isStop(item)) return [];
     const { startMinute, endMinute } = parseClockSpan(time);
     const durationMinutes = Math.min(endMinute, parseClockSpan(window).endMinute) - startMinute;
     if (durationMinutes <= 0 || (endMinute > span.startMinute && startMinute < span.endMinute)) return [];
-    const clockSpan = buildClockSpan(startMinute, durationMinutes);
-    return {
-      ...item,
-      ...clockSpan,
-      kind: 'transport',
-      cost: item.cost ?? 0,
-      isIndoor: false,
-      reason: 'The same journey as before.',
-    };
+    return { ...replaceTransport(item, data), ...buildClockSpan(startMinute, durationMinutes) };
   });
 }
 
@@ -91,7 +84,7 @@ export function buildSampleAlternative(data: AlternativeData): Alternative {
   return {
     ...textByType[data.type],
     label: getLabel(span),
-    items: [...stops, ...listKeptTransport(data, span)].sort((first, second) =>
+    items: [...stops, ...listTransport(data, span)].sort((first, second) =>
       first.start.localeCompare(second.start),
     ),
   };

@@ -3,7 +3,7 @@ import type { AlternativeData, AlternativeItem, ItemData } from '../../src/modul
 import { hasCoordinates } from '../../src/modules/ai/generation/coordinates.js';
 import { isStop, normalizeName } from '../../src/modules/ai/generation/venues.js';
 import type { AlternativeType } from '../../src/modules/ai/schemas.js';
-import { buildMealActivity, buildSightActivity, listMeals } from './activities.js';
+import { buildMealActivity, buildSightActivity, getPartyCost, listMeals } from './activities.js';
 import type { Venue } from './catalog.js';
 import { findCity } from './cities/findCity.js';
 import { createGenericVenues } from './cities/generic.js';
@@ -109,6 +109,17 @@ function buildGroceryMeal(currentCost: number): Replacement {
     isIndoor: false,
     reason: 'Shop prices instead of menu prices.',
   };
+}
+
+/** Keeps the journey, except that a cheaper plan takes public transport in place of a taxi. */
+export function replaceTransport(item: Omit<ItemData, 'time'>, { type, trip }: AlternativeData): Replacement {
+  const journey = { ...item, kind: 'transport', cost: item.cost ?? 0, isIndoor: false } as const;
+  if (type !== 'cheaper' || !item.title.startsWith('Taxi'))
+    return { ...journey, reason: 'The same journey as before.' };
+
+  const { transitName, fare } = findCity(trip.destination);
+  const title = item.title.replace('Taxi', transitName);
+  return { ...journey, title, cost: getPartyCost(fare, trip), reason: 'In place of the taxi.' };
 }
 
 /** Replaces each meal with a meal and each other stop with a sight, while unused ones remain. */

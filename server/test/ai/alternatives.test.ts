@@ -78,6 +78,18 @@ describe('targets', () => {
     expect(targets).toEqual([{ type: 'branch', branchId: branch.id }]);
   });
 
+  it('gives no times to the alternatives of a whole day that has none', async () => {
+    const nodes = [
+      buildItem('Temple', null),
+      buildBranch('Lunch', [[buildItem('Ramen', null)]]),
+      buildItem('Park', null),
+    ];
+
+    const { body: job } = await requestAlternative(nodes, { target: { type: 'wholeDay' } });
+
+    expect(job.result.proposals).toMatchObject(Array(3).fill({ items: [{ startAt: null, endAt: null }] }));
+  });
+
   it('refuses a range of items that are not adjacent', async () => {
     const items = ['Temple', 'Park', 'Zoo'].map((title) => buildItem(title, null));
 
@@ -117,6 +129,17 @@ describe('the prompt', () => {
       window: { start: '08:45', end: '12:30' },
       previousItem: { title: 'Breakfast' },
       nextItem: { title: 'Lunch' },
+    });
+  });
+
+  it('gives times in the zone of arrival after a flight', async () => {
+    const flight = buildItem('Flight', '08:00-14:00', { kind: 'transport', timeZone: 'Asia/Singapore' });
+
+    await requestAlternative([flight, buildItem('Temple', '16:00-17:00')]);
+
+    expect(getPromptData(model.requests[0]!).currentPlan.items[1].time).toEqual({
+      start: '16:00',
+      end: '17:00',
     });
   });
 

@@ -63,7 +63,7 @@ function createSightRegistry({ plan, targetContexts }: AlternativeRequest): Sigh
 function buildProposal(
   alternative: Alternative,
   { type, plan }: AlternativeRequest,
-  { target, date, timeZone, currentItems, laterItems }: TargetContext,
+  { target, date, timeZone, currentItems, laterItems, hasTimes }: TargetContext,
 ): AlternativeProposal {
   const { trip } = plan;
   const branch = target.type === 'branch' ? target.record : null;
@@ -93,7 +93,9 @@ function buildProposal(
     option,
     items: alternative.items.map((item, index) => {
       const sortIndex = (index + 1) * SORT_INDEX_STEP;
-      return buildItem(item, { optionId: option.id, sortIndex, notes: item.reason, links: [] }, itemContext);
+      const fields = { optionId: option.id, sortIndex, notes: item.reason, links: [] };
+      const timedItem = buildItem(item, fields, itemContext);
+      return hasTimes ? timedItem : { ...timedItem, startAt: null, endAt: null };
     }),
     currentItemIds: currentItems.map(({ id }) => id),
     nextItemId: laterItems.find(({ startAt }) => startAt !== null)?.id ?? null,

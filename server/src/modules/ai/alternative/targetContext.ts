@@ -2,6 +2,7 @@ import { ApiError } from '../../../errors.js';
 import { limits } from '../../../limits.js';
 import type { Item } from '../../records/schemas.js';
 import { MINUTE_MS, type LocalDay, type TimeSpan } from '../generation/times.js';
+import { isStop } from '../generation/venues.js';
 import type { AlternativeInput, AlternativeType } from '../schemas.js';
 import {
   listActiveItems,
@@ -24,6 +25,8 @@ export interface TargetContext extends LocalDay {
   earlierItems: Item[];
   laterItems: Item[];
   window: TimeSpan;
+  /** False if no current item has a time. The alternative then gets none either. */
+  hasTimes: boolean;
 }
 
 export function sumItemCostsMinor(items: Item[]): number {
@@ -62,8 +65,10 @@ function buildTargetContext(
     earlierItems: listNeighbors(nodes.slice(0, firstIndex)),
     laterItems: listNeighbors(nodes.slice(firstIndex + nodeIds.length)),
   };
-  const localDay = { date: day, timeZone: items.currentItems[0]?.timeZone ?? tripTimeZone };
-  return { target, ...items, ...localDay, window: getTimeWindow(items, localDay) };
+  const hasTimes = items.currentItems.some(({ startAt }) => startAt !== null);
+  // Transport can start in another zone than the one where the day is spent.
+  const localDay = { date: day, timeZone: items.currentItems.find(isStop)?.timeZone ?? tripTimeZone };
+  return { target, ...items, ...localDay, hasTimes, window: getTimeWindow(items, localDay) };
 }
 
 /** Returns why no alternative of `type` can exist for the target, or null if one can. */

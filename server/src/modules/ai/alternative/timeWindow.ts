@@ -49,15 +49,20 @@ export function getTimeWindow(
 }
 
 /** Splits the time that consecutive windows share at its midpoint, so that their alternatives cannot overlap. */
-export function separateWindows<Entry extends { window: TimeSpan }>(entries: Entry[]): Entry[] {
+export function separateWindows<Entry extends { window: TimeSpan; hasTimes: boolean }>(
+  entries: Entry[],
+): Entry[] {
   const getBoundaryMs = (earlier: TimeSpan, later: TimeSpan): number => {
     const stepMs = 5 * MINUTE_MS;
     return Math.round((earlier.endMs + later.startMs) / 2 / stepMs) * stepMs;
   };
-  return entries.map((entry, index) => {
-    const { window } = entry;
-    const previous = entries[index - 1]?.window;
-    const next = entries[index + 1]?.window;
+  const timedWindows = entries.filter(({ hasTimes }) => hasTimes).map(({ window }) => window);
+
+  return entries.map((entry) => {
+    const { window, hasTimes } = entry;
+    if (!hasTimes) return entry;
+    const previous = timedWindows[timedWindows.indexOf(window) - 1];
+    const next = timedWindows[timedWindows.indexOf(window) + 1];
     const startMs = previous ? Math.max(window.startMs, getBoundaryMs(previous, window)) : window.startMs;
     const endMs = next ? Math.min(window.endMs, getBoundaryMs(window, next)) : window.endMs;
     return { ...entry, window: { startMs, endMs } };

@@ -20,7 +20,7 @@ export function definePrompt<Reply>(
   replySchema: z.ZodType<Reply>,
 ): Prompt<Reply> {
   const { $schema, ...replyJsonSchema } = z.toJSONSchema(replySchema);
-  // llama.cpp and Ollama constrain sampling with the schema but do not show it to the model.
+  // llama.cpp constrains sampling with the schema but does not show it to the model.
   const formatInstruction = `Reply with one JSON object that matches this schema: ${JSON.stringify(replyJsonSchema)}`;
   return {
     name,
