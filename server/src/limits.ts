@@ -20,6 +20,8 @@ export const limits = {
   phrasesPerTrip: 2_000,
   albumEntriesPerTrip: 10_000,
   commentsPerTrip: 50_000,
+  /** All notes and links together. It bounds the memory that one snapshot takes. */
+  textBytesPerTrip: 20 * MEGABYTE,
   membersPerTrip: 50,
   optionsPerBranch: 12,
   linksPerItem: 20,

@@ -17,6 +17,20 @@ import { startTestServer } from './support/testServer.js';
 const server = await startTestServer();
 const user = await server.createUser();
 
+const unusualFields = [
+  { title: "Ramen 🍜 <b>& 浅草寺'); --", notes: '  two\nlines ' },
+  { links: ['https://example.com/a,b?q={"c"}', 'https://münchen.example/straße'] },
+  { costMinor: 100_000_000_000 },
+  { lat: -33.856784, lon: 151.215297 },
+  { photoIds: [randomUUID()] },
+  {
+    startAt: '2027-04-09T15:30:00.000Z',
+    timeZone: 'Asia/Tokyo',
+    endAt: '2027-04-10T01:30:00.000Z',
+    endTimeZone: 'America/Los_Angeles',
+  },
+];
+
 describe('POST /trips/:tripId/items', () => {
   it('defaults every optional field', async () => {
     const trip = await createTrip(user);
@@ -46,19 +60,7 @@ describe('POST /trips/:tripId/items', () => {
     });
   });
 
-  it.each([
-    { title: "Ramen 🍜 <b>& 浅草寺'); --", notes: '  two\nlines ' },
-    { links: ['https://example.com/a,b?q={"c"}', 'https://münchen.example/straße'] },
-    { costMinor: 100_000_000_000 },
-    { lat: -33.856784, lon: 151.215297 },
-    { photoIds: [randomUUID()] },
-    {
-      startAt: '2027-04-09T15:30:00.000Z',
-      timeZone: 'Asia/Tokyo',
-      endAt: '2027-04-10T01:30:00.000Z',
-      endTimeZone: 'America/Los_Angeles',
-    },
-  ])('stores %o unchanged', async (fields) => {
+  it.each(unusualFields)('stores %o unchanged', async (fields) => {
     const trip = await createTrip(user);
 
     await createItem(user, trip.id, fields);
@@ -110,6 +112,12 @@ describe('PATCH /trips/:tripId/items/:recordId', () => {
       updatedAt: expect.any(String),
       updatedBy: member.id,
     });
+  });
+
+  it.each(unusualFields)('stores %o unchanged', async (fields) => {
+    const item = await createItem(user, (await createTrip(user)).id);
+
+    expect((await updateRecord(user, 'items', item, fields)).body).toMatchObject(fields);
   });
 
   it('clears the notes and the cost', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { countStatuses, sendConcurrently } from '../support/concurrency.js';
 import {
   buildCreateChange,
@@ -86,6 +86,30 @@ describe('item fields', () => {
       status: 400,
       body: { field, message: expect.stringContaining(String(maxSize)) },
     });
+  });
+});
+
+describe('a trip with nearly 20 MB of notes', () => {
+  const tripId = randomUUID();
+
+  function addItems(itemCount: number) {
+    const changes = Array.from({ length: itemCount }, () =>
+      buildCreateChange('items', buildItemInput({ notes: '寺'.repeat(10_000) })),
+    );
+    return client.post(`/trips/${tripId}/batch`, { changes });
+  }
+
+  beforeAll(async () => {
+    await createTrip(client, { id: tripId });
+    await sendConcurrently(5, () => addItems(139));
+  });
+
+  it('can be read', async () => {
+    expect((await client.get(`/trips/${tripId}`)).body.items.length).toBe(695);
+  });
+
+  it('refuses more', async () => {
+    expect(await addItems(5)).toMatchObject({ status: 422, body: { code: 'trip_too_large' } });
   });
 });
 

@@ -1,6 +1,6 @@
 // The rules that constraints cannot express. They are checked after all changes of a batch are applied.
-import { and, count, eq, inArray, isNotNull, isNull, ne } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
+import { and, count, eq, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { getOnlyRow, type Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { branches, items, options } from '../../db/schema/records.js';
 import { ApiError } from '../../errors.js';
@@ -8,7 +8,7 @@ import { limits } from '../../limits.js';
 import type { Write } from '../writes/types.js';
 import type { AppliedChange } from './changes.js';
 import { groupByResource } from './repository.js';
-import { isInWriteScope, resources } from './resources.js';
+import { isInWriteScope, resources, type AnyRecord } from './resources.js';
 
 async function assertRecordCounts(write: Write, changes: AppliedChange[]): Promise<void> {
   for (const [resource] of groupByResource(changes.filter(({ action }) => action === 'create'))) {
@@ -65,6 +65,29 @@ async function assertDeletedOptionsAreEmpty(write: Write, changes: AppliedChange
   if (item) throw new ApiError('option_not_empty', `Option ${item.optionId} still holds item ${item.id}`);
 }
 
+function getTextBytes(record: AnyRecord | null): number {
+  if (!record || !('notes' in record)) return 0;
+  return Buffer.byteLength(record.notes + ('links' in record ? record.links.join('') : ''));
+}
+
+async function assertTextSize(write: Write, changes: AppliedChange[]): Promise<void> {
+  if (changes.every(({ previous, record }) => getTextBytes(record) <= getTextBytes(previous))) return;
+
+  const { rows } = await write.transaction.execute<{ bytes: number }>(sql`
+    select sum(octet_length(text))::integer as bytes from (
+      select notes || array_to_string(links, '') as text from ${items} where ${isInWriteScope(write, 'items')}
+      union all
+      select notes from ${options} where ${isInWriteScope(write, 'options')}
+    ) texts`);
+  const { bytes } = getOnlyRow(rows);
+  if (bytes > limits.textBytesPerTrip) {
+    throw new ApiError(
+      'trip_too_large',
+      `The trip's notes and links (${bytes} bytes) must not exceed ${limits.textBytesPerTrip} bytes`,
+    );
+  }
+}
+
 function getPhotoIds(change: AppliedChange): string[] {
   if (change.resource === 'items') return change.record?.photoIds ?? [];
   if (change.resource === 'albumEntries' && change.record?.photoId) return [change.record.photoId];
@@ -90,6 +113,7 @@ export async function assertNoForeignPhotos(
 export async function assertInvariants(write: Write, changes: AppliedChange[]): Promise<void> {
   await assertRecordCounts(write, changes);
   await assertOptionCounts(write, changes);
+  await assertTextSize(write, changes);
   await assertDeletedOptionsAreEmpty(write, changes);
   if (write.trip) await assertNoForeignPhotos(write.transaction, write.trip.id, changes.flatMap(getPhotoIds));
 }

@@ -1,12 +1,13 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import { ApiError } from '../../errors.js';
 import type { Write } from '../writes/types.js';
-import { getNextVersion } from '../writes/versions.js';
 import type { CreateChange, RecordChange, UpdateChange } from './changes.js';
-import { isInWriteScope, resourceNames, resources, type AnyRecord, type ResourceName } from './resources.js';
+import { resourceNames, resources, type AnyRecord, type ResourceName } from './resources.js';
+import { getRecordStatements } from './statements.js';
 
 type RecordTarget = Pick<RecordChange, 'resource' | 'id'>;
+export type RecordPatch = Pick<UpdateChange, 'resource' | 'id' | 'fields'>;
 
 export function groupByResource<Target extends RecordTarget>(targets: Target[]): [ResourceName, Target[]][] {
   return resourceNames
@@ -20,18 +21,24 @@ export function createRecordNotFoundError({ resource, id }: RecordTarget): ApiEr
   });
 }
 
+function findUnmatchedTarget(targets: RecordTarget[], rows: { id: string }[]): RecordTarget | undefined {
+  const rowIds = new Set(rows.map(({ id }) => id));
+  return targets.find(({ id }) => !rowIds.has(id));
+}
+
+function isReachable({ trip, userId }: Write, record: AnyRecord): boolean {
+  if (trip) return record.tripId === trip.id;
+  return record.tripId === null && 'userId' in record && record.userId === userId;
+}
+
+/** Omits the records of other trips, and the private phrases of other users. */
 export async function selectRecords(write: Write, targets: RecordTarget[]): Promise<AnyRecord[]> {
   const records: AnyRecord[] = [];
   for (const [resource, group] of groupByResource(targets)) {
-    const { table } = resources[resource];
     const ids = group.map(({ id }) => id);
-    const rows = await write.transaction
-      .select()
-      .from(table)
-      .where(and(isInWriteScope(write, resource), inArray(table.id, ids)));
-    records.push(...(rows as AnyRecord[]));
+    records.push(...(await getRecordStatements(write.transaction, resource).select.execute({ ids })));
   }
-  return records;
+  return records.filter((record) => isReachable(write, record));
 }
 
 export async function insertRecords(
@@ -51,9 +58,9 @@ export async function insertRecords(
       .onConflictDoNothing()
       .returning();
 
-    if (rows.length < group.length) {
-      const rejectedChange = group.find(({ id }) => !rows.some((row) => row.id === id));
-      throw new ApiError('id_in_use', `id (${rejectedChange?.id}) already names a record in ${resource}`);
+    const skippedChange = findUnmatchedTarget(group, rows);
+    if (skippedChange) {
+      throw new ApiError('id_in_use', `id (${skippedChange.id}) already names a record in ${resource}`);
     }
     records.push(...(rows as AnyRecord[]));
   }
@@ -62,20 +69,20 @@ export async function insertRecords(
 
 export async function updateRecords(
   { transaction, userId }: Write,
-  changes: UpdateChange[],
+  changes: RecordPatch[],
 ): Promise<AnyRecord[]> {
   const records: AnyRecord[] = [];
-  for (const change of changes) {
-    const { table } = resources[change.resource];
-    const [row] = await transaction
-      .update(table)
-      .set({ ...change.fields, ...getNextVersion(table, userId) })
-      .where(eq(table.id, change.id))
-      .returning();
+  for (const [resource, group] of groupByResource(changes)) {
+    const rows = await getRecordStatements(transaction, resource).update.execute({
+      ids: group.map(({ id }) => id),
+      patchesJson: JSON.stringify(group.map(({ id, fields }) => ({ ...fields, id }))),
+      userId,
+    });
 
-    // The same batch deleted the record's branch or album entry.
-    if (!row) throw createRecordNotFoundError(change);
-    records.push(row as AnyRecord);
+    // A record is missing if the same batch deleted its branch or album entry.
+    const skippedChange = findUnmatchedTarget(group, rows);
+    if (skippedChange) throw createRecordNotFoundError(skippedChange);
+    records.push(...rows);
   }
   return records;
 }

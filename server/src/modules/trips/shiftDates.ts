@@ -1,75 +1,59 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import { branches, costLines, items } from '../../db/schema/records.js';
-import { trips } from '../../db/schema/trips.js';
 import { ValidationError } from '../../errors.js';
 import { hasSupportedYear } from '../../schemas/fields.js';
+import { updateRecords, type RecordPatch } from '../records/repository.js';
 import type { Item } from '../records/schemas.js';
 import type { TripWrite } from '../writes/types.js';
-import { getNextVersion } from '../writes/versions.js';
 import type { ShiftDatesInput, Trip } from './schemas.js';
 import { setTripFields } from './service.js';
 import { loadSnapshot } from './snapshot.js';
 
-type ItemTimes = Pick<Item, 'id' | 'startAt' | 'endAt' | 'timeZone' | 'endTimeZone'>;
+const DAY_MS = 86_400_000;
 
 /** Keeps the local clock time. A time that a clock change skips moves forward by the gap. */
-function shiftInstant(instant: string, zone: string, dayCount: number): Date {
-  return DateTime.fromISO(instant, { zone }).plus({ days: dayCount }).toJSDate();
+function shiftInstant(instant: string, zone: string, dayCount: number): string {
+  const shiftedInstant = DateTime.fromISO(instant, { zone })
+    .plus({ days: dayCount })
+    .toJSDate()
+    .toISOString();
+  // A record can lie far outside the trip's dates, so a valid start date can still move it out of range.
+  if (!hasSupportedYear(shiftedInstant)) {
+    throw new ValidationError('startDate', `startDate moves ${instant} to an unsupported year`);
+  }
+  return shiftedInstant;
 }
 
-function shiftItemTimes(item: ItemTimes, dayCount: number): { startAt: Date | null; endAt: Date | null } {
-  const startAt = item.startAt ? shiftInstant(item.startAt, item.timeZone, dayCount) : null;
-  const endAt = item.endAt ? shiftInstant(item.endAt, item.endTimeZone ?? item.timeZone, dayCount) : null;
+function shiftDate(date: string, dayCount: number): string {
+  return shiftInstant(date, 'utc', dayCount).slice(0, date.length);
+}
+
+function shiftItem(item: Item, dayCount: number): Pick<Item, 'day' | 'startAt' | 'endAt'> {
+  const day = shiftDate(item.day, dayCount);
+  const startAt = item.startAt && shiftInstant(item.startAt, item.timeZone, dayCount);
+  const endAt = item.endAt && shiftInstant(item.endAt, item.endTimeZone ?? item.timeZone, dayCount);
 
   // A clock change can put the shifted end before the shifted start; the item then keeps its duration.
   if (item.startAt && item.endAt && startAt && endAt && endAt <= startAt) {
     const durationMs = Date.parse(item.endAt) - Date.parse(item.startAt);
-    return { startAt, endAt: new Date(startAt.getTime() + durationMs) };
+    return { day, startAt, endAt: new Date(Date.parse(startAt) + durationMs).toISOString() };
   }
-  return { startAt, endAt };
+  return { day, startAt, endAt };
 }
 
-async function shiftItems({ transaction, userId, trip }: TripWrite, dayCount: number): Promise<void> {
-  const { id, startAt, endAt, timeZone, endTimeZone } = items;
-  const storedItems = await transaction
-    .select({ id, startAt, endAt, timeZone, endTimeZone })
-    .from(items)
-    .where(eq(items.tripId, trip.id));
-  const shiftedJson = JSON.stringify(
-    storedItems.map((item) => ({ id: item.id, ...shiftItemTimes(item, dayCount) })),
-  );
+async function shiftRecords(write: TripWrite, dayCount: number): Promise<void> {
+  const { items, branches, costLines } = await loadSnapshot(write.transaction, write.trip.id);
 
-  await transaction
-    .update(items)
-    .set({
-      day: sql`${items.day} + ${dayCount}::integer`,
-      startAt: sql`shifted."startAt"`,
-      endAt: sql`shifted."endAt"`,
-      ...getNextVersion(items, userId),
-    })
-    .from(
-      sql`json_to_recordset(${shiftedJson}) as shifted(id uuid, "startAt" timestamptz, "endAt" timestamptz)`,
-    )
-    .where(eq(items.id, sql`shifted.id`));
-}
-
-/** Records can lie far outside the trip's dates, so a valid start date can still move one out of range. */
-async function assertSupportedYears({ transaction, trip }: TripWrite): Promise<void> {
-  const snapshot = await loadSnapshot(transaction, trip.id);
-  const unsupportedDate = [
-    snapshot.trip.endDate,
-    ...snapshot.items.flatMap((item) => [item.day, item.startAt, item.endAt]),
-    ...snapshot.branches.map((branch) => branch.day),
-    ...snapshot.costLines.map((costLine) => costLine.date),
-  ].find((date) => date && !hasSupportedYear(date));
-
-  if (unsupportedDate) {
-    throw new ValidationError(
-      'startDate',
-      `startDate moves a record to an unsupported year (${unsupportedDate})`,
-    );
+  const patches: RecordPatch[] = [];
+  for (const item of items) {
+    patches.push({ resource: 'items', id: item.id, fields: shiftItem(item, dayCount) });
   }
+  for (const { id, day } of branches) {
+    patches.push({ resource: 'branches', id, fields: { day: shiftDate(day, dayCount) } });
+  }
+  for (const { id, date } of costLines) {
+    if (date) patches.push({ resource: 'costLines', id, fields: { date: shiftDate(date, dayCount) } });
+  }
+  await updateRecords(write, patches);
 }
 
 /** Moves the trip with its items, branches and cost lines. Album entries keep the dates they happened on. */
@@ -77,28 +61,8 @@ export async function shiftTripDates(
   write: TripWrite,
   { startDate, endDate }: ShiftDatesInput,
 ): Promise<Trip> {
-  const { transaction, userId, trip } = write;
-  const { days: dayCount } = DateTime.fromISO(startDate, { zone: 'utc' }).diff(
-    DateTime.fromISO(trip.startDate, { zone: 'utc' }),
-    'days',
-  );
+  const dayCount = (Date.parse(startDate) - Date.parse(write.trip.startDate)) / DAY_MS;
 
-  const shiftedTrip = await setTripFields(write, {
-    startDate,
-    endDate: endDate ?? sql`${trips.endDate} + ${dayCount}::integer`,
-  });
-  if (dayCount === 0) return shiftedTrip;
-
-  await shiftItems(write, dayCount);
-  await transaction
-    .update(branches)
-    .set({ day: sql`${branches.day} + ${dayCount}::integer`, ...getNextVersion(branches, userId) })
-    .where(eq(branches.tripId, trip.id));
-  await transaction
-    .update(costLines)
-    .set({ date: sql`${costLines.date} + ${dayCount}::integer`, ...getNextVersion(costLines, userId) })
-    .where(and(eq(costLines.tripId, trip.id), isNotNull(costLines.date)));
-
-  await assertSupportedYears(write);
-  return shiftedTrip;
+  if (dayCount !== 0) await shiftRecords(write, dayCount);
+  return setTripFields(write, { startDate, endDate: endDate ?? shiftDate(write.trip.endDate, dayCount) });
 }

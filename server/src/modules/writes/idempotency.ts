@@ -23,6 +23,20 @@ const getSelectStatement = memoizeStatement((executor) =>
     .prepare('select_write_result'),
 );
 
+const getInsertStatement = memoizeStatement((executor) =>
+  executor
+    .insert(writeResults)
+    .values({
+      userId: sql.placeholder('userId'),
+      idempotencyKey: sql.placeholder('key'),
+      operation: sql.placeholder('operation'),
+      tripId: sql.placeholder('tripId'),
+      revision: sql.placeholder('revision'),
+      result: sql.placeholder('result'),
+    })
+    .prepare('insert_write_result'),
+);
+
 /** Runs `performWrite` in a transaction, unless an outcome is stored under the origin's idempotency key. */
 export function runIdempotentTransaction<Result>(
   database: Database,
@@ -39,7 +53,7 @@ export function runIdempotentTransaction<Result>(
 
     if (!stored) {
       const outcome = await performWrite(transaction);
-      await transaction.insert(writeResults).values({ ...outcome, userId, idempotencyKey: key, operation });
+      await getInsertStatement(transaction).execute({ ...outcome, userId, key, operation });
       return outcome;
     }
     if (stored.operation !== operation) {
