@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import type { TripSnapshot } from '@/api/types';
 
+import { buildPlanSnapshot, buildPricedOption } from '../test/planFactories';
 import {
   buildDinnerTrip,
   buildSixtyDayTrip,
@@ -9,7 +11,7 @@ import {
   buildTimedTrip,
 } from '../test/timelineTrips';
 import { seedTrip, type Account } from './support/account';
-import { openTrip } from './support/app';
+import { openTab, openTrip } from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragElement, swipeElement } from './support/touch';
 
@@ -149,4 +151,48 @@ test('a sheet closes when its title is dragged down', async ({ page, account }) 
   await dragElement(page.getByRole('dialog').getByRole('heading'), deleteButton);
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the list keeps its position after a visit to the item editor', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(4));
+  await page.getByRole('tab', { name: /^Day 20,/ }).tap();
+  await page.getByText('Stop 20.2', { exact: true }).tap();
+
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await expect(page.getByText('Stop 20.2', { exact: true })).toBeInViewport();
+});
+
+test('"Show in timeline" on the map scrolls to the item and shows its option', async ({ page, account }) => {
+  const stops = range(24).map((index) => ({
+    title: `Stop ${index}`,
+    day: index < 12 ? '2027-04-05' : '2027-04-07',
+  }));
+  const ramen = {
+    name: 'Ramen',
+    items: [{ title: 'Noodle bar', placeName: 'Mitte', lat: 52.52, lon: 13.4 }],
+  };
+  const dinner = {
+    day: '2027-04-07',
+    options: [buildPricedOption('Steak', 4000, { isChosen: true }), ramen],
+  };
+  await openSeededTrip(page, account, buildPlanSnapshot([...stops, dinner]));
+  await openTab(page, 'Map');
+
+  await page.getByRole('button', { name: 'Show in timeline' }).tap();
+
+  await expect(page.getByRole('group', { name: 'Option B' })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a swipe with the mouse does not press the item under it', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildDinnerTrip());
+  const item = page.getByRole('button', { name: /^Steak €40/ });
+  await item.hover();
+  const { x, y } = (await item.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x - 60, y + 20, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('group', { name: 'Option B' })).toBeInViewport({ ratio: 0.99 });
 });

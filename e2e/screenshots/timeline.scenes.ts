@@ -5,16 +5,12 @@ import { buildTrip } from '../../test/factories';
 import { buildPlanSnapshot, buildPricedOption, buildTimes } from '../../test/planFactories';
 import { buildThreeItemTrip, buildTimedTrip } from '../../test/timelineTrips';
 import { seedTrip } from '../support/account';
-import { openSampleTrip, openTrip, setDeviceOffline } from '../support/app';
+import { openSampleTrip, openTrip, setDeviceOffline, tapButton } from '../support/app';
 import { expect } from '../support/fixtures';
 import { dragElement } from '../support/touch';
 import { defineScene } from './defineScene';
 
 const LONG_TITLE = 'The whole family’s long-awaited journey across Bali, Lombok and the Gili Islands';
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openSampleDay(page: Page, dayNumber: number) {
   await openSampleTrip(page);

@@ -16,6 +16,7 @@ export const typography = {
   heading: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.1 },
   subheading: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 20 },
+  callout: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },

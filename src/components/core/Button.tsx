@@ -18,6 +18,9 @@ const contentColors = {
   danger: 'danger',
 } as const satisfies Record<string, ColorName>;
 
+const labelVariants = { large: 'subheading', medium: 'body', small: 'callout' } as const;
+const iconSizes = { large: 20, medium: 18, small: 16 };
+
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => void;
@@ -59,9 +62,9 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={size === 'large' ? 20 : 18} color={contentColor} />}
+      {icon && !isLoading && <Icon name={icon} size={iconSizes[size]} color={contentColor} />}
       <Text
-        variant={size === 'large' ? 'subheading' : 'body'}
+        variant={labelVariants[size]}
         weight="semibold"
         color={contentColor}
         align="center"

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useScrollOffset, type SharedValue } from 'react-native-reanimated';
 
@@ -50,7 +50,10 @@ export function DayList({
   const [initialIndex] = useState(() => days.findIndex((day) => day.date === activeDate));
   const [listHeight, setListHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
+
   useScrollOffset(scrollViewRef, scrollOffset);
+  // The hero outlives the list when the last plan is deleted.
+  useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 
   function refreshTrip(): void {
     setIsRefreshing(true);

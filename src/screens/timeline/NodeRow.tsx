@@ -5,6 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { Touchable } from '@/components/core/Touchable';
 import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
+import { durationsMs } from '@/theme/metrics';
 
 import { BranchCard } from './branch/BranchCard';
 import { BranchHeader } from './branch/BranchHeader';
@@ -37,7 +38,10 @@ export function NodeRow({
   const rowRef = useRef<View>(null);
 
   useEffect(() => {
-    if (focus && rowRef.current) revealRow(rowRef.current);
+    if (!focus) return;
+    // A new row reaches its position only when the sortable list's layout transition ends.
+    const timeoutId = setTimeout(() => rowRef.current && revealRow(rowRef.current), durationsMs.slow);
+    return () => clearTimeout(timeoutId);
   }, [focus, revealRow]);
 
   return (

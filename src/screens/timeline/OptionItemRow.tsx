@@ -20,6 +20,8 @@ interface OptionItemRowProps {
   item: Item;
   trip: TripFormat;
   overlappedItem?: Item;
+  /** Omits the place and the photo and link counts. */
+  isCompact?: boolean;
   moveProps?: MoveProps;
   onPress?: () => void;
   onToggleDone?: () => void;
@@ -31,6 +33,7 @@ export function OptionItemRow({
   item,
   trip,
   overlappedItem,
+  isCompact,
   moveProps,
   onPress,
   onToggleDone,
@@ -40,6 +43,7 @@ export function OptionItemRow({
   const styles = useStyles();
   const timeLabel = useItemTimeLabel(item);
   const Container = onPress ? Touchable : View;
+  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
 
   return (
     <View style={styles.row}>
@@ -47,7 +51,7 @@ export function OptionItemRow({
         {onToggleDone ? <DoneToggle item={item} onToggle={onToggleDone} /> : <KindIcon kind={item.kind} />}
       </View>
       <Container onPress={onPress} style={styles.content} {...moveProps}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <Text
             weight="medium"
             color={item.done ? 'textMuted' : 'text'}
@@ -56,14 +60,17 @@ export function OptionItemRow({
           >
             {item.title}
           </Text>
-          <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />
+          {timeLabel === null && cost}
         </View>
         {timeLabel !== null && (
-          <Text variant="caption" color="textMuted" isTabular>
-            {timeLabel}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="caption" color="textMuted" isTabular style={styles.time}>
+              {timeLabel}
+            </Text>
+            {cost}
+          </View>
         )}
-        <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isPlaceHidden />
+        <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />
       </Container>
       {onMenuPress && (
         <IconButton
@@ -84,7 +91,8 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   icon: { paddingTop: spacing.sm, paddingRight: 10 },
   content: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  time: { flexGrow: 1, flexShrink: 1 },
   title: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
   menuButton: { width: 28, height: sizes.touchTarget, marginRight: -10 },

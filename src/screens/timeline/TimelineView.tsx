@@ -33,7 +33,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
   const today = useToday(trip.timeZone);
   const days = useMemo(() => sortDaysForDisplay(timeline.days), [timeline.days]);
   const dayScroll = useDayScroll(days, isDateInRange(today, trip) ? today : trip.startDate);
-  const { activeDate, scrollToTarget, setFocus } = dayScroll;
+  const { activeDate, isListLoaded, scrollToTarget } = dayScroll;
   const { dispatch, sheet, closeSheet, selectedItemIds, endSelection } = useTimelineCommands(timeline);
   const scrollOffset = useSharedValue(0);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
@@ -46,8 +46,8 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
   // A notification can name a record that arrives only with the next snapshot.
   const hasFocusTarget = requestedFocus !== undefined && resolveFocus(timeline, requestedFocus) !== null;
   useEffect(() => {
-    if (hasFocusTarget && dayScroll.isListLoaded) applyFocus(requestedFocus);
-  }, [requestedFocus, hasFocusTarget, dayScroll.isListLoaded]);
+    if (hasFocusTarget && isListLoaded) applyFocus(requestedFocus);
+  }, [requestedFocus, hasFocusTarget, isListLoaded]);
 
   return (
     <Screen>
@@ -104,7 +104,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           sheet={sheet}
           timeline={timeline}
           dispatch={dispatch}
-          onFocus={setFocus}
+          onFocus={(target) => void scrollToTarget(target)}
           onClose={closeSheet}
         />
       )}

@@ -24,8 +24,6 @@ export interface DayScroll {
   attachList: (list: FlashListRef<TimelineDay> | null) => void;
   updateActiveDate: (scrollOffset: number) => void;
   scrollToTarget: (target: FocusTarget) => Promise<void>;
-  /** Focuses a node of a day that is already in view. */
-  setFocus: (target: FocusTarget) => void;
   /** Scrolls `row` to the top unless it is fully visible. */
   revealRow: (row: View) => void;
 }
@@ -78,11 +76,18 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
     if (day) setActiveDate(day.date);
   }
 
+  function isDayVisible(index: number): boolean {
+    const indices = listRef.current?.computeVisibleIndices();
+    return indices !== undefined && index >= indices.startIndex && index <= indices.endIndex;
+  }
+
   async function scrollToTarget(target: FocusTarget): Promise<void> {
     const index = days.findIndex((day) => day.date === target.date);
     if (index < 0) return;
-    setActiveDate(target.date);
-    await listRef.current?.scrollToIndex({ index, animated: false });
+    if (!target.nodeId || !isDayVisible(index)) {
+      setActiveDate(target.date);
+      await listRef.current?.scrollToIndex({ index, animated: false });
+    }
     if (target.nodeId) setFocus(target);
   }
 
@@ -95,7 +100,6 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
     attachList,
     updateActiveDate,
     scrollToTarget,
-    setFocus,
     revealRow,
   };
 }

@@ -17,7 +17,7 @@ interface BranchHeaderProps {
 }
 
 export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): ReactElement {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'sync']);
   const styles = useStyles();
   const isWaitingToSync = useIsRecordUnsynced(node.branch.tripId, node.id);
 
@@ -27,7 +27,7 @@ export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): 
         <Text variant="subheading" numberOfLines={2}>
           {node.branch.label}
         </Text>
-        {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('waitingToSync')} />}
+        {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('sync:waitingToSync')} />}
       </View>
       {node.chosenOption ? (
         <Text variant="footnote" color="textMuted">

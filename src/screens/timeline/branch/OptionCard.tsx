@@ -64,6 +64,7 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
             item={item}
             trip={trip}
             overlappedItem={overlapByItemId[item.id]}
+            isCompact
             onPress={dispatch && (() => dispatch({ type: 'editItem', item }))}
             onToggleDone={
               dispatch && option.isChosen ? () => dispatch({ type: 'toggleDone', item }) : undefined

@@ -1,14 +1,15 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import type { TimelineDay } from '@/domain/timeline/types';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { DAY_TAB_MAX_FONT_SCALE, DAY_TAB_WIDTH, DayTab } from './DayTab';
 
@@ -31,7 +32,7 @@ export function DayStrip({
   onSwitchPlanPress,
 }: DayStripProps): ReactElement {
   const { t } = useTranslation('timeline');
-  const styles = useStyles();
+  const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const handleDayPress = useStableCallback(onDayPress);
@@ -70,6 +71,12 @@ export function DayStrip({
           onPress={onSwitchPlanPress}
           style={styles.switchButton}
         >
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={styles.edgeFade}
+          />
           <Icon name="swap-horizontal" size={22} color="primary" />
           <Text
             variant="caption"
@@ -85,16 +92,22 @@ export function DayStrip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center' },
   tabs: { gap: TAB_GAP, paddingHorizontal: spacing.gutter, paddingVertical: 10 },
   switchButton: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 54,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.gutter,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.border,
   },
-}));
+  edgeFade: {
+    position: 'absolute',
+    top: -spacing.xs,
+    bottom: 0,
+    left: -spacing.gutter,
+    width: spacing.gutter,
+    pointerEvents: 'none',
+  },
+});

@@ -40,12 +40,14 @@ export function HeroBar({ timeline, hasTitle, onMenuPress }: HeroBarProps): Reac
           </>
         )}
       </View>
-      <IconButton
-        variant="onImage"
-        icon="account-multiple-outline"
-        label={t('hero.members')}
-        onPress={() => navigation.navigate('Members', { tripId: trip.id })}
-      />
+      {!hasTitle && (
+        <IconButton
+          variant="onImage"
+          icon="account-multiple-outline"
+          label={t('hero.members')}
+          onPress={() => navigation.navigate('Members', { tripId: trip.id })}
+        />
+      )}
       <IconButton variant="onImage" icon="dots-horizontal" label={t('tripMenu.open')} onPress={onMenuPress} />
     </View>
   );

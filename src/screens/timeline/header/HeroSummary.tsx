@@ -28,7 +28,7 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
         {`${formatDateRange(trip)} · ${t('hero.days', { count: countDays(trip) })}`}
       </Text>
       <View style={styles.totals}>
-        <TripTotal timeline={timeline} variant="heading" style={styles.total} />
+        <TripTotal timeline={timeline} variant="subheading" style={styles.total} />
         {timeline.undecidedCount > 0 && (
           <Touchable hitSlop={10} onPress={() => navigation.navigate('Decisions', { tripId: trip.id })}>
             <Badge
@@ -45,6 +45,13 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   summary: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  totals: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 24, marginTop: 6 },
-  total: { flex: 1 },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 24,
+    marginTop: 6,
+  },
+  total: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -17,16 +17,16 @@ interface ItemMarksProps {
   item: Item;
   trip: TripFormat;
   overlappedItem?: Item;
-  isPlaceHidden?: boolean;
+  isCompact?: boolean;
 }
 
 export function ItemMarks({
   item,
   trip,
   overlappedItem,
-  isPlaceHidden = false,
+  isCompact = false,
 }: ItemMarksProps): ReactElement | null {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'sync']);
   const isWaitingToSync = useIsRecordUnsynced(trip.id, item.id);
   const { startAt, endAt, placeName, photoIds, links } = item;
 
@@ -55,21 +55,21 @@ export function ItemMarks({
     },
     !!duration && { icon: 'timer-outline', text: duration },
     nightCount > 0 && { icon: 'weather-night', text: t('stay.nights', { count: nightCount }) },
-    !isPlaceHidden &&
-      !!placeName &&
-      placeName !== item.title && { icon: 'map-marker-outline', text: placeName },
+    !isCompact && !!placeName && placeName !== item.title && { icon: 'map-marker-outline', text: placeName },
     !!item.reservationCode && { icon: 'ticket-confirmation-outline', text: t('item.booked') },
-    photoIds.length > 0 && {
-      icon: 'image-outline',
-      text: `${photoIds.length}`,
-      label: t('item.photos', { count: photoIds.length }),
-    },
-    links.length > 0 && {
-      icon: 'link-variant',
-      text: `${links.length}`,
-      label: t('item.links', { count: links.length }),
-    },
-    isWaitingToSync && { icon: 'cloud-upload-outline', text: t('waitingToSync') },
+    !isCompact &&
+      photoIds.length > 0 && {
+        icon: 'image-outline',
+        text: `${photoIds.length}`,
+        label: t('item.photos', { count: photoIds.length }),
+      },
+    !isCompact &&
+      links.length > 0 && {
+        icon: 'link-variant',
+        text: `${links.length}`,
+        label: t('item.links', { count: links.length }),
+      },
+    isWaitingToSync && { icon: 'cloud-upload-outline', text: t('sync:waitingToSync') },
   ]);
   if (marks.length === 0) return null;
 

@@ -70,7 +70,7 @@ export function TimelineSheets({
       );
     }
     case 'addDecision':
-      return <AddDecisionSheet timeline={timeline} day={sheet.date} onClose={onClose} />;
+      return <AddDecisionSheet timeline={timeline} day={sheet.date} onAdded={onFocus} onClose={onClose} />;
     case 'switchPlan':
       return <SwitchPlanSheet timeline={timeline} day={sheet.date} onClose={onClose} />;
     case 'addAlternatives':
