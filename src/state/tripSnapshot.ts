@@ -52,9 +52,9 @@ export function useTripSnapshot(tripId: string): TripResult<{ snapshot: TripSnap
   return { status: isGone ? 'gone' : missingDataStatus, error, refresh };
 }
 
-/** Polls the trip and keeps its photos on the phone while the calling component is mounted. */
+/** Polls the trip and keeps its album and item photos on the phone, while the calling component is mounted. */
 export function useOpenTrip(tripId: string): void {
-  const { trips, photos } = useEngine();
+  const { trips, photos, lists, queryClient } = useEngine();
   const isOnline = useIsOnline();
   const { isSuccess } = useQuery({
     ...trips.buildSnapshotQuery(tripId),
@@ -62,6 +62,12 @@ export function useOpenTrip(tripId: string): void {
     staleTime: POLL_INTERVAL_MS,
     refetchInterval: (query) => query.state.data !== undefined && POLL_INTERVAL_MS,
   });
+
+  useEffect(() => {
+    if (!isSuccess || !isOnline) return;
+    queryClient.query(lists.buildQuery('albumEntries', tripId)).catch(noop);
+    queryClient.query(lists.buildQuery('comments', tripId)).catch(noop);
+  }, [isSuccess, isOnline, queryClient, lists, tripId]);
 
   useEffect(() => {
     if (!isSuccess || !isOnline) return;

@@ -116,3 +116,24 @@ describe('after both members changed the title', () => {
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 });
+
+describe('after the server refused an edit', () => {
+  beforeEach(async () => {
+    await renameMuseumOffline();
+    app.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+    await app.setOffline(false);
+    await pressButton('1 change to review');
+  });
+
+  it('sends it again on Retry', async () => {
+    await pressButton('Retry');
+
+    await waitForServerTitle('Gallery');
+  });
+
+  it('asks before discarding it', async () => {
+    await pressButton('Discard');
+
+    expect(screen.getByText('Discard this change?')).toBeOnTheScreen();
+  });
+});

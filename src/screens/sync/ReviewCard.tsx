@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/feedback/useConfirm';
+import { useToast } from '@/components/feedback/useToast';
 import { applyChanges } from '@/domain/changes/applyChanges';
 import { getMoneyFormatter } from '@/domain/money/formatMoney';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
@@ -30,6 +31,7 @@ function useChangeDescriptions({ changes, trip, snapshot }: Review): ChangeDescr
 export function ReviewCard({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation('sync');
   const confirm = useConfirm();
+  const showToast = useToast();
   const userId = useCurrentUser().id;
   const changes = useChangeDescriptions(review);
   const otherMembers = review.snapshot?.members.filter((member) => member.userId !== userId);
@@ -37,6 +39,11 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
   const { badge, message, applyAction } = describeReason(review, memberName);
   const isUnsaved = badge === 'notSaved';
   const otherAuthor = badge === 'replaced' ? memberName || t('review.earlier') : undefined;
+
+  function applyReview(): void {
+    review.apply?.();
+    showToast({ icon: 'check', message: t('review.applied') });
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -59,7 +66,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
           ? { label: t('review.actions.discard'), onPress: confirmDiscard }
           : { label: t('review.actions.dismiss'), onPress: review.discard }
       }
-      primaryAction={review.apply && { label: t(`review.actions.${applyAction}`), onPress: review.apply }}
+      primaryAction={review.apply && { label: t(`review.actions.${applyAction}`), onPress: applyReview }}
     >
       {changes.map((change) => (
         <ChangeDetails key={change.key} change={change} otherAuthor={otherAuthor} />

@@ -78,8 +78,8 @@ export class EditSender {
 
   private async sendEdit(tripId: string | null, edit: PendingEdit, signal: AbortSignal): Promise<void> {
     const { api, storage, queues } = this.dependencies;
-    // The values that a merge overwrites must be on the phone before the server drops them.
-    if (edit.replacements.length > 0) await storage.waitUntilIdle();
+    // A restart must repeat this same request, and must still know the values that it overwrites.
+    await storage.waitUntilIdle();
     await sendChangeSet(api, edit, edit.trip, signal).then(
       (acknowledgement) => this.handleAcknowledgement(tripId, edit, acknowledgement),
       (error) => this.handleError(tripId, edit, error),

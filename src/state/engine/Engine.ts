@@ -68,6 +68,7 @@ export class Engine {
     this.trips = new TripCache(this.api, this.queryClient, this.persister, this.lists, this.events);
     this.queues = new EditQueues(this.storage, this.events);
     this.photos = new PhotoCache(photoFiles, this.api, getToken);
+    // Each of these takes its dependencies from the parts that are built above it.
     this.sender = new EditSender({ ...this, getUser });
     this.editor = new TripEditor({ ...this, createId, getNowMs, getUser });
     this.uploads = new UploadQueue({ ...this, createId, photoFiles });
