@@ -7,6 +7,16 @@ textarea {
   outline: none;
 }
 
+/* On a phone a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A browser scrolls even hidden overflow to a focused field, which displaces a sheet that is sliding in. */
+div:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 #root {
   flex-direction: column;
 }

@@ -90,5 +90,6 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  // A multiline input grows with its text.
+  multiline: { maxHeight: 220, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top' },
 }));

@@ -1,8 +1,7 @@
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
 import { FieldButton } from '@/components/core/FieldButton';
-import { findCurrency } from '@/domain/money/currencies';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
 import { CurrencySheet } from './CurrencySheet';
 
@@ -16,12 +15,12 @@ interface CurrencyFieldProps {
 }
 
 export function CurrencyField({ value, onChange, ...fieldProps }: CurrencyFieldProps): ReactElement {
+  const { symbol } = useMoneyFormatter(value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <FieldButton
-        icon="cash-multiple"
-        value={compact([value, findCurrency(value)?.name]).join(' · ')}
+        value={symbol === value ? value : `${value} (${symbol})`}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

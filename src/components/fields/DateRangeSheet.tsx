@@ -8,7 +8,13 @@ import { ChipRow } from '@/components/core/ChipRow';
 import { Text } from '@/components/core/Text';
 import { Sheet } from '@/components/feedback/Sheet';
 import { limits } from '@/domain/limits';
-import { addDays, countDays, getNextWeekend, type DateRange } from '@/domain/time/calendarDates';
+import {
+  addDays,
+  countDays,
+  getMonthStart,
+  getNextWeekend,
+  type DateRange,
+} from '@/domain/time/calendarDates';
 import { formatDateRange } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -89,7 +95,8 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
           />
         ))}
       </ChipRow>
-      <MonthCalendar selectedRange={range} onDatePress={selectDate} />
+      {/* The key brings the month of a preset into view. */}
+      <MonthCalendar key={getMonthStart(startDate)} selectedRange={range} onDatePress={selectDate} />
     </Sheet>
   );
 }

@@ -28,8 +28,11 @@ export interface PlaceSuggestionsProps {
   text: string;
   value: PlaceValue;
   search: { places: Place[]; status: 'ready' | 'loading' | 'offline' | 'error' };
-  /** Which text of a search result becomes the name: "Kyoto" or the label "Kyoto, Japan". */
-  nameField: 'name' | 'label';
+  /**
+   * A destination is usually a search result, so results come first and keep their full label.
+   * A place within a trip, such as a restaurant, is usually free text.
+   */
+  isDestination: boolean;
   onChange: PlaceChangeHandler;
 }
 
@@ -37,7 +40,7 @@ export function PlaceSuggestions({
   text,
   value,
   search,
-  nameField,
+  isDestination,
   onChange,
 }: PlaceSuggestionsProps): ReactElement {
   const { t } = useTranslation('fields');
@@ -65,8 +68,22 @@ export function PlaceSuggestions({
   }
 
   const isNewName = name !== '' && name !== value.name;
+  const resultRows = search.places.map((place) => (
+    <SuggestionRow
+      key={place.id}
+      aria-label={place.label}
+      icon={PLACE_ICONS[place.kind]}
+      title={place.name}
+      subtitle={place.label.slice(place.name.length).replace(/^[, ]+/, '')}
+      onPress={() =>
+        onChange({ name: isDestination ? place.label : place.name, lat: place.lat, lon: place.lon }, place)
+      }
+    />
+  ));
+
   return (
     <>
+      {isDestination && resultRows}
       {isNewName && (
         <SuggestionRow
           icon="form-textbox"
@@ -92,16 +109,7 @@ export function PlaceSuggestions({
           onPress={() => onChange(EMPTY_PLACE)}
         />
       )}
-      {search.places.map((place) => (
-        <SuggestionRow
-          key={place.id}
-          aria-label={place.label}
-          icon={PLACE_ICONS[place.kind]}
-          title={place.name}
-          subtitle={place.label === place.name ? undefined : place.label}
-          onPress={() => onChange({ name: place[nameField], lat: place.lat, lon: place.lon }, place)}
-        />
-      ))}
+      {!isDestination && resultRows}
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
           tone="neutral"

@@ -25,7 +25,6 @@ export function TimeZoneField({ value, date, onChange, ...fieldProps }: TimeZone
   return (
     <>
       <FieldButton
-        icon="earth"
         value={getZoneCity(value)}
         trailing={<Badge label={getZoneAbbreviation(instant, value)} />}
         onPress={() => setIsOpen(true)}

@@ -12,7 +12,7 @@ import { AuthLayout } from './AuthLayout';
 
 export function DisplayNameScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const { updateProfile } = useAuth();
+  const { updateProfile, signOut } = useAuth();
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: '' },
@@ -33,6 +33,7 @@ export function DisplayNameScreen(): ReactElement {
         {...form.bindText('displayName')}
       />
       <Button label={t('displayName.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button label={t('displayName.otherEmail')} variant="text" size="small" onPress={signOut} />
     </AuthLayout>
   );
 }

@@ -18,9 +18,9 @@ import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import type { RootStackParamList } from '@/navigation/types';
 
+import { ItemAttachments } from './ItemAttachments';
 import { buildItemValues, ItemForm, type EditableItemFields } from './itemForm';
 import { ItemFormFields } from './ItemFormFields';
-import { PhotosField } from './PhotosField';
 import { useItemEdits } from './useItemEdits';
 import { useItemPhotoPicker } from './useItemPhotoPicker';
 
@@ -101,7 +101,7 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
       }
     >
       <ItemFormFields form={form} timeline={timeline} optionId={optionId} />
-      <PhotosField tripId={trip.id} picker={picker} {...form.bindValue('photoIds')} />
+      <ItemAttachments tripId={trip.id} form={form} picker={picker} />
     </FormScreen>
   );
 }

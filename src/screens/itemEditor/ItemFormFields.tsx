@@ -12,7 +12,6 @@ import { PlaceField } from '@/screens/places/PlaceField';
 
 import { applyKind, applyPlace, type ItemForm } from './itemForm';
 import { KindSelector } from './KindSelector';
-import { LinksField } from './LinksField';
 import { ReservationCodeField } from './ReservationCodeField';
 import { ScheduleField } from './ScheduleField';
 import { suggestStartTime } from './suggestStartTime';
@@ -71,7 +70,6 @@ export function ItemFormFields({ form, timeline, optionId }: ItemFormFieldsProps
         multiline
         {...form.bindText('notes')}
       />
-      <LinksField {...form.bindValue('links')} />
     </>
   );
 }

@@ -21,6 +21,7 @@ export function ReservationCodeField(props: Omit<TextFieldProps, 'label'> & { va
   return (
     <TextField
       label={t('reservationCode.label')}
+      placeholder={t('reservationCode.placeholder')}
       autoCapitalize="characters"
       autoCorrect={false}
       trailing={

@@ -15,10 +15,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 export interface PlaceSearchProps {
   value: PlaceValue;
-  /**
-   * The trip that the place belongs to. Results near its destination rank higher and get their short
-   * name. Without a trip a result gets its full label, as a destination needs.
-   */
+  /** Results near this trip's destination rank higher. Omit it to select a destination. */
   trip?: Pick<Trip, 'destLat' | 'destLon'>;
   onChange: PlaceChangeHandler;
 }
@@ -65,6 +62,7 @@ function PlaceSearch({ value, trip, onChange }: PlaceSearchProps): ReactElement 
         onChangeText={setRawText}
         autoCapitalize="words"
         autoFocus
+        selectTextOnFocus
         style={styles.search}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.suggestions}>
@@ -72,7 +70,7 @@ function PlaceSearch({ value, trip, onChange }: PlaceSearchProps): ReactElement 
           text={text}
           value={value}
           search={search}
-          nameField={trip ? 'name' : 'label'}
+          isDestination={!trip}
           onChange={onChange}
         />
       </ScrollView>

@@ -57,18 +57,20 @@ export function TripFormFields({
           {...form.bindText('budget')}
         />
       </Columns>
-      <TimeZoneField
-        label={t('editor.timeZone')}
-        date={values.dates?.startDate}
-        {...form.bindValue('timeZone')}
-      />
-      <CurrencyField
-        label={t('editor.currency')}
-        value={values.currency}
-        hint={currencyDisabledReason}
-        isDisabled={currencyDisabledReason !== undefined}
-        onChange={(currency) => form.setValues(applyCurrency(values, currency))}
-      />
+      <Columns>
+        <TimeZoneField
+          label={t('editor.timeZone')}
+          date={values.dates?.startDate}
+          {...form.bindValue('timeZone')}
+        />
+        <CurrencyField
+          label={t('editor.currency')}
+          value={values.currency}
+          hint={currencyDisabledReason}
+          isDisabled={currencyDisabledReason !== undefined}
+          onChange={(currency) => form.setValues(applyCurrency(values, currency))}
+        />
+      </Columns>
     </>
   );
 }

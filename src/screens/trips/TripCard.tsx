@@ -54,7 +54,7 @@ function CountdownBadge({ trip, nowMs }: TripCardProps): ReactElement {
   const { t } = useTranslation('trips');
   const countdown = getTripCountdown(trip, nowMs);
   if (countdown.phase === 'ongoing') {
-    return <Badge label={t('countdown.ongoing', countdown)} icon="navigation-variant" tone="solid" />;
+    return <Badge label={t('countdown.ongoing', countdown)} icon="navigation-variant" tone="success" />;
   }
   return (
     <Badge

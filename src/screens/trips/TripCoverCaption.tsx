@@ -17,7 +17,7 @@ export function TripCoverCaption({ title, dateText, destination }: TripCoverCapt
   const styles = useStyles();
   const details = compact([dateText, destination]).join(' · ');
   return (
-    <LinearGradient colors={gradients.imageScrim} locations={[0, 0.75]} style={styles.caption}>
+    <LinearGradient colors={gradients.imageScrim} locations={[0, 0.6]} style={styles.caption}>
       <Text variant="title" color="onImage" numberOfLines={2}>
         {title}
       </Text>
@@ -31,5 +31,5 @@ export function TripCoverCaption({ title, dateText, destination }: TripCoverCapt
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  caption: { marginTop: 'auto', paddingHorizontal: spacing.lg, paddingTop: 40, paddingBottom: spacing.md },
+  caption: { marginTop: 'auto', paddingHorizontal: spacing.lg, paddingTop: 48, paddingBottom: spacing.md },
 }));

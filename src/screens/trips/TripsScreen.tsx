@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
-import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -12,7 +11,7 @@ import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { useDraftJobs } from '@/state/aiJobs';
 import { useTrips } from '@/state/trips';
 
-import { DraftWithAiButton, NewTripButton } from './CreateTripButtons';
+import { CreateTripButtonRow } from './CreateTripButtons';
 import { TripList } from './TripList';
 import { TripsEmptyState } from './TripsEmptyState';
 import { TripsHeaderActions } from './TripsHeaderActions';
@@ -41,10 +40,7 @@ export function TripsScreen(): ReactElement {
         ))}
       {!isEmpty && (
         <Footer>
-          <Columns>
-            <DraftWithAiButton />
-            <NewTripButton />
-          </Columns>
+          <CreateTripButtonRow />
         </Footer>
       )}
     </Screen>

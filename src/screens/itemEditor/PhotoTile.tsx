@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
-import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { useUploadProgress } from '@/state/photos';
@@ -45,43 +44,13 @@ export function PhotoTile({ tripId, photoId, label, hasFailed, onPress }: PhotoT
   );
 }
 
-export function AddPhotoTile({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation('items');
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={t('photos.add')}
-      aria-busy={isBusy}
-      isDisabled={isBusy}
-      onPress={onPress}
-      style={[styles.tile, styles.addTile]}
-    >
-      {isBusy ? (
-        <ActivityIndicator aria-hidden />
-      ) : (
-        <Icon name="camera-plus-outline" size={24} color="primary" />
-      )}
-      <Text variant="caption" weight="semibold" color="primary">
-        {t('photos.add')}
-      </Text>
-    </Touchable>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   tile: {
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceSunken,
     overflow: 'hidden',
-  },
-  addTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.xs,
-    backgroundColor: colors.primaryTint,
   },
   status: {
     position: 'absolute',

@@ -4,37 +4,25 @@ import { View } from 'react-native';
 
 import { getErrorCodeMessage } from '@/api/errorMessage';
 import { Field } from '@/components/core/Field';
-import { limits } from '@/domain/limits';
-import { PhotoPermissionSheet } from '@/screens/photos/PhotoPermissionSheet';
-import { PhotoSourceSheet } from '@/screens/photos/PhotoSourceSheet';
 import { PhotoViewer } from '@/screens/photos/PhotoViewer';
-import type { PhotoPickerState } from '@/screens/photos/usePhotoPicker';
 import { useFailedUploads } from '@/state/reviews';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { AddPhotoTile, PhotoTile } from './PhotoTiles';
+import { PhotoTile } from './PhotoTile';
 
-interface PhotosFieldProps {
+interface PhotoGridProps {
+  tripId: string;
   value: string[];
   error?: string;
-  tripId: string;
-  picker: PhotoPickerState;
+  hint?: string;
   onChange: (photoIds: string[]) => void;
 }
 
-export function PhotosField({
-  value: photoIds,
-  error,
-  tripId,
-  picker,
-  onChange,
-}: PhotosFieldProps): ReactElement {
+export function PhotoGrid({ tripId, value: photoIds, error, hint, onChange }: PhotoGridProps): ReactElement {
   const { t } = useTranslation(['items', 'photos']);
   const styles = useStyles();
-  const isFull = photoIds.length >= limits.photosPerItem;
   const failedUploads = useFailedUploads().filter((upload) => photoIds.includes(upload.photoId));
   const uploadErrorCode = failedUploads[0]?.errorCode;
-  const [isSelectingSource, setIsSelectingSource] = useState(false);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   function removePhoto(index: number): void {
@@ -47,7 +35,7 @@ export function PhotosField({
     <Field
       label={t('photos.label')}
       error={uploadErrorCode ? getErrorCodeMessage(uploadErrorCode) : error}
-      hint={isFull ? t('photos.limit', { count: limits.photosPerItem }) : undefined}
+      hint={hint}
     >
       <View style={styles.grid}>
         {photoIds.map((photoId, index) => (
@@ -60,14 +48,7 @@ export function PhotosField({
             onPress={() => setViewedIndex(index)}
           />
         ))}
-        {!isFull && <AddPhotoTile isBusy={picker.isPicking} onPress={() => setIsSelectingSource(true)} />}
       </View>
-      {isSelectingSource && (
-        <PhotoSourceSheet onSelect={picker.pickPhotos} onClose={() => setIsSelectingSource(false)} />
-      )}
-      {picker.deniedSource && (
-        <PhotoPermissionSheet source={picker.deniedSource} onClose={picker.clearDeniedSource} />
-      )}
       {viewedIndex !== null && (
         <PhotoViewer
           tripId={tripId}
