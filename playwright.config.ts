@@ -55,7 +55,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testMatch: '*.scenes.ts',
-      use: { deviceScaleFactor: 1.5, contextOptions: { reducedMotion: 'reduce' } },
+      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
   webServer: usesRunningServers ? [] : webServers,
