@@ -29,7 +29,7 @@ export const hills: Scene = {
     { paths: placeMotif(BALLOON_STRIPE, BALLOONS), fill: 'window' },
     { paths: placeMotif(BASKET, BALLOONS), fill: 'front' },
     { paths: [drawRidge([186, 170, 186, 176, 166])], fill: 'near' },
-    { paths: [FORKED_ROAD], fill: ['window', 'far'], opacity: 0.85 },
+    { paths: [FORKED_ROAD], fill: ['middle', 'far'] },
     {
       paths: [
         'M0 196C70 186 150 208 222 240H0Z',
