@@ -36,6 +36,12 @@ export interface PlaceSuggestionsProps {
   onChange: PlaceChangeHandler;
 }
 
+/** Returns the label without its region and country, which keeps an airport's code. */
+function getShortName({ name, label }: Place): string {
+  const regionIndex = label.indexOf(', ', name.length);
+  return regionIndex === -1 ? label : label.slice(0, regionIndex);
+}
+
 export function PlaceSuggestions({
   text,
   value,
@@ -73,10 +79,13 @@ export function PlaceSuggestions({
       key={place.id}
       aria-label={place.label}
       icon={PLACE_ICONS[place.kind]}
-      title={place.name}
-      subtitle={place.label.slice(place.name.length).replace(/^[, ]+/, '')}
+      title={getShortName(place)}
+      subtitle={place.label.slice(`${getShortName(place)}, `.length)}
       onPress={() =>
-        onChange({ name: isDestination ? place.label : place.name, lat: place.lat, lon: place.lon }, place)
+        onChange(
+          { name: isDestination ? place.label : getShortName(place), lat: place.lat, lon: place.lon },
+          place,
+        )
       }
     />
   ));

@@ -11,7 +11,7 @@ const PLACES: Place[] = [
   {
     id: '3',
     kind: 'airport',
-    name: 'Frankfurt Airport (FRA)',
+    name: 'Frankfurt Airport',
     label: 'Frankfurt Airport (FRA), Germany',
     lat: 50.03,
     lon: 8.56,
@@ -20,7 +20,7 @@ const PLACES: Place[] = [
 ];
 
 export const placeRoutes = [
-  defineRoute('get', '/places', ({ query: { query } }) => ({
+  defineRoute('get', '/places', ({ query: { query = '' } }) => ({
     data: PLACES.filter(({ label }) => label.toLowerCase().startsWith(query.toLowerCase())),
     nextCursor: null,
   })),

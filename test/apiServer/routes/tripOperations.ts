@@ -26,7 +26,7 @@ export const tripOperationRoutes = [
       ...buildUpdates('items', items, (item) => moveTimesToDay(item, shiftDate(item.day))),
       ...buildUpdates('branches', branches, ({ day }) => ({ day: shiftDate(day) })),
       ...buildUpdates('costLines', costLines, ({ date }) => ({ date: date && shiftDate(date) })),
-    ])[0].record as Trip;
+    ])[0]?.record as Trip;
   }),
 
   defineRoute('post', '/trips/{tripId}/change-currency', (context) => {
@@ -40,6 +40,6 @@ export const tripOperationRoutes = [
       ...buildUpdates('costLines', costLines, ({ amountMinor }) => ({
         amountMinor: toNewUnits(amountMinor),
       })),
-    ])[0].record as Trip;
+    ])[0]?.record as Trip;
   }),
 ];
