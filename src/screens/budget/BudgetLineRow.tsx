@@ -30,8 +30,7 @@ export function BudgetLineRow({ trip, line, onPress }: BudgetLineRowProps): Reac
   const { formatRange } = useMoneyFormatter(trip.currency);
   const isUnsynced = useIsRecordUnsynced(trip.id, line.id);
   const { costRange, missingCount } = line;
-  const branchNote =
-    line.type === 'branch' ? t('costs.options', { count: line.node.options.length }) : undefined;
+  const branchNote = line.type === 'branch' ? t('undecided') : undefined;
 
   return (
     <ListRow

@@ -61,15 +61,19 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
             color="onImage"
             trackColor="imageScrim"
           />
-          <View style={styles.row}>
-            {target.status !== 'within' && <Icon name="alert-circle" size={16} color="onImage" />}
-            <Text variant="footnote" color="onImage" style={styles.status}>
-              {describeTarget(target, money)}
-            </Text>
-            <Text variant="footnote" color="onImage" isTabular>
-              {money.formatAmount(target.budgetMinor)}
-            </Text>
-            <Icon name="pencil-outline" size={14} color="onImage" />
+          <View style={styles.labels}>
+            <View style={styles.row}>
+              {target.status !== 'within' && <Icon name="alert-circle" size={16} color="onImage" />}
+              <Text variant="footnote" color="onImage" style={styles.status}>
+                {describeTarget(target, money)}
+              </Text>
+            </View>
+            <View style={styles.row}>
+              <Text variant="footnote" color="onImage" isTabular>
+                {money.formatAmount(target.budgetMinor)}
+              </Text>
+              <Icon name="pencil-outline" size={14} color="onImage" />
+            </View>
           </View>
         </Touchable>
       ) : (
@@ -99,7 +103,8 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   target: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  status: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flexShrink: 1 },
   prompt: { alignSelf: 'flex-start', minHeight: sizes.touchTarget },
 }));

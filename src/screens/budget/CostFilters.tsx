@@ -1,20 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
-import { Card } from '@/components/core/Card';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
-import { Text } from '@/components/core/Text';
 import { TripDaySheet } from '@/components/fields/TripDaySheet';
-import { Columns } from '@/components/layout/Columns';
-import { filterBudgetLines, sumBudgetLines } from '@/domain/budget/budgetLines';
 import type { Budget } from '@/domain/budget/buildBudget';
 import { formatDate } from '@/domain/time/formatDates';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
 import type { CostFilter } from './budgetRows';
+import { DateSubtotal } from './DateSubtotal';
 
 interface CostFiltersProps {
   trip: Trip;
@@ -69,38 +64,5 @@ export function CostFilters({ trip, budget, filter, onChange }: CostFiltersProps
         />
       )}
     </>
-  );
-}
-
-interface DateSubtotalProps {
-  currency: string;
-  budget: Budget;
-  date: string;
-}
-
-function DateSubtotal({ currency, budget, date }: DateSubtotalProps): ReactElement {
-  const { t } = useTranslation('budget');
-  const { formatRange } = useMoneyFormatter(currency);
-  const subtotalRange = sumBudgetLines(filterBudgetLines(budget.lines, { date, onlyWithAmounts: false }));
-  const figures = [
-    { label: t('costs.subtotal', { date: formatDate(date, 'short') }), amount: formatRange(subtotalRange) },
-    { label: t('total.title'), amount: formatRange(budget.totalRange) },
-  ];
-
-  return (
-    <Card>
-      <Columns>
-        {figures.map(({ label, amount }) => (
-          <View key={label} accessible aria-label={`${label}, ${amount}`}>
-            <Text variant="footnote" color="textMuted">
-              {label}
-            </Text>
-            <Text weight="semibold" isTabular>
-              {amount}
-            </Text>
-          </View>
-        ))}
-      </Columns>
-    </Card>
   );
 }

@@ -1,9 +1,16 @@
+import { orderBy } from 'es-toolkit';
+
 import type { Combination } from '@/domain/budget/combinations';
+import type { BranchOption } from '@/domain/timeline/nodes';
 import { i18n } from '@/i18n/i18n';
 import { getOptionName } from '@/screens/branches/optionNames';
 
 const MAX_NAMED_CHOICES = 3;
 const SEPARATOR = ' · ';
+
+function getSurchargeMinor({ node, option }: BranchOption): number {
+  return option.costMinor - Math.min(...node.options.map(({ costMinor }) => costMinor));
+}
 
 export function isDescribedByDifferences({ choices }: Combination): boolean {
   return choices.length > MAX_NAMED_CHOICES;
@@ -16,7 +23,8 @@ export function describeCombination(combination: Combination): string {
     return choices.map(({ option }) => getOptionName(option)).join(SEPARATOR);
   if (isCurrent) return i18n.t('budget:combinations.currentChoices');
 
-  const parts = differences
+  // The listed combinations share most of their cheapest options, so the dearer ones tell them apart.
+  const parts = orderBy(differences, [getSurchargeMinor], ['desc'])
     .slice(0, MAX_NAMED_CHOICES)
     .map(({ node, option }) =>
       i18n.t('budget:combinations.difference', { branch: node.branch.label, option: getOptionName(option) }),
