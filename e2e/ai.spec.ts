@@ -4,14 +4,8 @@ import type { TripSnapshot } from '@/api/types';
 
 import { buildItem } from '../test/factories';
 import type { Account } from './support/account';
-import {
-  fillDraftForm,
-  openAlternativesSheet,
-  seedAiTrip,
-  suggestAlternative,
-  tapButton,
-} from './support/ai';
-import { openApp, openTrip } from './support/app';
+import { fillDraftForm, openAlternativesSheet, seedAiTrip, suggestAlternative } from './support/ai';
+import { openApp, openTrip, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 
 async function acceptAlternative(page: Page) {

@@ -10,9 +10,8 @@ import {
   seedAiTrip,
   startDraft,
   suggestAlternative,
-  tapButton,
 } from '../support/ai';
-import { openApp, openSampleTrip, openTrip, setDeviceOffline } from '../support/app';
+import { openApp, openSampleTrip, openTrip, setDeviceOffline, tapButton } from '../support/app';
 import { defineScene } from './defineScene';
 
 const kyotoInput = buildDraftInput({

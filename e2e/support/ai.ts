@@ -4,6 +4,7 @@ import type { DraftJob, DraftRequest } from '@/api/ai';
 import type { TripSnapshot } from '@/api/types';
 
 import type { Account } from './account';
+import { tapButton } from './app';
 
 /** Starts a three-day Kyoto draft, titled "3 days in Kyoto". Day 1 has one branch and Day 2 has two. */
 export async function startDraft(account: Account, overrides: Partial<DraftRequest> = {}) {
@@ -25,10 +26,6 @@ export async function startDraft(account: Account, overrides: Partial<DraftReque
 export async function seedAiTrip(account: Account) {
   const { id } = await startDraft(account);
   return (await account.api.post<TripSnapshot>(`/ai/jobs/${id}/accept`, {})).data;
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 /** Opens the draft form from Trips and enters three days in Kyoto. */

@@ -5,7 +5,7 @@ import {
   type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import {
   acceptAiJob,
@@ -66,11 +66,14 @@ export function useAiJob(jobId: string, request?: AiRequest): AiJobState {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const { flushEdits } = useTripSync();
+  const [isPolling, setIsPolling] = useState(true);
+  // A ref, because it is read after the screen has unmounted.
   const isDiscardedRef = useRef(false);
   const queryKey = ['aiJob', jobId];
 
   async function discardJob(): Promise<void> {
     isDiscardedRef.current = true;
+    setIsPolling(false);
     try {
       await deleteAiJob(api, jobId);
     } catch (error) {
@@ -91,16 +94,17 @@ export function useAiJob(jobId: string, request?: AiRequest): AiJobState {
       queryClient.setQueryData(queryKey, startedJob);
       await queryClient.invalidateQueries({ queryKey: DRAFT_JOBS_KEY });
     },
+    // The job may exist although the response was lost, as when the phone was locked meanwhile.
+    onError: () => queryClient.invalidateQueries({ queryKey }),
   });
   const startJob = useEffectEvent(() => request && start.mutate(request));
   useEffect(() => startJob(), [jobId]);
 
-  // Polling also finds a job whose start response was lost, as when the phone was locked meanwhile.
   const isStarting = request !== undefined && (start.isIdle || start.isPending);
   const { data: job, error: fetchError } = useQuery({
     queryKey,
     queryFn: ({ signal }) => fetchAiJob(api, jobId, signal),
-    enabled: isOnline,
+    enabled: isOnline && isPolling,
     gcTime: 0,
     refetchInterval: ({ state }) =>
       (state.data ? isJobRunning(state.data) : isStarting) ? JOB_POLL_INTERVAL_MS : false,

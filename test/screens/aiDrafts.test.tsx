@@ -261,7 +261,9 @@ describe('the preview', () => {
 
   it('replaces the card with a trip of the edited title', async () => {
     await openJob(buildDraftJob());
+    await pressButton('Edit title');
     await typeText('Title', 'Custard tart tour');
+    await pressButton('Done');
 
     await pressButton('Accept');
     await pressButton('Back');

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { AiJobSummary } from '@/api/types';
 
 type Progress = AiJobSummary['progress'];
@@ -16,6 +18,15 @@ const stepNamesByMode: Record<AiJobSummary['mode'], StepName[]> = {
   alternative: ['request', 'alternatives'],
 };
 
+/** The relative duration of each step. */
+const weightByStep: Record<StepName, number> = {
+  request: 1,
+  search: 2,
+  outline: 2,
+  days: 6,
+  alternatives: 3,
+};
+
 export function isJobRunning({ status }: Pick<AiJobSummary, 'status'>): boolean {
   return status === 'queued' || status === 'running';
 }
@@ -32,11 +43,14 @@ export function listJobSteps(mode: AiJobSummary['mode'], progress: Progress): Jo
   });
 }
 
-/** Returns a number from 0 to 1, in which every step has the same weight. */
+/** Returns a number from 0 to 1. */
 export function getProgressRatio(mode: AiJobSummary['mode'], progress: Progress): number {
-  if (!progress) return 0;
-  const stepNames = stepNamesByMode[mode];
-  return (
-    (stepNames.indexOf(progress.step) + progress.completedCount / progress.totalCount) / stepNames.length
-  );
+  const steps = listJobSteps(mode, progress);
+  const ratioByState = {
+    done: 1,
+    active: progress ? progress.completedCount / progress.totalCount : 0,
+    pending: 0,
+  };
+  const completedWeight = sumBy(steps, ({ name, state }) => weightByStep[name] * ratioByState[state]);
+  return completedWeight / sumBy(steps, ({ name }) => weightByStep[name]);
 }

@@ -65,11 +65,14 @@ export function AlternativePreview({ job, result, timeline }: AlternativePreview
                 {proposal.label}
               </Text>
             )}
-            <NewOptionCard proposal={proposal} trip={trip} />
+            <NewOptionCard proposal={proposal} trip={trip} isSample={result.isSample} />
             {proposal.currentItems.length > 0 && <CurrentPlanCard proposal={proposal} trip={trip} />}
           </Fragment>
         ))}
         {result.isSample && <SampleBanner />}
+        <Text variant="footnote" color="textMuted" align="center">
+          {t('alternatives.estimateNote')}
+        </Text>
       </ScrollContent>
       {hasErrorCode(accept.error, 'ai_target_changed') ? (
         <Footer>
@@ -77,7 +80,7 @@ export function AlternativePreview({ job, result, timeline }: AlternativePreview
           <Button label={t('alternatives.backToPlan')} onPress={navigation.goBack} />
         </Footer>
       ) : (
-        <Footer note={t('alternatives.estimateNote')}>
+        <Footer>
           <AcceptButtons
             isAccepting={accept.isPending}
             error={accept.error}

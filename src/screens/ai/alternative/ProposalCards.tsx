@@ -21,7 +21,11 @@ interface ProposalCardProps {
   trip: TripFormat;
 }
 
-export function NewOptionCard({ proposal, trip }: ProposalCardProps): ReactElement {
+export function NewOptionCard({
+  proposal,
+  trip,
+  isSample,
+}: ProposalCardProps & { isSample: boolean }): ReactElement {
   const { t } = useTranslation('ai');
   const styles = useStyles();
   const { formatAmount } = useMoneyFormatter(trip.currency);
@@ -35,7 +39,11 @@ export function NewOptionCard({ proposal, trip }: ProposalCardProps): ReactEleme
         <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
           {option.name}
         </Text>
-        <Badge tone="primary" icon="creation" label={t('alternatives.new')} />
+        <Badge
+          tone="primary"
+          icon="creation"
+          label={t(isSample ? 'alternatives.sample' : 'alternatives.new')}
+        />
       </View>
       {items.map((item) => (
         <View key={item.id} accessible>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { DraftInput } from '@/api/ai';
 import { Badge } from '@/components/core/Badge';
+import { IconButton } from '@/components/core/IconButton';
 import { TripCoverScene } from '@/components/covers/TripCoverScene';
 import { formatDateRangeFrom } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
@@ -17,9 +18,10 @@ interface DraftCoverProps {
   jobId: string;
   input: DraftInput;
   title: string;
+  onEditTitle?: () => void;
 }
 
-export function DraftCover({ jobId, input, title }: DraftCoverProps): ReactElement {
+export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps): ReactElement {
   const { t } = useTranslation('ai');
   const styles = useStyles();
   const today = useToday();
@@ -27,13 +29,23 @@ export function DraftCover({ jobId, input, title }: DraftCoverProps): ReactEleme
   return (
     <View style={styles.cover}>
       <TripCoverScene trip={{ ...input, id: jobId }} />
-      <View style={styles.badges}>
-        <Badge
-          tone="onImage"
-          icon="account-multiple"
-          label={t('draft.partySize', { count: input.partySize })}
-        />
-        <Badge tone="onImage" icon="walk" label={t('draft.pace', { pace: t(`paces.${input.pace}`) })} />
+      <View style={styles.topRow}>
+        <View style={styles.badges}>
+          <Badge
+            tone="onImage"
+            icon="account-multiple"
+            label={t('draft.partySize', { count: input.partySize })}
+          />
+          <Badge tone="onImage" icon="walk" label={t('draft.pace', { pace: t(`paces.${input.pace}`) })} />
+        </View>
+        {onEditTitle && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('draft.editTitle')}
+            variant="onImage"
+            onPress={onEditTitle}
+          />
+        )}
       </View>
       <TripCoverCaption
         title={title}
@@ -46,5 +58,6 @@ export function DraftCover({ jobId, input, title }: DraftCoverProps): ReactEleme
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   cover: { minHeight: DRAFT_COVER_HEIGHT, borderRadius: radii.cover, overflow: 'hidden' },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
+  topRow: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.sm },
+  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, padding: spacing.xs },
 }));

@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DraftJob } from '@/api/ai';
 import type { DraftResult, TripSnapshot } from '@/api/types';
 import { Text } from '@/components/core/Text';
-import { TextField } from '@/components/core/TextField';
 import { Banner } from '@/components/feedback/Banner';
-import { useForm } from '@/components/fields/useForm';
-import { IsText } from '@/components/fields/validators';
 import { Footer } from '@/components/layout/Footer';
-import { limits } from '@/domain/limits';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { i18n } from '@/i18n/i18n';
 import { ReadOnlyTimeline } from '@/screens/timeline/ReadOnlyTimeline';
 import { useAcceptAiJob } from '@/state/aiJobs';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -26,11 +21,7 @@ import { buildDraftSnapshot } from './buildDraftSnapshot';
 import { DraftCover } from './DraftCover';
 import { DraftDayTheme } from './DraftDayTheme';
 import { DraftSources } from './DraftSources';
-
-class TitleForm {
-  @IsText(limits.tripTitleLength, () => i18n.t('trips:editor.titleRequired'))
-  title = '';
-}
+import { DraftTitleSheet } from './DraftTitleSheet';
 
 interface DraftPreviewProps {
   job: DraftJob;
@@ -45,11 +36,8 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
   const { currency } = job.input;
   const { formatAmount, formatRange } = useMoneyFormatter(currency);
   const accept = useAcceptAiJob(job);
-  const form = useForm({
-    formClass: TitleForm,
-    initialValues: { title: result.title },
-    onSubmit: ({ title }) => accept.mutate(title, { onSuccess: openTrip }),
-  });
+  const [title, setTitle] = useState(result.title);
+  const [isEditingTitle, setIsEditingTitle] = useState(false);
 
   const snapshot = useMemo(() => buildDraftSnapshot(job, result), [job, result]);
   const { totalRange } = useMemo(() => buildTimeline(snapshot), [snapshot]);
@@ -63,23 +51,18 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
     });
   }
 
-  const renderDayTheme = useCallback(
-    (date: string) => {
-      const day = result.days.find((candidate) => candidate.date === date);
-      return day && <DraftDayTheme day={day} currency={currency} />;
-    },
-    [result, currency],
-  );
+  function renderDayTheme(date: string): ReactNode {
+    const day = result.days.find((candidate) => candidate.date === date);
+    return day && <DraftDayTheme day={day} currency={currency} />;
+  }
 
   const header = (
     <View style={styles.header}>
-      <DraftCover jobId={job.id} input={job.input} title={form.values.title.trim() || result.title} />
-      <TextField
-        label={t('trips:editor.title')}
-        icon="pencil-outline"
-        isLabelHidden
-        enterKeyHint="done"
-        {...form.bindText('title')}
+      <DraftCover
+        jobId={job.id}
+        input={job.input}
+        title={title}
+        onEditTitle={() => setIsEditingTitle(true)}
       />
       {result.isSample && <SampleBanner />}
       {job.mode === 'quality' && !hasSources && (
@@ -106,7 +89,7 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
         footer={hasSources ? <DraftSources items={result.items} /> : undefined}
         renderDayAccessory={renderDayTheme}
       />
-      <Footer note={form.getError('title')}>
+      <Footer>
         <View accessible style={styles.total}>
           <Text weight="medium" color="textMuted">
             {t('draft.total')}
@@ -118,15 +101,18 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
         <AcceptButtons
           isAccepting={accept.isPending}
           error={accept.error}
-          onAccept={form.submitForm}
+          onAccept={() => accept.mutate(title, { onSuccess: openTrip })}
           onDiscard={onDiscard}
         />
       </Footer>
+      {isEditingTitle && (
+        <DraftTitleSheet title={title} onChange={setTitle} onClose={() => setIsEditingTitle(false)} />
+      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 }));
