@@ -37,7 +37,7 @@ const dependencies: AppDependencies = {
   mailer: consoleMailer,
   placeSearch: createDatabasePlaceSearch(database),
   ...createDevAi(config),
-  photoStorage: createPhotoStorage(config.photoStorage),
+  photoStorage: await createPhotoStorage(config.photoStorage),
   push: createFakeAiPush(({ title, body }) => console.log(`Push notification: ${title}: ${body}`)),
 };
 await seedDatabase(dependencies);

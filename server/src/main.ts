@@ -23,7 +23,7 @@ const dependencies: AppDependencies = {
   placeSearch: createDatabasePlaceSearch(database),
   itineraryModel: config.ai ? createChatCompletionsModel(config.ai) : null,
   webSearch: config.searchBaseUrl ? createSearxngSearch(config.searchBaseUrl) : null,
-  photoStorage: createPhotoStorage(config.photoStorage),
+  photoStorage: await createPhotoStorage(config.photoStorage),
   push: config.pushGatewayUrl ? createGorushPush(config.pushGatewayUrl) : null,
 };
 const worker = await startWorker(dependencies);

@@ -6,14 +6,14 @@ import { startSeaweedFs } from './seaweedFs.js';
 
 const { config, weedProcess } = await startSeaweedFs();
 
-describePhotoStorageContract(createPhotoStorage({ type: 's3', ...config }));
+describePhotoStorageContract(await createPhotoStorage({ type: 's3', ...config }));
 
 describe('S3 failures', () => {
   it.each([
     [{ secretAccessKey: 'wrong' }, 'SignatureDoesNotMatch'],
     [{ bucket: 'missing' }, 'NoSuchBucket'],
   ])('does not mistake %o for a missing photo', async (settings, expectedCode) => {
-    const storage = createPhotoStorage({ type: 's3', ...config, ...settings });
+    const storage = await createPhotoStorage({ type: 's3', ...config, ...settings });
 
     await expect(storage.readFile('photo.jpg')).rejects.toMatchObject({ code: expectedCode });
   });
