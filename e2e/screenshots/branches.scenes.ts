@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { buildTrip } from '../../test/factories';
 import { buildPlanSnapshot, buildPricedOption, buildTimes, type OptionSpec } from '../../test/planFactories';
 import { seedTrip, type Account } from '../support/account';
-import { openSampleTrip, openTrip, setDeviceOffline } from '../support/app';
+import { openSampleTrip, openTrip, setDeviceOffline, tapButtons } from '../support/app';
 import { expect } from '../support/fixtures';
 import { defineScene } from './defineScene';
 
@@ -29,10 +29,6 @@ const TWELVE_OPTIONS: OptionSpec[] = [
   { name: 'B', tag: 'backup' },
   ...range(3, 13).map((number) => buildPricedOption(`Warung ${number}`, number * 15_000_000)),
 ];
-
-async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).first().tap();
-}
 
 async function openTripWithOptions(page: Page, account: Account, options: OptionSpec[]) {
   const nodes = [

@@ -36,6 +36,10 @@ export function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).tap();
 }
 
+export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await tapButton(page, name);
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).tap();
 }

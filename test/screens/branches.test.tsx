@@ -277,7 +277,7 @@ describe('Branch editor', () => {
 
     await pressButton('Edit Gallery');
     await typeText('Name', 'Indoors');
-    await pressByRole('radio', 'Backup');
+    await pressByRole('checkbox', 'Backup');
     await typeText('Notes', 'Closed on Mondays');
     await pressButton('Save');
 
@@ -329,14 +329,14 @@ describe('Branch editor', () => {
   it('moves the branch to another day', async () => {
     const { getStoredPlan } = await openEditor();
 
-    await pressButton(/^Day, Day 1/);
+    await pressButton(/^Change day/);
     await pressByRole('radio', /Day 3/);
 
     await waitFor(() => expect(listDayTitles(getStoredPlan(), '2027-04-07')).toEqual(['Morning']));
   });
 
   it.each([
-    ['Keep Gallery', ['Gallery']],
+    ['Keep “Gallery”', ['Gallery']],
     ['Delete with all its plans', []],
   ])('deletes the branch with "%s"', async (actionName, expectedTitles) => {
     const { getStoredPlan } = await openEditor();
@@ -344,6 +344,14 @@ describe('Branch editor', () => {
     await pressButtons('Delete branch', actionName);
 
     await waitFor(() => expect(listDayTitles(getStoredPlan())).toEqual(expectedTitles));
+  });
+
+  it('returns past Compare to the timeline after deleting the branch', async () => {
+    await renderPlan([MORNING]);
+
+    await pressButtons('Compare Morning', 'Edit branch', 'Delete branch', 'Keep “Gallery”');
+
+    expect(await screen.findByRole('button', { name: 'Trip menu' })).toBeOnTheScreen();
   });
 
   it('says so when another member has deleted the branch', async () => {

@@ -22,6 +22,12 @@ describe('compareOptions', () => {
     expect(compareSpecs(options).map(({ differenceMinor }) => differenceMinor)).toEqual([-15, null, 15]);
   });
 
+  it('measures the difference from the cheapest option in an undecided branch', () => {
+    const options = [buildPricedOption('Sushi', 45), buildPricedOption('Ramen', 30)];
+
+    expect(compareSpecs(options).map(({ differenceMinor }) => differenceMinor)).toEqual([15, null]);
+  });
+
   it('counts a missing amount as 0 and reports it', () => {
     const items = [{ costMinor: 30 }, { costMinor: null }, { costMinor: 0 }];
 

@@ -23,6 +23,8 @@ export interface OptionSummary extends TimelineOption {
 
 /** An option's summary, and its effect on the rest of the trip. */
 export interface OptionComparison extends OptionSummary {
+  /** In an undecided branch, this is measured from the cheapest option. */
+  differenceMinor: number | null;
   /** The straight-line distance along the option's items. Null unless two or more have coordinates. */
   distanceMeters: number | null;
   /** The day's cost with this option chosen. */
@@ -58,8 +60,12 @@ export function compareOptions(timeline: Timeline, node: BranchNode): OptionComp
   const currentDayRange = findDay(timeline, node.branch.day)?.costRange ?? node.costRange;
   const otherNodes = timeline.days.flatMap((day) => day.nodes).filter(({ id }) => id !== node.id);
   const otherItems = otherNodes.flatMap(listCountedItems);
-  return summarizeOptions(node).map((summary) => ({
+  const summaries = summarizeOptions(node);
+  const baseline =
+    summaries.find(({ isChosen }) => isChosen) ?? summaries.find(({ isCheapest }) => isCheapest);
+  return summaries.map((summary) => ({
     ...summary,
+    differenceMinor: baseline && summary !== baseline ? summary.costMinor - baseline.costMinor : null,
     distanceMeters: getRouteDistanceMeters(summary.items),
     dayCostRange: replaceSummand(currentDayRange, node.costRange, summary.costMinor),
     clashingItems: listClashingItems(summary.items, otherItems),

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemKind } from '@/api/types';
-import { Button } from '@/components/core/Button';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { TextField } from '@/components/core/TextField';
@@ -19,11 +18,12 @@ import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { kindStyles } from '@/theme/icons';
 
-import { DecisionForm, getDefaultLabel, toNewDecision } from './addDecision/DecisionForm';
+import { DecisionForm, getDayValues, getDefaultLabel, toNewDecision } from './addDecision/DecisionForm';
 import { DecisionOptionFields } from './addDecision/DecisionOptionFields';
 import { DecisionTimeField } from './addDecision/DecisionTimeField';
 import { DayChip } from './DayChip';
 import { createBlankOption } from './PricedOptionForm';
+import { SubmitButton } from './SubmitButton';
 
 const INITIAL_OPTION_COUNT = 3;
 const KINDS: ItemKind[] = ['meal', 'sight', 'stay', 'transport', 'other'];
@@ -49,7 +49,7 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
     formClass: DecisionForm,
     initialValues: {
       ...new DecisionForm(),
-      day,
+      ...getDayValues(timeline, day),
       options: range(INITIAL_OPTION_COUNT).map(() => createBlankOption(money)),
     },
     onSubmit(values) {
@@ -59,6 +59,10 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
       onAdded?.({ date: values.day, nodeId: branchId });
     },
   });
+
+  function selectDay(date: string): void {
+    void form.setValues({ ...form.values, ...getDayValues(timeline, date) });
+  }
 
   async function requestClose(): Promise<void> {
     const { label, options } = form.values;
@@ -70,8 +74,8 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
     <Sheet
       isVisible
       title={t('addDecision.title')}
-      headerAccessory={<DayChip trip={trip} {...form.bindValue('day')} />}
-      footer={<Button label={t('addDecision.submit')} icon="source-branch" onPress={form.submitForm} />}
+      headerAccessory={<DayChip trip={trip} value={form.values.day} onChange={selectDay} />}
+      footer={<SubmitButton form={form} label={t('addDecision.submit')} icon="source-branch" />}
       onClose={requestClose}
     >
       <ChipRow isScrollable role="radiogroup" aria-label={t('addDecision.kind')} style={styles.kinds}>

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/core/Button';
-import { FieldButton } from '@/components/core/FieldButton';
+import { Chip } from '@/components/core/Chip';
 import { IconButton } from '@/components/core/IconButton';
 import { TextField } from '@/components/core/TextField';
 import { formatTripDay } from '@/components/fields/formatTripDay';
@@ -22,6 +22,7 @@ import { renameBranch } from '@/domain/branches/editBranches';
 import { limits } from '@/domain/limits';
 import { i18n } from '@/i18n/i18n';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { MoveToDaySheet } from '@/screens/timeline/sheets/MoveToDaySheet';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -61,37 +62,43 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
   const [openedBranch] = useState(node.branch);
   const [sheet, setSheet] = useState<'day' | 'delete' | null>(null);
+  const dayLabel = formatTripDay(node.branch.day, trip);
 
   const form = useForm({
     formClass: BranchForm,
     initialValues: { label: openedBranch.label },
     onSubmit({ label }) {
       applyEdit(renameBranch(openedBranch, label), t('toasts.renamed'));
-      closeEditor();
+      disableGuard();
+      navigation.goBack();
     },
   });
   const disableGuard = useUnsavedChangesGuard(form.dirty);
 
-  function closeEditor(): void {
+  function closeBranchScreens(): void {
+    const isOpenedFromCompare = navigation.getState()?.routes.at(-2)?.name === 'Compare';
     disableGuard();
-    navigation.goBack();
+    navigation.dispatch(StackActions.pop(isOpenedFromCompare ? 2 : 1));
   }
 
   return (
     <FormScreen
       scrollViewRef={scrollViewRef}
       header={
-        <ScreenHeader
-          title={t('editor.title')}
-          actions={
-            <IconButton
-              icon="trash-can-outline"
-              color="danger"
-              label={t('editor.delete')}
-              onPress={() => setSheet('delete')}
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={t('editor.title')}
+            actions={
+              <IconButton
+                icon="trash-can-outline"
+                color="danger"
+                label={t('editor.delete')}
+                onPress={() => setSheet('delete')}
+              />
+            }
+          />
+          <SyncBanner />
+        </>
       }
       footer={
         <Footer note={form.errorSummary ?? getOptionLimitNote(node)}>
@@ -108,13 +115,19 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         returnKeyType="done"
         {...form.bindText('label')}
       />
-      <FieldButton
-        label={t('day')}
-        icon="calendar"
-        value={formatTripDay(node.branch.day, trip)}
-        onPress={() => setSheet('day')}
-      />
-      <Section title={t('timeline:branch.options', { count: node.options.length })}>
+      <Section
+        title={t('timeline:branch.options', { count: node.options.length })}
+        trailing={
+          <Chip
+            label={dayLabel}
+            aria-label={t('changeDay', { day: dayLabel })}
+            icon="calendar"
+            trailingIcon="chevron-down"
+            onPress={() => setSheet('day')}
+            style={styles.dayChip}
+          />
+        }
+      >
         <View style={styles.options} onLayout={handleLayout}>
           {node.options.map((option) => (
             <OptionEditorCard key={option.id} timeline={timeline} node={node} option={option} />
@@ -126,7 +139,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         <DeleteBranchSheet
           timeline={timeline}
           node={node}
-          onDelete={closeEditor}
+          onDelete={closeBranchScreens}
           onClose={() => setSheet(null)}
         />
       )}
@@ -134,4 +147,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ options: { gap: spacing.md } }));
+const useStyles = createThemedStyles(({ spacing }) => ({
+  dayChip: { maxWidth: '75%' },
+  options: { gap: spacing.md },
+}));

@@ -91,18 +91,16 @@ function Comparison({ timeline, node, onEdit }: BranchProps & { onEdit: () => vo
           ))}
         </ChipRow>
       )}
-      <ScrollView>
-        <ScrollView
-          ref={scrollViewRef}
-          horizontal
-          snapToInterval={columnStride}
-          decelerationRate="fast"
-          showsHorizontalScrollIndicator={false}
-        >
-          <View style={styles.table} onLayout={handleLayout}>
-            <ComparisonTable timeline={timeline} node={node} options={options} columnWidth={columnWidth} />
-          </View>
-        </ScrollView>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        snapToInterval={columnStride}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+      >
+        <View style={styles.table} onLayout={handleLayout}>
+          <ComparisonTable timeline={timeline} node={node} options={options} columnWidth={columnWidth} />
+        </View>
       </ScrollView>
       <Footer note={getOptionLimitNote(node)}>
         <Columns>
@@ -124,5 +122,5 @@ function Comparison({ timeline, node, onEdit }: BranchProps & { onEdit: () => vo
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   shortcut: { maxWidth: 160 },
-  table: { padding: spacing.gutter, paddingTop: spacing.sm },
+  table: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

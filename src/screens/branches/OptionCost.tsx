@@ -3,8 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
+import { isFullyPriced } from '@/domain/branches/optionRanking';
+import type { MoneyFormatter } from '@/domain/money/formatMoney';
 import type { TimelineOption } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { i18n } from '@/i18n/i18n';
+
+/** Returns the amount, "Free" or "Empty". */
+export function formatOptionCost(option: TimelineOption, money: MoneyFormatter): string {
+  if (option.items.length === 0) return i18n.t('timeline:option.empty');
+  const isFree = option.costMinor === 0 && isFullyPriced(option);
+  return isFree ? i18n.t('timeline:item.free') : money.formatAmount(option.costMinor);
+}
 
 interface OptionCostProps {
   option: TimelineOption;
@@ -14,17 +24,21 @@ interface OptionCostProps {
 
 /** An option's cost, with a note if that cost is incomplete. */
 export function OptionCost({ option, currency, align = 'right' }: OptionCostProps): ReactElement {
-  const { t } = useTranslation('branches');
-  const { formatAmount } = useMoneyFormatter(currency);
-  const isEmpty = option.items.length === 0;
+  const { t } = useTranslation('timeline');
+  const money = useMoneyFormatter(currency);
   return (
     <View>
-      <Text weight="semibold" color={isEmpty ? 'textMuted' : 'text'} align={align} isTabular>
-        {isEmpty ? t('emptyOption') : formatAmount(option.costMinor)}
+      <Text
+        weight="semibold"
+        color={option.items.length === 0 ? 'textMuted' : 'text'}
+        align={align}
+        isTabular
+      >
+        {formatOptionCost(option, money)}
       </Text>
       {option.missingCount > 0 && (
         <Text variant="caption" color="warning" align={align}>
-          {t('missingAmounts', { count: option.missingCount })}
+          {t('option.missing', { count: option.missingCount })}
         </Text>
       )}
     </View>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OptionTag } from '@/api/types';
-import { Button } from '@/components/core/Button';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { Field } from '@/components/core/Field';
@@ -18,8 +17,9 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { tagStyles } from '@/theme/icons';
 
 import { createBlankOption, PricedOptionForm } from './PricedOptionForm';
+import { SubmitButton } from './SubmitButton';
 
-const TAG_CHOICES: (OptionTag | null)[] = [null, 'main', 'backup', 'rain', 'slower', 'cheaper', 'quiet'];
+const TAGS: OptionTag[] = ['main', 'backup', 'rain', 'slower', 'cheaper', 'quiet'];
 
 class OptionForm extends PricedOptionForm {
   tag: OptionTag | null = null;
@@ -68,7 +68,7 @@ export function OptionFormSheet({
     <Sheet
       isVisible
       title={t(details ? 'optionSheet.editTitle' : 'addOption')}
-      footer={<Button label={t(details ? 'common:save' : 'common:add')} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t(details ? 'common:save' : 'common:add')} />}
       onClose={requestClose}
     >
       <TextField
@@ -85,15 +85,15 @@ export function OptionFormSheet({
         />
       )}
       <Field label={t('optionSheet.tag')} hint={t('optionSheet.tagHint')}>
-        <ChipRow role="radiogroup" aria-label={t('optionSheet.tag')}>
-          {TAG_CHOICES.map((tag) => (
+        <ChipRow role="group" aria-label={t('optionSheet.tag')}>
+          {TAGS.map((tag) => (
             <Chip
-              key={tag ?? 'none'}
-              role="radio"
-              label={t(tag ? `tags.${tag}` : 'optionSheet.noTag')}
-              icon={tag ? tagStyles[tag].icon : undefined}
+              key={tag}
+              role="checkbox"
+              label={t(`tags.${tag}`)}
+              icon={tagStyles[tag].icon}
               isSelected={tag === form.values.tag}
-              onPress={() => void form.setFieldValue('tag', tag)}
+              onPress={() => void form.setFieldValue('tag', tag === form.values.tag ? null : tag)}
             />
           ))}
         </ChipRow>

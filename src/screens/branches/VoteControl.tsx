@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AvatarStack } from '@/components/core/AvatarStack';
 import { playSelectionHaptic } from '@/components/core/haptics';
@@ -14,11 +14,10 @@ import { getOptionName } from './optionNames';
 
 interface VoteControlProps extends BranchOption {
   tripId: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The option's voters, and a heart that casts or withdraws the current user's vote. */
-export function VoteControl({ tripId, node, option, style }: VoteControlProps): ReactElement {
+export function VoteControl({ tripId, node, option }: VoteControlProps): ReactElement {
   const { t } = useTranslation('branches');
   const user = useCurrentUser();
   const editTrip = useEditTrip(tripId);
@@ -30,7 +29,7 @@ export function VoteControl({ tripId, node, option, style }: VoteControlProps): 
   }
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <AvatarStack members={option.voters} />
       <IconButton
         role="checkbox"

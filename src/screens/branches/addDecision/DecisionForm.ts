@@ -2,6 +2,9 @@ import type { ItemKind } from '@/api/types';
 import { IsListOf, IsText, readAmountMinor, Satisfies } from '@/components/fields/validators';
 import type { NewDecision } from '@/domain/branches/createBranches';
 import { limits } from '@/domain/limits';
+import { isExistingLocalTime } from '@/domain/time/localTimes';
+import { getDefaultTimeZone } from '@/domain/timeline/editItems';
+import type { Timeline } from '@/domain/timeline/types';
 import { i18n } from '@/i18n/i18n';
 
 import { PricedOptionForm } from '../PricedOptionForm';
@@ -15,8 +18,15 @@ function listFilledOptions(options: PricedOptionForm[]): PricedOptionForm[] {
 
 export class DecisionForm {
   day = '';
-  startTime: string | null = null;
+  timeZone = '';
   kind: ItemKind = 'meal';
+
+  @Satisfies((time: string | null, { day, timeZone }: DecisionForm) =>
+    time === null || isExistingLocalTime({ date: day, time }, timeZone)
+      ? undefined
+      : i18n.t('branches:addDecision.skippedTime'),
+  )
+  startTime: string | null = null;
 
   @IsText(limits.titleLength)
   label = '';
@@ -28,6 +38,10 @@ export class DecisionForm {
       : undefined,
   )
   options: PricedOptionForm[] = [];
+}
+
+export function getDayValues(timeline: Timeline, day: string): Pick<DecisionForm, 'day' | 'timeZone'> {
+  return { day, timeZone: getDefaultTimeZone(timeline, { day, optionId: null }) };
 }
 
 export function getDefaultLabel(kind: ItemKind): string {

@@ -16,10 +16,11 @@ const PRESETS = [
 /** Times are local clock times as `HH:mm`. */
 interface DecisionTimeFieldProps {
   value: string | null;
+  error?: string;
   onChange: (time: string | null) => void;
 }
 
-export function DecisionTimeField({ value, onChange }: DecisionTimeFieldProps): ReactElement {
+export function DecisionTimeField({ value, error, onChange }: DecisionTimeFieldProps): ReactElement {
   const { t } = useTranslation('branches');
   const { formatClockTime } = useTimeFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,6 +31,7 @@ export function DecisionTimeField({ value, onChange }: DecisionTimeFieldProps): 
         value={value && formatClockTime(value)}
         placeholder={t('addDecision.anyTime')}
         trailing={null}
+        error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

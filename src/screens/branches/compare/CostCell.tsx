@@ -5,30 +5,42 @@ import { View } from 'react-native';
 import { Text } from '@/components/core/Text';
 import type { OptionSummary } from '@/domain/branches/optionSummary';
 import { toCostRange } from '@/domain/budget/costRange';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import type { MoneyFormatter } from '@/domain/money/formatMoney';
+import { typography, type TextVariant } from '@/theme/typography';
 
 import { describeDifference } from '../describeDifference';
+import { formatOptionCost } from '../OptionCost';
 
-/** A longer amount does not fit a column in the title size. */
-const MAX_TITLE_LENGTH = 8;
+const AMOUNT_VARIANTS: TextVariant[] = ['title', 'heading', 'callout'];
+/** The mean width of an amount's characters in Inter Bold, as a share of the font size. */
+const CHARACTER_WIDTH_EM = 0.6;
 
-export function CostCell({ option, currency }: { option: OptionSummary; currency: string }): ReactElement {
-  const { t } = useTranslation('branches');
-  const money = useMoneyFormatter(currency);
-  const { isEmpty, isChosen, differenceMinor, missingCount } = option;
-  const amount = isEmpty ? t('emptyOption') : money.formatAmount(option.costMinor);
+/** Returns the largest text variant in which the cost of each of `options` fits `width`. */
+export function getAmountVariant(
+  options: OptionSummary[],
+  money: MoneyFormatter,
+  width: number,
+): TextVariant {
+  const maxLength = Math.max(...options.map((option) => formatOptionCost(option, money).length));
+  const maxFontSize = width / (maxLength * CHARACTER_WIDTH_EM);
+  return AMOUNT_VARIANTS.find((variant) => typography[variant].fontSize <= maxFontSize) ?? 'caption';
+}
 
+interface CostCellProps {
+  option: OptionSummary;
+  money: MoneyFormatter;
+  amountVariant: TextVariant;
+}
+
+export function CostCell({ option, money, amountVariant }: CostCellProps): ReactElement {
+  const { t } = useTranslation(['branches', 'timeline']);
+  const { isEmpty, differenceMinor, missingCount } = option;
   return (
     <View accessible>
-      <Text
-        variant={amount.length > MAX_TITLE_LENGTH ? 'body' : 'title'}
-        weight="bold"
-        color={isEmpty ? 'textMuted' : 'text'}
-        isTabular
-      >
-        {amount}
+      <Text variant={amountVariant} weight="bold" color={isEmpty ? 'textMuted' : 'text'} isTabular>
+        {formatOptionCost(option, money)}
       </Text>
-      {isChosen && (
+      {option.isChosen && (
         <Text variant="label" color="primary">
           {t('compare.currentChoice')}
         </Text>
@@ -42,9 +54,14 @@ export function CostCell({ option, currency }: { option: OptionSummary; currency
           {describeDifference(toCostRange(differenceMinor), money)}
         </Text>
       )}
+      {option.isCheapest && (
+        <Text variant="label" color="success">
+          {t('timeline:option.cheapest')}
+        </Text>
+      )}
       {missingCount > 0 && (
         <Text variant="footnote" color="warning">
-          {t('missingAmounts', { count: missingCount })}
+          {t('timeline:option.missing', { count: missingCount })}
         </Text>
       )}
     </View>

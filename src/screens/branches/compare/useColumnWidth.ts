@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing } from '@/theme/metrics';
 
 export const COLUMN_GAP = spacing.sm;
+export const CELL_PADDING = spacing.md;
 
 const MIN_COLUMN_WIDTH = 136;
 /** How much of a third column shows beyond the gutter, as the hint to swipe. */

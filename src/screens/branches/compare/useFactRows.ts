@@ -7,8 +7,9 @@ import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { useServices } from '@/services/ServicesContext';
 import type { ColorName } from '@/theme/colors';
 
-interface FactRow {
+export interface FactRow {
   label: string;
+  isProse?: boolean;
   /** Returns null if the option has no value in this row. */
   getText: (option: OptionComparison) => string | null;
   getColor?: (option: OptionComparison) => ColorName;
@@ -40,6 +41,7 @@ export function useFactRows(options: OptionComparison[], currency: string): Fact
       getText: ({ clashingItems }) => clashingItems.map(({ title }) => title).join(', ') || null,
       getColor: ({ clashingItems }) => (clashingItems.length > 0 ? 'warning' : 'text'),
     },
+    { label: t('compare.notes'), isProse: true, getText: ({ option }) => option.notes || null },
   ];
   return rows.filter(({ getText }) => options.some((option) => getText(option) !== null));
 }

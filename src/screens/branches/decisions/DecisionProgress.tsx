@@ -23,7 +23,7 @@ export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactEle
         {undecidedCount > 0 ? t('decisions.open', { count: undecidedCount }) : t('decisions.allDecided')}
       </Text>
       <Text variant="footnote" color="onImage" isTabular>
-        {t('tripTotal', { total: formatRange(totalRange) })}
+        {t('decisions.tripTotal', { total: formatRange(totalRange) })}
       </Text>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${(decidedCount / totalCount) * 100}%` }]} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
+import { isFullyPriced } from '@/domain/branches/optionRanking';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -20,7 +21,9 @@ export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps):
   const { t } = useTranslation('branches');
   const styles = useStyles();
   const money = useMoneyFormatter(currency);
-  const isSaving = offer.differenceRange.minMinor < 0 && offer.differenceRange.maxMinor <= 0;
+  const { minMinor, maxMinor } = offer.differenceRange;
+  const isSaving =
+    minMinor < 0 && maxMinor <= 0 && offer.choices.every(({ option }) => isFullyPriced(option));
   return (
     <>
       <View accessible aria-live="polite" style={styles.totals}>
@@ -28,7 +31,7 @@ export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps):
           {describeDifference(offer.differenceRange, money)}
         </Text>
         <Text variant="footnote" color="textMuted" isTabular>
-          {t('tripTotal', { total: money.formatRange(offer.totalRange) })}
+          {t('switchPlan.newTotal', { total: money.formatRange(offer.totalRange) })}
         </Text>
       </View>
       <Button

@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import { addDays } from '@/domain/time/calendarDates';
+import { getToday } from '@/domain/time/localTimes';
+import { buildTimeline } from '@/domain/timeline/buildTimeline';
+
+import { buildTrip } from '../test/factories';
+import {
+  buildPlanSnapshot,
+  buildPricedOption,
+  listDayTitles,
+  listOptionTitles,
+  type NodeSpec,
+} from '../test/planFactories';
+import { seedTrip, type Account } from './support/account';
+import { openTrip, tapButtons } from './support/app';
+import { expect, test } from './support/fixtures';
+import { dragElement, swipeElement } from './support/touch';
+
+const GARDEN = buildPricedOption('Garden', 1000, { isChosen: true });
+const GALLERY = buildPricedOption('Gallery', 2500, { tag: 'rain' });
+
+/** Returns a function that reads the plan from the server. */
+async function openPlan(page: Page, account: Account, nodes: NodeSpec[], trip = buildTrip()) {
+  const tripId = await seedTrip(account, buildPlanSnapshot(nodes, { trip }));
+  await openTrip(page, account);
+  return async () => buildTimeline((await account.api.get(`/trips/${tripId}`)).data);
+}
+
+test('a decision between three restaurants is added, compared and settled', async ({ page, account }) => {
+  const readPlan = await openPlan(page, account, [{ title: 'Museum', costMinor: 10000 }]);
+
+  await tapButtons(page, 'Add to trip', 'Add decision');
+  await page.getByLabel('Option A name').fill('Ramen');
+  await page.getByLabel('Option A price').fill('30');
+  await page.getByLabel('Option B name').fill('Sushi');
+  await page.getByLabel('Option B price').fill('45');
+  await page.getByLabel('Option C name').fill('Kaiseki');
+  await page.getByLabel('Option C price').fill('60');
+  await tapButtons(page, 'Add decision', '1 to decide', /€30.00 at stake/, 'Choose Sushi');
+
+  await expect.poll(async () => (await readPlan()).totalRange).toEqual({ minMinor: 14500, maxMinor: 14500 });
+});
+
+test("three taps switch today's plan on a rainy morning", async ({ page, account }) => {
+  const today = getToday(Date.now(), 'Europe/Berlin');
+  const trip = buildTrip({ startDate: addDays(today, -1), endDate: addDays(today, 1) });
+  const branches = [trip.startDate, today, trip.endDate].map((day) => ({ day, options: [GARDEN, GALLERY] }));
+  const readPlan = await openPlan(page, account, branches, trip);
+
+  await tapButtons(page, 'Trip menu', 'Switch plan', 'Switch to the rainy-day plan');
+
+  await expect
+    .poll(async () => (await readPlan()).branches.map((node) => node.chosenOption?.option.name))
+    .toEqual(['Garden', 'Gallery', 'Garden']);
+});
+
+test('swiping in Compare shows further options', async ({ page, account }) => {
+  const options = range(1, 5).map((number) => ({ name: `Idea ${number}` }));
+  await openPlan(page, account, [{ label: 'Dinner', options }]);
+  await tapButtons(page, 'Compare Dinner');
+  const thirdHeading = page.getByRole('heading', { name: 'Idea 3' });
+  await expect(thirdHeading).not.toBeInViewport({ ratio: 1 });
+
+  await swipeElement(page.getByRole('heading', { name: 'Idea 2' }), { offsetX: -200 });
+
+  await expect(thirdHeading).toBeInViewport({ ratio: 1 });
+});
+
+test("dragging in the branch editor reorders an option's items", async ({ page, account }) => {
+  const options = [{ name: 'Café', items: [{ title: 'Tea' }, { title: 'Cake' }] }];
+  const readPlan = await openPlan(page, account, [{ label: 'Break', options }]);
+  await tapButtons(page, 'Edit Break');
+  const card = page.getByRole('group', { name: 'Café' });
+
+  await dragElement(card.getByText('Tea'), card.getByRole('button', { name: 'Add plan to Café' }));
+
+  await expect.poll(async () => listOptionTitles(await readPlan(), 'Café')).toEqual(['Cake', 'Tea']);
+});
+
+test('undo restores a branch that was replaced by one of its options', async ({ page, account }) => {
+  const readPlan = await openPlan(page, account, [{ label: 'Morning', options: [GARDEN, GALLERY] }]);
+  await tapButtons(page, 'Edit Morning', 'Delete branch', 'Keep “Gallery”');
+  await expect.poll(async () => listDayTitles(await readPlan())).toEqual(['Gallery']);
+
+  await tapButtons(page, 'Undo');
+
+  await expect
+    .poll(async () => (await readPlan()).branches)
+    .toMatchObject([{ options: [{ items: [{ title: 'Garden' }] }, { items: [{ title: 'Gallery' }] }] }]);
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Button, type ButtonProps } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
+import type { Form } from '@/components/fields/useForm';
+
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'icon'> {
+  form: Pick<Form<object>, 'submitForm' | 'errorSummary'>;
+}
+
+/** The footer of a form in a sheet. It reports a rejected submit, because the keyboard can hide the field. */
+export function SubmitButton({ form, ...buttonProps }: SubmitButtonProps): ReactElement {
+  return (
+    <>
+      {!!form.errorSummary && (
+        <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+          {form.errorSummary}
+        </Text>
+      )}
+      <Button onPress={form.submitForm} {...buttonProps} />
+    </>
+  );
+}
