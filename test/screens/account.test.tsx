@@ -88,7 +88,7 @@ describe('settings', () => {
 
   async function setPushSwitch(isChecked: boolean) {
     const pushSwitch = await screen.findByRole('switch', { checked: !isChecked, disabled: false });
-    await act(async () => void fireEvent(pushSwitch, 'valueChange', isChecked));
+    await act(async () => void fireEvent.press(pushSwitch));
   }
 
   it('saves a new display name', async () => {

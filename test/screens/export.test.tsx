@@ -63,7 +63,7 @@ describe('Export', () => {
   it('includes reservation codes when they are switched on', async () => {
     const { getPrintedText } = await openExport();
 
-    fireEvent(screen.getByRole('switch', { name: 'Include reservation codes' }), 'valueChange', true);
+    fireEvent.press(screen.getByRole('switch', { name: 'Include reservation codes' }));
     await pressButton('Share PDF');
 
     expect(getPrintedText()).toContain('Reservation QX7-4411');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
@@ -13,21 +13,29 @@ interface SwitchRowProps extends Pick<
   onChange: (isChecked: boolean) => void;
 }
 
+/** The whole row is the control, because the platform's switch is smaller than a touch target. */
 export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ListRow
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isChecked}
-          disabled={rowProps.isDisabled}
-          onValueChange={onChange}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-          thumbColor={colors.onImage}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isChecked}
+            disabled={rowProps.isDisabled}
+            trackColor={{ false: colors.outline, true: colors.primary }}
+            thumbColor={colors.onImage}
+          />
+        </View>
       }
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
