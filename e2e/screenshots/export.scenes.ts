@@ -17,7 +17,7 @@ defineScene('export-offline', async ({ page }) => {
 });
 
 defineScene('export-failed', async ({ page }) => {
-  await openSampleTrip(page, 'Atlas road trip');
+  await openSampleTrip(page);
   await openExport(page);
   await page.evaluate(() => (window.open = () => null));
   await page.getByRole('button', { name: 'Share PDF' }).tap();

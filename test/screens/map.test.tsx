@@ -177,7 +177,7 @@ describe('giving a place a pin', () => {
     await setOffline(true);
     await startPinningLunch();
 
-    await pressButton('Pin 1, Palace');
+    await pressButton('Pin 1, Gate');
     await pressButton('Save pin');
 
     expect(listPinNames()).toContain('Pin 3, Lunch, and 1 more nearby');

@@ -5,8 +5,8 @@ import { MAX_TILE_ZOOM, readTileImage } from '@/domain/map/tilePack';
 import { getTilePackAsset } from '@/services/expo/tilePackAssets';
 import type { MapAppearance } from '@/theme/mapColors';
 
-/** The preview has no street map to take over, so it enlarges the last tiles for two more zoom levels. */
-const MAX_ENLARGED_TILE_ZOOM = MAX_TILE_ZOOM + 2;
+/** The preview has no street map to take over, so it enlarges the last tiles for one more zoom level. */
+const MAX_ENLARGED_TILE_ZOOM = MAX_TILE_ZOOM + 1;
 
 const fetchTilePack = memoize(async (appearance: MapAppearance): Promise<Uint8Array> => {
   const response = await fetch(getTilePackAsset(appearance).uri);

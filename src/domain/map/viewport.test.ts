@@ -21,6 +21,15 @@ describe('fitViewport', () => {
     expect(fitViewport(positions, FRAME_SIZE).center.lon).toBeCloseTo(-169);
   });
 
+  it('stays at city zoom in a frame that is smaller than its margins', () => {
+    const positions = [
+      { lat: 35, lon: 135 },
+      { lat: 35.01, lon: 135 },
+    ];
+
+    expect(fitViewport(positions, { width: 320, height: 100 }).zoom).toBeGreaterThan(12);
+  });
+
   it('contains every position of one continent', () => {
     const position = fc.record({
       lat: fc.double({ min: -10, max: 70, noNaN: true }),

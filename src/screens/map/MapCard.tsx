@@ -9,8 +9,8 @@ import { KindIcon } from '@/components/core/KindIcon';
 import { Text } from '@/components/core/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-/** On a narrower screen the two actions share a row only without their icons. */
-const MIN_WIDTH_FOR_ACTION_ICONS = 360;
+/** On a narrower screen the card omits its icons, so that the text and both actions fit. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>;
 
@@ -36,13 +36,13 @@ export function MapCard({
 }: MapCardProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const hasActionIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ACTION_ICONS;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {
     return (
       <Button
         {...action}
-        icon={hasActionIcons ? icon : undefined}
+        icon={hasIcons ? icon : undefined}
         variant={variant}
         size="medium"
         style={styles.action}
@@ -54,7 +54,7 @@ export function MapCard({
     <Card role="group" aria-label={t('card')} style={styles.card}>
       {badge}
       <View style={styles.summary}>
-        <KindIcon kind={kind} />
+        {hasIcons && <KindIcon kind={kind} />}
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Trip } from '@/api/types';
+import type { Item, Trip } from '@/api/types';
 import { Screen } from '@/components/layout/Screen';
 import { layOutMarkers, type PinLayout } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
@@ -36,6 +36,13 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const [footerHeight, setFooterHeight] = useState(0);
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
+
+  function startDraft(item: Item): void {
+    setDraft({ item, position: null });
+    selectItem(item.id);
+    const sameDayPositions = positions.filter(({ day }) => day === item.day);
+    if (sameDayPositions.length > 0) camera.fitPositions(sameDayPositions);
+  }
 
   function moveDraft({ lat, lon }: Coordinates): void {
     if (draft) setDraft({ ...draft, position: { lat, lon } });
@@ -100,12 +107,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
           />
         ) : (
           <>
-            <MapControls
-              trip={trip}
-              routes={routes}
-              onAddPin={(item) => setDraft({ item, position: null })}
-              onFitAll={camera.fitAllStops}
-            />
+            <MapControls trip={trip} routes={routes} onAddPin={startDraft} onFitAll={camera.fitAllStops} />
             {selectedStop && (
               <StopCard trip={trip} stop={selectedStop} stops={stops} onStopChange={showStop} />
             )}

@@ -16,8 +16,10 @@ import { kindStyles } from '@/theme/icons';
 import type { DocumentOptions } from './types';
 
 function renderRow(time: string | null, dotColor: string, content: Html): Html {
+  // A range that is too wide for its column wraps after the dash.
+  const timeParts = time?.split(/(?<=–) /).map((part) => html`<span>${part}</span> `) ?? null;
   return html`<div class="row unbroken">
-    <p class="time">${time}</p>
+    <p class="time">${timeParts}</p>
     <div class="content"><i class="dot" style="${`background: ${dotColor}`}"></i>${content}</div>
   </div>`;
 }
@@ -38,7 +40,7 @@ function formatCheckOut(item: Item, { times }: DocumentOptions): string | null {
 export function renderItemRow(item: Item, options: DocumentOptions): Html {
   const checkOut = formatCheckOut(item, options);
   const time = options.times.formatItemTimes(checkOut ? { ...item, endAt: null } : item);
-  const details = compact([i18n.t(`kinds.${item.kind}`), item.placeName, checkOut]);
+  const details = compact([item.kind !== 'other' && i18n.t(`kinds.${item.kind}`), item.placeName, checkOut]);
   const reservationCode = options.includesReservationCodes && item.reservationCode;
 
   return renderRow(

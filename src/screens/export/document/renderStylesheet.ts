@@ -14,11 +14,13 @@ const RULES = `
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
+  body { padding: 0 2px; }
   h1 { margin-top: 1.6rem; font-size: 2.8rem; line-height: 1.15; letter-spacing: -0.02em; }
   h2 { font-size: 1.45rem; }
   h3 { font-size: 1.1rem; line-height: 1.6rem; font-weight: 600; }
   a { color: ${colors.primary}; text-decoration: none; }
   section { margin-top: 2rem; }
+  section + section { break-inside: avoid; }
   footer { margin-top: 1.6rem; font-size: 0.85rem; text-align: center; color: ${colors.textMuted}; }
   footer svg { width: 1.2rem; height: 1.2rem; vertical-align: -0.25rem; }
 
@@ -43,28 +45,30 @@ const RULES = `
   dt { font-size: 0.85rem; color: ${colors.textMuted}; }
   dd { font-size: 1.1rem; font-weight: 600; }
 
-  .heading { margin-bottom: 0.5rem; padding-bottom: 0.4rem; border-bottom: 0.15rem solid ${colors.primary}; }
+  .heading { margin-bottom: 0.5rem; padding-bottom: 0.4rem; border-bottom: 2px solid ${colors.primary}; }
   .heading h2 { flex: none; color: ${colors.primary}; }
   .heading .detail { font-size: 1.05rem; }
   .free-day, .stay { line-height: 1.6rem; color: ${colors.textMuted}; }
 
-  /* A row uses a float and not flexbox, which WebKit cannot split when a long note crosses pages. */
-  .row { display: flow-root; }
+  /* Floated or positioned text would be out of order for whoever copies it from the PDF. */
+  .row { display: table; table-layout: fixed; width: 100%; }
+  .time, .content { display: table-cell; padding: 0.45rem 0; vertical-align: top; }
   .time {
-    float: left;
-    width: 10.4rem;
-    padding-top: 0.45rem;
+    width: 11.2rem;
+    padding-right: 0.7rem;
     font-size: 0.92rem;
     line-height: 1.6rem;
     font-variant-numeric: tabular-nums;
   }
-  .content {
-    position: relative;
-    margin-left: 11.2rem;
-    padding: 0.45rem 0 0.45rem 1.4rem;
-    border-left: 0.15rem solid ${colors.border};
+  .time span { display: inline-block; }
+  .content { padding-left: 1.3rem; border-left: 2px solid ${colors.border}; }
+  .dot {
+    float: left;
+    width: 0.9rem;
+    height: 0.9rem;
+    margin: 0.35rem 0 0 calc(-1.75rem - 1px);
+    border-radius: 50%;
   }
-  .dot { position: absolute; top: 0.8rem; left: -0.52rem; width: 0.9rem; height: 0.9rem; border-radius: 50%; }
   .notes { margin-top: 0.2rem; font: inherit; font-size: 0.95rem; white-space: pre-wrap; }
   .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; }
   .code { margin-top: 0.3rem; line-height: 1.6rem; background: ${colors.surfaceSunken}; }
@@ -81,8 +85,7 @@ const RULES = `
     body { max-width: 60rem; margin: auto; padding: 1.2rem; }
     h1 { font-size: 2.2rem; }
     .facts > div { min-width: 40%; flex: 1; }
-    .time { width: 4.8rem; }
-    .content { margin-left: 5.6rem; padding-left: 1.1rem; }
+    .time { width: 6.9rem; }
   }
 `;
 
