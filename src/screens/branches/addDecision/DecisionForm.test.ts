@@ -11,6 +11,8 @@ describe('DecisionForm', () => {
       startTime: '02:30',
     };
 
-    expect(validateForm(DecisionForm, values).startTime).toBe('This time doesn’t exist: the clocks go forward.');
+    expect(validateForm(DecisionForm, values).startTime).toBe(
+      'This time doesn’t exist: the clocks go forward.',
+    );
   });
 });
