@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  AlbumEntry,
   Branch,
+  Comment,
   CostLine,
   Invite,
   Item,
@@ -153,6 +155,34 @@ export function buildCostLine(overrides: Partial<CostLine> = {}): CostLine {
     label: 'Insurance',
     date: null,
     amountMinor: null,
+    ...overrides,
+  };
+}
+
+/** Returns a note, unless `overrides` names another type. */
+export function buildAlbumEntry(overrides: Partial<AlbumEntry> = {}): AlbumEntry {
+  return {
+    ...buildRecordBase(),
+    type: 'note',
+    photoId: overrides.type === 'photo' ? randomUUID() : null,
+    blobUrl: null,
+    placeName: null,
+    lat: null,
+    lon: null,
+    day: FIRST_DAY,
+    text: '',
+    authorId: USER_ID,
+    createdAt: '2027-03-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildComment(overrides: Partial<Comment> & Pick<Comment, 'entryId'>): Comment {
+  return {
+    ...buildRecordBase(),
+    text: 'Lovely',
+    authorId: USER_ID,
+    createdAt: '2027-03-01T00:00:00.000Z',
     ...overrides,
   };
 }

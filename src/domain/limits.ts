@@ -9,6 +9,8 @@ export const limits = {
   costLinesPerTrip: 2_000,
   todosPerTrip: 2_000,
   phrasesPerTrip: 2_000,
+  albumEntriesPerTrip: 10_000,
+  commentsPerTrip: 50_000,
   membersPerTrip: 50,
   optionsPerBranch: 12,
   linksPerItem: 20,

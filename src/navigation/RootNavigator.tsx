@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { AiAlternativeScreen } from '@/screens/ai/alternative/AiAlternativeScreen';
 import { AiDraftJobScreen } from '@/screens/ai/draft/AiDraftJobScreen';
 import { AiDraftScreen } from '@/screens/ai/draft/AiDraftScreen';
+import { AlbumEntryEditorScreen } from '@/screens/album/editor/AlbumEntryEditorScreen';
+import { AlbumEntryScreen } from '@/screens/album/entry/AlbumEntryScreen';
 import { DisplayNameScreen } from '@/screens/auth/DisplayNameScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { CostLineEditorScreen } from '@/screens/budget/CostLineEditorScreen';
@@ -54,6 +56,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Trip" component={TripTabs} getId={({ params }) => params.tripId} />
           <Stack.Screen name="FinalPreview" component={FinalPreviewScreen} />
           <Stack.Screen name="CostLineEditor" component={CostLineEditorScreen} />
+          <Stack.Screen
+            name="AlbumEntry"
+            component={AlbumEntryScreen}
+            getId={({ params }) => params.entryId}
+          />
+          <Stack.Screen name="AlbumEntryEditor" component={AlbumEntryEditorScreen} />
           <Stack.Screen name="BranchEditor" component={BranchEditorScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="Decisions" component={DecisionsScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { AlbumScreen } from '@/screens/album/AlbumScreen';
 import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
@@ -28,6 +29,7 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
         <Tab.Screen name="Timeline" component={TimelineScreen} />
         <Tab.Screen name="Budget" component={BudgetScreen} />
         <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Album" component={AlbumScreen} />
       </Tab.Navigator>
     </TripIdContext>
   );

@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PickedPhoto } from '@/services/photos';
 
 import type { AlternativeRequest, DraftInput, DraftRequest } from '@/api/ai';
+import type { AlbumEntry } from '@/api/types';
 
 /** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
 export interface TimelineFocus {
@@ -18,7 +19,8 @@ export type TripTabParamList = {
   Timeline: { focus?: TimelineFocus } | undefined;
   Budget: undefined;
   Map: undefined;
-  Album: undefined;
+  /** `recoveredPhotos` is the result of a pick during which Android terminated the process. */
+  Album: { focusEntryId?: string; recoveredPhotos?: PickedPhoto[] } | undefined;
   Collection: undefined;
 };
 
@@ -55,6 +57,8 @@ export type RootStackParamList = {
   ReviewChanges: undefined;
 
   AlbumEntry: { tripId: string; entryId: string };
+  /** `entry` is the version that the user saw, so that a save sends only what they changed. */
+  AlbumEntryEditor: { tripId: string } & ({ entry: AlbumEntry } | { type: 'note' | 'place' });
 
   Phrases: { tripId?: string } | undefined;
 

@@ -6,6 +6,7 @@ import { buildAuthHeaders } from '@/api/client';
 import { getPhotoUrl, type PhotoSize } from '@/api/photos';
 import type { PickedPhoto } from '@/services/photos';
 
+import { useIsOnline } from './connectivity';
 import { getPhotoFileName } from './engine/PhotoCache';
 import { isUploadPending } from './engine/UploadQueue';
 import { useEngine } from './EngineContext';
@@ -20,7 +21,12 @@ export interface PhotoUri {
 export function usePhotoUri(tripId: string, photoId: string | null, size: PhotoSize): PhotoUri | null {
   const { api, photos, authStore } = useEngine();
   const token = useStore(authStore, (state) => state.token);
-  const fileUri = useStore(photos.store, (uris) => photoId && uris[getPhotoFileName({ tripId, photoId })]);
+  const fileUri = useStore(
+    photos.store,
+    (uris) =>
+      photoId &&
+      (uris[getPhotoFileName({ tripId, photoId, size })] ?? uris[getPhotoFileName({ tripId, photoId })]),
+  );
   return useMemo(() => {
     if (!photoId) return null;
     if (fileUri) return { uri: fileUri };
@@ -28,10 +34,31 @@ export function usePhotoUri(tripId: string, photoId: string | null, size: PhotoS
   }, [api, tripId, photoId, size, fileUri, token]);
 }
 
+/**
+ * Returns a value that changes when a photo that failed to load may have become available: with the
+ * connection, and with the trip's revision, which another member's finished upload increments.
+ */
+export function usePhotoRetryKey(tripId: string): string {
+  const { trips } = useEngine();
+  const isOnline = useIsOnline();
+  const { data: revision } = useQuery({
+    ...trips.buildSnapshotQuery(tripId),
+    enabled: false,
+    select: (snapshot) => snapshot.trip.revision,
+  });
+  return `${isOnline} ${revision}`;
+}
+
 /** The returned function queues a photo for upload and returns the ID that a record can name at once. */
 export function useAddPhoto(tripId: string): (photo: PickedPhoto) => Promise<string> {
   const { uploads } = useEngine();
   return useCallback((photo) => uploads.addPhoto(tripId, photo.uri), [uploads, tripId]);
+}
+
+/** The returned function removes a photo from the upload queue, if it is still there. */
+export function useCancelUpload(): (photoId: string) => void {
+  const { uploads } = useEngine();
+  return useCallback((photoId) => uploads.removeUpload(photoId), [uploads]);
 }
 
 /** Returns the sent share of a pending upload from 0 to 1, or null if the photo is not waiting for upload. */

@@ -8,7 +8,7 @@ import type { TripSnapshot } from '@/api/types';
 import { useIsOnline } from './connectivity';
 import { useIsTripNew } from './edits';
 import { hasPendingTripCreate } from './engine/EditQueues';
-import { listSnapshotPhotos } from './engine/offlinePhotos';
+import { listAlbumThumbnails, listSnapshotPhotos } from './engine/offlinePhotos';
 import { useEngine } from './EngineContext';
 import { useMissingDataStatus, type MissingDataStatus } from './loadStatus';
 
@@ -74,12 +74,13 @@ export function useOpenTrip(tripId: string): void {
     const keepPhotos = (): void => {
       const snapshot = trips.getSnapshot(tripId);
       if (snapshot) void photos.keepPhotos(listSnapshotPhotos(snapshot));
+      void photos.keepPhotos(listAlbumThumbnails(lists.getRecords('albumEntries', tripId)));
     };
     keepPhotos();
-    // An item can name a photo that another member is still uploading.
+    // A record can name a photo that another member is still uploading.
     const timer = setInterval(keepPhotos, PHOTO_DOWNLOAD_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isSuccess, isOnline, trips, photos, tripId]);
+  }, [isSuccess, isOnline, trips, lists, photos, tripId]);
 }
 
 /** Returns a function that reads the trip with unsynced edits applied, without subscribing to it. */

@@ -31,6 +31,8 @@ export const lightColors = {
   backdrop: 'rgba(15, 23, 42, 0.5)',
   /** Behind a full-screen photo. */
   photoBackground: '#000000',
+  /** Behind the caption of a full-screen photo, dark enough for `onImage` text over white. */
+  photoScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 export type Colors = typeof lightColors;
@@ -64,6 +66,7 @@ export const darkColors: Colors = {
   imageScrim: 'rgba(2, 6, 23, 0.5)',
   backdrop: 'rgba(2, 6, 23, 0.7)',
   photoBackground: '#000000',
+  photoScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 /** The foreground and background of each meaning that a badge, banner or icon can carry. */

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getErrorCodeMessage } from '@/api/errorMessage';
 import { Field } from '@/components/core/Field';
+import { IconButton } from '@/components/core/IconButton';
 import { PhotoViewer } from '@/screens/photos/PhotoViewer';
 import { useFailedUploads } from '@/state/reviews';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -54,7 +55,14 @@ export function PhotoGrid({ tripId, value: photoIds, error, hint, onChange }: Ph
           tripId={tripId}
           photoIds={photoIds}
           initialIndex={viewedIndex}
-          onRemove={removePhoto}
+          renderAction={(index) => (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('photos:remove')}
+              variant="onImage"
+              onPress={() => removePhoto(index)}
+            />
+          )}
           onClose={() => setViewedIndex(null)}
         />
       )}

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { useToast } from '@/components/feedback/useToast';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
-import { buildMapsUrl } from '@/domain/map/mapsUrl';
 import type { Coordinates } from '@/domain/places/coordinates';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-import { useServices } from '@/services/ServicesContext';
+
+import { useOpenInMaps } from './useOpenInMaps';
 
 interface PlaceActions {
   openInMaps: (item: Item) => void;
@@ -19,16 +18,13 @@ interface PlaceActions {
 
 export function usePlaceActions(): PlaceActions {
   const { t } = useTranslation('map');
-  const { links, platform } = useServices();
   const navigation = useNavigation<TripTabProps<'Map'>['navigation']>();
   const applyEdit = useUndoableEdit(useTripId());
-  const showToast = useToast();
+  const openPlaceInMaps = useOpenInMaps();
 
   return {
     openInMaps({ placeName, title, lat, lon }) {
-      links
-        .openExternalUrl(buildMapsUrl({ name: placeName ?? title, lat, lon }, platform))
-        .catch(() => showToast({ icon: 'alert-circle-outline', message: t('stop.noMapsApp') }));
+      openPlaceInMaps({ name: placeName ?? title, lat, lon });
     },
     showInTimeline(item) {
       navigation.navigate('Timeline', { focus: { day: item.day, itemId: item.id } });

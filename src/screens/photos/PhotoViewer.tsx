@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -17,7 +17,9 @@ interface PhotoViewerProps {
   tripId: string;
   photoIds: string[];
   initialIndex: number;
-  onRemove: (index: number) => void;
+  /** Renders the toolbar's icon button for the visible photo. */
+  renderAction: (index: number) => ReactNode;
+  renderFooter?: (index: number) => ReactNode;
   onClose: () => void;
 }
 
@@ -33,7 +35,8 @@ function PhotoViewerContent({
   tripId,
   photoIds,
   initialIndex,
-  onRemove,
+  renderAction,
+  renderFooter,
   onClose,
 }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
@@ -63,13 +66,9 @@ function PhotoViewerContent({
       <View style={[styles.toolbar, { top: insets.top }]}>
         <IconButton icon="close" label={t('common:close')} variant="onImage" onPress={onClose} />
         <Badge label={t('position', { number: index + 1, total: photoIds.length })} tone="onImage" />
-        <IconButton
-          icon="trash-can-outline"
-          label={t('remove')}
-          variant="onImage"
-          onPress={() => onRemove(index)}
-        />
+        {renderAction(index)}
       </View>
+      <View style={styles.footer}>{renderFooter?.(index)}</View>
     </Animated.View>
   );
 }
@@ -85,4 +84,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     justifyContent: 'space-between',
     marginTop: spacing.sm,
   },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PhotoSize } from '@/api/photos';
 import { Icon } from '@/components/core/Icon';
-import { usePhotoUri } from '@/state/photos';
+import { usePhotoRetryKey, usePhotoUri } from '@/state/photos';
 import { durationsMs } from '@/theme/metrics';
 
 interface TripPhotoProps {
@@ -15,13 +15,19 @@ interface TripPhotoProps {
   contentFit?: ImageContentFit;
 }
 
-/** Fills its parent with a photo, or with an icon if the photo cannot be loaded. */
+/** Fills its parent with a photo, or else with its thumbnail, or with an icon if neither can be loaded. */
 export function TripPhoto({ tripId, photoId, size, contentFit = 'cover' }: TripPhotoProps): ReactElement {
   const { t } = useTranslation('photos');
   const source = usePhotoUri(tripId, photoId, size);
-  const [failedUri, setFailedUri] = useState<string>();
+  const thumbnailSource = usePhotoUri(tripId, photoId, 'thumbnail');
+  const attemptKey = `${source?.uri} ${usePhotoRetryKey(tripId)}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const hasFailed = failedAttemptKey === attemptKey;
 
-  if (!source || failedUri === source.uri) {
+  if (hasFailed && size === 'full') {
+    return <TripPhoto tripId={tripId} photoId={photoId} size="thumbnail" contentFit={contentFit} />;
+  }
+  if (hasFailed) {
     return (
       <View accessible role="img" aria-label={t('unavailable')} style={styles.placeholder}>
         <Icon name="image-off-outline" size={28} color="outline" />
@@ -32,10 +38,12 @@ export function TripPhoto({ tripId, photoId, size, contentFit = 'cover' }: TripP
     <Image
       aria-hidden
       source={source}
+      placeholder={size === 'full' ? thumbnailSource : null}
+      placeholderContentFit={contentFit}
       recyclingKey={photoId}
       contentFit={contentFit}
       transition={durationsMs.fast}
-      onError={() => setFailedUri(source.uri)}
+      onError={() => setFailedAttemptKey(attemptKey)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -15,9 +15,12 @@ export function usePickRecovery(): void {
     await setTarget(null);
     // The form's input is worth restoring even if the photos are lost.
     const photos = await photoPicker.recoverPendingPhotos().catch(() => []);
-    navigation.navigate('Trip', { tripId: target.tripId });
-    if (target.type === 'item') {
-      const { tripId, subject, editedValues } = target;
+    const { tripId } = target;
+    if (target.type === 'album') {
+      navigation.navigate('Trip', { tripId, screen: 'Album', params: { recoveredPhotos: photos } });
+    } else {
+      const { subject, editedValues } = target;
+      navigation.navigate('Trip', { tripId });
       navigation.navigate('ItemEditor', { tripId, ...subject, recovery: { editedValues, photos } });
     }
   });

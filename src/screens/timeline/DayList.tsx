@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useScrollOffset, type SharedValue } from 'react-native-reanimated';
 
+import { usePullToRefresh } from '@/components/feedback/usePullToRefresh';
 import type { Timeline, TimelineDay } from '@/domain/timeline/types';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { useTheme } from '@/theme/useTheme';
 
 import { DaySection } from './DaySection';
 import { isFirstOutsideDay } from './displayOrder';
@@ -43,22 +43,16 @@ export function DayList({
 }: DayListProps): ReactElement {
   const { activeDate, focus, scrollViewRef, attachList, markListLoaded, updateActiveDate, revealRow } =
     dayScroll;
-  const { colors } = useTheme();
   const styles = useStyles();
   const trip = useTimelineTrip(timeline.snapshot);
   const moveNode = useMoveNode(timeline);
   const [initialIndex] = useState(() => days.findIndex((day) => day.date === activeDate));
   const [listHeight, setListHeight] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
 
   useScrollOffset(scrollViewRef, scrollOffset);
   // The hero outlives the list when the last plan is deleted.
   useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
-
-  function refreshTrip(): void {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  }
 
   function renderDay(day: TimelineDay): ReactElement {
     // The last day fills the list, so that it can scroll to the top like any other.
@@ -96,14 +90,7 @@ export function DayList({
         onScroll={(event) => updateActiveDate(event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshTrip}
-            progressViewOffset={topInset}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshProps} progressViewOffset={topInset} />}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/feedback/ActionSheet
 import { useConfirm } from '@/components/feedback/useConfirm';
 import type { Timeline } from '@/domain/timeline/types';
 import { useAlternativesAction } from '@/screens/ai/alternative/useAlternativesAction';
+import { useSetCoverPhoto } from '@/screens/album/useSetCoverPhoto';
 import { useMembershipCommands } from '@/screens/members/useMembershipCommands';
 import { useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
@@ -18,7 +19,7 @@ interface TripMenuSheetProps {
 }
 
 export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetProps): ReactElement {
-  const { t } = useTranslation(['timeline', 'members', 'common']);
+  const { t } = useTranslation(['timeline', 'members', 'album', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
@@ -27,6 +28,7 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
   const tripId = trip.id;
   const { leaveTrip } = useMembershipCommands(trip);
   const alternativesAction = useAlternativesAction(trip, () => onOpenSheet('addAlternatives'));
+  const setCoverPhoto = useSetCoverPhoto(trip);
   const isOwner = trip.ownerId === useCurrentUser().id;
   const hasBranches = timeline.branches.length > 0;
 
@@ -80,6 +82,12 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
       icon: 'pencil-outline',
       label: t('tripMenu.edit'),
       onPress: () => navigation.navigate('TripEditor', { tripId }),
+    },
+    {
+      icon: 'palette-outline',
+      label: t('album:cover.reset'),
+      isHidden: trip.coverPhotoId === null,
+      onPress: () => setCoverPhoto(null),
     },
     {
       icon: 'exit-to-app',

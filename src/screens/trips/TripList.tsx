@@ -8,11 +8,11 @@ import { Button } from '@/components/core/Button';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { usePullToRefresh } from '@/components/feedback/usePullToRefresh';
 import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { filterTrips, TRIP_FILTERS, type TripFilter } from '@/domain/trips/tripList';
 import { useNowMs } from '@/hooks/useClock';
 import { DraftJobCards } from '@/screens/ai/draft/DraftJobCards';
-import { useTheme } from '@/theme/useTheme';
 
 import { TripCard } from './TripCard';
 
@@ -24,20 +24,14 @@ interface TripListProps {
 
 export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactElement {
   const { t } = useTranslation('trips');
-  const { colors } = useTheme();
   const styles = useScrollContentStyles();
   const nowMs = useNowMs();
   const [selectedFilter, setSelectedFilter] = useState<TripFilter>();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
 
   const hasUpcomingTrips = filterTrips(trips, 'upcoming', nowMs).length > 0;
   const activeFilter = selectedFilter ?? (hasUpcomingTrips ? 'upcoming' : 'all');
   const emptyKey = activeFilter === 'past' ? 'noPast' : 'noUpcoming';
-
-  function refreshTrips(): void {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <>
@@ -60,9 +54,7 @@ export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactE
         initialNumToRender={4}
         windowSize={3}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl refreshing={isRefreshing} tintColor={colors.textMuted} onRefresh={refreshTrips} />
-        }
+        refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={draftJobs.length > 0 ? <DraftJobCards jobs={draftJobs} /> : null}
         ListEmptyComponent={
           trips.length === 0 ? null : (

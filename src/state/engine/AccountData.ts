@@ -8,7 +8,7 @@ import type { DeviceServices } from '@/services/types';
 import type { EditQueues } from './EditQueues';
 import type { EditSender } from './EditSender';
 import type { JsonStorage } from './JsonStorage';
-import { listCoverPhotos, listQueuePhotos, listSnapshotPhotos } from './offlinePhotos';
+import { listAlbumThumbnails, listCoverPhotos, listQueuePhotos, listSnapshotPhotos } from './offlinePhotos';
 import type { PhotoCache } from './PhotoCache';
 import type { Preferences } from './Preferences';
 import type { QueryPersister } from './QueryPersister';
@@ -112,6 +112,9 @@ export class AccountData {
       ...uploads.uploads,
       ...listCoverPhotos(lists.getRecords('trips', null) ?? []),
       ...trips.listSnapshots().flatMap(listSnapshotPhotos),
+      ...trips
+        .listSnapshots()
+        .flatMap(({ trip }) => listAlbumThumbnails(lists.getRecords('albumEntries', trip.id))),
       ...queues.listQueues().flatMap(listQueuePhotos),
     ]);
   }

@@ -2,11 +2,16 @@ import { noop, omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { buildAuthHeaders, type ApiClient } from '@/api/client';
-import { getPhotoUrl, type PhotoReference } from '@/api/photos';
+import { getPhotoUrl, type PhotoReference, type PhotoSize } from '@/api/photos';
 import type { PhotoFiles } from '@/services/photos';
 
-export function getPhotoFileName({ tripId, photoId }: PhotoReference): string {
-  return `${tripId}_${photoId}.jpg`;
+export interface PhotoFile extends PhotoReference {
+  /** Defaults to `full`. */
+  size?: PhotoSize;
+}
+
+export function getPhotoFileName({ tripId, photoId, size }: PhotoFile): string {
+  return `${tripId}_${photoId}${size === 'thumbnail' ? '_thumbnail' : ''}.jpg`;
 }
 
 /** The photos on the phone: those waiting for upload, and those kept for offline use. */
@@ -36,7 +41,7 @@ export class PhotoCache {
   }
 
   /** Downloads those of `photos` that are not on the phone. One that fails is left for the next call. */
-  async keepPhotos(photos: PhotoReference[]): Promise<void> {
+  async keepPhotos(photos: PhotoFile[]): Promise<void> {
     const token = this.getToken();
     for (const photo of photos) {
       if (this.getToken() === token) await this.ensureStored(photo).catch(noop);
@@ -49,7 +54,7 @@ export class PhotoCache {
   }
 
   /** Deletes every file except those of `keptPhotos`; with `tripId`, only among that trip's files. */
-  async deleteOtherPhotos(keptPhotos: PhotoReference[], tripId = ''): Promise<void> {
+  async deleteOtherPhotos(keptPhotos: PhotoFile[], tripId = ''): Promise<void> {
     const keptFileNames = new Set(keptPhotos.map(getPhotoFileName));
     const uris = this.store.getState();
     const fileNames = Object.keys(uris).filter((name) => name.startsWith(tripId) && !keptFileNames.has(name));
@@ -62,7 +67,7 @@ export class PhotoCache {
     await this.files.deleteAllFiles();
   }
 
-  private async ensureStored(photo: PhotoReference): Promise<void> {
+  private async ensureStored(photo: PhotoFile): Promise<void> {
     const fileName = getPhotoFileName(photo);
     if (this.store.getState()[fileName]) return;
     const download =
@@ -72,10 +77,11 @@ export class PhotoCache {
     await download;
   }
 
-  private async downloadPhoto(photo: PhotoReference): Promise<void> {
+  private async downloadPhoto(photo: PhotoFile): Promise<void> {
     const fileName = getPhotoFileName(photo);
     const token = this.getToken();
-    await this.files.downloadFile(fileName, getPhotoUrl(this.api, photo, 'full'), buildAuthHeaders(token));
+    const url = getPhotoUrl(this.api, photo, photo.size ?? 'full');
+    await this.files.downloadFile(fileName, url, buildAuthHeaders(token));
     // A download cannot be aborted, so it may finish after sign-out has deleted the other files.
     if (this.getToken() === token) await this.registerFile(fileName);
     else await this.files.deleteFile(fileName);

@@ -7,7 +7,6 @@ import { PREFERENCES_NAME } from './storageNames';
 /** Where the photos of an open picker belong, in case Android terminates the process behind it. */
 export type PickerTarget =
   | { type: 'album'; tripId: string }
-  | { type: 'cover'; tripId: string }
   | {
       type: 'item';
       tripId: string;

@@ -1,8 +1,14 @@
+import { orderBy } from 'es-toolkit';
+
 import type { PhotoReference } from '@/api/photos';
-import type { Trip, TripSnapshot } from '@/api/types';
+import type { AlbumEntry, Trip, TripSnapshot } from '@/api/types';
+import { isPhotoEntry } from '@/domain/album/albumEntries';
 import { getPhotoIds } from '@/domain/changes/inspectChanges';
 
+import type { PhotoFile } from './PhotoCache';
 import type { TripQueue } from './queueTypes';
+
+const MAX_THUMBNAILS_PER_TRIP = 200;
 
 function listPhotos(tripId: string, records: object[]): PhotoReference[] {
   return records.flatMap(getPhotoIds).map((photoId) => ({ tripId, photoId }));
@@ -12,9 +18,16 @@ export function listCoverPhotos(trips: Trip[]): PhotoReference[] {
   return trips.flatMap((trip) => listPhotos(trip.id, [trip]));
 }
 
-/** Returns the cover and the item photos. Album photos are too many to keep on the phone. */
+/** Returns the cover and the item photos. */
 export function listSnapshotPhotos({ trip, items }: TripSnapshot): PhotoReference[] {
   return listPhotos(trip.id, [trip, ...items]);
+}
+
+/** Returns the thumbnails of the newest photos, because a whole album can be too large to keep on the phone. */
+export function listAlbumThumbnails(entries: AlbumEntry[] = []): PhotoFile[] {
+  return orderBy(entries.filter(isPhotoEntry), ['createdAt'], ['desc'])
+    .slice(0, MAX_THUMBNAILS_PER_TRIP)
+    .map(({ tripId, photoId }) => ({ tripId, photoId, size: 'thumbnail' }));
 }
 
 export function listQueuePhotos({ tripId, pending, acknowledged, reviews }: TripQueue): PhotoReference[] {

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useTripId } from '@/navigation/TripIdContext';
+import type { TripTabProps } from '@/navigation/types';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+
+import { AlbumView } from './AlbumView';
+import { AlbumSkeleton } from './grid/AlbumSkeleton';
+
+export function AlbumScreen({ route }: TripTabProps<'Album'>): ReactElement {
+  const { t } = useTranslation('album');
+  const tripId = useTripId();
+
+  return (
+    <TripPlanBoundary
+      tripId={tripId}
+      header={<ScreenHeader title={t('title')} />}
+      skeleton={<AlbumSkeleton />}
+    >
+      {({ snapshot }) => (
+        <Screen>
+          <ScreenHeader title={t('title')} subtitle={snapshot.trip.title} />
+          <SyncBanner />
+          <AlbumView snapshot={snapshot} focusEntryId={route.params?.focusEntryId} />
+        </Screen>
+      )}
+    </TripPlanBoundary>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/core/IconButton';
+import { TextField } from '@/components/core/TextField';
+import type { Form } from '@/components/fields/useForm';
+import { Footer } from '@/components/layout/Footer';
+import { limits } from '@/domain/limits';
+import { useComments } from '@/state/recordLists';
+import { spacing } from '@/theme/metrics';
+
+import type { CommentForm } from './useCommentForm';
+
+interface CommentComposerProps {
+  tripId: string;
+  form: Form<CommentForm>;
+  onSend: () => void;
+}
+
+export function CommentComposer({ tripId, form, onSend }: CommentComposerProps): ReactElement {
+  const { t } = useTranslation(['album', 'errors']);
+  const { records: comments = [] } = useComments(tripId);
+  const isAtLimit = comments.length >= limits.commentsPerTrip;
+  const canSend = form.values.text.trim() !== '' && form.isValid && !isAtLimit;
+
+  return (
+    <Footer note={isAtLimit ? t('errors:too_many_comments') : undefined}>
+      <View style={styles.row}>
+        <TextField
+          {...form.bindText('text')}
+          // The error shows while typing, because it is the reason that Send is disabled.
+          error={form.errors.text}
+          label={t('comments.label')}
+          isLabelHidden
+          placeholder={t('comments.placeholder')}
+          multiline
+          style={styles.field}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={t('comments.send')}
+          variant="primary"
+          isDisabled={!canSend}
+          onPress={onSend}
+          style={styles.sendButton}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+  sendButton: { marginTop: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TripSnapshot } from '@/api/types';
+import { ListCard } from '@/components/core/ListCard';
+import { Text } from '@/components/core/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { SkeletonRows } from '@/components/feedback/Skeleton';
+import { Section } from '@/components/layout/Section';
+import { listEntryComments } from '@/domain/album/albumEntries';
+import { useComments } from '@/state/recordLists';
+
+import { CommentRow } from './CommentRow';
+
+interface CommentListProps {
+  snapshot: TripSnapshot;
+  entryId: string;
+}
+
+export function CommentList({ snapshot, entryId }: CommentListProps): ReactElement {
+  const { t } = useTranslation(['album', 'common']);
+  const { records = [], status, refresh } = useComments(snapshot.trip.id);
+  const comments = listEntryComments(records, entryId);
+  const count = comments.length;
+
+  return (
+    <Section title={count > 0 ? t('comments.count', { count }) : t('comments.title')}>
+      {status === 'loading' && <SkeletonRows rowCount={2} />}
+      {status === 'offline' && (
+        <Banner tone="neutral" icon="cloud-off-outline" message={t('comments.offline')} />
+      )}
+      {status === 'error' && (
+        <Banner
+          tone="danger"
+          message={t('comments.error')}
+          action={{ label: t('common:retry'), onPress: refresh }}
+        />
+      )}
+      {status === 'ready' && count === 0 && <Text color="textMuted">{t('comments.empty')}</Text>}
+      {count > 0 && (
+        <ListCard>
+          {comments.map((comment) => (
+            <CommentRow key={comment.id} snapshot={snapshot} comment={comment} />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Comment, TripSnapshot } from '@/api/types';
+import { Avatar } from '@/components/core/Avatar';
+import { IconButton } from '@/components/core/IconButton';
+import { Text } from '@/components/core/Text';
+import { useConfirm } from '@/components/feedback/useConfirm';
+import { canDeleteComment } from '@/domain/album/albumEntries';
+import { buildDeleteChange } from '@/domain/changes/buildChanges';
+import { useCurrentUser } from '@/state/auth';
+import { useEditTrip, useIsRecordUnsynced } from '@/state/edits';
+import { spacing } from '@/theme/metrics';
+
+import { getAuthor } from '../albumLabels';
+import { useTimestampLabel } from './useTimestampLabel';
+
+interface CommentRowProps {
+  snapshot: TripSnapshot;
+  comment: Comment;
+}
+
+export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowProps): ReactElement {
+  const { t } = useTranslation(['album', 'common', 'sync']);
+  const confirm = useConfirm();
+  const editTrip = useEditTrip(trip.id);
+  const user = useCurrentUser();
+  const isUnsynced = useIsRecordUnsynced(trip.id, comment.id);
+  const timestamp = useTimestampLabel(comment.createdAt);
+  const author = getAuthor(comment, members);
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('comments.deleteTitle'),
+      message: t('comments.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) editTrip([buildDeleteChange('comments', comment)]);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Avatar {...author} size={32} />
+      <View style={styles.texts}>
+        <View style={styles.byline}>
+          <Text variant="callout" numberOfLines={1}>
+            {author.displayName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {isUnsynced ? t('sync:waitingToSync') : timestamp}
+          </Text>
+        </View>
+        <Text selectable>{comment.text}</Text>
+      </View>
+      {canDeleteComment(comment, trip, user.id) && (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('comments.delete', { author: author.displayName })}
+          variant="plain"
+          size="small"
+          onPress={confirmDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+});

@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { AlbumEntry } from '@/api/types';
+import { Avatar } from '@/components/core/Avatar';
+import { Badge } from '@/components/core/Badge';
+import { Icon } from '@/components/core/Icon';
+import { MAX_FONT_SCALE, Text } from '@/components/core/Text';
+import type { PhotoEntry } from '@/domain/album/albumEntries';
+import { TripPhoto } from '@/screens/photos/TripPhoto';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+import { typography } from '@/theme/typography';
+
+import type { Author } from '../albumLabels';
+import type { EntryStatus } from '../useEntryStatus';
+
+const DETAIL_ROW_HEIGHT = 24;
+
+interface TileContentProps<Entry = AlbumEntry> {
+  entry: Entry;
+  /** Null if the tile does not show its author. */
+  author: Author | null;
+  status: EntryStatus | null;
+  commentCount: number;
+  height: number;
+}
+
+export function PhotoTileContent({
+  entry,
+  author,
+  status,
+  commentCount,
+}: TileContentProps<PhotoEntry>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.photoContent}>
+      <TripPhoto tripId={entry.tripId} photoId={entry.photoId} size="thumbnail" />
+      <View style={styles.row}>
+        {status && (
+          <Badge
+            label={status.shortLabel}
+            icon={status.icon}
+            tone={status.hasFailed ? 'danger' : 'onImage'}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        {author && <Avatar {...author} size={DETAIL_ROW_HEIGHT} style={styles.photoAvatar} />}
+        {commentCount > 0 && (
+          <Badge label={String(commentCount)} icon="comment-outline" tone="onImage" style={styles.trailing} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function PlaceTileContent({ entry, status, commentCount, height }: TileContentProps): ReactElement {
+  const styles = useStyles();
+  const lineCount = useLineCount('callout', height);
+  return (
+    <View style={styles.textContent}>
+      <View style={styles.row}>
+        <Icon name="map-marker" size={22} color="primary" />
+        <TileIndicators status={status} commentCount={commentCount} />
+      </View>
+      <Text variant="callout" numberOfLines={lineCount}>
+        {entry.placeName}
+      </Text>
+    </View>
+  );
+}
+
+export function NoteTileContent({
+  entry,
+  author,
+  status,
+  commentCount,
+  height,
+}: TileContentProps): ReactElement {
+  const styles = useStyles();
+  const lineCount = useLineCount('body', height);
+  return (
+    <View style={styles.textContent}>
+      <Text weight="medium" numberOfLines={lineCount}>
+        {entry.text}
+      </Text>
+      <View style={styles.row}>
+        {author ? (
+          <Avatar {...author} size={DETAIL_ROW_HEIGHT} />
+        ) : (
+          <Icon name="note-text-outline" color="warning" />
+        )}
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.authorName}>
+          {author?.displayName}
+        </Text>
+        <TileIndicators status={status} commentCount={commentCount} />
+      </View>
+    </View>
+  );
+}
+
+function TileIndicators({
+  status,
+  commentCount,
+}: Pick<TileContentProps, 'status' | 'commentCount'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.trailing]}>
+      {status && <Icon name={status.icon} size={16} color="textMuted" />}
+      {commentCount > 0 && (
+        <>
+          <Icon name="comment-outline" size={14} color="textMuted" />
+          <Text variant="caption" weight="semibold" color="textMuted">
+            {commentCount}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** Returns how many lines fit above or below a tile's detail row, at the user's text size. */
+function useLineCount(variant: 'body' | 'callout', tileHeight: number): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textHeight = tileHeight - 2 * spacing.md - DETAIL_ROW_HEIGHT;
+  return Math.max(1, Math.floor(textHeight / (typography[variant].lineHeight * fontScale)));
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  photoContent: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
+  textContent: { flex: 1, justifyContent: 'space-between', padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  trailing: { marginLeft: 'auto' },
+  photoAvatar: { boxShadow: `0 0 0 2px ${colors.onImage}` },
+  authorName: { flex: 1, marginLeft: spacing.xs },
+}));
