@@ -17,6 +17,13 @@ div:has([role='dialog']) {
   overflow: clip !important;
 }
 
+/* On a phone a covered screen keeps its layout. At zero size a virtualized list would mount all its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}
+
 #root {
   flex-direction: column;
 }

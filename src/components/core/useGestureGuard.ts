@@ -1,7 +1,7 @@
-import { useMemo, useRef } from 'react';
+import { useState } from 'react';
 
 /** A press event can arrive shortly after the gesture that shared its touch has ended. */
-const RELEASE_DELAY_MS = 100;
+const RELEASE_DELAY_MS = 50;
 
 interface GestureGuard {
   /** The value for `IsGestureActiveContext`. */
@@ -10,18 +10,20 @@ interface GestureGuard {
   endGesture: () => void;
 }
 
+function createGestureGuard(): GestureGuard {
+  let isActive = false;
+  return {
+    isGestureActive: () => isActive,
+    beginGesture: () => {
+      isActive = true;
+    },
+    endGesture: () => {
+      setTimeout(() => (isActive = false), RELEASE_DELAY_MS);
+    },
+  };
+}
+
 export function useGestureGuard(): GestureGuard {
-  const activeUntilMsRef = useRef(0);
-  return useMemo(
-    () => ({
-      isGestureActive: () => performance.now() < activeUntilMsRef.current,
-      beginGesture: () => {
-        activeUntilMsRef.current = Infinity;
-      },
-      endGesture: () => {
-        activeUntilMsRef.current = performance.now() + RELEASE_DELAY_MS;
-      },
-    }),
-    [],
-  );
+  const [guard] = useState(createGestureGuard);
+  return guard;
 }

@@ -1,128 +1,117 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { clamp } from 'es-toolkit';
+import { useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from '@/components/core/IconButton';
-import { Text } from '@/components/core/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { durationsMs } from '@/theme/metrics';
 
 import { Backdrop } from './Backdrop';
 import { OverlayExitContext } from './OverlayHost';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useOverlayTransition } from './useOverlayTransition';
 
-const HANDLE_HEIGHT = 18;
+const ESTIMATED_HEADER_HEIGHT = 62;
 const TOP_GAP = 12;
+const DRAG_THRESHOLD = 8;
+const CLOSE_DISTANCE = 96;
+const CLOSE_VELOCITY = 800;
 const ANIMATION_CONFIG = { duration: durationsMs.slow, easing: Easing.out(Easing.cubic) };
 
-export interface SheetPanelProps {
-  title: string;
-  subtitle?: string;
-  /** Shown between the title and the close button. */
-  headerAccessory?: ReactNode;
+export interface SheetPanelProps extends SheetHeaderProps {
   /** Buttons that stay below the content and above the keyboard. */
   footer?: ReactNode;
   /** Fills the screen and gives `children` a fixed, unpadded area, for content with a list of its own. */
   isFullHeight?: boolean;
-  onClose: () => void;
   children?: ReactNode;
 }
 
 export function SheetPanel({
-  title,
-  subtitle,
-  headerAccessory,
   footer,
   isFullHeight = false,
   onClose,
   children,
+  ...headerProps
 }: SheetPanelProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const { isClosing } = useContext(OverlayExitContext);
   const transition = useOverlayTransition();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [isDraggedAway, setIsDraggedAway] = useState(false);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const dragDistance = useSharedValue(0);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
   // The library's dynamic sizing measures only the scroll content, not a fixed header and footer.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom);
   const maxHeight = frame.height - insets.top - TOP_GAP;
-  const fittedHeight = HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight + paddingBottom;
-  const height = isFullHeight ? maxHeight : Math.min(Math.ceil(fittedHeight), maxHeight);
+  const fittedHeight = headerHeight + contentHeight + footerHeight + paddingBottom;
+  const height = isFullHeight
+    ? maxHeight
+    : clamp(Math.ceil(fittedHeight), ESTIMATED_HEADER_HEIGHT, maxHeight);
   const snapPoints = useMemo(() => [height], [height]);
 
-  const exitStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: isClosing ? (1 - transition.get()) * height : 0 }],
-  }));
+  const offsetStyle = useAnimatedStyle(() => {
+    const exitDistance = isClosing ? (1 - transition.get()) * height : 0;
+    return { transform: [{ translateY: dragDistance.get() + exitDistance }] };
+  });
 
-  useEffect(() => {
-    // The caller ignored `onClose`, for example to confirm discarding a form.
-    if (isDraggedAway && !isClosing) sheetRef.current?.expand();
-  }, [isDraggedAway, isClosing]);
-
-  function handleIndexChange(index: number): void {
-    setIsDraggedAway(index < 0);
-    if (index < 0 && !isClosing) onClose();
-  }
+  // Only the header drags, because a pan on the content would compete with the time wheel and with lists.
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(DRAG_THRESHOLD)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY, velocityY }) => {
+      const shouldClose = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+      if (shouldClose) scheduleOnRN(onClose);
+      // The sheet also returns if the caller ignores `onClose`, for example to confirm discarding a form.
+      dragDistance.set(
+        withDelay(shouldClose ? durationsMs.slow : 0, withTiming(0, { duration: durationsMs.fast })),
+      );
+    });
 
   return (
     <>
       <Backdrop opacity={transition} onPress={onClose} />
-      <Animated.View style={[styles.container, exitStyle]}>
+      <Animated.View style={[styles.container, offsetStyle]}>
         <BottomSheet
-          ref={sheetRef}
           snapPoints={snapPoints}
           enableDynamicSizing={false}
-          enablePanDownToClose
-          // A pan on the content would compete with the time wheel and with sortable lists.
           enableContentPanningGesture={false}
+          overDragResistanceFactor={0}
           animationConfigs={ANIMATION_CONFIG}
-          handleComponent={SheetHandle}
+          handleComponent={null}
           backgroundComponent={SheetBackground}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel=""
-          onChange={handleIndexChange}
         >
           <View
             role="dialog"
-            aria-label={title}
+            aria-label={headerProps.title}
             onAccessibilityEscape={onClose}
             style={[styles.fill, { paddingBottom }]}
           >
-            <View
-              style={styles.header}
-              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-            >
-              <View style={styles.fill}>
-                <Text role="heading" variant="title" numberOfLines={2}>
-                  {title}
-                </Text>
-                {!!subtitle && (
-                  <Text variant="footnote" color="textMuted">
-                    {subtitle}
-                  </Text>
-                )}
+            <GestureDetector gesture={dragGesture}>
+              <View
+                collapsable={false}
+                onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+              >
+                <SheetHeader {...headerProps} onClose={onClose} />
               </View>
-              {headerAccessory}
-              <IconButton
-                icon="close"
-                label={t('close')}
-                size="small"
-                onPress={onClose}
-                style={styles.closeButton}
-              />
-            </View>
+            </GestureDetector>
             {isFullHeight ? (
               <View style={styles.fill}>{children}</View>
             ) : (
@@ -148,22 +137,12 @@ export function SheetPanel({
   );
 }
 
-function SheetHandle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.grabber} />
-      <View collapsable={false} style={styles.titleDragArea} />
-    </View>
-  );
-}
-
 function SheetBackground(): ReactElement {
   const styles = useStyles();
   return <View style={styles.background} />;
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   container: { flex: 1, pointerEvents: 'box-none' },
   background: {
     position: 'absolute',
@@ -172,24 +151,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
-  grabber: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
-  titleDragArea: {
-    position: 'absolute',
-    top: HANDLE_HEIGHT,
-    left: 0,
-    width: '50%',
-    height: sizes.touchTarget,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
-  },
   fill: { flex: 1 },
-  closeButton: { alignSelf: 'flex-start', backgroundColor: colors.surfaceSunken },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,

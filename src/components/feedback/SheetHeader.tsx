@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/core/IconButton';
+import { Text } from '@/components/core/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+export interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shown between the title and the close button. */
+  headerAccessory?: ReactNode;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, subtitle, headerAccessory, onClose }: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.grabber} />
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="footnote" color="textMuted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {headerAccessory}
+        <IconButton
+          icon="close"
+          label={t('close')}
+          size="small"
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  header: { gap: 5, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start', backgroundColor: colors.surfaceSunken },
+}));
