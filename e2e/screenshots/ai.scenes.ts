@@ -94,6 +94,13 @@ defineScene('ai-draft-preview', async ({ page, account }) => {
   await waitForPreview(page);
 });
 
+defineScene('ai-draft-title', async ({ page, account }) => {
+  await openWithJobs(page, account, [buildDraftJob({ mode: 'fast' })]);
+  await tapButton(page, /Ready to review/);
+  await tapButton(page, 'Edit title');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Custard tart tour');
+});
+
 defineScene('ai-draft-over-budget', async ({ page, account }) => {
   await startDraft(account, { dailyBudgetMinor: 2000 });
   await openApp(page, account);
@@ -149,6 +156,17 @@ defineScene('ai-alternative-whole-day', async ({ page }) => {
   await openAlternativesSheet(page, 2);
   await suggestAlternative(page, 'Fewer crowds', /^Whole day/);
   await waitForPreview(page);
+});
+
+defineScene('ai-alternative-target-changed', async ({ page }) => {
+  await page.route('**/accept', (route) =>
+    route.fulfill({ status: 409, json: { code: 'ai_target_changed' } }),
+  );
+  await openSampleTrip(page);
+  await openAlternativesSheet(page, 4);
+  await suggestAlternative(page, 'Slower');
+  await tapButton(page, 'Accept');
+  await page.getByText('The plan has changed').waitFor();
 });
 
 defineScene('ai-alternative-accepted', async ({ page, account }) => {

@@ -2,19 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/core/Button';
+import { IconButton } from '@/components/core/IconButton';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsOnline } from '@/state/connectivity';
 
-export function AlternativesButton(buttonProps: Pick<ButtonProps, 'size' | 'onPress'>): ReactElement {
+/** On a narrow screen a small button keeps only its icon, and any other only its label. */
+export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' | 'onPress'>): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
+
+  if (isOnline && isNarrowScreen && size === 'small') {
+    return <IconButton icon="creation" label={t('alternatives.button')} variant="tinted" onPress={onPress} />;
+  }
   return (
     <Button
       label={t(isOnline ? 'alternatives.button' : 'common:offline')}
       aria-label={t(isOnline ? 'alternatives.button' : 'alternatives.buttonOffline')}
-      icon="creation"
+      icon={isNarrowScreen ? undefined : 'creation'}
       variant="tinted"
+      size={size}
       isDisabled={!isOnline}
-      {...buttonProps}
+      onPress={onPress}
     />
   );
 }

@@ -11,6 +11,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { RootScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 import { useAiAvailability } from '@/state/aiStatus';
@@ -25,6 +26,7 @@ import { PreferenceFields } from './PreferenceFields';
 export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>): ReactElement {
   const { t } = useTranslation('ai');
   const { createId, locale } = useServices();
+  const isNarrowScreen = useIsNarrowScreen();
   const { errorCode, hasWebSearch } = useAiAvailability();
   const { runAfterNotice, noticeSheet } = useAiNotice();
   const { shouldRequestPermission, requestPermission } = usePushPermission();
@@ -55,14 +57,14 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
       <Columns>
         <Button
           label={t('modes.quality')}
-          icon="web"
+          icon={isNarrowScreen ? undefined : 'web'}
           variant="tinted"
           isDisabled={errorCode !== null || !hasWebSearch}
           onPress={() => submitInMode('quality')}
         />
         <Button
           label={t('modes.fast')}
-          icon="lightning-bolt"
+          icon={isNarrowScreen ? undefined : 'lightning-bolt'}
           isDisabled={errorCode !== null}
           onPress={() => submitInMode('fast')}
         />
