@@ -34,9 +34,20 @@ const faultArbitrary = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom(...FAULTS) },
 );
 
+/** An operation on the first item or branch, so that members often change the same field. */
+const collidingOperationArbitrary = fc
+  .tuple(fc.constantFrom('updateItem', 'chooseOption'), planOperationArbitrary)
+  .map(([name, { randomNumbers }]): PlanOperation => ({
+    name,
+    randomNumbers: [0, 0, ...randomNumbers.slice(2)],
+  }));
+
 const stepArbitrary = fc.record({
   memberNumber: fc.nat(),
-  operation: operationArbitrary,
+  operation: fc.oneof(
+    { weight: 4, arbitrary: operationArbitrary },
+    { weight: 1, arbitrary: collidingOperationArbitrary },
+  ),
   nextEvent: chooseByWeight({ none: 45, sync: 45, restart: 5, disconnect: 5 }),
 });
 

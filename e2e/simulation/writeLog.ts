@@ -46,10 +46,8 @@ export function listLostValues(writes: LoggedWrite[], edits: ChangeSet[], review
   const recordById = new Map<string, FieldValues | null>();
   const lostValues: string[] = [];
 
-  for (const { editId, revision, results } of sortBy(
-    uniqBy(writes, (write) => write.revision),
-    ['revision'],
-  )) {
+  const distinctWrites = uniqBy(writes, (write) => write.revision);
+  for (const { editId, revision, results } of sortBy(distinctWrites, ['revision'])) {
     for (const change of editById.get(editId)!.changes) {
       if (change.action === 'vote') continue;
       const before = recordById.get(change.id);
