@@ -12,7 +12,7 @@ import {
   selectPlace,
   selectTime,
 } from './support/forms';
-import { swipeElement } from './support/touch';
+import { pinchOutElement, swipeElement } from './support/touch';
 
 async function openNewItem(page: Page, account: Account) {
   const trip = { title: 'Japan', startDate: '2027-03-20', endDate: '2027-03-20', timeZone: 'Asia/Tokyo' };
@@ -89,6 +89,19 @@ test('a swipe in the viewer shows the next photo', async ({ page, account }) => 
   await swipeElement(page.getByRole('dialog', { name: 'Photos' }), { offsetX: -300 });
 
   await expect(page.getByText('Photo 2 of 2')).toBeVisible();
+});
+
+test('a pinch in the viewer enlarges the photo', async ({ page, account }) => {
+  await openNewItem(page, account);
+  await addLibraryPhotos(page, await createPhotoFile('red'));
+  await getButton(page, 'Photo 1 of 1').tap();
+  const image = page.getByRole('dialog', { name: 'Photos' }).locator('img');
+
+  await pinchOutElement(image);
+
+  await expect
+    .poll(async () => (await image.boundingBox())?.width)
+    .toBeGreaterThan(1.5 * page.viewportSize()!.width);
 });
 
 test('acceptance check 12: a denied camera shows an explanation with a Settings link', async ({

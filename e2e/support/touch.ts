@@ -53,3 +53,19 @@ export async function dragElement(source: Locator, target: Locator) {
   const frameCounts = { before: LONG_PRESS_FRAME_COUNT, after: HOVER_FRAME_COUNT };
   await moveTouch(source.page(), await getCenter(source), await getCenter(target), frameCounts);
 }
+
+/** Moves two fingers apart from the centre of `locator`. */
+export async function pinchOutElement(locator: Locator) {
+  const { x, y } = await getCenter(locator);
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+    const offsetX = 20 + step * 8;
+    const touchPoints = [x - offsetX, x + offsetX].map((fingerX, id) => ({ id, x: fingerX, y }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+    await waitForFrames(locator.page(), 1);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

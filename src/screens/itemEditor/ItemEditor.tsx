@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -36,6 +36,10 @@ function buildNewItem(timeline: Timeline, sequenceKey: SequenceKey): EditableIte
   return { ...DEFAULT_ITEM_FIELDS, kind: 'sight', title: '', day: sequenceKey.day, timeZone };
 }
 
+function countAttachments({ links, photoIds }: ItemForm): number {
+  return links.length + photoIds.length;
+}
+
 export function ItemEditor({ timeline, openedItem, day, optionId, params }: ItemEditorProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
@@ -49,6 +53,12 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
   const form = useForm({ formClass: ItemForm, initialValues, onSubmit: saveAndClose });
   const picker = useItemPhotoPicker(form, params);
   const disableGuard = useUnsavedChangesGuard(form.dirty);
+
+  // Links and photos are at the end of the form, where a new one would be out of view.
+  const addedAttachmentCount = countAttachments(form.values) - countAttachments(initialValues);
+  useEffect(() => {
+    if (addedAttachmentCount > 0) scrollViewRef.current?.scrollToEnd();
+  }, [addedAttachmentCount]);
 
   function closeEditor(): void {
     disableGuard();
