@@ -23,21 +23,22 @@ export interface Rebase {
 }
 
 /** Returns whether `record` differs from what the user saw when making `change`, in more than `sortIndex`. */
-export function hasChangedSince(change: VersionedChange, record: AnyRecord): boolean {
+function hasChangedSince(change: VersionedChange, record: AnyRecord): boolean {
   const seenFields: FieldValues = change.action === 'update' ? change.baseFields : change.previousFields;
   const fieldNames = Object.keys(seenFields).filter((name) => name !== 'sortIndex');
   return !hasSameValues(seenFields, getRecordFields<Resource>(record), fieldNames);
 }
 
 /**
- * Gives `change` the version of `record` if that is the record that the user saw. A user's consecutive edits
- * all start from the same version, and would otherwise be refused as stale.
+ * Gives `change` the version of `record` if the user saw that record's values, and otherwise no version, which
+ * forces a merge. Its own `updatedAt` cannot tell: earlier edits showed their values under that same version.
  */
 export function adoptVersion(change: VersionedChange, record: AnyRecord | undefined): VersionedChange {
-  return record && !hasChangedSince(change, record) ? { ...change, updatedAt: record.updatedAt } : change;
+  if (!record) return change;
+  return { ...change, updatedAt: hasChangedSince(change, record) ? UNSYNCED_UPDATED_AT : record.updatedAt };
 }
 
-export function rebaseUpdate(
+function rebaseUpdate(
   change: AnyUpdateChange,
   record: AnyRecord,
 ): { change: RecordChange; replacements: Replacement[] } {

@@ -32,7 +32,7 @@ export const SERVER_FIELD_NAMES = [
 
 export type RecordFields<R extends Resource> = Omit<RecordByResource[R], (typeof SERVER_FIELD_NAMES)[number]>;
 
-/** The `updatedAt` of a record whose create the server has not acknowledged. */
+/** The `updatedAt` of a record with values that the server has never held, such as a pending create. */
 export const UNSYNCED_UPDATED_AT = '';
 
 export interface CreateChange<R extends Resource> {

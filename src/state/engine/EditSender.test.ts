@@ -252,6 +252,20 @@ describe('conflicts', () => {
     expect(phone.getReviews()).toMatchObject([{ changes: [{ fields: { title: 'Palace' } }] }]);
   });
 
+  it('lists a value that was hidden by an earlier edit which the server then refused', async () => {
+    const phone = await startEngine({ items: [museum] });
+    phone.server.failNextRequest({ method: 'PATCH' }, 'rate_limited');
+    phone.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+    await phone.updateItem(museum.id, { title: 'Refused' });
+    phone.server.updateRecord('items', museum.id, { title: 'Palace' });
+    await phone.engine.trips.refreshSnapshot(TRIP_ID);
+
+    await phone.updateItem(museum.id, { title: 'Gallery' });
+    await advanceTime(1000);
+
+    expect(phone.getReviews()[1]).toMatchObject({ changes: [{ fields: { title: 'Palace' } }] });
+  });
+
   it.each([
     ['the other member', { title: 'Gallery' }, { sortIndex: 512 }],
     ['the user', { sortIndex: 512 }, { title: 'Gallery' }],
