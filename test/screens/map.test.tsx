@@ -125,13 +125,13 @@ describe('the Map tab', () => {
     expect(await screen.findByText('No maps app is installed on this phone.')).toBeOnTheScreen();
   });
 
-  it("shows the selected place's day in the timeline", async () => {
+  it('shows the selected place in the timeline', async () => {
     await openMap();
     await pressButton('Pin 1, Palace');
 
     await pressButton('Show in timeline');
 
-    expect(await screen.findByRole('tab', { name: /^Day 2,/, selected: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Actions for Palace' })).toBeOnTheScreen();
   });
 
   it('invites adding a plan if no item has a place', async () => {
