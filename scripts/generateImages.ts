@@ -33,20 +33,22 @@ const SAMPLE_PHOTOS: Cover[] = [
   { sceneName: 'coast', paletteName: 'lagoon' },
   { sceneName: 'alpine', paletteName: 'ocean' },
   { sceneName: 'desert', paletteName: 'sunset' },
+  { sceneName: 'desert', paletteName: 'night' },
+  { sceneName: 'oldTown', paletteName: 'sunset' },
+  { sceneName: 'canyon', paletteName: 'dusk' },
+  { sceneName: 'hills', paletteName: 'ocean' },
 ];
 
 /** Centres `logoSvg` at `logoSizePx` on a transparent square of `canvasSizePx`. */
 function renderLogoImage(logoSvg: string, logoSizePx: number, canvasSizePx: number): Sharp {
   const paddingPx = (canvasSizePx - logoSizePx) / 2;
-  return sharp(Buffer.from(logoSvg))
-    .resize(logoSizePx)
-    .extend({
-      top: paddingPx,
-      right: paddingPx,
-      bottom: paddingPx,
-      left: paddingPx,
-      background: 'transparent',
-    });
+  return sharp(Buffer.from(logoSvg)).resize(logoSizePx).extend({
+    top: paddingPx,
+    right: paddingPx,
+    bottom: paddingPx,
+    left: paddingPx,
+    background: 'transparent',
+  });
 }
 
 async function writeIcons(): Promise<void> {

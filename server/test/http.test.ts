@@ -16,6 +16,15 @@ async function sendAnonymousRequest(remoteAddress: string, headers: Record<strin
 }
 
 describe('the general rate limit', () => {
+  it('counts photo downloads separately', async () => {
+    const user = await server.createUser();
+    const photoPath = `/trips/${crypto.randomUUID()}/photos/${crypto.randomUUID()}`;
+
+    await Promise.all(Array.from({ length: 4 }, () => user.get(photoPath)));
+
+    expect((await user.get('/me')).status).toBe(200);
+  });
+
   it('answers 429 with Retry-After', async () => {
     const user = await server.createUser();
     await sendConcurrently(3, () => user.get('/me'));

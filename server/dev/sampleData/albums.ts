@@ -29,6 +29,8 @@ export const kyotoAlbum: SampleAlbumEntry[] = [
     comments: [['Mia', 'Was this on the way to dinner?']],
   },
   { dayIndex: 2, author: 'Jonas', photo: 'skyline-moonlight', text: 'The city from the taxi' },
+  { dayIndex: 3, author: 'Sora', text: 'Buy the deer crackers last. They can smell them through a bag.' },
+  { dayIndex: 3, author: 'Mia', photo: 'hills-ocean', text: 'From the train window' },
 ];
 
 export const lisbonAlbum: SampleAlbumEntry[] = [
@@ -37,7 +39,37 @@ export const lisbonAlbum: SampleAlbumEntry[] = [
 ];
 
 export const atlasAlbum: SampleAlbumEntry[] = [
-  { dayIndex: 1, author: 'Mia', photo: 'alpine-ocean', text: 'Top of the Tichka pass' },
-  { dayIndex: 2, author: 'Mia', photo: 'desert-sunset', text: 'Last light near Skoura' },
-  { dayIndex: 2, author: 'Mia', text: 'Next time: two nights in the gorge.' },
+  {
+    dayIndex: 0,
+    author: 'Jonas',
+    photo: 'oldTown-sunset',
+    text: 'The medina from our roof',
+    comments: [['Mia', 'Ten minutes before we got completely lost.']],
+  },
+  {
+    dayIndex: 0,
+    author: 'Mia',
+    place: ['Orange juice stall', 31.6258, -7.9891],
+    text: 'The one with the green awning.',
+  },
+  {
+    dayIndex: 1,
+    author: 'Mia',
+    photo: 'alpine-ocean',
+    text: 'Top of the Tichka pass',
+    comments: [
+      ['Jonas', 'I stopped counting hairpins at ninety.'],
+      ['Mia', 'And I did all of the driving.'],
+    ],
+  },
+  { dayIndex: 1, author: 'Jonas', place: ['Terrace facing the ksar', 31.0445, -7.1297] },
+  { dayIndex: 1, author: 'Mia', photo: 'desert-sunset', text: 'Last light near Skoura' },
+  { dayIndex: 2, author: 'Jonas', photo: 'canyon-dusk', text: 'Leaving the Dadès Gorge' },
+  {
+    dayIndex: 2,
+    author: 'Mia',
+    text: 'Next time: two nights in the gorge.',
+    comments: [['Jonas', 'Three.']],
+  },
+  { dayIndex: 2, author: 'Jonas', photo: 'desert-night', text: 'Stars after the tagine' },
 ];

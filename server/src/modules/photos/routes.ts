@@ -60,6 +60,8 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoDependencies> = async (app,
   app.get(
     '/trips/:tripId/photos/:photoId',
     {
+      // A route's own config gives it its own counter, so that scrolling an album cannot block edits.
+      config: { rateLimit: {} },
       schema: {
         operationId: 'downloadPhoto',
         params: photoParamsSchema,

@@ -90,6 +90,11 @@ export const albumEntryFieldsSchema = z.object({
   text: notesSchema.optional(),
 });
 
+/** An entry keeps its type and photo, except that a photo whose upload was abandoned can become a note. */
+export const albumEntryUpdateSchema = albumEntryFieldsSchema
+  .extend({ type: z.literal('note'), photoId: z.null() })
+  .partial();
+
 export const commentFieldsSchema = z.object({ entryId: idSchema, text: shortTextSchema });
 
 /** The version that an update or delete is based on. */

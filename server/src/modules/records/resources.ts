@@ -14,6 +14,7 @@ import { limits } from '../../limits.js';
 import type { Write } from '../writes/types.js';
 import {
   albumEntryFieldsSchema,
+  albumEntryUpdateSchema,
   branchFieldsSchema,
   commentFieldsSchema,
   costLineFieldsSchema,
@@ -87,7 +88,7 @@ export const resources = {
     table: albumEntries,
     recordSchema: albumEntrySchema,
     createSchema: albumEntryFieldsSchema,
-    updateSchema: albumEntryFieldsSchema.omit({ type: true, photoId: true }).partial(),
+    updateSchema: albumEntryUpdateSchema,
     maxCount: limits.albumEntriesPerTrip,
     limitErrorCode: 'too_many_album_entries',
   },
