@@ -65,9 +65,12 @@ export function useOpenTrip(tripId: string): void {
 
   useEffect(() => {
     if (!isSuccess || !isOnline) return;
-    queryClient.query(lists.buildQuery('albumEntries', tripId)).catch(noop);
+    queryClient
+      .query(lists.buildQuery('albumEntries', tripId))
+      .then((entries) => photos.keepPhotos(listAlbumThumbnails(entries)))
+      .catch(noop);
     queryClient.query(lists.buildQuery('comments', tripId)).catch(noop);
-  }, [isSuccess, isOnline, queryClient, lists, tripId]);
+  }, [isSuccess, isOnline, queryClient, lists, photos, tripId]);
 
   useEffect(() => {
     if (!isSuccess || !isOnline) return;

@@ -18,6 +18,8 @@ export interface TextFieldProps
   icon?: IconName;
   prefix?: string;
   trailing?: ReactNode;
+  /** The height at which a multiline input stops growing and scrolls. */
+  maxInputHeight?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export function TextField({
   icon,
   prefix,
   trailing,
+  maxInputHeight = 220,
   style,
   onFocus,
   onBlur,
@@ -60,7 +63,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { maxHeight: maxInputHeight }]]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -90,6 +93,5 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // A multiline input grows with its text.
-  multiline: { maxHeight: 220, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top' },
+  multiline: { paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top' },
 }));

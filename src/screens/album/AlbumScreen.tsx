@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { AlbumView } from './AlbumView';
@@ -21,13 +19,7 @@ export function AlbumScreen({ route }: TripTabProps<'Album'>): ReactElement {
       header={<ScreenHeader title={t('title')} />}
       skeleton={<AlbumSkeleton />}
     >
-      {({ snapshot }) => (
-        <Screen>
-          <ScreenHeader title={t('title')} subtitle={snapshot.trip.title} />
-          <SyncBanner />
-          <AlbumView snapshot={snapshot} focusEntryId={route.params?.focusEntryId} />
-        </Screen>
-      )}
+      {({ snapshot }) => <AlbumView snapshot={snapshot} focusEntryId={route.params?.focusEntryId} />}
     </TripPlanBoundary>
   );
 }

@@ -6,11 +6,15 @@ import { StyleSheet } from 'react-native';
 import type { AlbumEntry, TripSnapshot } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { Fab } from '@/components/core/Fab';
+import { IconButton } from '@/components/core/IconButton';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { limits } from '@/domain/limits';
 import { PhotoPermissionSheet } from '@/screens/photos/PhotoPermissionSheet';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { useAlbumEntries } from '@/state/recordLists';
 import { spacing } from '@/theme/metrics';
 
@@ -34,6 +38,8 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
   const picker = useAlbumPhotoPicker(snapshot.trip, remainingEntryCount);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [viewedEntryId, setViewedEntryId] = useState<string | null>(null);
+  const hasEntries = entries.length > 0;
+  const openAddSheet = (): void => setIsAddSheetOpen(true);
 
   function openEntry({ id: entryId, type }: AlbumEntry): void {
     if (type === 'photo') setViewedEntryId(entryId);
@@ -44,8 +50,15 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
     navigation.navigate('AlbumEntryEditor', { tripId, type });
   }
 
+  // Without a grid the add button is in the header, because a floating one would cover the state's buttons.
   return (
-    <>
+    <Screen>
+      <ScreenHeader
+        title={t('title')}
+        subtitle={snapshot.trip.title}
+        actions={!hasEntries && <IconButton icon="plus" label={t('add.title')} onPress={openAddSheet} />}
+      />
+      <SyncBanner />
       {picker.isPicking && (
         <Banner icon="image-sync-outline" message={t('add.preparing')} style={styles.banner} />
       )}
@@ -53,17 +66,18 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
       {(status === 'error' || status === 'offline') && (
         <ErrorState isOffline={status === 'offline'} onRetry={() => void refresh()} />
       )}
-      {status === 'ready' && entries.length === 0 && (
+      {status === 'ready' && !hasEntries && (
         <EmptyState illustration="album" title={t('empty.title')} message={t('empty.message')}>
           <Button
             label={t('empty.addPhotos')}
             icon="image-multiple-outline"
+            isDisabled={picker.isPicking}
             onPress={() => picker.pickPhotos('library')}
           />
           <Button label={t('add.note')} variant="text" onPress={() => openEditor('note')} />
         </EmptyState>
       )}
-      {entries.length > 0 && (
+      {hasEntries && (
         <AlbumGrid
           snapshot={snapshot}
           entries={entries}
@@ -72,8 +86,8 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
           onRefresh={refresh}
         />
       )}
-      {!picker.isPicking && (
-        <Fab label={t('add.title')} icon="camera-plus-outline" onPress={() => setIsAddSheetOpen(true)} />
+      {hasEntries && !picker.isPicking && (
+        <Fab label={t('add.title')} icon="camera-plus-outline" onPress={openAddSheet} />
       )}
 
       {isAddSheetOpen && (
@@ -94,7 +108,7 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
           onClose={() => setViewedEntryId(null)}
         />
       )}
-    </>
+    </Screen>
   );
 }
 

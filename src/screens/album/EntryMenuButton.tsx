@@ -15,18 +15,10 @@ interface EntryMenuButtonProps {
   trip: Trip;
   entry: AlbumEntry;
   variant?: 'surface' | 'onImage';
-  /** Called before the editor opens, so that an overlay can close. */
-  onNavigate?: () => void;
   onDeleted: () => void;
 }
 
-export function EntryMenuButton({
-  trip,
-  entry,
-  variant,
-  onNavigate,
-  onDeleted,
-}: EntryMenuButtonProps): ReactElement {
+export function EntryMenuButton({ trip, entry, variant, onDeleted }: EntryMenuButtonProps): ReactElement {
   const { t } = useTranslation('album');
   const navigation = useNavigation();
   const setCoverPhoto = useSetCoverPhoto(trip);
@@ -34,7 +26,6 @@ export function EntryMenuButton({
   const [isOpen, setIsOpen] = useState(false);
 
   function openEditor(): void {
-    onNavigate?.();
     navigation.navigate('AlbumEntryEditor', { tripId: trip.id, entry });
   }
 

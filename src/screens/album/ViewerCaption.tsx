@@ -48,10 +48,12 @@ export function ViewerCaption({ snapshot, entry, onCommentsPress }: ViewerCaptio
           </Text>
         </View>
         <Touchable aria-label={commentsLabel} onPress={onCommentsPress} style={styles.commentsButton}>
-          <Icon name="comment-outline" size={18} color="onImage" />
-          <Text variant="callout" color="onImage">
-            {count > 0 ? count : t('comments.label')}
-          </Text>
+          <Icon name="comment-outline" color="onImage" />
+          {count > 0 && (
+            <Text variant="callout" color="onImage">
+              {count}
+            </Text>
+          )}
         </Touchable>
       </View>
     </View>
@@ -67,7 +69,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },

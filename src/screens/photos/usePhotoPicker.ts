@@ -45,8 +45,9 @@ export function usePhotoPicker({ target, maxCount, onPicked }: PhotoPickerOption
     } catch {
       showToast({ icon: 'image-off-outline', message: t('pickFailed') });
     }
-    setIsPicking(false);
+    // Storage writes run in order, so this also waits for those of `onPicked`.
     await setPickerTarget(null);
+    setIsPicking(false);
   }
 
   return { pickPhotos, isPicking, deniedSource, clearDeniedSource: () => setDeniedSource(null) };

@@ -12,6 +12,9 @@ import { spacing } from '@/theme/metrics';
 
 import type { CommentForm } from './useCommentForm';
 
+/** Leaves the header visible above the keyboard on a small phone. */
+const MAX_INPUT_HEIGHT = 130;
+
 interface CommentComposerProps {
   tripId: string;
   form: Form<CommentForm>;
@@ -35,6 +38,7 @@ export function CommentComposer({ tripId, form, onSend }: CommentComposerProps):
           isLabelHidden
           placeholder={t('comments.placeholder')}
           multiline
+          maxInputHeight={MAX_INPUT_HEIGHT}
           style={styles.field}
         />
         <IconButton

@@ -19,7 +19,7 @@ interface EntryTileProps {
   commentCount: number;
   width: number;
   height: number;
-  /** Whether the tile has room for its author. */
+  /** Whether the tile spans more than one column. */
   isWide: boolean;
   onPress: () => void;
 }
@@ -38,7 +38,7 @@ export function EntryTile({
   const status = useEntryStatus(entry, snapshot.trip);
   const author = getAuthor(entry, snapshot.members);
   const showsAuthor = isWide && snapshot.members.length > 1;
-  const details = { author: showsAuthor ? author : null, status, commentCount, height };
+  const details = { author: showsAuthor ? author : null, status, commentCount, height, isWide };
 
   const label = compact([
     t('tile.label', { type: t(`types.${entry.type}`), author: author.displayName }),

@@ -24,6 +24,7 @@ interface TileContentProps<Entry = AlbumEntry> {
   status: EntryStatus | null;
   commentCount: number;
   height: number;
+  isWide: boolean;
 }
 
 export function PhotoTileContent({
@@ -31,10 +32,11 @@ export function PhotoTileContent({
   author,
   status,
   commentCount,
+  isWide,
 }: TileContentProps<PhotoEntry>): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.photoContent}>
+    <View style={[styles.content, { padding: isWide ? spacing.sm : spacing.xs }]}>
       <TripPhoto tripId={entry.tripId} photoId={entry.photoId} size="thumbnail" />
       <View style={styles.row}>
         {status && (
@@ -55,16 +57,23 @@ export function PhotoTileContent({
   );
 }
 
-export function PlaceTileContent({ entry, status, commentCount, height }: TileContentProps): ReactElement {
+export function PlaceTileContent({
+  entry,
+  status,
+  commentCount,
+  height,
+  isWide,
+}: TileContentProps): ReactElement {
   const styles = useStyles();
-  const lineCount = useLineCount('callout', height);
+  const variant = isWide ? 'subheading' : 'label';
+  const lineCount = useLineCount(variant, height);
   return (
-    <View style={styles.textContent}>
+    <View style={styles.content}>
       <View style={styles.row}>
         <Icon name="map-marker" size={22} color="primary" />
         <TileIndicators status={status} commentCount={commentCount} />
       </View>
-      <Text variant="callout" numberOfLines={lineCount}>
+      <Text variant={variant} numberOfLines={lineCount}>
         {entry.placeName}
       </Text>
     </View>
@@ -81,7 +90,7 @@ export function NoteTileContent({
   const styles = useStyles();
   const lineCount = useLineCount('body', height);
   return (
-    <View style={styles.textContent}>
+    <View style={styles.content}>
       <Text weight="medium" numberOfLines={lineCount}>
         {entry.text}
       </Text>
@@ -121,15 +130,14 @@ function TileIndicators({
 }
 
 /** Returns how many lines fit above or below a tile's detail row, at the user's text size. */
-function useLineCount(variant: 'body' | 'callout', tileHeight: number): number {
+function useLineCount(variant: 'body' | 'label' | 'subheading', tileHeight: number): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const textHeight = tileHeight - 2 * spacing.md - DETAIL_ROW_HEIGHT;
   return Math.max(1, Math.floor(textHeight / (typography[variant].lineHeight * fontScale)));
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  photoContent: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
-  textContent: { flex: 1, justifyContent: 'space-between', padding: spacing.md },
+  content: { flex: 1, justifyContent: 'space-between', padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   trailing: { marginLeft: 'auto' },
   photoAvatar: { boxShadow: `0 0 0 2px ${colors.onImage}` },
