@@ -314,7 +314,7 @@ describe('edit trip', () => {
     await saveCurrency('JPY');
 
     expect(
-      await screen.findByText('Amounts are not converted: €12.50 becomes ¥13. 1 amount will be rounded.'),
+      await screen.findByText('Amounts are not converted: €12.50 becomes ¥13. This rounds 1 amount.'),
     ).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Sheet } from '@/components/feedback/Sheet';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { searchChoices, type Choice } from './searchChoices';
+import { createChoiceSearch, type Choice } from './searchChoices';
 
 interface ChoiceListProps {
   searchLabel: string;
@@ -43,11 +43,8 @@ function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: Choice
   const { t } = useTranslation('fields');
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
-  const matches = useMemo(
-    () => (deferredQuery ? searchChoices(choices, deferredQuery) : choices),
-    [choices, deferredQuery],
-  );
+  const searchChoices = useMemo(() => createChoiceSearch(choices), [choices]);
+  const matches = searchChoices(query);
 
   return (
     <>

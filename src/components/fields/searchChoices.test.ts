@@ -1,9 +1,9 @@
-import { searchChoices } from './searchChoices';
+import { createChoiceSearch } from './searchChoices';
 
-const CHOICES = [
+const searchChoices = createChoiceSearch([
   { value: 'America/Los_Angeles', title: 'Los Angeles', subtitle: 'United States', keywords: ['San Diego'] },
   { value: 'America/Sao_Paulo', title: 'Sao Paulo', subtitle: 'Brazil', keywords: [] },
-];
+]);
 
 it.each([
   ['são', ['Sao Paulo']],
@@ -11,9 +11,13 @@ it.each([
   ['America/Los_Angeles', ['Los Angeles']],
   ['geles', []],
 ])('matches %j against the start of any word', (query, expected) => {
-  expect(searchChoices(CHOICES, query).map(({ title }) => title)).toEqual(expected);
+  expect(searchChoices(query).map(({ title }) => title)).toEqual(expected);
 });
 
 it('lists a match of the title before a match of a keyword', () => {
-  expect(searchChoices(CHOICES, 'sa').map(({ title }) => title)).toEqual(['Sao Paulo', 'Los Angeles']);
+  expect(searchChoices('sa').map(({ title }) => title)).toEqual(['Sao Paulo', 'Los Angeles']);
+});
+
+it('ignores a word that matches nothing', () => {
+  expect(searchChoices('eastern brazil').map(({ title }) => title)).toEqual(['Sao Paulo']);
 });

@@ -16,16 +16,32 @@ function splitWords(text: string): string[] {
   );
 }
 
-/** Returns the choices in which each word of `query` begins some word, with matches of the title first. */
-export function searchChoices(choices: Choice[], query: string): Choice[] {
-  const queryWords = splitWords(query);
-  function matchesQuery(...texts: string[]): boolean {
-    const words = splitWords(texts.join(' '));
-    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
-  }
-  const matches = choices.filter(({ value, title, subtitle, keywords }) =>
-    matchesQuery(value, title, subtitle, ...keywords),
-  );
-  const [titleMatches, otherMatches] = partition(matches, ({ title }) => matchesQuery(title));
-  return [...titleMatches, ...otherMatches];
+/** Returns how many of `queryWords` begin one of `words`. */
+function countMatches(words: string[], queryWords: string[]): number {
+  return queryWords.filter((queryWord) => words.some((word) => word.startsWith(queryWord))).length;
+}
+
+/**
+ * The returned function finds the choices that match the most words of a query, with matches of the title
+ * first. Not every word must match, because ISO 4217 names the Japanese yen just "Yen".
+ */
+export function createChoiceSearch(choices: Choice[]): (query: string) => Choice[] {
+  const entries = choices.map((choice) => ({
+    choice,
+    titleWords: splitWords(choice.title),
+    words: splitWords([choice.value, choice.title, choice.subtitle, ...choice.keywords].join(' ')),
+  }));
+
+  return function searchChoices(query) {
+    const queryWords = splitWords(query);
+    if (queryWords.length === 0) return choices;
+    const matchCounts = entries.map(({ words }) => countMatches(words, queryWords));
+    const bestCount = Math.max(1, ...matchCounts);
+    const matches = entries.filter((_entry, index) => matchCounts[index] === bestCount);
+    const [titleMatches, otherMatches] = partition(
+      matches,
+      ({ titleWords }) => countMatches(titleWords, queryWords) === bestCount,
+    );
+    return [...titleMatches, ...otherMatches].map(({ choice }) => choice);
+  };
 }
