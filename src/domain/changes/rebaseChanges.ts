@@ -3,7 +3,14 @@ import { pick } from 'es-toolkit';
 import { buildUpdateChanges, getRecordFields } from './buildChanges';
 import { isReorder, isVersionedChange } from './inspectChanges';
 import { hasSameValues, mergeFields } from './mergeFields';
-import type { AnyRecord, FieldValues, RecordChange, Resource, VersionedChange } from './types';
+import {
+  UNSYNCED_UPDATED_AT,
+  type AnyRecord,
+  type FieldValues,
+  type RecordChange,
+  type Resource,
+  type VersionedChange,
+} from './types';
 
 type AnyUpdateChange = Extract<VersionedChange, { action: 'update' }>;
 
