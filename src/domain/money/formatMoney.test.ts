@@ -19,13 +19,13 @@ it.each([
   ['en-US', '€125.00 – 140.00'],
   ['de-DE', '125,00 – 140,00\u00a0€'],
 ])('shows the symbol of a range once in %s', (languageTag, expected) => {
-  expect(getMoneyFormatter('EUR', languageTag).formatRange({ minMinor: 12500, maxMinor: 14000 })).toBe(
+  expect(getMoneyFormatter('EUR', languageTag).formatCostRange({ minMinor: 12500, maxMinor: 14000 })).toBe(
     expected,
   );
 });
 
 it('formats a range with equal bounds as one amount', () => {
-  expect(euros.formatRange({ minMinor: 500, maxMinor: 500 })).toBe('€5.00');
+  expect(euros.formatCostRange({ minMinor: 500, maxMinor: 500 })).toBe('€5.00');
 });
 
 it.each([

@@ -12,7 +12,7 @@ export interface MoneyFormatter {
   /** Returns "1,150.32", which `parseAmount` reads back as the same amount. */
   formatNumber(amountMinor: number): string;
   /** Returns "€125.00 – 140.00", or one amount if both bounds are equal. */
-  formatRange(range: { minMinor: number; maxMinor: number }): string;
+  formatCostRange(range: { minMinor: number; maxMinor: number }): string;
   /** Returns "+€15.00" or "−€15.00". Zero has no sign. */
   formatDifference(differenceMinor: number): string;
 }
@@ -36,7 +36,7 @@ function createMoneyFormatter(currency: string, languageTag: string): MoneyForma
     symbol: (prefix + suffix).trim() || currency,
     formatAmount,
     formatNumber,
-    formatRange({ minMinor, maxMinor }) {
+    formatCostRange({ minMinor, maxMinor }) {
       if (minMinor === maxMinor) return formatAmount(minMinor);
       return prefix
         ? `${formatAmount(minMinor)} – ${formatNumber(maxMinor)}`

@@ -5,16 +5,16 @@ import { i18n } from '@/i18n/i18n';
 /** Returns "€15.00 more", "€5.00 – 20.00 less", "€5.00 less to €10.00 more" or "Same cost". */
 export function describeDifference(
   difference: CostRange,
-  { formatAmount, formatRange }: MoneyFormatter,
+  { formatAmount, formatCostRange }: MoneyFormatter,
 ): string {
   const { minMinor, maxMinor } = difference;
   if (minMinor === 0 && maxMinor === 0) return i18n.t('branches:difference.same');
   if (minMinor === 0) return i18n.t('branches:difference.upToMore', { amount: formatAmount(maxMinor) });
   if (maxMinor === 0) return i18n.t('branches:difference.upToLess', { amount: formatAmount(-minMinor) });
-  if (minMinor > 0) return i18n.t('branches:difference.more', { amount: formatRange(difference) });
+  if (minMinor > 0) return i18n.t('branches:difference.more', { amount: formatCostRange(difference) });
   if (maxMinor < 0) {
     return i18n.t('branches:difference.less', {
-      amount: formatRange({ minMinor: -maxMinor, maxMinor: -minMinor }),
+      amount: formatCostRange({ minMinor: -maxMinor, maxMinor: -minMinor }),
     });
   }
   return i18n.t('branches:difference.either', {

@@ -27,7 +27,7 @@ function getLineStyle(line: BudgetLine): CategoryStyle {
 export function BudgetLineRow({ trip, line, onPress }: BudgetLineRowProps): ReactElement {
   const { t } = useTranslation(['budget', 'sync']);
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(trip.currency);
+  const { formatCostRange } = useMoneyFormatter(trip.currency);
   const isUnsynced = useIsRecordUnsynced(trip.id, line.id);
   const { costRange, missingCount } = line;
   const branchNote = line.type === 'branch' ? t('undecided') : undefined;
@@ -41,7 +41,7 @@ export function BudgetLineRow({ trip, line, onPress }: BudgetLineRowProps): Reac
         <View style={styles.amount}>
           {costRange ? (
             <Text weight="semibold" align="right" isTabular>
-              {costRange.maxMinor === 0 ? t('costs.free') : formatRange(costRange)}
+              {costRange.maxMinor === 0 ? t('costs.free') : formatCostRange(costRange)}
             </Text>
           ) : (
             <Badge label={t('costs.noAmount')} icon="pencil-outline" tone="warning" />

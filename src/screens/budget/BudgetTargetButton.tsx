@@ -19,7 +19,8 @@ import { RangeBar } from './RangeBar';
 
 function describeTarget({ status, differenceRange }: BudgetTarget, money: MoneyFormatter): string {
   const { minMinor, maxMinor } = differenceRange;
-  if (status === 'over') return i18n.t('budget:total.over', { amount: money.formatRange(differenceRange) });
+  if (status === 'over')
+    return i18n.t('budget:total.over', { amount: money.formatCostRange(differenceRange) });
   if (status === 'depends') {
     return i18n.t('budget:total.depends', {
       under: money.formatAmount(Math.abs(minMinor)),

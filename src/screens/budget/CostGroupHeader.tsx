@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 export function CostGroupHeader({ trip, group }: { trip: Trip; group: BudgetLineGroup }): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(trip.currency);
+  const { formatCostRange } = useMoneyFormatter(trip.currency);
 
   return (
     <View accessible role="heading" style={styles.header}>
@@ -20,7 +20,7 @@ export function CostGroupHeader({ trip, group }: { trip: Trip; group: BudgetLine
         {group.date ? formatTripDay(group.date, trip) : t('costs.noDate')}
       </Text>
       <Text variant="label" color="textMuted" isTabular>
-        {formatRange(group.subtotalRange)}
+        {formatCostRange(group.subtotalRange)}
       </Text>
     </View>
   );

@@ -19,9 +19,9 @@ interface DateSubtotalProps {
 export function DateSubtotal({ currency, budget, date }: DateSubtotalProps): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const label = t('costs.subtotal', { date: formatDate(date, 'short') });
-  const subtotal = formatRange(
+  const subtotal = formatCostRange(
     sumBudgetLines(filterBudgetLines(budget.lines, { date, onlyWithAmounts: false })),
   );
 
@@ -38,7 +38,7 @@ export function DateSubtotal({ currency, budget, date }: DateSubtotalProps): Rea
           {t('total.title')}
         </Text>
         <Text variant="footnote" color="textMuted" isTabular>
-          {formatRange(budget.totalRange)}
+          {formatCostRange(budget.totalRange)}
         </Text>
       </View>
     </Card>

@@ -24,7 +24,7 @@ interface DayChartProps {
 export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProps): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(trip.currency);
+  const { formatCostRange } = useMoneyFormatter(trip.currency);
   const scaleMinor = Math.max(1, ...days.map(({ costRange }) => costRange.maxMinor));
   const toHeight = (amountMinor: number): number => (MAX_BAR_HEIGHT * amountMinor) / scaleMinor;
 
@@ -37,7 +37,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
             key={date}
             aria-label={t('charts.dayBar', {
               day: formatTripDay(date, trip),
-              amount: formatRange(costRange),
+              amount: formatCostRange(costRange),
             })}
             aria-selected={isSelected}
             style={styles.column}

@@ -14,7 +14,7 @@ import { RangeBar } from './RangeBar';
 export function KindChart({ currency, kinds }: { currency: string; kinds: KindCost[] }): ReactElement {
   const { t } = useTranslation(['budget', 'common']);
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const scaleMinor = Math.max(...kinds.map(({ costRange }) => costRange.maxMinor));
 
   return (
@@ -28,7 +28,7 @@ export function KindChart({ currency, kinds }: { currency: string; kinds: KindCo
                 {kind === 'extra' ? t('charts.extra') : t(`common:kinds.${kind}`)}
               </Text>
               <Text variant="label" isTabular>
-                {formatRange(costRange)}
+                {formatCostRange(costRange)}
               </Text>
             </View>
             <RangeBar range={costRange} scaleMinor={scaleMinor} color="primary" trackColor="surfaceSunken" />

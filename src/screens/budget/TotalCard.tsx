@@ -27,7 +27,7 @@ interface TotalCardProps {
 export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(trip.currency);
+  const { formatCostRange } = useMoneyFormatter(trip.currency);
 
   return (
     <LinearGradient
@@ -47,7 +47,7 @@ export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactE
       <CountingTotal currency={trip.currency} range={budget.totalRange} />
       {trip.partySize > 1 && (
         <Text variant="footnote" color="onImage">
-          {t('total.perPerson', { amount: formatRange(budget.perPersonRange), count: trip.partySize })}
+          {t('total.perPerson', { amount: formatCostRange(budget.perPersonRange), count: trip.partySize })}
         </Text>
       )}
       <BudgetTargetButton trip={trip} budget={budget} />
@@ -56,15 +56,15 @@ export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactE
 }
 
 function CountingTotal({ currency, range }: { currency: string; range: CostRange }): ReactElement {
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const { width } = useWindowDimensions();
   const minMinor = useCountingNumber(range.minMinor);
   const maxMinor = useCountingNumber(range.maxMinor);
-  const fitsDisplayVariant = formatRange(range).length * DISPLAY_CHARACTER_WIDTH <= width;
+  const fitsDisplayVariant = formatCostRange(range).length * DISPLAY_CHARACTER_WIDTH <= width;
 
   return (
     <Text variant={fitsDisplayVariant ? 'display' : 'title'} color="onImage" isTabular>
-      {formatRange({ minMinor, maxMinor })}
+      {formatCostRange({ minMinor, maxMinor })}
     </Text>
   );
 }

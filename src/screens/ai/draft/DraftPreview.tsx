@@ -34,7 +34,7 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
   const styles = useStyles();
   const navigation = useNavigation();
   const { currency } = job.input;
-  const { formatAmount, formatRange } = useMoneyFormatter(currency);
+  const { formatAmount, formatCostRange } = useMoneyFormatter(currency);
   const accept = useAcceptAiJob(job);
   const [title, setTitle] = useState(result.title);
   const [isEditingTitle, setIsEditingTitle] = useState(false);
@@ -95,7 +95,7 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
             {t('draft.total')}
           </Text>
           <Text variant="title" isTabular>
-            {formatRange(totalRange)}
+            {formatCostRange(totalRange)}
           </Text>
         </View>
         <AcceptButtons

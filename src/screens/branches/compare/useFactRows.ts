@@ -24,7 +24,7 @@ function hasShortestDistance({ distanceMeters }: OptionComparison, options: Opti
 export function useFactRows(options: OptionComparison[], currency: string): FactRow[] {
   const { t } = useTranslation('branches');
   const { locale } = useServices();
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const { formatItemTimes } = useTimeFormatter();
 
   const rows: FactRow[] = [
@@ -35,7 +35,7 @@ export function useFactRows(options: OptionComparison[], currency: string): Fact
         distanceMeters === null ? null : formatDistance(distanceMeters, locale),
       getColor: (option) => (hasShortestDistance(option, options) ? 'success' : 'text'),
     },
-    { label: t('compare.dayTotal'), getText: ({ dayCostRange }) => formatRange(dayCostRange) },
+    { label: t('compare.dayTotal'), getText: ({ dayCostRange }) => formatCostRange(dayCostRange) },
     {
       label: t('compare.clashes'),
       getText: ({ clashingItems }) => clashingItems.map(({ title }) => title).join(', ') || null,

@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
-  const { formatRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
+  const { formatCostRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
   const { undecidedCount, totalRange } = timeline;
   const totalCount = timeline.branches.length;
   const decidedCount = totalCount - undecidedCount;
@@ -23,7 +23,7 @@ export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactEle
         {undecidedCount > 0 ? t('decisions.open', { count: undecidedCount }) : t('decisions.allDecided')}
       </Text>
       <Text variant="footnote" color="onImage" isTabular>
-        {t('decisions.tripTotal', { total: formatRange(totalRange) })}
+        {t('decisions.tripTotal', { total: formatCostRange(totalRange) })}
       </Text>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${(decidedCount / totalCount) * 100}%` }]} />

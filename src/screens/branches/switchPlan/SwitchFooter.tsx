@@ -31,7 +31,7 @@ export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps):
           {describeDifference(offer.differenceRange, money)}
         </Text>
         <Text variant="footnote" color="textMuted" isTabular>
-          {t('switchPlan.newTotal', { total: money.formatRange(offer.totalRange) })}
+          {t('switchPlan.newTotal', { total: money.formatCostRange(offer.totalRange) })}
         </Text>
       </View>
       <Button

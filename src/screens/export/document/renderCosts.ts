@@ -13,7 +13,7 @@ import type { DocumentOptions } from './types';
 type CostRow = Pick<BudgetLine, 'label' | 'date' | 'costRange'>;
 
 function renderCostRow({ label, date, costRange }: CostRow, { money }: DocumentOptions): Html {
-  const amount = costRange ? money.formatRange(costRange) : i18n.t('export:document.noAmount');
+  const amount = costRange ? money.formatCostRange(costRange) : i18n.t('export:document.noAmount');
   return html`<div class="line cost unbroken">
     <span>${label} ${date && html`<span class="detail">· ${formatDate(date)}</span>`}</span>
     <span class="amount">${amount}</span>
@@ -31,7 +31,7 @@ export function renderCosts(timeline: Timeline, options: DocumentOptions): Html 
   ];
   const perPerson =
     timeline.snapshot.trip.partySize > 1 &&
-    i18n.t('export:document.perPerson', { amount: money.formatRange(perPersonRange) });
+    i18n.t('export:document.perPerson', { amount: money.formatCostRange(perPersonRange) });
   const notes = compact([
     timeline.undecidedCount > 0 &&
       i18n.t('export:document.undecidedNote', { count: timeline.undecidedCount }),
@@ -44,7 +44,7 @@ export function renderCosts(timeline: Timeline, options: DocumentOptions): Html 
     <div class="total unbroken">
       <div class="line">
         <h2>${i18n.t('export:document.total')}</h2>
-        <h2 class="amount">${money.formatRange(totalRange)}</h2>
+        <h2 class="amount">${money.formatCostRange(totalRange)}</h2>
       </div>
       <div class="line detail"><span>${notes.join(' ')}</span><span class="amount">${perPerson}</span></div>
     </div>

@@ -14,7 +14,7 @@ function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: D
   return html`<div class="heading">
     <h2>${title}</h2>
     <span class="detail">${formatDate(date, isOutsideTrip ? 'full' : 'long')}</span>
-    ${costRange.maxMinor > 0 && html`<b class="amount">${money.formatRange(costRange)}</b>`}
+    ${costRange.maxMinor > 0 && html`<b class="amount">${money.formatCostRange(costRange)}</b>`}
   </div>`;
 }
 

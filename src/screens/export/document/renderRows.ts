@@ -84,7 +84,7 @@ export function renderUndecidedRow(node: BranchNode, options: DocumentOptions): 
     lightColors.accent,
     html`<div class="line">
         <h3>${node.branch.label} <span class="badge">${i18n.t('export:document.undecided')}</span></h3>
-        <span class="amount">${options.money.formatRange(node.costRange)}</span>
+        <span class="amount">${options.money.formatCostRange(node.costRange)}</span>
       </div>
       <div class="options">${node.options.map((option) => renderOption(option, options))}</div>`,
   );

@@ -13,7 +13,7 @@ import { BranchHeader } from './BranchHeader';
 
 /** An undecided branch in the final plan: its option names and its cost range. */
 export function UndecidedBranchRow({ node, currency }: { node: BranchNode; currency: string }): ReactElement {
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const styles = useStyles();
   return (
     <BranchFrame label={node.branch.label}>
@@ -29,7 +29,7 @@ export function UndecidedBranchRow({ node, currency }: { node: BranchNode; curre
         ))}
       </View>
       <Text variant="label" align="right" isTabular style={styles.range}>
-        {formatRange(node.costRange)}
+        {formatCostRange(node.costRange)}
       </Text>
     </BranchFrame>
   );

@@ -8,19 +8,19 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
 export function TripTotal({ timeline, ...textProps }: TextProps & { timeline: Timeline }): ReactElement {
   const { t } = useTranslation('timeline');
-  const { formatRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
+  const { formatCostRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
   const minMinor = useCountingNumber(timeline.totalRange.minMinor);
   const maxMinor = useCountingNumber(timeline.totalRange.maxMinor);
   const isRange = timeline.totalRange.minMinor !== timeline.totalRange.maxMinor;
 
   return (
     <Text
-      aria-label={t('hero.total', { total: formatRange(timeline.totalRange) })}
+      aria-label={t('hero.total', { total: formatCostRange(timeline.totalRange) })}
       color="onImage"
       isTabular
       {...textProps}
     >
-      {formatRange({ minMinor, maxMinor: isRange ? maxMinor : minMinor })}
+      {formatCostRange({ minMinor, maxMinor: isRange ? maxMinor : minMinor })}
     </Text>
   );
 }

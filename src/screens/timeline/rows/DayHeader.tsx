@@ -20,7 +20,7 @@ interface DayHeaderProps {
 
 export function DayHeader({ day, currency, isToday = false, children }: DayHeaderProps): ReactElement {
   const { t } = useTranslation('timeline');
-  const { formatRange } = useMoneyFormatter(currency);
+  const { formatCostRange } = useMoneyFormatter(currency);
   const styles = useStyles();
   const date = formatDate(day.date, 'withWeekday');
 
@@ -36,7 +36,7 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
           )}
         </Text>
         <Text variant="footnote" color="textMuted">
-          {day.nodes.length > 0 ? `${date} · ${formatRange(day.costRange)}` : date}
+          {day.nodes.length > 0 ? `${date} · ${formatCostRange(day.costRange)}` : date}
         </Text>
       </View>
       {children}
