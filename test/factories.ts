@@ -10,6 +10,8 @@ import type {
   Member,
   Notification,
   Option,
+  Phrase,
+  Todo,
   Trip,
   TripSnapshot,
   User,
@@ -183,6 +185,22 @@ export function buildComment(overrides: Partial<Comment> & Pick<Comment, 'entryI
     text: 'Lovely',
     authorId: USER_ID,
     createdAt: '2027-03-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildTodo(overrides: Partial<Todo> = {}): Todo {
+  return { ...buildRecordBase(), text: 'Get cash', done: false, itemId: null, ...overrides };
+}
+
+export function buildPhrase(overrides: Partial<Phrase> = {}): Phrase {
+  return {
+    ...buildRecordBase(),
+    userId: USER_ID,
+    source: 'Thank you',
+    target: 'Danke schön',
+    transliteration: null,
+    lang: 'de',
     ...overrides,
   };
 }

@@ -13,6 +13,7 @@ import { createPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
 import { fileSharer, printer } from './printing';
 import { createPushService } from './push';
+import { createSpeechService } from './speech';
 import { createKeyValueStore, createTokenStore } from './storage';
 
 /** Returns the services of the simulated phone `deviceId`. Each ID has storage of its own. */
@@ -35,6 +36,7 @@ export function createBrowserServices(deviceId: string): DeviceServices {
     photoPicker: createPhotoPicker(deviceId),
     printer,
     fileSharer,
+    speech: createSpeechService(),
     TimePicker: BrowserTimePicker,
     MapView: BrowserMapView,
     HtmlView: BrowserHtmlView,

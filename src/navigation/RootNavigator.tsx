@@ -16,6 +16,9 @@ import { ExportScreen } from '@/screens/export/ExportScreen';
 import { JoinTripScreen } from '@/screens/members/JoinTripScreen';
 import { MembersScreen } from '@/screens/members/MembersScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { PhraseEditorScreen } from '@/screens/phrases/PhraseEditorScreen';
+import { PhrasesScreen } from '@/screens/phrases/PhrasesScreen';
+import { PhraseViewerScreen } from '@/screens/phrases/PhraseViewerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ReviewChangesScreen } from '@/screens/sync/ReviewChangesScreen';
 import { useSyncToasts } from '@/screens/sync/useSyncToasts';
@@ -65,6 +68,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="BranchEditor" component={BranchEditorScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="Decisions" component={DecisionsScreen} />
+          <Stack.Screen name="Phrases" component={PhrasesScreen} />
+          <Stack.Screen name="PhraseViewer" component={PhraseViewerScreen} />
+          <Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
         </Stack.Group>
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AlbumScreen } from '@/screens/album/AlbumScreen';
 import { BudgetScreen } from '@/screens/budget/BudgetScreen';
+import { CollectionScreen } from '@/screens/collection/CollectionScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { useOpenTrip } from '@/state/tripSnapshot';
@@ -30,6 +31,7 @@ export function TripTabs({ route }: RootScreenProps<'Trip'>): ReactElement {
         <Tab.Screen name="Budget" component={BudgetScreen} />
         <Tab.Screen name="Map" component={MapScreen} />
         <Tab.Screen name="Album" component={AlbumScreen} />
+        <Tab.Screen name="Collection" component={CollectionScreen} />
       </Tab.Navigator>
     </TripIdContext>
   );

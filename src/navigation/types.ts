@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PickedPhoto } from '@/services/photos';
 
 import type { AlternativeRequest, DraftInput, DraftRequest } from '@/api/ai';
-import type { AlbumEntry } from '@/api/types';
+import type { AlbumEntry, Phrase } from '@/api/types';
 
 /** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
 export interface TimelineFocus {
@@ -61,6 +61,14 @@ export type RootStackParamList = {
   AlbumEntryEditor: { tripId: string } & ({ entry: AlbumEntry } | { type: 'note' | 'place' });
 
   Phrases: { tripId?: string } | undefined;
+  /** Here and below, `tripId` is the trip whose phrases are listed, also for a private `phrase`. */
+  PhraseViewer: { tripId: string | null; phrase: Phrase };
+  /** Edits `phrase`, or else creates one from `defaults`. */
+  PhraseEditor: {
+    tripId: string | null;
+    phrase?: Phrase;
+    defaults?: { lang: string | null; source?: string };
+  };
 
   Export: { tripId: string };
 };

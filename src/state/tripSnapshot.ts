@@ -87,7 +87,7 @@ export function useOpenTrip(tripId: string): void {
 }
 
 /** Returns a function that reads the trip with unsynced edits applied, without subscribing to it. */
-export function useReadTripSnapshot(tripId: string): () => TripSnapshot | undefined {
+export function useReadTripSnapshot(tripId: string | null): () => TripSnapshot | undefined {
   const { editor } = useEngine();
-  return useCallback(() => editor.getView(tripId), [editor, tripId]);
+  return useCallback(() => (tripId === null ? undefined : editor.getView(tripId)), [editor, tripId]);
 }

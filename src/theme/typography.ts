@@ -20,6 +20,10 @@ export const typography = {
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  // These line heights fit scripts with stacked marks, such as Thai.
+  phrase: { fontFamily: fontFamilies.semibold, fontSize: 21, lineHeight: 30 },
+  phraseLarge: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 46 },
+  phraseLargest: { fontFamily: fontFamilies.bold, fontSize: 50, lineHeight: 70 },
   // A lineHeight misaligns the text of a single-line input on iOS.
   input: { fontFamily: fontFamilies.regular, fontSize: 16 },
 } as const satisfies Record<string, TextStyle>;

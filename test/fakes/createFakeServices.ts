@@ -12,6 +12,7 @@ import { createFakeNetwork } from './network';
 import { createFakePhotoFiles, createFakePhotoPicker } from './photos';
 import { createFakeFileSharer, createFakePrinter, FakeHtmlView } from './printing';
 import { createFakePush } from './push';
+import { createFakeSpeech } from './speech';
 import { createFakeKeyValueStore, createFakeTokenStore } from './storage';
 
 /** Twelve days before the first day of the trip in test/factories.ts. */
@@ -46,6 +47,7 @@ export function createFakeServices(adapter: AxiosAdapter) {
     photoPicker: createFakePhotoPicker(),
     printer: createFakePrinter(),
     fileSharer: createFakeFileSharer(),
+    speech: createFakeSpeech(),
     TimePicker: FakeTimePicker,
     MapView: FakeMapView as DeviceServices['MapView'],
     HtmlView: FakeHtmlView,

@@ -10,6 +10,10 @@ export interface SegmentPosition {
   isLast: boolean;
 }
 
+export function getSegmentPosition(index: number, segmentCount: number): SegmentPosition {
+  return { isFirst: index === 0, isLast: index === segmentCount - 1 };
+}
+
 /** One row of a virtualized list. Consecutive segments look like one `ListCard`. */
 export function CardSegment({
   isFirst,

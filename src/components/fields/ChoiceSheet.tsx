@@ -15,7 +15,7 @@ interface ChoiceListProps {
   choices: Choice[];
   value: string;
   /** Returns the text at the end of a row. It is called only for rendered rows. */
-  getDetail: (value: string) => string;
+  getDetail?: (value: string) => string;
   onChange: (value: string) => void;
 }
 
@@ -67,7 +67,7 @@ function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: Choice
             <RadioRow
               title={choice.title}
               subtitle={choice.subtitle}
-              value={getDetail(choice.value)}
+              value={getDetail?.(choice.value)}
               isSelected={choice.value === value}
               onPress={() => onChange(choice.value)}
             />

@@ -33,8 +33,8 @@ function toChoice(timeZone: string): Choice {
     title: getZoneCity(timeZone),
     subtitle: record ? `${record.countryName} · ${record.alternativeName}` : '',
     keywords: record
-      ? [...record.mainCities, ...record.group, record.abbreviation, record.dstAbbreviation ?? '']
-      : [],
+      ? [timeZone, ...record.mainCities, ...record.group, record.abbreviation, record.dstAbbreviation ?? '']
+      : [timeZone],
   };
 }
 

@@ -1,7 +1,12 @@
 import { createChoiceSearch } from './searchChoices';
 
 const searchChoices = createChoiceSearch([
-  { value: 'America/Los_Angeles', title: 'Los Angeles', subtitle: 'United States', keywords: ['San Diego'] },
+  {
+    value: 'America/Los_Angeles',
+    title: 'Los Angeles',
+    subtitle: 'United States',
+    keywords: ['San Diego', 'America/Los_Angeles'],
+  },
   { value: 'America/Sao_Paulo', title: 'Sao Paulo', subtitle: 'Brazil', keywords: [] },
 ]);
 
@@ -16,6 +21,10 @@ it.each([
 
 it('lists a match of the title before a match of a keyword', () => {
   expect(searchChoices('sa').map(({ title }) => title)).toEqual(['Sao Paulo', 'Los Angeles']);
+});
+
+it('does not search the value', () => {
+  expect(searchChoices('america').map(({ title }) => title)).toEqual(['Los Angeles']);
 });
 
 it('ignores a word that matches nothing', () => {

@@ -1,6 +1,7 @@
 import { deburr, partition } from 'es-toolkit';
 
 export interface Choice {
+  /** Not searched, because it can be a record ID. */
   value: string;
   title: string;
   subtitle: string;
@@ -29,7 +30,7 @@ export function createChoiceSearch(choices: Choice[]): (query: string) => Choice
   const entries = choices.map((choice) => ({
     choice,
     titleWords: splitWords(choice.title),
-    words: splitWords([choice.value, choice.title, choice.subtitle, ...choice.keywords].join(' ')),
+    words: splitWords([choice.title, choice.subtitle, ...choice.keywords].join(' ')),
   }));
 
   return function searchChoices(query) {

@@ -41,6 +41,13 @@ export function parseLink(text: string): ParsedLink {
     : { url: url.href, error: null };
 }
 
+/** Returns the http and https addresses that occur in `text`. */
+export function findLinks(text: string): string[] {
+  return Array.from(text.matchAll(EMBEDDED_URL_PATTERN)).flatMap(
+    ([, urlText = '']) => parseWebUrl(trimTrailingPunctuation(urlText))?.href ?? [],
+  );
+}
+
 /** Returns "example.com" for https://www.example.com/menu. */
 export function getLinkHost(url: string): string {
   return parseWebUrl(url)?.hostname.replace(/^www\./, '') ?? url;

@@ -7,7 +7,7 @@ import {
 import type { Combination, CombinationList } from '@/domain/budget/combinations';
 import type { Timeline } from '@/domain/timeline/types';
 
-import type { SegmentPosition } from '@/components/core/CardSegment';
+import { getSegmentPosition, type SegmentPosition } from '@/components/core/CardSegment';
 
 export interface CostFilter {
   date: string | null;
@@ -22,17 +22,13 @@ export type BudgetRow = { key: string } & (
   | { type: 'line'; line: BudgetLine; position: SegmentPosition }
 );
 
-function getPosition(index: number, rowCount: number): SegmentPosition {
-  return { isFirst: index === 0, isLast: index === rowCount - 1 };
-}
-
 export function buildCombinationRows({ cheapest, unlistedCurrent }: CombinationList): BudgetRow[] {
   const combinations = unlistedCurrent ? [unlistedCurrent, ...cheapest] : cheapest;
   return combinations.map((combination, index) => ({
     type: 'combination',
     key: combination.key,
     combination,
-    position: getPosition(index, combinations.length),
+    position: getSegmentPosition(index, combinations.length),
   }));
 }
 
@@ -50,7 +46,7 @@ export function buildCostRows(
       type: 'line',
       key: line.id,
       line,
-      position: getPosition(index, group.lines.length),
+      position: getSegmentPosition(index, group.lines.length),
     })),
   ]);
 }

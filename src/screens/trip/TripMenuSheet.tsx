@@ -19,7 +19,7 @@ interface TripMenuSheetProps {
 }
 
 export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetProps): ReactElement {
-  const { t } = useTranslation(['timeline', 'members', 'album', 'common']);
+  const { t } = useTranslation(['timeline', 'members', 'phrases', 'album', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const confirm = useConfirm();
@@ -66,6 +66,11 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
       onPress: () => onOpenSheet('switchPlan'),
     },
     alternativesAction,
+    {
+      icon: 'translate',
+      label: t('phrases:title'),
+      onPress: () => navigation.navigate('Phrases', { tripId }),
+    },
     {
       icon: 'account-multiple-outline',
       label: t('members:title'),

@@ -6,11 +6,16 @@ import { IconButton } from '@/components/core/IconButton';
 import { NotificationsButton } from '@/screens/notifications/NotificationsButton';
 
 export function TripsHeaderActions(): ReactElement {
-  const { t } = useTranslation(['members', 'settings']);
+  const { t } = useTranslation(['members', 'phrases', 'settings']);
   const navigation = useNavigation();
 
   return (
     <>
+      <IconButton
+        icon="translate"
+        label={t('phrases:title')}
+        onPress={() => navigation.navigate('Phrases')}
+      />
       <IconButton
         icon="account-plus-outline"
         label={t('members:join.title')}

@@ -19,6 +19,7 @@ import { createPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { createPushService } from './push';
+import { speech } from './speech';
 import { tokenStore } from './tokenStore';
 
 /** Google Maps crashes when it is mounted without an API key. Expo Go has a key of its own. */
@@ -50,6 +51,7 @@ export function createDeviceServices(): DeviceServices {
     photoPicker,
     printer,
     fileSharer,
+    speech,
     TimePicker: NativeTimePicker,
     MapView: canShowMap() ? NativeMapView : null,
     HtmlView: NativeHtmlView,

@@ -1,0 +1,34 @@
+import { compact, deburr } from 'es-toolkit';
+
+export type SearchedText = string | null | undefined;
+
+/** Removes differences of case, character width, accents and apostrophe style. */
+export function normalizeSearchText(text: string): string {
+  // NFC recomposes kana and Hangul. Upper case has one form of sigma, where lower case has two.
+  return deburr(text.normalize('NFKD')).normalize('NFC').toUpperCase().replace(/[‘’]/g, "'");
+}
+
+/**
+ * Returns a function that keeps the entries whose texts contain every word of `query`.
+ * It normalizes each entry once, so entries must be immutable.
+ */
+export function createTextSearch<Entry extends object>(
+  listTexts: (entry: Entry) => SearchedText[],
+): (entries: Entry[], query: string) => Entry[] {
+  const textByEntry = new WeakMap<Entry, string>();
+
+  function getSearchText(entry: Entry): string {
+    const text = textByEntry.get(entry) ?? normalizeSearchText(compact(listTexts(entry)).join('\n'));
+    textByEntry.set(entry, text);
+    return text;
+  }
+
+  return function searchEntries(entries, query) {
+    const words = normalizeSearchText(query).match(/\S+/g);
+    if (!words) return entries;
+    return entries.filter((entry) => {
+      const text = getSearchText(entry);
+      return words.every((word) => text.includes(word));
+    });
+  };
+}

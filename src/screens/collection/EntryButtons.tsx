@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/core/IconButton';
+import { useToast } from '@/components/feedback/useToast';
+import type { Source } from '@/domain/collection/types';
+import { formatLink } from '@/domain/links/links';
+import { useOpenInMaps } from '@/screens/map/useOpenInMaps';
+import { useServices } from '@/services/ServicesContext';
+
+export function OpenLinkButton({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation('collection');
+  const { links } = useServices();
+  const showToast = useToast();
+
+  function openLink(): void {
+    links.openWebPage(url).catch(() => showToast({ icon: 'alert-circle-outline', message: t('linkFailed') }));
+  }
+
+  return (
+    <IconButton
+      role="link"
+      icon="open-in-new"
+      label={t('openLink', { link: formatLink(url) })}
+      variant="tinted"
+      size="small"
+      onPress={openLink}
+    />
+  );
+}
+
+export function OpenInMapsButton({ name, source }: { name: string; source: Source }): ReactElement | null {
+  const { t } = useTranslation('collection');
+  const openInMaps = useOpenInMaps();
+  if (source.type === 'option') return null;
+
+  const { lat, lon } = source.type === 'item' ? source.item : source.albumEntry;
+  return (
+    <IconButton
+      role="link"
+      icon="navigation-variant"
+      label={t('openInMaps', { name })}
+      variant="tinted"
+      size="small"
+      onPress={() => openInMaps({ name, lat, lon })}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { without } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/core/Icon';
+import { IconTile } from '@/components/core/IconTile';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import type { DerivedEntry } from '@/domain/collection/types';
+import { formatLink } from '@/domain/links/links';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { getSourceStyle, joinLabels, listSourceLabels } from './describeSource';
+import { OpenInMapsButton, OpenLinkButton } from './EntryButtons';
+import { UnchosenBadge } from './UnchosenBadge';
+import { useOpenSource } from './useOpenSource';
+
+/** A link, place or note. */
+export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
+  const styles = useStyles();
+  const openSource = useOpenSource();
+  const { tab, value, source } = entry;
+  const isNote = tab === 'notes';
+  const subtitle = joinLabels(without(listSourceLabels(source), value));
+
+  return (
+    <View style={styles.row}>
+      <Touchable style={styles.content} onPress={() => openSource(source)}>
+        <View style={isNote && styles.noteIcon}>
+          <IconTile size={32} {...getSourceStyle(source)} />
+        </View>
+        <View style={styles.texts}>
+          {isNote ? (
+            <Text numberOfLines={6}>{value}</Text>
+          ) : (
+            <Text variant="subheading" weight="medium" numberOfLines={tab === 'links' ? 1 : 2}>
+              {tab === 'links' ? formatLink(value) : value}
+            </Text>
+          )}
+          {!!subtitle && (
+            <Text variant="footnote" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+          <UnchosenBadge source={source} />
+        </View>
+        {isNote && <Icon name="chevron-right" color="textMuted" />}
+      </Touchable>
+      {tab === 'links' && <OpenLinkButton url={value} />}
+      {tab === 'places' && <OpenInMapsButton name={value} source={source} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  noteIcon: { alignSelf: 'flex-start', paddingTop: spacing.xs },
+  texts: { flex: 1, gap: spacing.xxs },
+}));

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { CheckMark } from '@/components/core/CheckMark';
+import { playLightHaptic } from '@/components/core/haptics';
+import { Icon } from '@/components/core/Icon';
+import { IconButton } from '@/components/core/IconButton';
+import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { buildUpdateChanges } from '@/domain/changes/buildChanges';
+import type { TodoEntry } from '@/domain/collection/types';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { useIsRecordUnsynced } from '@/state/edits';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { describeSource } from '../describeSource';
+import { UnchosenBadge } from '../UnchosenBadge';
+import { useOpenSource } from '../useOpenSource';
+
+interface TodoRowProps {
+  trip: Trip;
+  entry: TodoEntry;
+  onEdit: () => void;
+}
+
+export function TodoRow({ trip, entry: { todo, source }, onEdit }: TodoRowProps): ReactElement {
+  const { t } = useTranslation(['collection', 'sync']);
+  const styles = useStyles();
+  const applyEdit = useUndoableEdit(trip.id);
+  const openSource = useOpenSource();
+  const isUnsynced = useIsRecordUnsynced(trip.id, todo.id);
+  const sourceColor = todo.done ? 'textMuted' : 'primary';
+
+  function toggleDone(): void {
+    const done = !todo.done;
+    playLightHaptic();
+    applyEdit(buildUpdateChanges('todos', todo, { done }), t(done ? 'todos.ticked' : 'todos.unticked'));
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={todo.text}
+        aria-checked={todo.done}
+        style={styles.checkbox}
+        onPress={toggleDone}
+      >
+        <CheckMark isChecked={todo.done} color="success" />
+      </Touchable>
+      <Touchable style={styles.texts} onPress={() => (source ? openSource(source) : onEdit())}>
+        <Text
+          variant="subheading"
+          weight="medium"
+          color={todo.done ? 'textMuted' : 'text'}
+          style={todo.done && styles.done}
+        >
+          {todo.text}
+        </Text>
+        {source && (
+          <View style={styles.source}>
+            <Text variant="footnote" color={sourceColor} numberOfLines={1} style={styles.sourceText}>
+              {describeSource(source, trip)}
+            </Text>
+            <Icon name="chevron-right" size={16} color={sourceColor} />
+          </View>
+        )}
+        {source && <UnchosenBadge source={source} />}
+        {isUnsynced && (
+          <Text variant="footnote" color="textMuted">
+            {t('sync:waitingToSync')}
+          </Text>
+        )}
+      </Touchable>
+      <IconButton
+        icon="pencil-outline"
+        label={t('todos.edit', { text: todo.text })}
+        variant="plain"
+        size="small"
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  checkbox: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  texts: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.control,
+    marginRight: spacing.xs,
+    paddingVertical: 10,
+  },
+  done: { textDecorationLine: 'line-through' },
+  source: { flexDirection: 'row', alignItems: 'center' },
+  sourceText: { flexShrink: 1 },
+}));
