@@ -34,6 +34,9 @@ test('a search result in a 60-day trip opens the timeline at its day and option'
   await seedTrip(account, buildLongTrip());
   await openTrip(page, account);
   await openCollection(page, 'Places 1,501');
+  const rows = page.getByRole('button', { name: /^Square/ });
+  await rows.first().waitFor();
+  expect(await rows.count()).toBeLessThan(50);
 
   await page.getByRole('searchbox').fill('cafe lodz');
   await tapButton(page, /^Café Łódź.*Not chosen/);

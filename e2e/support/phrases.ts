@@ -12,7 +12,7 @@ export function removeVoices(page: Page) {
 
 export async function addPhrase(page: Page, source: string, target: string) {
   await tapButton(page, 'New phrase');
-  await getTextbox(page, 'In your language').fill(source);
+  await getTextbox(page, 'What you want to say').fill(source);
   await getTextbox(page, 'Translation').fill(target);
   await tapButton(page, 'Save');
 }

@@ -49,6 +49,6 @@ export const notificationStyles: Record<Notification['type'], CategoryStyle> = {
 
 export const branchStyle: CategoryStyle = { icon: 'source-branch', color: '#2563EB' };
 
-export const albumStyle: CategoryStyle = { icon: 'image-multiple', color: '#B45309' };
+export const albumStyle: CategoryStyle = { icon: 'image-multiple', color: '#BE185D' };
 
 export const extraCostStyle: CategoryStyle = { icon: 'receipt-text-outline', color: '#047857' };

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-/** Android selects the weight of a loaded font by family name, so no style sets `fontWeight`. */
+/** Android selects the weight of a loaded font by family name, so these styles set no `fontWeight`. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
@@ -20,10 +20,10 @@ export const typography = {
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
-  // These line heights fit scripts with stacked marks, such as Thai.
-  phrase: { fontFamily: fontFamilies.semibold, fontSize: 21, lineHeight: 30 },
-  phraseLarge: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 46 },
-  phraseLargest: { fontFamily: fontFamilies.bold, fontSize: 50, lineHeight: 70 },
+  // A phrase can be in any script, so it takes the system font and room for stacked marks, as in Thai.
+  phrase: { fontWeight: '700', fontSize: 21, lineHeight: 30 },
+  phraseLarge: { fontWeight: '700', fontSize: 32, lineHeight: 46 },
+  phraseLargest: { fontWeight: '700', fontSize: 50, lineHeight: 70 },
   // A lineHeight misaligns the text of a single-line input on iOS.
   input: { fontFamily: fontFamilies.regular, fontSize: 16 },
 } as const satisfies Record<string, TextStyle>;

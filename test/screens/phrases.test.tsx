@@ -23,7 +23,7 @@ async function renderPhrases(phrases: Phrase[] = [], trips = [buildSnapshot()]) 
 
 async function fillNewPhrase() {
   await pressButton('New phrase');
-  await typeText('In your language', ' Help ');
+  await typeText('What you want to say', ' Help ');
   await typeText('Translation', 'Hilfe');
 }
 
@@ -69,7 +69,7 @@ describe('the list', () => {
     await typeText('Search phrases', 'Pharmacy');
     await pressButton('Add it as a phrase');
 
-    expect(await screen.findByLabelText('In your language')).toHaveDisplayValue('Pharmacy');
+    expect(await screen.findByLabelText('What you want to say')).toHaveDisplayValue('Pharmacy');
   });
 });
 

@@ -1,5 +1,5 @@
 import { getCountryDataList, languages, type ILanguage } from 'countries-list';
-import { last, sortBy } from 'es-toolkit';
+import { last } from 'es-toolkit';
 
 import type { Phrase, Trip, TripSnapshot } from '@/api/types';
 import { normalizeSearchText } from '@/domain/search/textSearch';
@@ -41,7 +41,7 @@ export function getLanguage(tag: string): Language {
 }
 
 export function listLanguages(): Language[] {
-  return sortBy([...Object.keys(languages), ...REGIONAL_TAGS].map(getLanguage), ['name']);
+  return [...Object.keys(languages), ...REGIONAL_TAGS].map(getLanguage);
 }
 
 /** Takes the country from the end of `destination` ("Kyoto, Japan"), or else from `timeZone`. */

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,10 @@ import { FieldButton } from '@/components/core/FieldButton';
 import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import type { Choice } from '@/components/fields/searchChoices';
 import { getLanguage, listLanguages } from '@/domain/phrases/languages';
+
+const COMMON_TAGS = ['ar', 'de', 'en', 'es', 'fr', 'it', 'ja', 'ko', 'pt', 'th', 'zh'];
+/** Keeps a right-to-left name aligned with the title above it. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 interface LanguageFieldProps {
   /** A BCP 47 tag, or an empty string if none is selected. */
@@ -15,9 +19,17 @@ interface LanguageFieldProps {
 }
 
 function listChoices(selectedTag: string): Choice[] {
-  return partition(listLanguages(), ({ tag }) => tag === selectedTag)
-    .flat()
-    .map(({ tag, name, nativeName }) => ({ value: tag, title: name, subtitle: nativeName, keywords: [] }));
+  const languages = sortBy(listLanguages(), [
+    ({ tag }) => tag !== selectedTag,
+    ({ tag }) => !COMMON_TAGS.includes(tag),
+    'name',
+  ]);
+  return languages.map(({ tag, name, nativeName }) => ({
+    value: tag,
+    title: name,
+    subtitle: nativeName === name ? '' : LEFT_TO_RIGHT_MARK + nativeName,
+    keywords: [nativeName],
+  }));
 }
 
 export function LanguageField({ value, error, onChange }: LanguageFieldProps): ReactElement {

@@ -77,7 +77,7 @@ export function PhraseViewerScreen({ navigation, route }: RootScreenProps<'Phras
               <Text color="textMuted">{phrase.source}</Text>
             </View>
             <IconButton
-              icon="rotate-3d-variant"
+              icon="screen-rotation"
               label={t(isFlipped ? 'viewer.flipBack' : 'viewer.flip')}
               variant={isFlipped ? 'primary' : 'tinted'}
               onPress={() => setIsFlipped(!isFlipped)}

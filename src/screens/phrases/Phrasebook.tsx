@@ -55,6 +55,8 @@ export function Phrasebook({ snapshot, tripSelector }: PhrasebookProps): ReactEl
   const matches = searchPhrases(phrases, deferredQuery);
 
   function addPhrase(source = ''): void {
+    // A query could hide the new phrase.
+    setQuery('');
     navigation.navigate('PhraseEditor', { tripId, defaults: { lang, source } });
   }
 
