@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -26,14 +25,25 @@ export function useIsTripNew(tripId: string | null): boolean {
   return useStore(useEngine().queues.store, (queues) => hasPendingTripCreate(selectQueue(queues, tripId)));
 }
 
+function getCreatedEntryPhotoId(change: RecordChange): string | null {
+  return change.resource === 'albumEntries' && change.action === 'create' ? change.fields.photoId : null;
+}
+
 /** Returns how many edits and photos, of all trips, the server does not have yet. */
 export function usePendingCount(): number {
   const { queues, uploads } = useEngine();
-  const editCount = useStore(queues.store, (state) =>
-    sumBy(Object.values(state), ({ pending }) => pending.length),
+  const edits = useStore(
+    queues.store,
+    useShallow((state) => Object.values(state).flatMap(({ pending }) => pending)),
   );
-  const uploadCount = useStore(uploads.store, (state) => state.uploads.filter(isUploadPending).length);
-  return editCount + uploadCount;
+  // To the user, an album entry and the upload of its photo are one change.
+  const entryPhotoIds = new Set(edits.flatMap(({ changes }) => changes).map(getCreatedEntryPhotoId));
+  const uploadCount = useStore(
+    uploads.store,
+    (state) =>
+      state.uploads.filter((upload) => isUploadPending(upload) && !entryPhotoIds.has(upload.photoId)).length,
+  );
+  return edits.length + uploadCount;
 }
 
 /** Returns whether an edit of any trip has failed and waits for its next attempt. */

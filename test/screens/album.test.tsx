@@ -155,6 +155,15 @@ describe('adding entries', () => {
     expect(await findButton('Photo by Mia, Upload failed')).toBeVisible();
   });
 
+  it('counts a photo added offline as one waiting change', async () => {
+    const { setOffline } = await renderAlbum();
+    await setOffline(true);
+
+    await pressButtons('Add to album', 'Take a photo');
+
+    expect(await screen.findByText('Offline · 1 change waiting')).toBeVisible();
+  });
+
   it('uploads a photo that was queued before a restart', async () => {
     const { server, setOffline, restartApp } = await renderAlbum();
     await setOffline(true);
