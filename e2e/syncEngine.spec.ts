@@ -78,6 +78,7 @@ test.describe(`three members who make ${EDIT_COUNT} edits over a faulty network`
     firstRevision = (await fetchSnapshot(owner, tripId)).trip.revision;
     run = await runSimulation(accounts, tripId, SEED, EDIT_COUNT);
     finalSnapshot = await fetchSnapshot(owner, tripId);
+    printSummary();
   });
 
   function groupEditsByOutcome() {
@@ -85,10 +86,12 @@ test.describe(`three members who make ${EDIT_COUNT} edits over a faulty network`
     const listedIds = new Set(run.reviews.map(({ id }) => id));
     const results = run.writes.flatMap((write) => write.results);
     const deletedIds = new Set(results.filter(({ record }) => !record).map(({ id }) => id));
+    const { items, branches, options } = finalSnapshot;
+    const finalIds = new Set([...items, ...branches, ...options].map(({ id }) => id));
+    // A record is also missing if its create was refused, or if it was deleted with its branch.
+    const wasMissing = (id: string) => deletedIds.has(id) || !finalIds.has(id);
     const isRedundant = ({ changes }: ChangeSet) =>
-      changes.every(
-        (change) => 'id' in change && isObsoleteWithoutRecord(change) && deletedIds.has(change.id),
-      );
+      changes.every((change) => 'id' in change && isObsoleteWithoutRecord(change) && wasMissing(change.id));
     return groupBy(run.edits, (edit) => {
       if (storedIds.has(edit.id)) return listedIds.has(edit.id) ? 'storedAndListed' : 'stored';
       if (listedIds.has(edit.id)) return 'listed';
@@ -96,20 +99,19 @@ test.describe(`three members who make ${EDIT_COUNT} edits over a faulty network`
     });
   }
 
-  test.afterAll(() => {
+  function printSummary() {
     console.log({
       edits: mapValues(groupEditsByOutcome(), (edits) => edits.length),
       reviews: countBy(run.reviews, ({ reason }) => reason),
       injected: countBy(run.injectedEvents, (name) => name),
-      itemCount: finalSnapshot.items.length,
     });
-  });
+  }
 
   test("converge on the server's snapshot", () => {
     expect(run.views).toEqual([finalSnapshot, finalSnapshot, finalSnapshot]);
   });
 
-  test('have every edit stored or listed for review, unless it deletes or moves only deleted records', () => {
+  test('have every edit stored or listed for review, unless it deletes or moves only missing records', () => {
     expect(run.edits).toHaveLength(EDIT_COUNT);
     expect(groupEditsByOutcome().lost).toBeUndefined();
   });

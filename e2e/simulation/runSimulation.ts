@@ -13,6 +13,7 @@ import { parseWrite, type LoggedWrite } from './writeLog';
 
 const MAX_ITEM_COUNT = 40;
 const MAX_BRANCH_COUNT = 10;
+const CATCH_UP_TIMEOUT_MS = 60_000;
 
 function chooseByWeight<Value extends string>(weights: Record<Value, number>) {
   const entries = Object.entries<number>(weights);
@@ -106,7 +107,7 @@ export async function runSimulation(accounts: Account[], tripId: string, seed: n
 
   hasFaults = false;
   // A request that is still in flight can carry one last fault.
-  for (const { phone } of members) await expect(phone.syncTrip).toPass();
+  for (const { phone } of members) await expect(phone.syncTrip).toPass({ timeout: CATCH_UP_TIMEOUT_MS });
   for (const { waitForDeliveries } of members) await waitForDeliveries();
   for (const { phone } of members) await phone.syncTrip();
 

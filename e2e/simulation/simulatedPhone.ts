@@ -93,5 +93,6 @@ export async function startPhone(account: Account, tripId: string, adapter: ApiC
     },
   };
   await phone.syncTrip();
+  await phone.engine.trips.saveSnapshot(tripId);
   return phone;
 }

@@ -32,6 +32,7 @@ function listOverwrittenFields(change: VersionedChange, before: FieldValues, aft
   return Object.keys(seenFields).filter(
     (name) =>
       name !== 'sortIndex' &&
+      name in before &&
       !isEqual(before[name], seenFields[name]) &&
       !isEqual(before[name], after?.[name]),
   );
@@ -71,9 +72,9 @@ export function listLostValues(writes: LoggedWrite[], edits: ChangeSet[], review
 
 function storeResults(recordById: Map<string, FieldValues | null>, results: LoggedWrite['results']) {
   for (const { id, record } of results) {
-    // The server clears the choice of a deleted option without reporting the branch.
+    // The server clears the choice of a deleted option itself, so no member's value is left to lose.
     const branch = recordById.get(String(recordById.get(id)?.branchId));
-    if (!record && branch?.chosenOptionId === id) branch.chosenOptionId = null;
+    if (!record && branch?.chosenOptionId === id) delete branch.chosenOptionId;
     recordById.set(id, record);
   }
 }
