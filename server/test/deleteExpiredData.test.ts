@@ -14,7 +14,6 @@ import {
   createTrip,
   deleteRecord,
 } from './support/factories.js';
-import { runQueuedJobs } from './support/jobs.js';
 import { createPhoto } from './support/photos.js';
 import { createInvite, createSharedTrip } from './support/sharing.js';
 import { startTestServer } from './support/testServer.js';
@@ -99,14 +98,14 @@ describe('an unreferenced photo', () => {
   });
 
   it('is deleted with its files after 30 days', async () => {
-    const { trip, photoId } = await createUploadedPhoto();
-    const storageKey = `${trip.id}_${photoId}_full.jpg`;
-    expect(await server.photoStorage.readFile(storageKey)).not.toBeNull();
+    const { photoId } = await createUploadedPhoto();
+    await server.runJobs();
+    expect(server.photoStorage.countFiles(photoId)).toBe(2);
 
     await runCleanUpOverDays(30);
-    await runQueuedJobs(server);
+    await server.runJobs();
 
-    expect(await server.photoStorage.readFile(storageKey)).toBeNull();
+    expect(server.photoStorage.countFiles(photoId)).toBe(0);
   });
 
   it('gets 30 more days each time it loses its last reference', async () => {

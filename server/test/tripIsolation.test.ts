@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../src/db/database.js';
-import { photos } from '../src/db/schema/photos.js';
 import { memberships } from '../src/db/schema/trips.js';
 import { incrementTripRevision } from '../src/modules/writes/revisions.js';
 import { waitForBlockedQuery } from './support/concurrency.js';
@@ -15,6 +14,7 @@ import {
   deleteRecord,
   updateRecord,
 } from './support/factories.js';
+import { createPhoto } from './support/photos.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -29,10 +29,7 @@ const otherEntry = await createRecord(user, `/trips/${otherTrip.id}/album-entrie
   type: 'note',
   text: 'Hello',
 });
-const otherPhotoId = randomUUID();
-await server.database
-  .insert(photos)
-  .values({ id: otherPhotoId, tripId: otherTrip.id, authorId: user.id, width: 1, height: 1 });
+const { id: otherPhotoId } = await createPhoto(user, otherTrip.id);
 
 describe("a reference to another trip's record", () => {
   it.each([

@@ -4,6 +4,6 @@ export interface PhotoStorage {
   writeFile(key: string, content: Buffer): Promise<void>;
   /** Returns null if no file is stored under `key`. */
   readFile(key: string): Promise<Buffer | null>;
-  /** Ignores keys that have no file. */
+  /** Also deletes what an interrupted write left, and ignores keys that have no file. */
   deleteFiles(keys: string[]): Promise<void>;
 }

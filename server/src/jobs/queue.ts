@@ -7,7 +7,7 @@ export interface JobPayloads {
   runQualityDraft: { jobId: string };
   failOverdueAiJobs: { userId: string };
   sendPush: { notificationId: string };
-  deletePhotoFiles: { photos: { tripId: string; id: string }[] };
+  deletePhotoFiles: { photos: { tripId: string; id: string; uploadId: string }[] };
 }
 
 interface JobOptions {

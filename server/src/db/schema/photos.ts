@@ -14,6 +14,8 @@ export const photos = pgTable(
     authorId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Identifies the upload attempt whose files hold this photo. */
+    uploadId: uuid().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
     createdAt: instant().notNull().default(currentInstant),

@@ -14,7 +14,7 @@ export async function deletePhotos(transaction: Transaction, condition: SQL | un
   const deletedPhotos = await transaction
     .delete(photos)
     .where(condition)
-    .returning({ tripId: photos.tripId, id: photos.id });
+    .returning({ tripId: photos.tripId, id: photos.id, uploadId: photos.uploadId });
   for (let offset = 0; offset < deletedPhotos.length; offset += PHOTOS_PER_JOB) {
     await enqueueJob(transaction, 'deletePhotoFiles', {
       photos: deletedPhotos.slice(offset, offset + PHOTOS_PER_JOB),

@@ -12,12 +12,15 @@ export interface EncodedPhoto {
 
 const FULL_LONG_EDGE_PX = 2048;
 const THUMBNAIL_LONG_EDGE_PX = 640;
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const SHRINK_TO_FIT = { fit: 'inside', withoutEnlargement: true } as const;
 
 // Both bound memory: one decoded image can take hundreds of megabytes, and none is decoded twice.
 const limitConcurrency = pLimit(2);
 sharp.cache(false);
+
+// No other loader may see an upload: reading only the size of a compressed SVG parses all of it.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 
 function throwInvalidPhoto(cause?: unknown): never {
   throw new ApiError('invalid_photo', 'file must be a complete JPEG, PNG or WebP image', {
@@ -30,10 +33,9 @@ function throwInvalidPhoto(cause?: unknown): never {
 async function assertAcceptedImage(file: Buffer): Promise<void> {
   if (file.length === 0) throwInvalidPhoto();
 
-  const { format, width, height } = await sharp(file, { limitInputPixels: false })
+  const { width, height } = await sharp(file, { limitInputPixels: false })
     .metadata()
     .catch(throwInvalidPhoto);
-  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhoto();
   if (width * height > limits.photoPixels) {
     throw new ApiError(
       'too_many_pixels',

@@ -12,9 +12,13 @@ export interface PhotoDependencies {
 
 export type PhotoReference = Pick<Photo, 'tripId' | 'id'>;
 
-/** The key includes `tripId`, so an upload can never overwrite another trip's file. */
-function getStorageKey({ tripId, id }: PhotoReference, size: PhotoSize): string {
-  return `${tripId}_${id}_${size}.jpg`;
+/** Each upload attempt has files of its own, so it can neither overwrite nor delete those of another. */
+interface PhotoUploadReference extends PhotoReference {
+  uploadId: string;
+}
+
+function getStorageKey({ tripId, id, uploadId }: PhotoUploadReference, size: PhotoSize): string {
+  return `${tripId}_${id}_${uploadId}_${size}.jpg`;
 }
 
 function throwStorageUnavailable(cause: unknown): never {
@@ -23,7 +27,7 @@ function throwStorageUnavailable(cause: unknown): never {
 
 export async function writePhotoFiles(
   photoStorage: PhotoStorage,
-  photo: PhotoReference,
+  photo: PhotoUploadReference,
   contentBySize: Record<PhotoSize, Buffer>,
 ): Promise<void> {
   const writes = photoSizeSchema.options.map((size) =>
@@ -34,7 +38,7 @@ export async function writePhotoFiles(
 
 export function readPhotoFile(
   photoStorage: PhotoStorage,
-  photo: PhotoReference,
+  photo: PhotoUploadReference,
   size: PhotoSize,
 ): Promise<Buffer | null> {
   return photoStorage.readFile(getStorageKey(photo, size)).catch(throwStorageUnavailable);
@@ -43,14 +47,14 @@ export function readPhotoFile(
 /** Deletes the files of those `candidates` that have no row in `photos`. */
 export async function deletePhotoFiles(
   { database, photoStorage }: PhotoDependencies,
-  candidates: PhotoReference[],
+  candidates: PhotoUploadReference[],
 ): Promise<void> {
   const candidateIds = candidates.map(({ id }) => id);
   const storedPhotos = await database.select().from(photos).where(inArray(photos.id, candidateIds));
-  const tripIdByPhotoId = new Map(storedPhotos.map(({ id, tripId }) => [id, tripId]));
+  const storedUploadIds = new Set(storedPhotos.map(({ uploadId }) => uploadId));
 
   const keys = candidates
-    .filter(({ id, tripId }) => tripIdByPhotoId.get(id) !== tripId)
+    .filter(({ uploadId }) => !storedUploadIds.has(uploadId))
     .flatMap((photo) => photoSizeSchema.options.map((size) => getStorageKey(photo, size)));
   await photoStorage.deleteFiles(keys);
 }

@@ -4,6 +4,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
 import { tripParamsSchema } from '../trips/schemas.js';
+import { setRevisionHeader } from '../writes/http.js';
 import type { PhotoDependencies } from './files.js';
 import {
   binarySchema,
@@ -47,13 +48,11 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoDependencies> = async (app,
         response: { 201: photoSchema },
       },
     },
-    (request, reply) => {
-      reply.status(201);
-      return uploadPhoto(dependencies, {
-        ...request.body,
-        tripId: request.params.tripId,
-        authorId: request.user.id,
-      });
+    async (request, reply) => {
+      const upload = { ...request.body, tripId: request.params.tripId, authorId: request.user.id };
+      const outcome = await uploadPhoto(dependencies, upload);
+      setRevisionHeader(reply, outcome);
+      return reply.status(201).send(outcome.result);
     },
   );
 

@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database.js';
+import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { ApiError } from '../../errors.js';
 import { enqueueJob } from '../../jobs/queue.js';
+import { requireMembership } from '../trips/membership.js';
 import { runTripWrite } from '../writes/service.js';
+import type { WriteOutcome } from '../writes/types.js';
 import { encodePhoto } from './encoding.js';
 import { readPhotoFile, writePhotoFiles, type PhotoDependencies, type PhotoReference } from './files.js';
 import type { Photo, PhotoSize } from './schemas.js';
+
+type PhotoRow = typeof photos.$inferSelect;
 
 interface PhotoUpload extends PhotoReference {
   authorId: string;
@@ -18,40 +23,39 @@ const ORPHAN_CHECK_DELAY_MS = 10 * 60_000;
 async function findPhoto(
   executor: QueryExecutor,
   { tripId, id }: PhotoReference,
-): Promise<Photo | undefined> {
+): Promise<PhotoRow | undefined> {
   const [photo] = await executor.select().from(photos).where(eq(photos.id, id));
   return photo?.tripId === tripId ? photo : undefined;
+}
+
+/** If a concurrent upload has stored the same photo first, returns that one. */
+async function insertPhoto(transaction: Transaction, values: typeof photos.$inferInsert): Promise<Photo> {
+  await transaction.insert(photos).values(values).onConflictDoNothing();
+  const photo = await findPhoto(transaction, values);
+  if (!photo) throw new ApiError('id_in_use', `id (${values.id}) already names a photo of another trip`);
+  return photo;
 }
 
 /** Photos are immutable: repeating an upload returns the stored photo and ignores `file`. */
 export async function uploadPhoto(
   { database, photoStorage }: PhotoDependencies,
-  { file, authorId, ...reference }: PhotoUpload,
-): Promise<Photo> {
-  const storedPhoto = await findPhoto(database, reference);
-  if (storedPhoto) return storedPhoto;
+  { tripId, id, authorId, file }: PhotoUpload,
+): Promise<WriteOutcome<Photo>> {
+  const storedPhoto = await findPhoto(database, { tripId, id });
+  if (storedPhoto) {
+    const { tripRevision } = await requireMembership(database, tripId, authorId);
+    return { result: storedPhoto, tripId, revision: tripRevision };
+  }
 
   const { width, height, contentBySize } = await encodePhoto(file);
+  const reference = { tripId, id, uploadId: randomUUID() };
   // Removes the files if the row is never inserted, even after a crash.
   await enqueueJob(database, 'deletePhotoFiles', { photos: [reference] }, { delayMs: ORPHAN_CHECK_DELAY_MS });
   await writePhotoFiles(photoStorage, reference, contentBySize);
 
-  const { result } = await runTripWrite(
-    database,
-    reference.tripId,
-    { userId: authorId },
-    async ({ transaction }) => {
-      await transaction
-        .insert(photos)
-        .values({ ...reference, authorId, width, height })
-        .onConflictDoNothing();
-      const photo = await findPhoto(transaction, reference);
-      if (!photo)
-        throw new ApiError('id_in_use', `id (${reference.id}) already names a photo of another trip`);
-      return photo;
-    },
+  return runTripWrite(database, tripId, { userId: authorId }, ({ transaction }) =>
+    insertPhoto(transaction, { ...reference, authorId, width, height }),
   );
-  return result;
 }
 
 export async function downloadPhoto(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { currencySchema } from '../../schemas/fields.js';
 import { runTripWrite } from './service.js';
-import type { TripWrite, WriteOrigin, WriteOutcome } from './types.js';
+import type { TripWrite, WriteOrigin } from './types.js';
 
 export const writeHeadersSchema = z.object({
   'idempotency-key': z.string().min(1).max(100).optional(),
@@ -27,7 +27,7 @@ export function getWriteOrigin({ method, url, headers, user }: WriteRequest): Wr
   };
 }
 
-export function setRevisionHeader(reply: FastifyReply, { revision }: WriteOutcome<unknown>): void {
+export function setRevisionHeader(reply: FastifyReply, { revision }: { revision: number | null }): void {
   if (revision !== null) reply.header('Trip-Revision', revision);
 }
 
