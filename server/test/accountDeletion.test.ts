@@ -1,8 +1,18 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { runTransaction } from '../src/db/database.js';
 import { phrases } from '../src/db/schema/records.js';
 import { trips } from '../src/db/schema/trips.js';
-import { createBranch, createItem, createRecord, createTrip, getSnapshot } from './support/factories.js';
+import { users } from '../src/db/schema/users.js';
+import { waitForBlockedQuery } from './support/concurrency.js';
+import {
+  buildTripInput,
+  createBranch,
+  createItem,
+  createRecord,
+  createTrip,
+  getSnapshot,
+} from './support/factories.js';
 import { createPhoto } from './support/photos.js';
 import { createSharedTrip } from './support/sharing.js';
 import { startTestServer } from './support/testServer.js';
@@ -78,6 +88,33 @@ describe('DELETE /me', () => {
       items: [{ photoIds: [ownerPhoto.id] }],
     });
     expect(server.photoStorage.countFiles(memberPhoto.id)).toBe(0);
+  });
+
+  it('removes the user’s ID from the cached snapshot of a trip that they edited and left', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    await createItem(member, trip.id);
+    await member.delete(`/trips/${trip.id}/members/${member.id}`);
+    await getSnapshot(owner, trip.id);
+
+    await member.delete('/me');
+
+    expect((await getSnapshot(owner, trip.id)).items).toMatchObject([{ updatedBy: null }]);
+  });
+
+  it.each([
+    ['POST', '/trips', buildTripInput()],
+    ['PATCH', '/me', { displayName: 'Mia K.' }],
+  ] as const)('makes a concurrent %s %s answer 401', async (method, path, body) => {
+    const user = await server.createUser();
+
+    const { pendingResponse } = await runTransaction(server.database, async (transaction) => {
+      await transaction.delete(users).where(eq(users.id, user.id));
+      const pendingResponse = user.sendRequest(method, path, body);
+      await waitForBlockedQuery(server.database);
+      return { pendingResponse };
+    });
+
+    expect((await pendingResponse).status).toBe(401);
   });
 
   it('deletes private phrases and keeps those of a shared trip', async () => {

@@ -1,12 +1,12 @@
-import { and, eq, ne } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { runTransaction, type Database, type Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { albumEntries, comments, phrases } from '../../db/schema/records.js';
 import { memberships, trips } from '../../db/schema/trips.js';
 import { signInCodes, users } from '../../db/schema/users.js';
 import { deleteAuthorPhotos } from '../photos/deletion.js';
-import { isPrivatePhraseOf } from '../records/resources.js';
+import { isPrivatePhraseOf, resources } from '../records/resources.js';
 import type { Trip } from '../trips/schemas.js';
 import { deleteTrip } from '../trips/service.js';
 import { incrementTripRevisions } from '../writes/revisions.js';
@@ -14,21 +14,24 @@ import { lockUser } from '../writes/service.js';
 import type { TripWrite } from '../writes/types.js';
 import type { User } from './schemas.js';
 
+/** The trip column and the user column of every row that deleting a user deletes or changes. */
+const userReferences: [tripId: PgColumn, userId: PgColumn][] = [
+  [trips.id, trips.updatedBy],
+  [memberships.tripId, memberships.userId],
+  [phrases.tripId, phrases.userId],
+  [photos.tripId, photos.authorId],
+  [albumEntries.tripId, albumEntries.authorId],
+  [comments.tripId, comments.authorId],
+  ...Object.values(resources).map(({ table }): [PgColumn, PgColumn] => [table.tripId, table.updatedBy]),
+];
+
 /** Includes the trips that the user has left but contributed to. */
 function lockAffectedTrips(transaction: Transaction, userId: string): Promise<Trip[]> {
-  const tripIds = union(
-    transaction
-      .select({ tripId: memberships.tripId })
-      .from(memberships)
-      .where(eq(memberships.userId, userId)),
-    transaction.select({ tripId: photos.tripId }).from(photos).where(eq(photos.authorId, userId)),
-    transaction
-      .select({ tripId: albumEntries.tripId })
-      .from(albumEntries)
-      .where(eq(albumEntries.authorId, userId)),
-    transaction.select({ tripId: comments.tripId }).from(comments).where(eq(comments.authorId, userId)),
+  const tripIdQueries = userReferences.map(
+    ([tripColumn, userColumn]) =>
+      sql`select ${tripColumn} from ${tripColumn.table} where ${eq(userColumn, userId)}`,
   );
-  return incrementTripRevisions(transaction, tripIds);
+  return incrementTripRevisions(transaction, sql`(${sql.join(tripIdQueries, sql` union `)})`);
 }
 
 /** Passes the trip to its longest-standing other member, or deletes it if there is none. */

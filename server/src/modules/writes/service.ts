@@ -32,8 +32,14 @@ export function runTripWrite<Result>(
   });
 }
 
+/** Orders the user's writes that lock no trip, and refuses those that waited for the account's deletion. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) throw new ApiError('unauthorized', `User ${userId} was deleted`);
 }
 
 /** Wraps a write that has no trip to lock: creating a trip, or changing a private phrase. */
