@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { notifications } from '../src/db/schema/notifications.js';
+import { setVote } from '../src/modules/votes/service.js';
+import { runTripWrite } from '../src/modules/writes/service.js';
 import {
   buildCreateChange,
   buildUpdateChange,
@@ -55,6 +57,21 @@ describe('trip activity', () => {
     });
 
     expect(await listNotificationTexts(owner)).toEqual(['Jonas added “Morning”']);
+  });
+
+  it('names the edited item, not one that the same edit renumbered', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const museum = await createItem(owner, trip.id, { title: 'Museum' });
+    const zoo = await createItem(owner, trip.id, { title: 'Zoo' });
+
+    await member.post(`/trips/${trip.id}/batch`, {
+      changes: [
+        buildUpdateChange('items', museum, { sortIndex: 1024 }),
+        buildUpdateChange('items', zoo, { sortIndex: 2048, startAt: '2027-03-01T15:00:00.000Z' }),
+      ],
+    });
+
+    expect(await listNotificationTexts(owner)).toEqual(['Jonas changed “Zoo”']);
   });
 
   it('reports a choice', async () => {
@@ -145,6 +162,24 @@ describe('bursts', () => {
     await createItem(member, trip.id, { title: 'Zoo' });
 
     expect(await listNotificationTexts(owner)).toEqual(['Jonas added “Zoo”', 'Jonas added “Museum”']);
+  });
+});
+
+describe('POST /notifications/read', () => {
+  it('does not wait for a notification that a running write merges into', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const { branch, optionA } = await createBranch(member, trip.id);
+    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+
+    await runTripWrite(server.database, trip.id, { userId: member.id }, async (write) => {
+      await setVote(write, branch.id, optionA.id);
+      await owner.post('/notifications/read');
+    });
+
+    expect((await owner.get('/notifications')).body.data).toMatchObject([
+      { type: 'vote_cast', read: false },
+      { type: 'plan_changed', read: true },
+    ]);
   });
 });
 

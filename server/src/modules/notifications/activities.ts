@@ -1,7 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AppliedChange } from '../records/changes.js';
 import type { Activity } from './delivery.js';
 
 const verbByAction = { create: 'added', update: 'changed', delete: 'removed' };
+const priorityByAction = { create: 10, update: 0, delete: 10 };
+const priorityByResource: Partial<Record<AppliedChange['resource'], number>> = { branches: 2, options: 1 };
 
 function describePlanChange(
   change: AppliedChange,
@@ -60,10 +63,21 @@ function describeChange(change: AppliedChange): Activity | null {
   }
 }
 
+function isReorderOnly({ previous, record }: AppliedChange): boolean {
+  if (!previous || !record || !('sortIndex' in record)) return false;
+  const { sortIndex, updatedAt, updatedBy } = record;
+  return isDeepStrictEqual({ ...previous, sortIndex, updatedAt, updatedBy }, record);
+}
+
+/** The change with the highest priority names an edit. Making a branch also adds options and moves items. */
+function getPriority(change: AppliedChange): number {
+  if (isReorderOnly(change)) return -1;
+  return priorityByAction[change.action] + (priorityByResource[change.resource] ?? 0);
+}
+
 /** Returns at most one activity per type for the changes of one write. */
 export function describeChanges(changes: AppliedChange[]): Activity[] {
-  // The first change names the activity. Making a branch also moves items, but the branch is the news.
-  const rankedChanges = changes.toSorted((first, second) => getRank(first) - getRank(second));
+  const rankedChanges = changes.toSorted((first, second) => getPriority(second) - getPriority(first));
 
   const activityByType = new Map<Activity['type'], Required<Activity>>();
   for (const activity of rankedChanges.flatMap((change) => describeChange(change) ?? [])) {
@@ -73,9 +87,4 @@ export function describeChanges(changes: AppliedChange[]): Activity[] {
     else if (activity.type !== 'plan_changed') firstActivity.eventCount += 1;
   }
   return [...activityByType.values()];
-}
-
-/** Ranks creations and deletions before updates, and within each a branch before an option before the rest. */
-function getRank({ action, resource }: AppliedChange): number {
-  return (action === 'update' ? 3 : 0) - ['options', 'branches'].indexOf(resource);
 }

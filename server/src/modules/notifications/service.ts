@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { buildPage, isAfterCursor, orderNewestFirst } from '../../db/pagination.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -45,8 +45,11 @@ export async function markNotificationsRead(
   notificationId?: string,
 ): Promise<void> {
   const hasId = notificationId ? eq(notifications.id, notificationId) : undefined;
-  await database
-    .update(notifications)
-    .set({ read: true })
-    .where(and(isUnreadBy(userId), hasId));
+  // A locked row is receiving a new event, so it stays unread. Waiting for that write could deadlock.
+  const unreadIds = database
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(isUnreadBy(userId), hasId))
+    .for('no key update', { skipLocked: true });
+  await database.update(notifications).set({ read: true }).where(inArray(notifications.id, unreadIds));
 }
