@@ -1,13 +1,14 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import type { Database } from './db/database.js';
+import type { Worker } from './jobs/worker.js';
+import { timeoutMsByMode } from './modules/ai/jobs/createJob.js';
 
-// Longer than the slowest request, a fast AI draft.
-const SHUTDOWN_TIMEOUT_MS = 40_000;
+// The slowest request is an AI alternative.
+const SHUTDOWN_TIMEOUT_MS = timeoutMsByMode.alternative + 10_000;
 
 /** On a signal or an uncaught exception, lets running requests and jobs finish and then exits. */
-export function registerShutdown(app: FastifyInstance, worker: Runner, database: Database): void {
+export function registerShutdown(app: FastifyInstance, worker: Worker, database: Database): void {
   // graphile-worker does not await the query that records a job's result, so a PostgreSQL outage during
   // a job causes an unhandled rejection. The server must outlive the outage.
   process.on('unhandledRejection', (error) => app.log.error({ err: error }, 'Unhandled rejection'));

@@ -16,6 +16,8 @@ const CASING = 'snake_case';
 export function connectDatabase(databaseUrl: string, logger?: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    // Each of the two job runners holds one connection for LISTEN.
+    max: 12,
     connectionTimeoutMillis: 10_000,
     // Releases the row locks of a process that stops responding inside a transaction.
     idle_in_transaction_session_timeout: 60_000,

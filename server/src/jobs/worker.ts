@@ -1,11 +1,16 @@
-import { run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { AppDependencies } from '../app.js';
 import { createJobHandlers } from './handlers.js';
 import { createWorkerLogger } from './workerLogger.js';
 
-const CONCURRENT_JOBS = 10;
+const CONCURRENT_DRAFTS = 10;
+const CONCURRENT_OTHER_JOBS = 4;
 // Daily at 03:00 UTC, in one process. `fill` makes up for a run that was missed while all were stopped.
 const CRONTAB = '0 3 * * * deleteExpiredData ?fill=1d&max=3';
+
+export interface Worker {
+  stop(): Promise<void>;
+}
 
 export function createWorkerOptions(dependencies: AppDependencies): RunnerOptions {
   return {
@@ -18,6 +23,23 @@ export function createWorkerOptions(dependencies: AppDependencies): RunnerOption
 }
 
 /** Runs jobs in this process until `stop` is called. Any number of processes can share the queue. */
-export function startWorker(dependencies: AppDependencies): Promise<Runner> {
-  return run({ ...createWorkerOptions(dependencies), concurrency: CONCURRENT_JOBS, crontab: CRONTAB });
+export async function startWorker(dependencies: AppDependencies): Promise<Worker> {
+  const { taskList = {}, ...options } = createWorkerOptions(dependencies);
+  const { runQualityDraft, ...otherTasks } = taskList;
+
+  // A draft occupies its slot for minutes, so drafts have a runner of their own and cannot delay other jobs.
+  const runners = [
+    await run({
+      ...options,
+      taskList: { runQualityDraft },
+      concurrency: CONCURRENT_DRAFTS,
+      parsedCronItems: [],
+    }),
+    await run({ ...options, taskList: otherTasks, concurrency: CONCURRENT_OTHER_JOBS, crontab: CRONTAB }),
+  ];
+  return {
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+    },
+  };
 }

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSearchError } from '../../src/adapters/webSearch.js';
 import type { AppDependencies } from '../../src/app.js';
 import { aiJobs, aiRequests } from '../../src/db/schema/aiJobs.js';
+import { startWorker } from '../../src/jobs/worker.js';
 import { deleteExpiredAiJobs } from '../../src/modules/ai/jobs/deleteExpiredJobs.js';
 import { runQualityDraft } from '../../src/modules/ai/service.js';
 import { buildDefaultReply, getPromptData, waitForAbort } from '../fakes/fakeItineraryModel.js';
-import { runQueuedJobs } from '../support/jobs.js';
+import { sendConcurrently } from '../support/concurrency.js';
+import { createTrip } from '../support/factories.js';
+import { createPhoto } from '../support/photos.js';
 import { startTestServer, type TestUser } from '../support/testServer.js';
 import { buildChoice, buildDayPlan, buildDraftRequest, buildSlot } from './factories.js';
 
@@ -39,7 +42,7 @@ async function getJob(jobId: string) {
 
 async function completeQualityDraft() {
   const { body } = await requestQualityDraft();
-  await runQueuedJobs(server);
+  await server.runJobs();
   return getJob(body.id);
 }
 
@@ -107,9 +110,24 @@ describe('a quality draft', () => {
     const { body: job } = await requestQualityDraft();
 
     await user.delete(`/ai/jobs/${job.id}`);
-    await runQueuedJobs(server);
+    await server.runJobs();
 
     expect(model.requests).toEqual([]);
+  });
+
+  it('does not delay other background jobs, however many are running', async () => {
+    model.setReplies('search_queries', waitForAbort);
+    await sendConcurrently(12, async () =>
+      (await server.createUser()).post('/ai/drafts', buildDraftRequest({ mode: 'quality' })),
+    );
+    const trip = await createTrip(user);
+    await createPhoto(user, trip.id);
+    await user.delete(`/trips/${trip.id}`);
+
+    const worker = await startWorker(server);
+    onTestFinished(() => worker.stop());
+
+    await expect.poll(() => server.photoStorage.countFiles(trip.id)).toBe(0);
   });
 
   it('is finished by another worker after its own shuts down', async () => {
@@ -121,7 +139,7 @@ describe('a quality draft', () => {
 
     shutdown.abort();
     await expect(firstRun).rejects.toThrow();
-    await runQueuedJobs(server);
+    await server.runJobs();
 
     expect((await getJob(job.id)).status).toBe('done');
   });
@@ -181,7 +199,7 @@ describe('a job whose process died', () => {
   it('sends one notification, though nobody reads the job', async () => {
     await createAbandonedJob();
 
-    await runQueuedJobs(server);
+    await server.runJobs();
 
     expect(await listNotifications()).toMatchObject([{ type: 'draft_failed' }]);
   });
