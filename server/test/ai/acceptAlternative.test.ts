@@ -72,6 +72,12 @@ it('makes a range the chosen option A of a new branch, with every field kept and
   expect(items.find(({ id }) => id === temple.id)).toMatchObject({ ...temple, optionId: options[0]!.id });
 });
 
+it('adds the first option of a branch that has none yet', async () => {
+  const { options } = await acceptAlternative([buildBranch('Morning', [], { isDecided: false })]);
+
+  expect(options).toMatchObject([{ source: 'ai_rain', sortIndex: 1024 }]);
+});
+
 it('adds one option to each target of a whole day', async () => {
   const { branches, options } = await acceptAlternative(
     [buildMorningBranch(), buildItem('Park', '14:00-16:00')],

@@ -143,6 +143,17 @@ describe('the prompt', () => {
     });
   });
 
+  it('ends the window at the latest overnight time if the plan runs into the next day', async () => {
+    const nightTrain = buildItem('Night train', '21:00-22:00', {
+      kind: 'transport',
+      endAt: '2027-04-06T03:00:00.000Z',
+    });
+
+    await requestAlternative([buildItem('Temple', '09:00-11:00'), nightTrain]);
+
+    expect(getPromptData(model.requests[0]!).window).toEqual({ start: '07:00', end: '05:00' });
+  });
+
   it('gives the targets of a whole day windows that do not overlap', async () => {
     await requestAlternative(
       [buildBranch('Morning', [[buildItem('Temple', '09:00-11:00')]]), buildItem('Park', '12:00-13:00')],
@@ -220,12 +231,22 @@ describe('access', () => {
     expect(response).toMatchObject({ status: 403, body: { code: 'ai_trip_required' } });
   });
 
+  it("no longer shows a removed member their job, which quotes the trip's plan", async () => {
+    const { trip } = await createAiTrip(server.database, user, [buildItem('Temple', '09:00-11:00')]);
+    const member = await server.createMember(trip.id);
+    const { body: job } = await member.post('/ai/alternatives', { tripId: trip.id, day: DAY, type: 'rain' });
+
+    await user.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    expect((await member.get(`/ai/jobs/${job.id}`)).body.code).toBe('trip_not_found');
+  });
+
   it('answers 404 to a non-member', async () => {
     const { trip } = await createAiTrip(server.database, user, [buildItem('Temple', '09:00-11:00')]);
-    const stranger = await server.createUser();
+    const nonMember = await server.createUser();
 
     expect(
-      (await stranger.post('/ai/alternatives', { tripId: trip.id, day: DAY, type: 'rain' })).status,
+      (await nonMember.post('/ai/alternatives', { tripId: trip.id, day: DAY, type: 'rain' })).status,
     ).toBe(404);
   });
 });

@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { createPageSchema } from '../../schemas/pagination.js';
 import { noContentSchema } from '../../schemas/responseFields.js';
 import { tripSnapshotSchema } from '../trips/schemas.js';
+import { setRevisionHeader } from '../writes/http.js';
 import type { AiDependencies } from './dependencies.js';
 import { deleteJob } from './jobs/repository.js';
 import {
@@ -83,7 +84,8 @@ export const aiRoutes: FastifyPluginAsyncZod<AiDependencies> = async (app, depen
     },
     async (request, reply) => {
       const snapshot = await acceptJob(database, request.user.id, request.params.jobId, request.body?.title);
-      return reply.header('Trip-Revision', snapshot.trip.revision).send(snapshot);
+      setRevisionHeader(reply, snapshot.trip);
+      return snapshot;
     },
   );
 };

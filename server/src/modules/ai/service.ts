@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../errors.js';
+import { requireMembership } from '../trips/membership.js';
 import type { TripSnapshot } from '../trips/schemas.js';
 import { acceptAlternative } from './alternative/acceptAlternative.js';
 import { generateAlternatives } from './alternative/generateAlternatives.js';
@@ -38,7 +39,9 @@ export async function listJobs(database: Database, userId: string): Promise<AiJo
 
 export async function getJob(database: Database, userId: string, jobId: string): Promise<AiJob> {
   await failOverdueJobs(database, userId);
-  return requireJob(database, userId, jobId);
+  const job = await requireJob(database, userId, jobId);
+  if (job.tripId) await requireMembership(database, job.tripId, userId);
+  return job;
 }
 
 /** Waits only for a repeated request, whose job the first request is still running. */

@@ -52,7 +52,7 @@ function buildBranchChanges(
 function buildProposalChanges(proposal: AlternativeProposal, target: Target, day: string): RecordChange[] {
   const lastSortIndex =
     target.type === 'branch'
-      ? Math.max(...target.options.map(({ sortIndex }) => sortIndex))
+      ? Math.max(0, ...target.options.map(({ sortIndex }) => sortIndex))
       : SORT_INDEX_STEP;
   return [
     ...(target.type === 'itemRange' ? buildBranchChanges(target.items, proposal, day) : []),

@@ -43,7 +43,7 @@ export function listTargets(nodes: DayNode[]): Target[] {
 
 function countItems(target: Target): number {
   return target.type === 'branch'
-    ? Math.max(...target.options.map(({ items }) => items.length))
+    ? Math.max(0, ...target.options.map(({ items }) => items.length))
     : target.items.length;
 }
 

@@ -1,5 +1,11 @@
 import type { Item } from '../../records/schemas.js';
-import { MINUTE_MS, resolveClockSpan, type LocalDay, type TimeSpan } from '../generation/times.js';
+import {
+  clampToDay,
+  MINUTE_MS,
+  resolveClockSpan,
+  type LocalDay,
+  type TimeSpan,
+} from '../generation/times.js';
 
 const DEFAULT_WINDOW = { start: '07:00', end: '23:00' };
 /** The duration of an item that has a start and no end. */
@@ -23,7 +29,7 @@ function listTimeSpans(items: Item[]): TimeSpan[] {
   return items.flatMap((item) => getItemTimeSpan(item) ?? []);
 }
 
-/** Returns the time between the neighbouring items. It always includes the stated times of `currentItems`. */
+/** Returns the time between the neighbouring items. It includes the times of `currentItems` on `day`. */
 export function getTimeWindow(
   { earlierItems, currentItems, laterItems }: WindowItems,
   day: LocalDay,
@@ -42,10 +48,11 @@ export function getTimeWindow(
 
   const firstMs = Math.min(...statedTimesMs);
   const lastMs = Math.max(...statedTimesMs);
-  return {
+  const window = {
     startMs: Math.min(firstMs, Math.max(gapStartMs, firstMs - MAX_EXTENSION_MS)),
     endMs: Math.max(lastMs, Math.min(gapEndMs, lastMs + MAX_EXTENSION_MS)),
   };
+  return clampToDay(window, day);
 }
 
 /** Splits the time that consecutive windows share at its midpoint, so that their alternatives cannot overlap. */

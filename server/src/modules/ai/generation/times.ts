@@ -43,12 +43,21 @@ export function formatClockSpan({ startMs, endMs }: TimeSpan, timeZone: string):
   return { start: formatTime(startMs), end: formatTime(endMs) };
 }
 
-export function resolveClockSpan({ start, end }: ClockSpan, { date, timeZone }: LocalDay): TimeSpan {
-  const parseTime = (time: string): DateTime => DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+function parseClockTime(time: string, { date, timeZone }: LocalDay): DateTime {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+}
+
+export function resolveClockSpan({ start, end }: ClockSpan, day: LocalDay): TimeSpan {
   const isOvernight = end < start && end <= LATEST_OVERNIGHT_END;
+  const endTime = parseClockTime(end, day).plus({ days: isOvernight ? 1 : 0 });
+  return { startMs: parseClockTime(start, day).toMillis(), endMs: endTime.toMillis() };
+}
+
+/** Limits `span` to what a clock span on `day` can express: from midnight to the latest overnight end. */
+export function clampToDay({ startMs, endMs }: TimeSpan, day: LocalDay): TimeSpan {
   return {
-    startMs: parseTime(start).toMillis(),
-    endMs: (isOvernight ? parseTime(end).plus({ days: 1 }) : parseTime(end)).toMillis(),
+    startMs: Math.max(startMs, parseClockTime('00:00', day).toMillis()),
+    endMs: Math.min(endMs, parseClockTime(LATEST_OVERNIGHT_END, day).plus({ days: 1 }).toMillis()),
   };
 }
 
