@@ -28,6 +28,7 @@ import { tripRoutes } from './modules/trips/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { voteRoutes } from './modules/votes/routes.js';
 import { authPlugin } from './plugins/auth.js';
+import { cacheControlPlugin } from './plugins/cacheControl.js';
 import { corsPlugin } from './plugins/cors.js';
 import { errorsPlugin, sendError } from './plugins/errors.js';
 import { membershipPlugin } from './plugins/membership.js';
@@ -67,6 +68,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(swaggerPlugin);
   await app.register(helmet);
   await app.register(corsPlugin);
+  await app.register(cacheControlPlugin);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(authPlugin, dependencies);
   await app.register(rateLimitPlugin, config);

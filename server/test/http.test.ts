@@ -89,6 +89,12 @@ describe('responses', () => {
     });
   });
 
+  it('are not stored in an HTTP cache', async () => {
+    const user = await server.createUser();
+
+    expect((await user.get('/trips')).headers['cache-control']).toBe('no-store');
+  });
+
   it('let a browser read Trip-Revision', async () => {
     const { headers } = await server.anonymous.get('/health', { origin: 'http://localhost:8081' });
 

@@ -47,6 +47,12 @@ describe('POST /invites/:code/accept', () => {
     ]);
   });
 
+  it('sets Trip-Revision', async () => {
+    const { code, guest } = await createInvitedGuest();
+
+    expect((await guest.post(`/invites/${code}/accept`)).headers['trip-revision']).toBe('3');
+  });
+
   it('notifies the other members', async () => {
     const { owner, code, guest } = await createInvitedGuest();
 

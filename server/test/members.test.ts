@@ -36,6 +36,18 @@ describe('DELETE /trips/:tripId/members/:userId', () => {
     expect((await member.post(`/invites/${code}/accept`)).body.code).toBe('invite_invalid');
   });
 
+  it('revokes only the member’s own open codes when they leave', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const openInvites = [await createInvite(member, trip.id), await createInvite(owner, trip.id)];
+
+    await member.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    const responses = await Promise.all(
+      openInvites.map(async ({ code }) => (await server.createUser()).post(`/invites/${code}/accept`)),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([404, 200]);
+  });
+
   it('keeps the member’s items and drops their votes', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const { branch, optionA } = await createBranch(owner, trip.id);

@@ -20,7 +20,7 @@ export const inviteLinkRoutes: FastifyPluginAsyncZod<{ config: Pick<Config, 'app
     { ...publicRouteOptions, schema: { hide: true, params: inviteParamsSchema } },
     (request, reply) => {
       const { code } = request.params;
-      reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-store');
+      reply.type('text/html; charset=utf-8');
       return isInviteCode(code)
         ? reply.send(renderInvitePage(code))
         : reply.status(404).send(renderBrokenLinkPage());

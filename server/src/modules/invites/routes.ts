@@ -3,7 +3,7 @@ import type { Config } from '../../config.js';
 import type { Database } from '../../db/database.js';
 import { createPageSchema } from '../../schemas/pagination.js';
 import { tripParamsSchema, tripSchema } from '../trips/schemas.js';
-import { handleTripWrite, writeHeadersSchema } from '../writes/http.js';
+import { handleTripWrite, setRevisionHeader, writeHeadersSchema } from '../writes/http.js';
 import { acceptInvite } from './acceptInvite.js';
 import { inviteParamsSchema, inviteSchema, type Invite, type StoredInvite } from './schemas.js';
 import { createInvite, listOwnInvites } from './service.js';
@@ -54,6 +54,10 @@ export const inviteRoutes: FastifyPluginAsyncZod<InviteDependencies> = async (ap
   app.post(
     '/invites/:code/accept',
     { schema: { operationId: 'acceptInvite', params: inviteParamsSchema, response: { 200: tripSchema } } },
-    (request) => acceptInvite(database, request.user, request.params.code),
+    async (request, reply) => {
+      const trip = await acceptInvite(database, request.user, request.params.code);
+      setRevisionHeader(reply, trip);
+      return trip;
+    },
   );
 };

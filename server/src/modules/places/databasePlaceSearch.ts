@@ -39,7 +39,9 @@ function selectExactMatches(terms: SearchTerm[]): SQL {
     cross join lateral (select * from place_names where search_key = terms.search_key offset 0) as names`;
 }
 
-function buildNearnessBonus({ lat, lon }: Coordinates): SQL {
+function buildNearnessBonus(near: Coordinates): SQL {
+  // Rounded, because PostgreSQL raises an error where a product underflows.
+  const [lat, lon] = [near.lat.toFixed(4), near.lon.toFixed(4)];
   const cosine = sql`sind(${lat}) * sind(lat) + cosd(${lat}) * cosd(lat) * cosd(lon - ${lon})`;
   const distanceKm = sql`acos(greatest(-1, least(1, ${cosine}))) * ${EARTH_RADIUS_KM}`;
   return sql`exp(-${distanceKm} / ${NEARNESS_DECAY_KM}) * ${NEARNESS_BONUS}`;

@@ -70,7 +70,6 @@ export const tripRoutes: FastifyPluginAsyncZod<{ database: Database }> = async (
     },
     async (request, reply) => {
       const currentEtag = formatEtag(request.membership.tripRevision);
-      reply.header('Cache-Control', 'no-store');
       if (request.headers['if-none-match']?.includes(currentEtag)) {
         return reply.status(304).header('ETag', currentEtag).send(undefined);
       }
