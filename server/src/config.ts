@@ -46,9 +46,11 @@ export interface Config {
 
 type Environment = Record<string, string | undefined>;
 
-export class ConfigError extends Error {
+class ConfigError extends Error {
   override readonly name = 'ConfigError';
 }
+
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 const portSchema = z.coerce.number().int().min(0).max(65_535);
@@ -121,9 +123,22 @@ export function loadDatabaseUrl(env: Environment): string {
   return readSetting(env, 'DATABASE_URL', z.url({ protocol: /^postgres(ql)?$/ }));
 }
 
+/** STARTTLS is optional by default, so a password would be sent unencrypted to a server that omits it. */
+function requireTlsForPassword(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (url.password && !LOOPBACK_HOSTNAMES.includes(url.hostname) && !url.searchParams.has('requireTLS')) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
 export function loadMailConfig(env: Environment): MailConfig {
   return {
-    smtpUrl: readSetting(env, 'SMTP_URL', z.url({ protocol: /^smtps?$/, hostname: /./ })),
+    smtpUrl: readSetting(
+      env,
+      'SMTP_URL',
+      z.url({ protocol: /^smtps?$/, hostname: /./ }).transform(requireTlsForPassword),
+    ),
     from: readSetting(env, 'MAIL_FROM', z.string().includes('@')),
   };
 }

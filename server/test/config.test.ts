@@ -41,6 +41,17 @@ describe('loadConfig', () => {
 });
 
 describe('loadMailConfig', () => {
+  it.each([
+    ['smtp://user:secret@mail.example:587', '?requireTLS=true'],
+    ['smtp://user:secret@mail.example:587?requireTLS=false', '?requireTLS=false'],
+    ['smtp://user:secret@127.0.0.1:587', ''],
+    ['smtp://mail.example:25', ''],
+  ])('gives %s the query "%s"', (url, expectedQuery) => {
+    const { smtpUrl } = loadMailConfig({ SMTP_URL: url, MAIL_FROM: 'hello@branchline.example' });
+
+    expect(new URL(smtpUrl).search).toBe(expectedQuery);
+  });
+
   it('names an invalid SMTP_URL without repeating its password', () => {
     expect(() => loadMailConfig({ SMTP_URL: 'imap://user:secret@127.0.0.1' })).toThrow(
       /^SMTP_URL is invalid: Invalid URL$/,

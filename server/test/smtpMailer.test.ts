@@ -41,6 +41,17 @@ describe('sign-in over SMTP', () => {
     });
   });
 
+  it('sends nothing with requireTLS to a server without STARTTLS', async () => {
+    const mailer = createSmtpMailer({
+      smtpUrl: `${smtpUrl}?requireTLS=true`,
+      from: 'hello@branchline.example',
+    });
+
+    await expect(
+      mailer.sendMail({ to: 'noor@example.com', subject: 'Code', text: '123456' }),
+    ).rejects.toThrow('STARTTLS');
+  });
+
   it('does not count undelivered codes towards the limit', async () => {
     const email = 'sora@example.com';
     refusedRecipients.add(email);
