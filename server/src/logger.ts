@@ -19,10 +19,12 @@ const DATA_EXCEPTION_SQLSTATE_CLASS = '22';
 /** Removes the user data that libraries and other servers quote in their error messages. */
 function getSafeMessage(error: Error): string {
   if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
-  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_SQLSTATE_CLASS))
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_SQLSTATE_CLASS)) {
     return 'Data exception';
-  if (error instanceof APIError && error.status)
+  }
+  if (error instanceof APIError && error.status) {
     return `The model server responded with status ${error.status}`;
+  }
   return error.message.replace(EMAIL_PATTERN, '[email]');
 }
 

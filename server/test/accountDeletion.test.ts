@@ -31,6 +31,7 @@ describe('DELETE /me', () => {
     const user = await server.createUser();
     const trip = await createTrip(user);
     await createPhoto(user, trip.id);
+    await server.runJobs();
 
     await user.delete('/me');
     await server.runJobs();
@@ -53,21 +54,34 @@ describe('DELETE /me', () => {
     });
   });
 
-  it('deletes the user’s votes, album entries and comments', async () => {
+  it('deletes the user’s votes', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const { branch, optionA } = await createBranch(owner, trip.id);
-    const entry = await createRecord(owner, `/trips/${trip.id}/album-entries`, {
-      type: 'note',
-      text: 'Sunny',
-    });
     await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
-    await createRecord(member, `/trips/${trip.id}/album-entries`, { type: 'note', text: 'Rainy' });
-    await createRecord(member, `/trips/${trip.id}/comments`, { entryId: entry.id, text: 'Lucky' });
 
     await member.delete('/me');
 
     expect((await getSnapshot(owner, trip.id)).votes).toEqual([]);
-    expect((await owner.get(`/trips/${trip.id}/album-entries`)).body.data).toEqual([entry]);
+  });
+
+  it('deletes only the user’s album entries', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const path = `/trips/${trip.id}/album-entries`;
+    const ownerEntry = await createRecord(owner, path, { type: 'note', text: 'Sunny' });
+    await createRecord(member, path, { type: 'note', text: 'Rainy' });
+
+    await member.delete('/me');
+
+    expect((await owner.get(path)).body.data).toEqual([ownerEntry]);
+  });
+
+  it('deletes the user’s comments', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const entry = await createRecord(owner, `/trips/${trip.id}/album-entries`, { type: 'note' });
+    await createRecord(member, `/trips/${trip.id}/comments`, { entryId: entry.id, text: 'Lucky' });
+
+    await member.delete('/me');
+
     expect((await owner.get(`/trips/${trip.id}/comments`)).body.data).toEqual([]);
   });
 
@@ -75,6 +89,7 @@ describe('DELETE /me', () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const ownerPhoto = await createPhoto(owner, trip.id);
     const memberPhoto = await createPhoto(member, trip.id);
+    await server.runJobs();
     await createItem(owner, trip.id, { photoIds: [memberPhoto.id, ownerPhoto.id] });
     await owner.patch(`/trips/${trip.id}`, { coverPhotoId: memberPhoto.id, updatedAt: trip.updatedAt });
     await member.delete(`/trips/${trip.id}/members/${member.id}`);

@@ -20,7 +20,7 @@ describe('the general rate limit', () => {
     const user = await server.createUser();
     const photoPath = `/trips/${crypto.randomUUID()}/photos/${crypto.randomUUID()}`;
 
-    await Promise.all(Array.from({ length: 4 }, () => user.get(photoPath)));
+    await sendConcurrently(4, () => user.get(photoPath));
 
     expect((await user.get('/me')).status).toBe(200);
   });

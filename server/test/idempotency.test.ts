@@ -20,26 +20,26 @@ function createKeyHeader() {
 }
 
 describe('a repeated write with the same Idempotency-Key', () => {
-  it("returns the first result and revision, and keeps another member's later edit", async () => {
+  async function repeatRenameAfterLaterEdit() {
     const trip = await createTrip(user);
-    const item = await createItem(user, trip.id);
+    const { id, updatedAt } = await createItem(user, trip.id);
     const headers = createKeyHeader();
     const renameItem = () =>
-      user.patch(
-        `/trips/${trip.id}/items/${item.id}`,
-        { updatedAt: item.updatedAt, title: 'First' },
-        headers,
-      );
-    const firstResponse = await renameItem();
-    await updateRecord(await server.createMember(trip.id), 'items', firstResponse.body, { title: 'Later' });
+      user.patch(`/trips/${trip.id}/items/${id}`, { updatedAt, title: 'First' }, headers);
+    const { body: firstResult } = await renameItem();
+    await updateRecord(await server.createMember(trip.id), 'items', firstResult, { title: 'Later' });
+    return { trip, firstResult, response: await renameItem() };
+  }
 
-    const response = await renameItem();
+  it('returns the first result and revision', async () => {
+    const { firstResult, response } = await repeatRenameAfterLaterEdit();
 
-    expect(response).toMatchObject({
-      status: 200,
-      body: firstResponse.body,
-      headers: { 'trip-revision': '3' },
-    });
+    expect(response).toMatchObject({ status: 200, body: firstResult, headers: { 'trip-revision': '3' } });
+  });
+
+  it("keeps another member's later edit", async () => {
+    const { trip } = await repeatRenameAfterLaterEdit();
+
     expect((await getSnapshot(user, trip.id)).items).toMatchObject([{ title: 'Later' }]);
   });
 

@@ -7,7 +7,7 @@ import { buildCreateChange, buildItemInput, createTrip } from './support/factori
 import {
   buildRequestValues,
   operations,
-  placeParameters,
+  serializeParameters,
   type Operation,
   type RequestValues,
 } from './support/openApiRequests.js';
@@ -108,7 +108,7 @@ function sendValues(
   { parameters, body }: RequestValues,
   malformedJson = '',
 ) {
-  const { url, headers } = placeParameters(operation, parameters);
+  const { url, headers } = serializeParameters(operation, parameters);
   const json = JSON.stringify(body)?.replace(`"${PLACEHOLDER}"`, () => malformedJson);
   return user.sendRequest(operation.method, url, json, {
     ...headers,

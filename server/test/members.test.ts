@@ -48,15 +48,23 @@ describe('DELETE /trips/:tripId/members/:userId', () => {
     expect(responses.map(({ status }) => status)).toEqual([404, 200]);
   });
 
-  it('keeps the member’s items and drops their votes', async () => {
+  it('keeps the member’s items', async () => {
+    const { owner, member, trip } = await createSharedTrip(server);
+    const item = await createItem(member, trip.id);
+
+    await owner.delete(`/trips/${trip.id}/members/${member.id}`);
+
+    expect((await getSnapshot(owner, trip.id)).items).toEqual([item]);
+  });
+
+  it('deletes the member’s votes', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const { branch, optionA } = await createBranch(owner, trip.id);
-    const item = await createItem(member, trip.id);
     await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
 
     await owner.delete(`/trips/${trip.id}/members/${member.id}`);
 
-    expect(await getSnapshot(owner, trip.id)).toMatchObject({ items: [item], votes: [] });
+    expect((await getSnapshot(owner, trip.id)).votes).toEqual([]);
   });
 
   it('removes the trip from the member’s inbox', async () => {

@@ -114,8 +114,9 @@ function buildGroceryMeal(currentCost: number): Replacement {
 /** Keeps the journey, except that a cheaper plan takes public transport in place of a taxi. */
 export function replaceTransport(item: Omit<ItemData, 'time'>, { type, trip }: AlternativeData): Replacement {
   const journey = { ...item, kind: 'transport', cost: item.cost ?? 0, isIndoor: false } as const;
-  if (type !== 'cheaper' || !item.title.startsWith('Taxi'))
+  if (type !== 'cheaper' || !item.title.startsWith('Taxi')) {
     return { ...journey, reason: 'The same journey as before.' };
+  }
 
   const { transitName, fare } = findCity(trip.destination);
   const title = item.title.replace('Taxi', transitName);

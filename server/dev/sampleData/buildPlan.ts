@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
+import { addDays } from '../../src/calendarDates.js';
+import { SORT_INDEX_STEP } from '../../src/modules/ai/generation/records.js';
 import type { CreateChange } from '../../src/modules/records/changes.js';
 import type { CreateFields, ResourceName } from '../../src/modules/records/resources.js';
 import type { SampleBranch, SampleItem, SamplePhoto, SampleTrip, SampleUserName } from './types.js';
-
-const SORT_INDEX_STEP = 1024;
 
 interface Position {
   day: string;
@@ -18,11 +18,7 @@ interface SamplePlan {
   photos: SamplePhoto[];
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return DateTime.fromISO(date).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
-}
-
-function toInstant(date: string, time: string, zone: string): string {
+function resolveInstant(date: string, time: string, zone: string): string {
   return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate().toISOString();
 }
 
@@ -57,8 +53,8 @@ export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
       ...fields
     } = item;
     const [placeName, lat, lon] = place ?? [];
-    const startAt = start && toInstant(day, start, timeZone);
-    const endAt = end && toInstant(addDays(day, nights), end, item.endTimeZone ?? timeZone);
+    const startAt = start && resolveInstant(day, start, timeZone);
+    const endAt = end && resolveInstant(addDays(day, nights), end, item.endTimeZone ?? timeZone);
     const done = endAt !== undefined && Date.parse(endAt) < Date.now();
     const sortIndex = (index + 1) * SORT_INDEX_STEP;
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { DateTime } from 'luxon';
+import { addDays } from '../../src/calendarDates.js';
 import { runTransaction } from '../../src/db/database.js';
 import { memberships } from '../../src/db/schema/trips.js';
 import { users } from '../../src/db/schema/users.js';
@@ -12,13 +13,13 @@ import { insertTrip } from '../../src/modules/trips/service.js';
 import { setVote } from '../../src/modules/votes/service.js';
 import type { TripWrite } from '../../src/modules/writes/types.js';
 import { atlasTrip } from './atlas.js';
-import { addDays, buildPlan } from './buildPlan.js';
+import { buildPlan } from './buildPlan.js';
 import { kyotoTrip } from './kyoto.js';
 import { lisbonTrip } from './lisbon.js';
 import type { SamplePhoto, SampleTrip, SampleUserName } from './types.js';
 import { sampleUsers } from './users.js';
 
-function setAuthor(write: TripWrite, name: SampleUserName): TripWrite {
+function buildMemberWrite(write: TripWrite, name: SampleUserName): TripWrite {
   return { ...write, userId: sampleUsers[name].id };
 }
 
@@ -56,11 +57,11 @@ async function seedAlbum(write: TripWrite, sample: SampleTrip): Promise<SamplePh
       photos.push({ id: fields.photoId, fileName, author });
     }
 
-    await applyChanges(setAuthor(write, author), [
+    await applyChanges(buildMemberWrite(write, author), [
       { resource: 'albumEntries', action: 'create', id: entryId, fields },
     ]);
     for (const [commentAuthor, commentText] of comments) {
-      await applyChanges(setAuthor(write, commentAuthor), [
+      await applyChanges(buildMemberWrite(write, commentAuthor), [
         { resource: 'comments', action: 'create', id: randomUUID(), fields: { entryId, text: commentText } },
       ]);
     }
@@ -80,8 +81,9 @@ async function seedTrip(dependencies: PhotoDependencies, sample: SampleTrip): Pr
 
     await applyChanges(write, plan.changes);
     await seedMembers(write, sample);
-    for (const { voter, branchId, optionId } of plan.votes)
-      await setVote(setAuthor(write, voter), branchId, optionId);
+    for (const { voter, branchId, optionId } of plan.votes) {
+      await setVote(buildMemberWrite(write, voter), branchId, optionId);
+    }
     return seedAlbum(write, sample);
   });
 

@@ -15,8 +15,9 @@ function buildNotification({ token, platform }: PushDevice, { title, body, data 
   const sharedFields = { tokens: [token], title, message: body, priority: 'high', sound: 'default' };
 
   // expo-notifications reads custom data from the key `body`.
-  if (platform === 'ios')
+  if (platform === 'ios') {
     return { ...sharedFields, platform: 1, topic: APPLICATION_ID, data: { body: data } };
+  }
   // No `topic` here: on Android it would broadcast to an FCM topic.
   return {
     ...sharedFields,

@@ -57,6 +57,14 @@ export async function runTransaction<Result>(
   }
 }
 
+/** Runs `callback` in a read-only transaction whose queries all see the same committed state. */
+export function runReadTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, callback, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+}
+
 /** Waits for an exclusive lock on `name`, and holds it until the transaction ends. */
 export async function acquireAdvisoryLock(transaction: Transaction, name: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

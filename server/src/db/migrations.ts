@@ -1,6 +1,6 @@
-import { runMigrations } from 'graphile-worker';
 import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
 import { createWorkerLogger } from '../jobs/workerLogger.js';
 import type { Database } from './database.js';
 

@@ -1,4 +1,4 @@
-import { and, eq, exists, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, exists, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { currentInstant } from '../db/columns.js';
 import { runTransaction, type Database } from '../db/database.js';
@@ -10,13 +10,15 @@ import { trips, writeResults } from '../db/schema/trips.js';
 import { sessions, signInCodes } from '../db/schema/users.js';
 import { votes } from '../db/schema/votes.js';
 import { deleteExpiredAiJobs } from '../modules/ai/jobs/deleteExpiredJobs.js';
-import { deletePhotos, isShownInRecord } from '../modules/photos/deletion.js';
+import { isRecentCode } from '../modules/auth/service.js';
+import { isRecentFailure } from '../modules/invites/acceptInvite.js';
+import { deletePhotos } from '../modules/photos/deletion.js';
+import { isCoverPhoto, isReferencedByRecord } from '../modules/photos/references.js';
 import { isVotedOption } from '../modules/votes/service.js';
 
 /** How long a phone can be offline and still undo a deletion, finish an upload or repeat a write. */
 const GRACE_PERIOD = '30 days';
 const NOTIFICATION_RETENTION = '90 days';
-const RATE_LIMIT_WINDOW = '1 hour';
 
 function isOlderThan(column: PgColumn, interval: string): SQL {
   return lt(column, sql`now() - ${interval}::interval`);
@@ -37,13 +39,8 @@ async function deleteOrphanedVotes(database: Database): Promise<void> {
 }
 
 async function deleteUnreferencedPhotos(database: Database): Promise<void> {
-  const isCover = exists(
-    database
-      .select()
-      .from(trips)
-      .where(and(eq(trips.id, photos.tripId), eq(trips.coverPhotoId, photos.id))),
-  );
-  const isReferenced = sql`(${isCover} or ${isShownInRecord(database)})`;
+  const isCover = exists(database.select().from(trips).where(isCoverPhoto));
+  const isReferenced = sql`(${isCover} or ${isReferencedByRecord(database)})`;
 
   await database
     .update(photos)
@@ -62,8 +59,8 @@ async function deleteUnreferencedPhotos(database: Database): Promise<void> {
 export async function deleteExpiredData(database: Database): Promise<void> {
   await database.delete(sessions).where(lt(sessions.expiresAt, currentInstant));
   await database.delete(invites).where(lt(invites.expiresAt, currentInstant));
-  await database.delete(signInCodes).where(isOlderThan(signInCodes.createdAt, RATE_LIMIT_WINDOW));
-  await database.delete(inviteFailures).where(isOlderThan(inviteFailures.createdAt, RATE_LIMIT_WINDOW));
+  await database.delete(signInCodes).where(not(isRecentCode));
+  await database.delete(inviteFailures).where(not(isRecentFailure));
   await database.delete(writeResults).where(isOlderThan(writeResults.createdAt, GRACE_PERIOD));
   await database.delete(notifications).where(isOlderThan(notifications.createdAt, NOTIFICATION_RETENTION));
   await deleteExpiredAiJobs(database);

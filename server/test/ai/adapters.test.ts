@@ -3,7 +3,6 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createChatCompletionsModel } from '../../src/adapters/chatCompletionsModel.js';
 import { createSearxngSearch } from '../../src/adapters/searxngSearch.js';
 import { DeadlineError } from '../../src/modules/ai/generation/context.js';
-import { runQueuedJobs } from '../support/jobs.js';
 import { startTestServer, type TestUser } from '../support/testServer.js';
 import { buildDraftRequest } from './factories.js';
 import { generateFastDraft } from './generateFastDraft.js';
@@ -33,7 +32,7 @@ afterAll(() => Promise.all([chatServer.close(), searxngServer.close()]));
 
 async function completeDraft(mode = 'fast') {
   const { body } = await user.post('/ai/drafts', buildDraftRequest({ mode }));
-  if (mode === 'quality') await runQueuedJobs(server);
+  if (mode === 'quality') await server.runJobs();
   return (await user.get(`/ai/jobs/${body.id}`)).body;
 }
 
@@ -67,11 +66,12 @@ describe('chat completions', () => {
     const schemasJson = JSON.stringify(
       chatServer.requests.map((request) => request.response_format.json_schema.schema),
       (_key, value) => {
-        if (value?.type === 'object')
+        if (value?.type === 'object') {
           expect(value).toMatchObject({
             required: Object.keys(value.properties),
             additionalProperties: false,
           });
+        }
         return value;
       },
     );

@@ -5,7 +5,7 @@ import { createSampleModel } from '../../dev/sampleAi/sampleModel.js';
 import { sampleSearch } from '../../dev/sampleAi/sampleSearch.js';
 import { kyotoTrip } from '../../dev/sampleData/kyoto.js';
 import { seedDatabase } from '../../dev/sampleData/seedDatabase.js';
-import { listDates } from '../../src/modules/ai/generation/times.js';
+import { listDates } from '../../src/calendarDates.js';
 import type { DraftResult } from '../../src/modules/ai/schemas.js';
 import { buildDefaultReply, createFakeItineraryModel } from '../fakes/fakeItineraryModel.js';
 import { getSnapshot } from '../support/factories.js';

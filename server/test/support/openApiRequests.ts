@@ -78,7 +78,10 @@ export function buildRequestValues(
 }
 
 /** Parameter values are inserted without URL encoding. */
-export function placeParameters({ path, parameters = [] }: Operation, values: RequestValues['parameters']) {
+export function serializeParameters(
+  { path, parameters = [] }: Operation,
+  values: RequestValues['parameters'],
+) {
   const listEntries = (location: string) =>
     parameters
       .filter((parameter) => parameter.in === location)

@@ -190,6 +190,7 @@ export const albumEntries = pgTable(
   (table) => [
     unique('album_entries_trip_id_id_unique').on(table.tripId, table.id),
     index().on(table.tripId, table.createdAt, table.id),
+    index().on(table.photoId),
     index().on(table.authorId),
     index().on(table.updatedBy),
     check('album_entries_photo_check', sql`${table.type} <> 'photo' or ${table.photoId} is not null`),

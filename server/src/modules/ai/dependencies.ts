@@ -17,7 +17,8 @@ export function requireModel({ itineraryModel }: AiDependencies): ItineraryModel
 }
 
 export function requireWebSearch({ webSearch }: AiDependencies): WebSearch {
-  if (!webSearch)
+  if (!webSearch) {
     throw new ApiError('ai_search_unavailable', 'mode (quality) needs SEARCH_BASE_URL, which is not set');
+  }
   return webSearch;
 }

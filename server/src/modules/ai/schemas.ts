@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countDaysBetween } from '../../calendarDates.js';
 import { limits } from '../../limits.js';
 import {
   amountMinorSchema,
@@ -15,8 +16,6 @@ import {
 } from '../../schemas/fields.js';
 import { storedDateSchema, storedIdSchema, storedInstantSchema } from '../../schemas/responseFields.js';
 import { branchSchema, itemSchema, optionSchema } from '../records/schemas.js';
-
-const DAY_MS = 86_400_000;
 
 const jobIdSchema = idSchema
   .optional()
@@ -48,13 +47,10 @@ export const createDraftSchema = draftInputSchema
     path: ['endDate'],
     message: 'must be on or after startDate',
   })
-  .refine(
-    ({ startDate, endDate }) => Date.parse(endDate) - Date.parse(startDate) < limits.tripDays * DAY_MS,
-    {
-      path: ['endDate'],
-      message: `must give a trip of at most ${limits.tripDays} days`,
-    },
-  )
+  .refine(({ startDate, endDate }) => countDaysBetween(startDate, endDate) < limits.tripDays, {
+    path: ['endDate'],
+    message: `must give a trip of at most ${limits.tripDays} days`,
+  })
   .refine(({ destLat, destLon }) => (destLat === null) === (destLon === null), {
     path: ['destLon'],
     message: 'must be set together with destLat',

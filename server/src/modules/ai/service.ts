@@ -4,19 +4,20 @@ import type { Database } from '../../db/database.js';
 import { ApiError } from '../../errors.js';
 import { requireMembership } from '../trips/membership.js';
 import type { TripSnapshot } from '../trips/schemas.js';
+import { loadMemberSnapshot } from '../trips/snapshot.js';
 import { acceptAlternative } from './alternative/acceptAlternative.js';
 import { generateAlternatives } from './alternative/generateAlternatives.js';
 import { resolveTargetContexts } from './alternative/targetContext.js';
 import { requireModel, requireWebSearch, type AiDependencies } from './dependencies.js';
 import { acceptDraft } from './draft/acceptDraft.js';
 import { generateDraft } from './draft/generateDraft.js';
+import { loadDraftPreferences } from './draft/preferences.js';
 import { createJob } from './jobs/createJob.js';
 import { failOverdueJobs } from './jobs/finishJob.js';
 import { getRemainingRequestCount } from './jobs/quota.js';
 import { isJobFinished, requireJob, selectUnacceptedJobs, updateUnfinishedJob } from './jobs/repository.js';
 import { runJob } from './jobs/runJob.js';
 import type { AiJob, AiJobSummary, AiStatus, CreateAlternativeInput, CreateDraftInput } from './schemas.js';
-import { loadDraftPreferences, loadMemberSnapshot } from './tripReads.js';
 
 const JOB_POLL_INTERVAL_MS = 250;
 
@@ -94,8 +95,9 @@ export async function startAlternative(
   const { database } = dependencies;
   const { tripId, type } = input;
   const snapshot = await loadMemberSnapshot(database, tripId, userId);
-  if (!snapshot.trip.createdByAi)
+  if (!snapshot.trip.createdByAi) {
     throw new ApiError('ai_trip_required', `createdByAi of trip ${tripId} is false`);
+  }
   requireModel(dependencies);
   const targetContexts = resolveTargetContexts(snapshot, input);
   const preferences = await loadDraftPreferences(database, tripId);

@@ -16,6 +16,9 @@ import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MINUTES = 10;
 
+/** Matches the codes that count towards the hourly limits. */
+export const isRecentCode = gt(signInCodes.createdAt, sql`now() - interval '1 hour'`);
+
 interface CodeRequest {
   email: string;
   ipAddress: string;
@@ -49,7 +52,7 @@ async function assertBelowCodeLimits(
   const recentCodes = await transaction
     .select({ ipAddress: signInCodes.ipAddress })
     .from(signInCodes)
-    .where(and(eq(signInCodes.email, email), gt(signInCodes.createdAt, sql`now() - interval '1 hour'`)));
+    .where(and(eq(signInCodes.email, email), isRecentCode));
   const sameAddressCount = recentCodes.filter((code) => code.ipAddress === ipAddress).length;
 
   if (
@@ -85,14 +88,14 @@ export async function sendSignInCode(
   try {
     await mailer.sendMail(buildCodeMail(request.email, code));
   } catch (cause) {
-    // An undelivered code does not count towards the limits, unless someone has already guessed at it.
+    // An undelivered code does not count towards the limits, unless attempts were already made on it.
     await database.delete(signInCodes).where(and(eq(signInCodes.id, id), eq(signInCodes.attemptCount, 0)));
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the sign-in email', { cause });
   }
 }
 
 /** Counts an attempt against the email's newest code, and returns whether `code` matches it. */
-async function attemptCode(transaction: Transaction, email: string, code: string): Promise<boolean> {
+async function consumeCodeAttempt(transaction: Transaction, email: string, code: string): Promise<boolean> {
   const newestCodeId = transaction
     .select({ id: signInCodes.id })
     .from(signInCodes)
@@ -123,7 +126,7 @@ export async function verifySignInCode(
   const session = await runTransaction(database, async (transaction) => {
     await lockEmail(transaction, email);
     // Throwing here would roll back the attempt count.
-    if (!(await attemptCode(transaction, email, code))) return null;
+    if (!(await consumeCodeAttempt(transaction, email, code))) return null;
 
     await transaction.delete(signInCodes).where(eq(signInCodes.email, email));
     await transaction.insert(users).values({ email }).onConflictDoNothing();

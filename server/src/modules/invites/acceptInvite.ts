@@ -11,12 +11,15 @@ import type { Trip } from '../trips/schemas.js';
 import { incrementTripRevision } from '../writes/revisions.js';
 import { isOpenInvite } from './service.js';
 
+/** Matches the failures that count towards the hourly limit. */
+export const isRecentFailure = gt(inviteFailures.createdAt, sql`now() - interval '1 hour'`);
+
 async function assertBelowFailureLimit(transaction: Transaction, userId: string): Promise<void> {
-  const isRecentFailure = and(
-    eq(inviteFailures.userId, userId),
-    gt(inviteFailures.createdAt, sql`now() - interval '1 hour'`),
+  const failureCount = await transaction.$count(
+    inviteFailures,
+    and(eq(inviteFailures.userId, userId), isRecentFailure),
   );
-  if ((await transaction.$count(inviteFailures, isRecentFailure)) >= limits.hourlyInviteFailuresPerUser) {
+  if (failureCount >= limits.hourlyInviteFailuresPerUser) {
     throw new ApiError(
       'rate_limited',
       `A user can try at most ${limits.hourlyInviteFailuresPerUser} invalid codes per hour`,

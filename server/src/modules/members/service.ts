@@ -27,14 +27,15 @@ export async function addMember(write: TripWrite): Promise<void> {
   });
 }
 
-/** The member's votes go with the membership. What they added to the trip stays. */
+/** Cascades to the member's votes. The records that they created are kept. */
 async function deleteMembership({ transaction, trip }: TripWrite, memberId: string): Promise<void> {
   const [membership] = await transaction
     .delete(memberships)
     .where(and(eq(memberships.tripId, trip.id), eq(memberships.userId, memberId)))
     .returning();
-  if (!membership)
+  if (!membership) {
     throw new ApiError('record_not_found', `userId (${memberId}) names no member of this trip`);
+  }
 
   await transaction
     .delete(notifications)

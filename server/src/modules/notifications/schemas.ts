@@ -6,7 +6,7 @@ import { storedIdSchema, storedInstantSchema } from '../../schemas/responseField
 
 export const notificationParamsSchema = z.object({ notificationId: idSchema });
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: storedIdSchema,
     userId: storedIdSchema,

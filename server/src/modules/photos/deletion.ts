@@ -1,11 +1,12 @@
-import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
-import type { QueryExecutor, Transaction } from '../../db/database.js';
+import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { albumEntries, items } from '../../db/schema/records.js';
 import { trips } from '../../db/schema/trips.js';
 import { enqueueJob } from '../../jobs/queue.js';
 import type { AppliedChange } from '../records/changes.js';
 import type { TripWrite } from '../writes/types.js';
+import { isCoverPhoto, isReferencedByRecord } from './references.js';
 
 const PHOTOS_PER_JOB = 500;
 
@@ -27,20 +28,7 @@ async function clearCoverPhotos(transaction: Transaction, condition: SQL | undef
     .update(trips)
     .set({ coverPhotoId: null })
     .from(photos)
-    .where(and(eq(photos.tripId, trips.id), eq(photos.id, trips.coverPhotoId), condition));
-}
-
-/** Matches the photos that an item or an album entry names. */
-export function isShownInRecord(executor: QueryExecutor): SQL {
-  const referringEntries = executor
-    .select()
-    .from(albumEntries)
-    .where(and(eq(albumEntries.tripId, photos.tripId), eq(albumEntries.photoId, photos.id)));
-  const referringItems = executor
-    .select()
-    .from(items)
-    .where(and(eq(items.tripId, photos.tripId), sql`${photos.id} = any(${items.photoIds})`));
-  return sql`(${exists(referringEntries)} or ${exists(referringItems)})`;
+    .where(and(isCoverPhoto, condition));
 }
 
 /** Deletes the photos of the album entries that `changes` deleted, unless an item or another entry shows them. */
@@ -56,7 +44,7 @@ export async function deleteAlbumPhotos(
   const isUnused = and(
     eq(photos.tripId, trip.id),
     inArray(photos.id, photoIds),
-    not(isShownInRecord(transaction)),
+    not(isReferencedByRecord(transaction)),
   );
   await clearCoverPhotos(transaction, isUnused);
   await deletePhotos(transaction, isUnused);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/fields.js';
 import { storedIdSchema } from '../../schemas/responseFields.js';
+import { tripParamsSchema } from '../trips/schemas.js';
 
 export const binarySchema = z
   .custom<Buffer>(Buffer.isBuffer, 'must be a file')
@@ -8,7 +9,7 @@ export const binarySchema = z
 
 export const photoSizeSchema = z.enum(['full', 'thumbnail']);
 
-export const photoParamsSchema = z.object({ tripId: idSchema, photoId: idSchema });
+export const photoParamsSchema = tripParamsSchema.extend({ photoId: idSchema });
 
 export const photoQuerySchema = z.object({ size: photoSizeSchema.default('full') });
 

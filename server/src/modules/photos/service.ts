@@ -65,7 +65,8 @@ export async function downloadPhoto(
 ): Promise<Buffer> {
   const photo = await findPhoto(database, reference);
   const content = photo && (await readPhotoFile(photoStorage, photo, size));
-  if (!content)
+  if (!content) {
     throw new ApiError('record_not_found', `photoId (${reference.id}) names no photo of this trip`);
+  }
   return content;
 }

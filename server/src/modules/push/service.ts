@@ -11,7 +11,7 @@ interface PushDependencies {
   push: AiPush | null;
 }
 
-/** Replaces the session's token, and takes `token` over from whoever used the device before. */
+/** Replaces the session's token, and reassigns `token` if another session registered it before. */
 export async function setPushToken(database: Database, user: SessionUser, token: string): Promise<void> {
   const owner = { sessionId: user.sessionId, userId: user.id, platform: user.platform };
 

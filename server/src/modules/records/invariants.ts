@@ -1,10 +1,10 @@
 // The rules that constraints cannot express. They are checked after all changes of a batch are applied.
-import { and, count, eq, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm';
-import { getOnlyRow, type Transaction } from '../../db/database.js';
-import { photos } from '../../db/schema/photos.js';
+import { and, count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/database.js';
 import { branches, items, options } from '../../db/schema/records.js';
 import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
+import { assertNoForeignPhotos } from '../photos/references.js';
 import type { Write } from '../writes/types.js';
 import type { AppliedChange } from './changes.js';
 import { groupByResource } from './repository.js';
@@ -38,8 +38,9 @@ async function assertOptionCounts({ transaction }: Write, changes: AppliedChange
     .groupBy(branches.id);
 
   for (const { branchId, optionCount } of optionCounts) {
-    if (optionCount === 0)
+    if (optionCount === 0) {
       throw new ApiError('last_option', `Branch ${branchId} must keep at least 1 option`);
+    }
     if (optionCount > limits.optionsPerBranch) {
       throw new ApiError(
         'too_many_options',
@@ -92,22 +93,6 @@ function getPhotoIds(change: AppliedChange): string[] {
   if (change.resource === 'items') return change.record?.photoIds ?? [];
   if (change.resource === 'albumEntries' && change.record?.photoId) return [change.record.photoId];
   return [];
-}
-
-/** An unknown photo ID is valid, because its upload may still be pending. */
-export async function assertNoForeignPhotos(
-  transaction: Transaction,
-  tripId: string,
-  photoIds: string[],
-): Promise<void> {
-  if (photoIds.length === 0) return;
-
-  const [photo] = await transaction
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(inArray(photos.id, photoIds), ne(photos.tripId, tripId)))
-    .limit(1);
-  if (photo) throw new ApiError('invalid_reference', `Photo ${photo.id} does not belong to trip ${tripId}`);
 }
 
 export async function assertInvariants(write: Write, changes: AppliedChange[]): Promise<void> {

@@ -26,7 +26,7 @@ function findUnmatchedTarget(targets: RecordTarget[], rows: { id: string }[]): R
   return targets.find(({ id }) => !rowIds.has(id));
 }
 
-function isReachable({ trip, userId }: Write, record: AnyRecord): boolean {
+function isRecordInScope({ trip, userId }: Write, record: AnyRecord): boolean {
   if (trip) return record.tripId === trip.id;
   return record.tripId === null && 'userId' in record && record.userId === userId;
 }
@@ -38,7 +38,7 @@ export async function selectRecords(write: Write, targets: RecordTarget[]): Prom
     const ids = group.map(({ id }) => id);
     records.push(...(await getRecordStatements(write.transaction, resource).select.execute({ ids })));
   }
-  return records.filter((record) => isReachable(write, record));
+  return records.filter((record) => isRecordInScope(write, record));
 }
 
 export async function insertRecords(

@@ -55,7 +55,7 @@ export const tripSchema = z
 
 export const tripSummarySchema = tripSchema.extend({ memberCount: z.number() }).meta({ id: 'TripSummary' });
 
-export const memberSchema = z
+const memberSchema = z
   .object({
     tripId: storedIdSchema,
     userId: storedIdSchema,

@@ -7,7 +7,7 @@ import { ApiError, ValidationError } from '../../errors.js';
 import { limits } from '../../limits.js';
 import { notifyMembers } from '../notifications/delivery.js';
 import { deletePhotos } from '../photos/deletion.js';
-import { assertNoForeignPhotos } from '../records/invariants.js';
+import { assertNoForeignPhotos } from '../photos/references.js';
 import { runUserWrite } from '../writes/service.js';
 import type { TripWrite, WriteOrigin, WriteOutcome } from '../writes/types.js';
 import { getNextVersion, isStaleVersion } from '../writes/versions.js';

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { countDaysBetween } from '../../calendarDates.js';
 import { ValidationError } from '../../errors.js';
 import { hasSupportedYear } from '../../schemas/fields.js';
 import { updateRecords, type RecordPatch } from '../records/repository.js';
@@ -7,8 +8,6 @@ import type { TripWrite } from '../writes/types.js';
 import type { ShiftDatesInput, Trip } from './schemas.js';
 import { setTripFields } from './service.js';
 import { loadSnapshot } from './snapshot.js';
-
-const DAY_MS = 86_400_000;
 
 /** Keeps the local clock time. A time that a clock change skips moves forward by the gap. */
 function shiftInstant(instant: string, zone: string, dayCount: number): string {
@@ -61,7 +60,7 @@ export async function shiftTripDates(
   write: TripWrite,
   { startDate, endDate }: ShiftDatesInput,
 ): Promise<Trip> {
-  const dayCount = (Date.parse(startDate) - Date.parse(write.trip.startDate)) / DAY_MS;
+  const dayCount = countDaysBetween(write.trip.startDate, startDate);
 
   if (dayCount !== 0) await shiftRecords(write, dayCount);
   return setTripFields(write, { startDate, endDate: endDate ?? shiftDate(write.trip.endDate, dayCount) });

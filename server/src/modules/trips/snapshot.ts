@@ -1,10 +1,10 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
+import { runReadTransaction, type Database, type Transaction } from '../../db/database.js';
 import { branches, costLines, items, options, phrases, todos } from '../../db/schema/records.js';
 import { memberships, trips } from '../../db/schema/trips.js';
 import { users } from '../../db/schema/users.js';
 import { listVotes } from '../votes/service.js';
-import { createTripNotFoundError } from './membership.js';
+import { createTripNotFoundError, requireMembership } from './membership.js';
 import type { Member, TripSnapshot } from './schemas.js';
 
 function listMembers(transaction: Transaction, tripId: string): Promise<Member[]> {
@@ -56,4 +56,15 @@ export async function loadSnapshot(transaction: Transaction, tripId: string): Pr
       .where(eq(phrases.tripId, tripId))
       .orderBy(phrases.createdAt, phrases.id),
   };
+}
+
+export function loadMemberSnapshot(
+  database: Database,
+  tripId: string,
+  userId: string,
+): Promise<TripSnapshot> {
+  return runReadTransaction(database, async (transaction) => {
+    await requireMembership(transaction, tripId, userId);
+    return loadSnapshot(transaction, tripId);
+  });
 }

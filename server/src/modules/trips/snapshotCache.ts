@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { runTransaction, type Database } from '../../db/database.js';
+import { runReadTransaction, type Database } from '../../db/database.js';
 import type { Membership } from './membership.js';
 import { tripSnapshotSchema } from './schemas.js';
 import { loadSnapshot } from './snapshot.js';
@@ -20,10 +20,7 @@ export interface SnapshotCache {
 const compiledSnapshotSchema = z.compile(tripSnapshotSchema);
 
 async function serializeSnapshot(database: Database, tripId: string): Promise<SerializedSnapshot> {
-  const snapshot = await runTransaction(database, (transaction) => loadSnapshot(transaction, tripId), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  const snapshot = await runReadTransaction(database, (transaction) => loadSnapshot(transaction, tripId));
   return {
     revision: snapshot.trip.revision,
     json: Buffer.from(JSON.stringify(compiledSnapshotSchema.parse(snapshot))),

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { listDates } from '../../../calendarDates.js';
 import type { Item, Option } from '../../records/schemas.js';
 import type { GenerationContext } from '../generation/context.js';
 import { hasCoordinates } from '../generation/coordinates.js';
 import { buildItem, buildRecordBase, SORT_INDEX_STEP, type ItemContext } from '../generation/records.js';
 import { requestReply } from '../generation/requestReply.js';
-import { listDates } from '../generation/times.js';
 import { buildTripData } from '../generation/tripData.js';
 import { createRepeatViolation, isStop, SightRegistry } from '../generation/venues.js';
 import type {

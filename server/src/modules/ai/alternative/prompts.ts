@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { getWeekday } from '../../../calendarDates.js';
 import { limits } from '../../../limits.js';
 import type { Item } from '../../records/schemas.js';
 import { activitySchema, convertToMajorUnits } from '../generation/activity.js';
 import { createReplyTextSchema, definePrompt, type Prompt } from '../generation/prompt.js';
-import { clockSpanSchema, formatClockSpan, getWeekday, type ClockSpan } from '../generation/times.js';
+import { clockSpanSchema, formatClockSpan, type ClockSpan } from '../generation/times.js';
 import type { TripData } from '../generation/tripData.js';
 import type { AlternativeType } from '../schemas.js';
 import { sumItemCostsMinor, type TargetContext } from './targetContext.js';
@@ -12,7 +13,7 @@ import { getItemTimeSpan } from './timeWindow.js';
 /** Bounds the prompt on a large trip. Validation still checks a reply against every sight. */
 const MAX_EXCLUDED_SIGHTS = 200;
 
-/** All that the model learns of an item. Notes and links are omitted: they can hold booking details. */
+/** The fields of an item that are sent to the model. Notes and links are omitted: they can hold booking details. */
 export interface ItemData extends Pick<Item, 'kind' | 'title' | 'placeName' | 'lat' | 'lon'> {
   time: ClockSpan | null;
   cost: number | null;

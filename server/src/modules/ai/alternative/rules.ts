@@ -60,8 +60,9 @@ const checkCheaperPlan: TypeRule = (items, { currentItems, currency }) => {
   const messages = items.filter(({ cost }) => cost === null).map(({ title }) => `"${title}" needs a cost.`);
   const cost = convertToMajorUnits(sumCostsMinor(items, currency), currency);
   const currentCost = convertToMajorUnits(sumItemCostsMinor(currentItems), currency);
-  if (cost >= currentCost)
+  if (cost >= currentCost) {
     messages.push(`The plan costs ${cost} ${currency}. It must cost less than ${currentCost}.`);
+  }
   return messages;
 };
 

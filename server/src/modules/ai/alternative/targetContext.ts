@@ -37,7 +37,7 @@ function isPriced({ costMinor }: Item): boolean {
   return costMinor !== null;
 }
 
-/** Returns the chosen option. With no choice, a cheaper plan has to beat the cheapest; others use the first. */
+/** Returns the chosen option. With no choice, the cheapest for the type `cheaper`, and otherwise the first. */
 function findCurrentOption(branch: BranchNode, type: AlternativeType): OptionWithItems | undefined {
   const options = branch.options.filter(({ items }) => items.length > 0);
   const chosenOption = options.find(({ id }) => id === branch.record.chosenOptionId);
@@ -97,8 +97,9 @@ function selectTargets(nodes: DayNode[], { target: reference, day }: Alternative
   if (reference && reference.type !== 'wholeDay') return [requireTarget(nodes, reference)];
 
   const defaultTarget = findDefaultTarget(nodes);
-  if (!defaultTarget)
+  if (!defaultTarget) {
     throw new ApiError('ai_no_target', `day (${day}) has no branch and no replaceable item`);
+  }
   return reference ? listTargets(nodes) : [defaultTarget];
 }
 

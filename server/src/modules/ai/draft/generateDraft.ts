@@ -1,8 +1,8 @@
 import type { SearchResult, WebSearch } from '../../../adapters/webSearch.js';
+import { getWeekday, listDates } from '../../../calendarDates.js';
 import type { GenerationContext } from '../generation/context.js';
 import { mapWithProgress } from '../generation/progress.js';
 import { requestReply } from '../generation/requestReply.js';
-import { getWeekday, listDates } from '../generation/times.js';
 import { buildTripData } from '../generation/tripData.js';
 import { createRepeatViolation, SightRegistry } from '../generation/venues.js';
 import { InvalidReplyError } from '../generation/violations.js';

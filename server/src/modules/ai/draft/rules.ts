@@ -66,8 +66,9 @@ function findDecisionPointViolations(slots: Slot[]): Violation[] {
       },
     ];
   }
-  if (decisionPointCount === 0)
+  if (decisionPointCount === 0) {
     return [{ rule: 'decision_point', message: 'Give one meal or sight 2 or 3 choices.' }];
+  }
   return [];
 }
 

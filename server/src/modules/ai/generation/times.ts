@@ -27,16 +27,6 @@ export interface LocalDay {
   timeZone: string;
 }
 
-export function listDates(startDate: string, endDate: string): string[] {
-  const start = DateTime.fromISO(startDate, { zone: 'utc' });
-  const dayCount = DateTime.fromISO(endDate, { zone: 'utc' }).diff(start, 'days').days + 1;
-  return Array.from({ length: dayCount }, (_, index) => start.plus({ days: index }).toFormat('yyyy-MM-dd'));
-}
-
-export function getWeekday(date: string): string {
-  return DateTime.fromISO(date, { zone: 'utc', locale: 'en' }).toFormat('cccc');
-}
-
 export function formatClockSpan({ startMs, endMs }: TimeSpan, timeZone: string): ClockSpan {
   const formatTime = (epochMs: number): string =>
     DateTime.fromMillis(epochMs, { zone: timeZone }).toFormat('HH:mm');

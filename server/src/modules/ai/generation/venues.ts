@@ -20,7 +20,7 @@ export function normalizeName(name: string): string {
 }
 
 /** Two visits are to the same venue if they share a key: a title or a place name. */
-export function getVenueKeys({ title, placeName }: Visit): string[] {
+function getVenueKeys({ title, placeName }: Visit): string[] {
   return (placeName ? [title, placeName] : [title]).map(normalizeName);
 }
 
@@ -34,7 +34,7 @@ export function isStop({ kind }: Pick<Visit, 'kind'>): boolean {
   return kind !== 'transport';
 }
 
-export function isSight({ kind }: Pick<Visit, 'kind'>): boolean {
+function isSight({ kind }: Pick<Visit, 'kind'>): boolean {
   return kind === 'sight';
 }
 

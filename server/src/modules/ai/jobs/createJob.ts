@@ -27,7 +27,7 @@ export async function createJob(database: Database, newJob: NewJob): Promise<AiJ
   await failOverdueJobs(database, userId);
 
   return runTransaction(database, async (transaction) => {
-    await acquireAdvisoryLock(transaction, `aiJobs:${userId}`);
+    await acquireAdvisoryLock(transaction, `ai-jobs:${userId}`);
     if (await findJob(transaction, userId, id)) return undefined;
     await consumeQuota(transaction, userId);
 

@@ -51,8 +51,9 @@ export async function loadLandmarks(towns: Town[]): Promise<Landmark[]> {
     const [town] = (townsByName.get(row.townName) ?? [])
       .filter(({ country }) => country.code === row.countryCode)
       .sort((first, second) => getDistanceKm(first, row) - getDistanceKm(second, row));
-    if (!town)
+    if (!town) {
       throw new Error(`townName (${row.townName}) of ${row.name} is not a town in ${row.countryCode}`);
+    }
     return { ...row, town };
   });
 }
