@@ -1,5 +1,6 @@
 CREATE TYPE "public"."ai_job_mode" AS ENUM('fast', 'quality', 'alternative');--> statement-breakpoint
 CREATE TYPE "public"."ai_job_status" AS ENUM('queued', 'running', 'done', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."place_kind" AS ENUM('city', 'region', 'country', 'airport', 'sight');--> statement-breakpoint
 CREATE TYPE "public"."album_entry_type" AS ENUM('photo', 'place', 'note');--> statement-breakpoint
 CREATE TYPE "public"."item_kind" AS ENUM('sight', 'meal', 'transport', 'stay', 'other');--> statement-breakpoint
 CREATE TYPE "public"."option_source" AS ENUM('manual', 'ai_rain', 'ai_slow', 'ai_cheap', 'ai_quiet');--> statement-breakpoint
@@ -17,7 +18,21 @@ CREATE TABLE "ai_jobs" (
 	"error" text,
 	"progress" jsonb,
 	"deadline_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "draft_preferences" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"interests" text[] NOT NULL,
+	"pace" text NOT NULL,
+	"notes" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invite_failures" (
@@ -44,7 +59,7 @@ CREATE TABLE "notifications" (
 	"type" text NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
-	"text" text NOT NULL,
+	"summary" text NOT NULL,
 	"event_count" integer DEFAULT 1 NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
@@ -54,11 +69,38 @@ CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"trip_id" uuid NOT NULL,
 	"author_id" uuid NOT NULL,
+	"upload_id" uuid NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"unreferenced_since" timestamp (3) with time zone,
 	CONSTRAINT "photos_size_check" CHECK ("photos"."width" > 0 and "photos"."height" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "place_imports" (
+	"data_version" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "place_names" (
+	"search_key" text collate "C" NOT NULL,
+	"place_id" integer NOT NULL,
+	"is_primary" boolean NOT NULL,
+	"exact_score" real NOT NULL,
+	"prefix_score" real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"label" text NOT NULL,
+	"kind" "place_kind" NOT NULL,
+	"country_code" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"language" text,
+	"qualifiers" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "album_entries" (
@@ -285,6 +327,8 @@ CREATE TABLE "votes" (
 --> statement-breakpoint
 ALTER TABLE "ai_jobs" ADD CONSTRAINT "ai_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_jobs" ADD CONSTRAINT "ai_jobs_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_requests" ADD CONSTRAINT "ai_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draft_preferences" ADD CONSTRAINT "draft_preferences_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_failures" ADD CONSTRAINT "invite_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -324,15 +368,18 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "votes" ADD CONSTRAINT "votes_membership_fk" FOREIGN KEY ("trip_id","user_id") REFERENCES "public"."memberships"("trip_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "ai_jobs_user_id_created_at_index" ON "ai_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "ai_jobs_trip_id_index" ON "ai_jobs" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "ai_requests_user_id_created_at_index" ON "ai_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "invite_failures_user_id_created_at_index" ON "invite_failures" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "invites_trip_id_index" ON "invites" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "invites_created_by_index" ON "invites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_trip_id_index" ON "notifications" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "notifications_trip_id_actor_id_created_at_index" ON "notifications" USING btree ("trip_id","actor_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "photos_trip_id_index" ON "photos" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "photos_author_id_index" ON "photos" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "place_names_search_key_prefix_score_index" ON "place_names" USING btree ("search_key","prefix_score");--> statement-breakpoint
 CREATE INDEX "album_entries_trip_id_created_at_id_index" ON "album_entries" USING btree ("trip_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "album_entries_photo_id_index" ON "album_entries" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "album_entries_author_id_index" ON "album_entries" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "album_entries_updated_by_index" ON "album_entries" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "branches_updated_by_index" ON "branches" USING btree ("updated_by");--> statement-breakpoint

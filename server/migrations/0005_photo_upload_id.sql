@@ -1,1 +1,0 @@
-ALTER TABLE "photos" ADD COLUMN "upload_id" uuid NOT NULL;
