@@ -1,8 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.branchline';
 const BRAND_COLOR = '#2563EB';
+const DARK_BRAND_COLOR = '#7DB4FF';
 const LIGHT_BACKGROUND_COLOR = '#F7F6F4';
 const DARK_BACKGROUND_COLOR = '#0F172A';
 const ASYNC_STORAGE_SIZE_MB = 256;
@@ -33,10 +39,30 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Android's time picker and text selection handles take `colorAccent`, which is teal by default. */
+function withAndroidAccentColor(config: ExpoConfig): ExpoConfig {
+  const configWithAccent = withAndroidStyles(config, (stylesConfig) => {
+    stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return stylesConfig;
+  });
+  return withAndroidColorsNight(configWithAccent, (colorsConfig) => {
+    colorsConfig.modResults = AndroidConfig.Colors.assignColorValue(colorsConfig.modResults, {
+      name: 'colorPrimary',
+      value: DARK_BRAND_COLOR,
+    });
+    return colorsConfig;
+  });
+}
+
 const inviteLinkHost = readInviteLinkHost();
 const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 
-export default withLargerAsyncStorage({
+const appConfig: ExpoConfig = {
   name: 'Branchline',
   slug: 'branchline',
   version: '1.0.0',
@@ -45,6 +71,7 @@ export default withLargerAsyncStorage({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: LIGHT_BACKGROUND_COLOR,
+  primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -97,8 +124,14 @@ export default withLargerAsyncStorage({
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
-    'expo-localization',
+    // The app is in English, so a phone set to Arabic or Hebrew must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
-  extra: { hasAndroidMapsKey: Boolean(androidMapsApiKey) },
-});
+  extra: {
+    hasAndroidMapsKey: Boolean(androidMapsApiKey),
+    eas: { projectId: process.env.EAS_PROJECT_ID ?? process.env.EAS_BUILD_PROJECT_ID },
+  },
+};
+
+export default withAndroidAccentColor(withLargerAsyncStorage(appConfig));

@@ -76,6 +76,14 @@ module.exports = defineConfig([
           message: 'Pass a stand-in from dev/ instead.',
         },
         { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES_MESSAGE },
+        {
+          selector: "JSXAttribute[name.name='aria-live']",
+          message: 'iOS has no live regions. Call useAnnouncement instead.',
+        },
+        {
+          selector: "JSXAttribute[name.name='role'][value.value='slider']",
+          message: 'iOS ignores this role. Use accessibilityRole="adjustable" instead.',
+        },
       ],
     },
   },

@@ -1,6 +1,7 @@
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/test/setupHermesGlobals.ts'],
 };
 
 function createScreenProject(platform) {
@@ -20,7 +21,14 @@ function createScreenProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedOptions, displayName: 'domain', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedOptions,
+      displayName: 'domain',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      // Babel rewrites the EXPO_PUBLIC_ variables of app.config.ts to an import from this directory.
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

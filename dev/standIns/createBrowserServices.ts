@@ -13,6 +13,7 @@ import { createPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
 import { fileSharer, printer } from './printing';
 import { createPushService } from './push';
+import { screenReader } from './screenReader';
 import { createSpeechService } from './speech';
 import { createKeyValueStore, createTokenStore } from './storage';
 
@@ -37,6 +38,7 @@ export function createBrowserServices(deviceId: string): DeviceServices {
     printer,
     fileSharer,
     speech: createSpeechService(),
+    screenReader,
     TimePicker: BrowserTimePicker,
     MapView: BrowserMapView,
     HtmlView: BrowserHtmlView,

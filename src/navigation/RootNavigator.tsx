@@ -35,12 +35,15 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// On iOS 26 a right swipe anywhere goes back by default, which would take the swipe to a previous option.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const { user } = useAuthState();
   useSyncToasts();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
       {user?.displayName === '' && <Stack.Screen name="DisplayName" component={DisplayNameScreen} />}
       {user && user.displayName !== '' && (

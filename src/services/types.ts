@@ -7,6 +7,7 @@ import type { MapViewProps } from './map';
 import type { PhotoFiles, PhotoPicker } from './photos';
 import type { FileSharer, HtmlViewProps, Printer } from './printing';
 import type { PushService } from './push';
+import type { ScreenReader } from './screenReader';
 import type { SpeechService } from './speech';
 
 export interface ApiConnection {
@@ -85,6 +86,7 @@ export interface DeviceServices {
   printer: Printer;
   fileSharer: FileSharer;
   speech: SpeechService;
+  screenReader: ScreenReader;
   /** The platform's time control, for use inside a sheet. */
   TimePicker: ComponentType<TimePickerProps>;
   /** Null in a build that cannot show a map. */

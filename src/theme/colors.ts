@@ -3,7 +3,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   surfaceSunken: '#F1EFEC',
   text: '#1C1917',
-  textMuted: '#6B645F',
+  textMuted: '#69625D',
   border: '#E7E5E4',
   borderStrong: '#D6D3D1',
   /** The outline of an unchecked control, with a contrast of 3:1 on `surface`. */
@@ -27,7 +27,7 @@ export const lightColors = {
   /** Content on a photo, a cover, a gradient, or a kind, tag or avatar colour. */
   onImage: '#FFFFFF',
   /** A translucent fill behind `onImage` content. */
-  imageScrim: 'rgba(15, 23, 42, 0.45)',
+  imageScrim: 'rgba(15, 23, 42, 0.6)',
   backdrop: 'rgba(15, 23, 42, 0.5)',
   /** Behind a full-screen photo. */
   photoBackground: '#000000',
@@ -43,7 +43,7 @@ export const darkColors: Colors = {
   surface: '#1E293B',
   surfaceSunken: '#273449',
   text: '#F1F5F9',
-  textMuted: '#9FAEC3',
+  textMuted: '#A2B1C6',
   border: '#2C3A50',
   borderStrong: '#3B4A61',
   outline: '#72829B',
@@ -63,7 +63,7 @@ export const darkColors: Colors = {
   onInverse: '#F8FAFC',
   inversePrimary: '#A8CEFF',
   onImage: '#FFFFFF',
-  imageScrim: 'rgba(2, 6, 23, 0.5)',
+  imageScrim: 'rgba(2, 6, 23, 0.6)',
   backdrop: 'rgba(2, 6, 23, 0.7)',
   photoBackground: '#000000',
   photoScrim: 'rgba(0, 0, 0, 0.6)',

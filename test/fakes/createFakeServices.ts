@@ -12,6 +12,7 @@ import { createFakeNetwork } from './network';
 import { createFakePhotoFiles, createFakePhotoPicker } from './photos';
 import { createFakeFileSharer, createFakePrinter, FakeHtmlView } from './printing';
 import { createFakePush } from './push';
+import { createFakeScreenReader } from './screenReader';
 import { createFakeSpeech } from './speech';
 import { createFakeKeyValueStore, createFakeTokenStore } from './storage';
 
@@ -48,6 +49,7 @@ export function createFakeServices(adapter: AxiosAdapter) {
     printer: createFakePrinter(),
     fileSharer: createFakeFileSharer(),
     speech: createFakeSpeech(),
+    screenReader: createFakeScreenReader(),
     TimePicker: FakeTimePicker,
     MapView: FakeMapView as DeviceServices['MapView'],
     HtmlView: FakeHtmlView,

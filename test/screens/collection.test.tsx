@@ -120,7 +120,7 @@ describe('an entry', () => {
     await pressByRole('tab', 'Links 1');
     await pressButton('example.com/menu');
 
-    expect(await screen.findByRole('slider', { value: { now: 2 } })).toBeVisible();
+    expect(await screen.findByRole('adjustable', { value: { now: 2 } })).toBeVisible();
   });
 
   it('opens its album entry', async () => {

@@ -27,7 +27,7 @@ async function pressMenuAction(title: string, actionName: string) {
 }
 
 async function performAccessibilityAction(
-  role: 'button' | 'slider',
+  role: 'button' | 'adjustable',
   name: string | RegExp,
   actionName: string,
 ) {
@@ -70,7 +70,7 @@ describe('making a branch', () => {
 
     await pressMenuAction('Museum', 'Add a backup');
 
-    expect(await screen.findByRole('slider')).toHaveAccessibilityValue({ text: '2 of 2' });
+    expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({ text: '2 of 2' });
   });
 
   it('restores the main line on Undo', async () => {
@@ -118,9 +118,9 @@ describe('choosing', () => {
   it('keeps the choice when another option is brought into view', async () => {
     await renderTrip(buildDinnerTrip());
 
-    await performAccessibilityAction('slider', 'Option in view', 'increment');
+    await performAccessibilityAction('adjustable', 'Option in view', 'increment');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '2 of 2' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '2 of 2' });
     expect(screen.getByLabelText('Option A')).toHaveTextContent(/Chosen/);
   });
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export interface FieldProps {
 /** The label above a form control, and the error or hint below it. */
 export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!!label && (
@@ -29,7 +31,7 @@ export function Field({ label, error, hint, style, children }: FieldProps): Reac
       {!!error && (
         <View style={styles.error}>
           <Icon name="alert-circle" size={16} color="danger" />
-          <Text role="alert" aria-live="polite" variant="footnote" color="danger" style={styles.errorText}>
+          <Text role="alert" variant="footnote" color="danger" style={styles.errorText}>
             {error}
           </Text>
         </View>

@@ -37,6 +37,7 @@ export function FieldButton({
     <Field label={isLabelHidden ? undefined : label} {...fieldProps}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
+        accessibilityHint={fieldProps.error}
         isDisabled={isDisabled}
         onPress={onPress}
         style={[

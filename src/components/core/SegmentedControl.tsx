@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { Text } from './Text';
@@ -21,8 +22,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isHorizontal = !useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isHorizontal && styles.horizontalTrack]}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isHorizontal && styles.horizontalSegment, isSelected && styles.selected]}
           >
             <Text weight={isSelected ? 'semibold' : 'medium'} align="center">
               {segment.label}
@@ -46,17 +48,17 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors, isDark, radii, shadows, spacing }) => ({
   track: {
-    flexDirection: 'row',
     padding: 3,
     borderRadius: radii.control,
     backgroundColor: isDark ? colors.surfaceSunken : colors.border,
   },
+  horizontalTrack: { flexDirection: 'row' },
   segment: {
-    flex: 1,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: 9,
   },
+  horizontalSegment: { flex: 1 },
   selected: { backgroundColor: isDark ? colors.borderStrong : colors.surface, boxShadow: shadows.card },
 }));

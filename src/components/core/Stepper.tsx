@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
+
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -18,6 +20,7 @@ interface StepperProps extends Pick<FieldProps, 'error' | 'hint' | 'style'> {
 export function Stepper({ label, value, min, max, onChange, ...fieldProps }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
+  useChangeAnnouncement(String(value));
   return (
     <Field label={label} {...fieldProps}>
       <View style={[inputStyles.frame, styles.frame]}>
@@ -29,7 +32,7 @@ export function Stepper({ label, value, min, max, onChange, ...fieldProps }: Ste
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Text aria-live="polite" variant="subheading" isTabular>
+        <Text variant="subheading" isTabular>
           {value}
         </Text>
         <IconButton

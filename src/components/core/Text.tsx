@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
@@ -7,6 +7,9 @@ import { useTheme } from '@/theme/useTheme';
 
 export const MAX_FONT_SCALE = 2;
 
+/** Titles grow less than body text, as in both platforms' own type scales. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.6 };
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -14,6 +17,7 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
   /** Gives all digits one width, for times and money. */
   isTabular?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({
@@ -28,7 +32,7 @@ export function Text({
   const { colors, typography } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/useTheme';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useImmediateText } from './useImmediateText';
 import { useInputStyles } from './useInputStyles';
 
 export interface TextFieldProps
@@ -41,6 +42,7 @@ export function TextField({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const textBinding = useImmediateText(inputProps);
 
   return (
     <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} style={style}>
@@ -60,6 +62,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -73,6 +76,7 @@ export function TextField({
             onBlur?.(event);
           }}
           {...inputProps}
+          {...textBinding}
         />
         {trailing}
       </View>

@@ -10,17 +10,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled
 }
 
 /** A pressable area that dims while it is pressed. */
-export function Touchable({
-  role = 'button',
-  style,
-  isDisabled,
-  onPress,
-  ...pressableProps
-}: TouchableProps): ReactElement {
+export function Touchable({ style, isDisabled, onPress, ...pressableProps }: TouchableProps): ReactElement {
   const isGestureActive = useContext(IsGestureActiveContext);
   return (
     <Pressable
-      role={role}
+      // `role` takes precedence over this default.
+      accessibilityRole="button"
       disabled={isDisabled}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={(event) => {

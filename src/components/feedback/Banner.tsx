@@ -1,9 +1,11 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { toneColors } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
@@ -23,6 +25,8 @@ interface BannerProps {
   tone?: keyof typeof defaultIcons;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Whether a screen reader reads the banner when it appears. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,16 +36,18 @@ export function Banner({
   tone = 'primary',
   icon = defaultIcons[tone],
   action,
+  isAnnounced = tone === 'danger',
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(isAnnounced ? compact([title, message]).join(', ') : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={22} color={foreground} />
-      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.texts}>
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.texts}>
         {!!title && (
           <Text weight="semibold" color={foreground}>
             {title}
@@ -50,7 +56,7 @@ export function Banner({
         <Text variant="footnote">{message}</Text>
       </View>
       {action && (
-        <Touchable hitSlop={12} onPress={() => action.onPress()}>
+        <Touchable hitSlop={12} onPress={() => action.onPress()} style={styles.action}>
           <Text weight="semibold" color={foreground}>
             {action.label}
           </Text>
@@ -70,4 +76,5 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     borderRadius: radii.card,
   },
   texts: { flex: 1, gap: spacing.xxs },
+  action: { maxWidth: '40%' },
 }));

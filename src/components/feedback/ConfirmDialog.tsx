@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
+import { useInitialFocusRef } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { Backdrop } from './Backdrop';
@@ -25,6 +26,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleRef = useInitialFocusRef();
   const transition = useOverlayTransition();
   const transitionStyle = useAnimatedStyle(() => ({
     opacity: transition.get(),
@@ -45,7 +47,7 @@ export function ConfirmDialog({
           style={styles.scrollView}
           contentContainerStyle={styles.texts}
         >
-          <Text role="heading" variant="title">
+          <Text ref={titleRef} role="heading" variant="title">
             {title}
           </Text>
           {!!message && <Text color="textMuted">{message}</Text>}

@@ -1,6 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { FormikContext } from 'formik';
-import { useContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { TripIdContext } from '@/navigation/TripIdContext';
@@ -34,6 +34,8 @@ export function Overlay({ onBack, children }: OverlayProps): null {
   const [key] = useState(createOverlayKey);
 
   useBackHandler(true, onBack);
+  // An open overlay would cover the screen that a notification, a link or a toast navigates to.
+  useEffect(() => navigation?.addListener('blur', () => onBack()), [navigation, onBack]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -43,7 +45,7 @@ export function Overlay({ onBack, children }: OverlayProps): null {
     };
   }, [registry, key]);
 
-  // A layout effect updates the host in the same frame, so a controlled input keeps its cursor position.
+  // A layout effect updates the host in the same frame.
   useLayoutEffect(() => {
     registry.upsertOverlay(
       key,

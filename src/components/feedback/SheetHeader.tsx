@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
+import { useInitialFocusRef } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 export interface SheetHeaderProps {
@@ -17,12 +18,13 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle, headerAccessory, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleRef = useInitialFocusRef();
   return (
     <View style={styles.header}>
       <View style={styles.grabber} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text ref={titleRef} role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (

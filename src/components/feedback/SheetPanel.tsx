@@ -101,6 +101,8 @@ export function SheetPanel({
           <View
             role="dialog"
             aria-label={headerProps.title}
+            // A flattened view would not receive VoiceOver's escape gesture.
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[styles.fill, { paddingBottom }]}
           >

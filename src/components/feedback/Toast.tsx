@@ -1,5 +1,6 @@
+import { compact } from 'es-toolkit';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
+import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { durationsMs } from '@/theme/metrics';
 
@@ -14,6 +17,8 @@ import type { ToastOptions } from './useToast';
 
 const TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 7000;
+/** A screen reader reaches the action only after the rest of the screen. */
+const SCREEN_READER_ACTION_TIMEOUT_MS = 30_000;
 /** Clears a footer, or the tab bar together with the floating button. */
 const BOTTOM_OFFSET = 140;
 
@@ -24,15 +29,20 @@ interface ToastProps {
 
 export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
   const { message, detail, icon, action } = toast;
+  const { screenReader } = useServices();
+  const actionTimeoutMs = useIsScreenReaderEnabled() ? SCREEN_READER_ACTION_TIMEOUT_MS : ACTION_TIMEOUT_MS;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${toast.message} ${toast.detail ?? ''}`);
-    const timeoutId = setTimeout(onDismiss, toast.action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
+    screenReader.announceMessage(compact([toast.message, toast.detail]).join(', '));
+  }, [screenReader, toast]);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(onDismiss, toast.action ? actionTimeoutMs : TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast, onDismiss]);
+  }, [toast, actionTimeoutMs, onDismiss]);
 
   return (
     <Animated.View

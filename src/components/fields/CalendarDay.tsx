@@ -48,7 +48,11 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       style={styles.cell}
     >
       {isSelected && <View style={[styles.band, isStart && styles.bandStart, isEnd && styles.bandEnd]} />}
-      <View style={[styles.circle, date === today && styles.today, isEndpoint && styles.endpoint]}>
+      <View
+        // Android loses the radius of a flattened view that gets its background later.
+        collapsable={false}
+        style={[styles.circle, date === today && styles.today, isEndpoint && styles.endpoint]}
+      >
         <Text
           weight={isSelected ? 'semibold' : 'medium'}
           color={isEndpoint ? 'onPrimary' : restingColor}

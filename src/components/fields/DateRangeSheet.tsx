@@ -17,6 +17,7 @@ import {
 } from '@/domain/time/calendarDates';
 import { formatDateRange } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { MonthCalendar } from './MonthCalendar';
@@ -70,6 +71,9 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
     return `${formatDateRange(range)} · ${t('dates.dayCount', { count: dayCount })}`;
   }
 
+  const summary = getSummary();
+  useChangeAnnouncement(summary);
+
   return (
     <Sheet
       isVisible
@@ -78,8 +82,8 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
       onClose={onClose}
       footer={
         <>
-          <Text aria-live="polite" variant="label" color={isTooLong ? 'danger' : 'textMuted'} align="center">
-            {getSummary()}
+          <Text variant="label" color={isTooLong ? 'danger' : 'textMuted'} align="center">
+            {summary}
           </Text>
           <Button label={t('common:done')} isDisabled={!range || isTooLong} onPress={confirmRange} />
         </>

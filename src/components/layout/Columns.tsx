@@ -3,9 +3,14 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-/** Lays out its children side by side at equal widths. */
+import { useHasLargeText } from './useHasLargeText';
+
+/** Lays out its children side by side at equal widths, or one below the other with large text. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+
+  if (hasLargeText) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
@@ -16,4 +21,5 @@ export function Columns({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
+  stack: { gap: spacing.sm },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
@@ -18,10 +19,11 @@ export function Footer({ note, children }: FooterProps): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  useAnnouncement(note);
   return (
     <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
       {!!note && (
-        <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+        <Text variant="footnote" color="textMuted" align="center">
           {note}
         </Text>
       )}

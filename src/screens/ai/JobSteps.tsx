@@ -7,7 +7,8 @@ import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { ProgressBar } from '@/components/core/ProgressBar';
 import { Text } from '@/components/core/Text';
-import { getProgressRatio, listJobSteps } from '@/domain/ai/jobProgress';
+import { getActiveStepName, getProgressRatio, listJobSteps } from '@/domain/ai/jobProgress';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
@@ -17,9 +18,10 @@ export function JobSteps({ mode, progress }: Pick<AiJobSummary, 'mode' | 'progre
   const { t } = useTranslation('ai');
   const { colors } = useTheme();
   const styles = useStyles();
+  useChangeAnnouncement(t(`steps.${getActiveStepName(progress)}`));
 
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <ProgressBar label={t('progress.label')} progress={getProgressRatio(mode, progress)} />
       {listJobSteps(mode, progress).map(({ name, state }) => (
         <View

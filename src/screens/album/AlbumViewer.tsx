@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { AlbumEntry, TripSnapshot } from '@/api/types';
 import { listPhotoEntries } from '@/domain/album/albumEntries';
@@ -28,9 +28,6 @@ export function AlbumViewer({
   const { records: entries = [] } = useAlbumEntries(trip.id);
   // The pages are fixed on mount, so that another member's upload does not shift the visible photo.
   const [pages] = useState(() => listPhotoEntries(entries));
-
-  // The viewer is an overlay, which would cover a screen that its menu or a notification opens.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   function findEntry(index: number): AlbumEntry | undefined {
     return entries.find(({ id }) => id === pages[index]?.id);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import type { Form } from '@/components/fields/useForm';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'icon'> {
   form: Pick<Form<object>, 'submitForm' | 'errorSummary'>;
@@ -10,10 +11,11 @@ interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'icon'> {
 
 /** The footer of a form in a sheet. It reports a rejected submit, because the keyboard can hide the field. */
 export function SubmitButton({ form, ...buttonProps }: SubmitButtonProps): ReactElement {
+  useAnnouncement(form.errorSummary);
   return (
     <>
       {!!form.errorSummary && (
-        <Text aria-live="polite" variant="footnote" color="textMuted" align="center">
+        <Text variant="footnote" color="textMuted" align="center">
           {form.errorSummary}
         </Text>
       )}

@@ -64,11 +64,11 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   chart: { flexGrow: 1 },
   column: {
     flexGrow: 1,
-    minWidth: 36,
+    minWidth: sizes.touchTarget,
     justifyContent: 'flex-end',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -24,6 +24,7 @@ import {
   setStartDate,
   type Schedule,
 } from '@/domain/time/schedule';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -124,6 +125,7 @@ function NightCountRow({ nightCount, onChange }: NightCountRowProps): ReactEleme
   const { t } = useTranslation(['items', 'common']);
   const styles = useStyles();
   const label = t('schedule.nights');
+  useChangeAnnouncement(String(nightCount));
   return (
     <>
       <Divider />
@@ -136,7 +138,7 @@ function NightCountRow({ nightCount, onChange }: NightCountRowProps): ReactEleme
           isDisabled={nightCount <= 1}
           onPress={() => onChange(nightCount - 1)}
         />
-        <Text aria-live="polite" variant="subheading" align="center" isTabular style={styles.nightCount}>
+        <Text variant="subheading" align="center" isTabular style={styles.nightCount}>
           {nightCount}
         </Text>
         <IconButton

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { KindIcon } from '@/components/core/KindIcon';
 import { Text } from '@/components/core/Text';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 /** On a narrower screen the card omits its icons, so that the text and both actions fit. */
@@ -37,6 +38,7 @@ export function MapCard({
   const { t } = useTranslation('map');
   const styles = useStyles();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  useChangeAnnouncement([title, ...details].join(', '));
 
   function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {
     return (
@@ -55,7 +57,7 @@ export function MapCard({
       {badge}
       <View style={styles.summary}>
         {hasIcons && <KindIcon kind={kind} />}
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
           </Text>

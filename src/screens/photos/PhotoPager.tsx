@@ -42,7 +42,7 @@ export function PhotoPager({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('position', { number: index + 1, total: photoIds.length })}
       accessibilityActions={PAGING_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}

@@ -28,6 +28,7 @@ export function SpeechErrorBanner({
     <Banner
       tone="warning"
       icon="volume-off"
+      isAnnounced
       title={t(`speech.${status}`, { language: getLanguage(languageTag).name })}
       message={t(`speech.voiceInstructions.${platform}`)}
       style={style}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useAnnouncement } from '@/hooks/useScreenReader';
 import { useIsOnline } from '@/state/connectivity';
 import { useIsRetrying, usePendingCount } from '@/state/edits';
 import { useReviewCount } from '@/state/reviews';
@@ -27,11 +28,13 @@ function ConnectionStatus(): ReactElement | null {
   const isOnline = useIsOnline();
   const isRetrying = useIsRetrying();
   const count = usePendingCount();
+  // Screens in the background have a banner too.
+  useAnnouncement(useIsFocused() && !isOnline ? t('banner.offline') : undefined);
   if (isOnline && (!isRetrying || count === 0)) return null;
 
   const offlineLabel = count > 0 ? t('banner.offlineWaiting', { count }) : t('banner.offline');
   return (
-    <View accessible role="status" aria-live="polite" style={[styles.bar, styles.status]}>
+    <View accessible role="status" style={[styles.bar, styles.status]}>
       <Icon name={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} size={16} color="onInverse" />
       <Text variant="footnote" weight="semibold" color="onInverse" style={styles.label}>
         {isOnline ? t('banner.retrying', { count }) : offlineLabel}

@@ -8,7 +8,6 @@ import type { DeviceServices } from '../types';
 import { appLinks } from './appLinks';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
-import { readDeviceLocale } from './deviceLocale';
 import { fileSharer } from './fileSharer';
 import { links } from './links';
 import { NativeHtmlView } from './NativeHtmlView';
@@ -19,6 +18,7 @@ import { createPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { createPushService } from './push';
+import { screenReader } from './screenReader';
 import { speech } from './speech';
 import { tokenStore } from './tokenStore';
 
@@ -29,14 +29,13 @@ function canShowMap(): boolean {
   );
 }
 
-export function createDeviceServices(): DeviceServices {
+export function createDeviceServices(): Omit<DeviceServices, 'locale'> {
   const baseUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!baseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
 
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     api: { baseUrl, adapter: 'xhr' },
-    locale: readDeviceLocale(),
     getNowMs: Date.now,
     createId: randomUUID,
     tokenStore,
@@ -52,6 +51,7 @@ export function createDeviceServices(): DeviceServices {
     printer,
     fileSharer,
     speech,
+    screenReader,
     TimePicker: NativeTimePicker,
     MapView: canShowMap() ? NativeMapView : null,
     HtmlView: NativeHtmlView,

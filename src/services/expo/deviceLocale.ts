@@ -1,4 +1,7 @@
+import { isEqual } from 'es-toolkit';
 import { getCalendars, getLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { DeviceLocale } from '../types';
 
@@ -12,4 +15,17 @@ export function readDeviceLocale(): DeviceLocale {
     timeZone: timeZone ?? 'UTC',
     uses24HourClock: uses24hourClock ?? true,
   };
+}
+
+/** Reads the locale again on each return to the foreground, because a traveller's phone changes its zone. */
+export function useDeviceLocale(): DeviceLocale {
+  const [locale, setLocale] = useState(readDeviceLocale);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      const nextLocale = readDeviceLocale();
+      setLocale((currentLocale) => (isEqual(currentLocale, nextLocale) ? currentLocale : nextLocale));
+    });
+    return () => subscription.remove();
+  }, []);
+  return locale;
 }

@@ -1,10 +1,10 @@
 import { APP_URL_SCHEME } from '../../appIdentity.js';
 
 const STYLES = `
-  :root { color-scheme: light dark; --background: #F7F6F4; --surface: #FFF; --text: #1C1917; --muted: #6B645F;
+  :root { color-scheme: light dark; --background: #F7F6F4; --surface: #FFF; --text: #1C1917; --muted: #69625D;
     --border: #D6D3D1; --primary: #2563EB; --on-primary: #FFF; }
   @media (prefers-color-scheme: dark) {
-    :root { --background: #0F172A; --surface: #1E293B; --text: #F1F5F9; --muted: #9FAEC3;
+    :root { --background: #0F172A; --surface: #1E293B; --text: #F1F5F9; --muted: #A2B1C6;
       --border: #3B4A61; --primary: #7DB4FF; --on-primary: #0B1B3A; }
   }
   body { margin: 0; padding: 56px 20px; color: var(--text); font: 16px/1.45 Inter, system-ui, sans-serif;

@@ -6,6 +6,7 @@ import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { isFullyPriced } from '@/domain/branches/optionRanking';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { describeDifference } from '../describeDifference';
@@ -24,11 +25,13 @@ export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps):
   const { minMinor, maxMinor } = offer.differenceRange;
   const isSaving =
     minMinor < 0 && maxMinor <= 0 && offer.choices.every(({ option }) => isFullyPriced(option));
+  const differenceText = describeDifference(offer.differenceRange, money);
+  useChangeAnnouncement(differenceText);
   return (
     <>
-      <View accessible aria-live="polite" style={styles.totals}>
+      <View accessible style={styles.totals}>
         <Text variant="heading" color={isSaving ? 'success' : 'text'} isTabular>
-          {describeDifference(offer.differenceRange, money)}
+          {differenceText}
         </Text>
         <Text variant="footnote" color="textMuted" isTabular>
           {t('switchPlan.newTotal', { total: money.formatCostRange(offer.totalRange) })}

@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IsGestureActiveContext } from '@/components/core/Touchable';
 import { useGestureGuard } from '@/components/core/useGestureGuard';
+import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { durationsMs } from '@/theme/metrics';
 
 /** Less than 100, so that the next page shows at the edge. */
@@ -40,6 +41,7 @@ export function OptionCarousel({ pageIndex, onPageChange, children }: OptionCaro
   const offsetPercent = useSharedValue(restingOffsetPercent);
   const trackWidth = useSharedValue(1);
   const { isGestureActive, beginGesture, endGesture } = useGestureGuard();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   useEffect(() => {
     offsetPercent.set(withTiming(restingOffsetPercent, SNAP_CONFIG));
@@ -77,8 +79,13 @@ export function OptionCarousel({ pageIndex, onPageChange, children }: OptionCaro
           onLayout={(event) => trackWidth.set(event.nativeEvent.layout.width)}
         >
           <IsGestureActiveContext value={isGestureActive}>
-            {children.map((page) => (
-              <View key={page.key} style={[styles.page, pageCount === 1 && styles.onlyPage]}>
+            {children.map((page, index) => (
+              <View
+                key={page.key}
+                // VoiceOver activates a control by a touch at its position, which misses a clipped page.
+                aria-hidden={isScreenReaderEnabled && index !== pageIndex}
+                style={[styles.page, pageCount === 1 && styles.onlyPage]}
+              >
                 {page}
               </View>
             ))}

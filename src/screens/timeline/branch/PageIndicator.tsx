@@ -24,7 +24,7 @@ export function PageIndicator({ pageIndex, pageCount, onPageChange }: PageIndica
 
   return (
     <Touchable
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('branch.visibleOption')}
       aria-valuemin={1}
       aria-valuemax={pageCount}

@@ -65,7 +65,7 @@ export function SelectionBar({ count, onEnd }: SelectionBarProps): ReactElement 
     <View style={styles.bar}>
       <IconButton icon="close" label={t('selection.cancel')} onPress={onEnd} />
       <View style={styles.selectionCount}>
-        <Text role="heading" aria-live="polite" variant="heading" allowFontScaling={false}>
+        <Text role="heading" variant="heading" allowFontScaling={false}>
           {t('selection.count', { count })}
         </Text>
       </View>
