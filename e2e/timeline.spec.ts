@@ -112,6 +112,14 @@ test('a drop that contradicts the time takes the suggested time on "Change time"
   await expectRowOrder(page, ['Museum', 'Breakfast']);
 });
 
+test('a branch is dragged by its header', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildDinnerTrip());
+
+  await dragElement(page.getByText('Dinner', { exact: true }), page.getByText('Any time').first());
+
+  await expectRowOrder(page, ['Dinner', 'Museum']);
+});
+
 test('a drop that contradicts the time returns to its position on Cancel', async ({ page, account }) => {
   await openSeededTrip(page, account, buildTimedTrip());
   await dragElement(page.getByText('Breakfast'), page.getByText('Museum'));
@@ -119,6 +127,18 @@ test('a drop that contradicts the time returns to its position on Cancel', async
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
   await expectRowOrder(page, ['Breakfast', 'Museum']);
+});
+
+test('a row that is dragged to the bottom edge scrolls the list', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(14));
+  await page.getByRole('tab', { name: /^Day 3,/ }).tap();
+  const row = page.getByText('Stop 3.1', { exact: true });
+  await expect(row).toBeInViewport();
+
+  await dragElement(row, page.getByRole('tab', { name: 'Map' }));
+
+  await expect(page.getByText('Moved Stop 3.1')).toBeVisible();
+  await expect(page.getByText('Stop 3.2', { exact: true })).not.toBeInViewport();
 });
 
 test('a vertical swipe on a row scrolls the list under the day strip', async ({ page, account }) => {

@@ -7,6 +7,11 @@ textarea {
   outline: none;
 }
 
+/* A list corrects its own offset when rows above it resize. A browser would correct it a second time. */
+* {
+  overflow-anchor: none;
+}
+
 /* On a phone a multiline input grows with its text. */
 textarea {
   field-sizing: content;

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
@@ -22,12 +22,13 @@ const TAB_ICONS: Record<keyof TripTabParamList, IconName> = {
 /** Five labels share the width, so they cannot follow the largest text sizes. */
 const MAX_LABEL_SCALE = 1.1;
 
-export function TripTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TripTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Animated.View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, tabBarStyle]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TripTabParamList;
         const isSelected = index === state.index;
@@ -54,7 +55,7 @@ export function TripTabBar({ state, navigation, insets }: BottomTabBarProps): Re
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -89,5 +89,10 @@ export const gradients = {
   /** From top to bottom, behind text at the lower edge of an image. */
   imageScrim: ['rgba(15, 23, 42, 0)', 'rgba(15, 23, 42, 0.72)'],
   /** From top to bottom, for an image that also lies behind the status bar. */
-  heroScrim: ['rgba(15, 23, 42, 0.32)', 'rgba(15, 23, 42, 0.08)', 'rgba(15, 23, 42, 0.82)'],
+  heroScrim: [
+    'rgba(15, 23, 42, 0.32)',
+    'rgba(15, 23, 42, 0.1)',
+    'rgba(15, 23, 42, 0.55)',
+    'rgba(15, 23, 42, 0.8)',
+  ],
 } as const;

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { BackHandler, Platform, RefreshControl } from 'react-native';
 
 import { buildCostLine, buildMember, buildSnapshot, buildTrip, OTHER_USER_ID, TRIP_ID } from '../factories';
 import { buildPlanSnapshot, buildPricedOption, buildTimes } from '../planFactories';
@@ -191,6 +191,31 @@ describe('during the trip', () => {
     expect(services.clipboard.copyText).toHaveBeenCalledWith('QX7L2P');
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('back button', () => {
+    beforeEach(() => void jest.spyOn(BackHandler, 'addEventListener'));
+
+    async function openAndPressBack(buttonName: string) {
+      await renderTrip(buildThreeItemTrip());
+      await pressButton(buttonName);
+      const [, handleBack] = jest.mocked(BackHandler.addEventListener).mock.lastCall!;
+      await act(async () => void handleBack());
+    }
+
+    it('closes a sheet', async () => {
+      await openAndPressBack('Trip menu');
+
+      expect(screen.getByText('Park')).toBeOnTheScreen();
+    });
+
+    it('ends selection mode', async () => {
+      await openAndPressBack('Select');
+
+      expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
+    });
+  });
+}
 
 describe('trip menu', () => {
   async function pressMenuAction(name: string) {

@@ -10,11 +10,23 @@ import { illustrationSubjects } from './illustrationSubjects';
 export type IllustrationName = keyof typeof illustrationSubjects;
 
 /** A subject in front of the sun and hills that every empty and error state shares. */
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+export function Illustration({
+  name,
+  width = 230,
+}: {
+  name: IllustrationName;
+  width?: number;
+}): ReactElement {
   const colors = useTheme().isDark ? darkIllustrationColors : lightIllustrationColors;
   return (
     <View aria-hidden>
-      <Svg width={230} height={184} viewBox="0 0 200 160" strokeLinecap="round" strokeLinejoin="round">
+      <Svg
+        width={width}
+        height={width * 0.8}
+        viewBox="0 0 200 160"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         <Circle cx={100} cy={80} r={74} fill={colors.sky} />
         <Circle cx={152} cy={34} r={21} fill={colors.amber} opacity={0.18} />
         <Circle cx={152} cy={34} r={13} fill={colors.amberSoft} />

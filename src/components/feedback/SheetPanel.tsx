@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { clamp } from 'es-toolkit';
 import { useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -20,6 +20,7 @@ import { durationsMs } from '@/theme/metrics';
 import { Backdrop } from './Backdrop';
 import { OverlayExitContext } from './OverlayHost';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 import { useOverlayTransition } from './useOverlayTransition';
 
 const ESTIMATED_HEADER_HEIGHT = 62;
@@ -117,14 +118,12 @@ export function SheetPanel({
             {isFullHeight ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
-                contentContainerStyle={styles.content}
+              <SheetScrollView
+                isKeyboardVisible={keyboardHeight > 0}
+                onContentHeightChange={setContentHeight}
               >
                 {children}
-              </ScrollView>
+              </SheetScrollView>
             )}
             <View
               style={!!footer && styles.footer}
@@ -154,7 +153,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
-  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   content: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   time: { flexGrow: 1, flexShrink: 1 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   done: { textDecorationLine: 'line-through' },
   menuButton: { width: 28, height: sizes.touchTarget, marginRight: -10 },
 }));

@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
@@ -9,6 +10,7 @@ import { Footer } from '@/components/layout/Footer';
 import { createBranchFromItems, getMakeBranchDisabledReason } from '@/domain/branches/createBranches';
 import { listAllItems } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
+import type { TripTabProps } from '@/navigation/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
@@ -20,11 +22,18 @@ interface SelectionFooterProps {
   onEnd: () => void;
 }
 
+/** Takes the place of the tab bar in selection mode. */
 export function SelectionFooter({ timeline, selectedItemIds, onEnd }: SelectionFooterProps): ReactElement {
   const { t } = useTranslation('timeline');
   const { createId } = useServices();
   const applyEdit = useUndoableEdit(timeline.snapshot.trip.id);
+  const navigation = useNavigation<TripTabProps<'Timeline'>['navigation']>();
+
   useBackHandler(useIsFocused(), onEnd);
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
 
   // Omits a selected item that another member has since deleted or moved into an option.
   const items = timeline.days
@@ -47,19 +56,21 @@ export function SelectionFooter({ timeline, selectedItemIds, onEnd }: SelectionF
   }
 
   return (
-    <Footer
-      note={
-        disabledReason
-          ? t(`selection.disabledReasons.${disabledReason}`)
-          : t('selection.outcome', { count: items.length })
-      }
-    >
-      <Button
-        icon="source-branch"
-        label={t('selection.makeBranch')}
-        isDisabled={disabledReason !== null}
-        onPress={makeBranch}
-      />
-    </Footer>
+    <BottomTabBarHeightContext value={0}>
+      <Footer
+        note={
+          disabledReason
+            ? t(`selection.disabledReasons.${disabledReason}`)
+            : t('selection.outcome', { count: items.length })
+        }
+      >
+        <Button
+          icon="source-branch"
+          label={t('selection.makeBranch')}
+          isDisabled={disabledReason !== null}
+          onPress={makeBranch}
+        />
+      </Footer>
+    </BottomTabBarHeightContext>
   );
 }

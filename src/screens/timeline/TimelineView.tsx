@@ -66,7 +66,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           today={today}
           onDayPress={(date) => void scrollToTarget({ date })}
           onSwitchPlanPress={
-            timeline.branches.length > 0
+            timeline.branches.length > 0 && !selectedItemIds
               ? () => dispatch({ type: 'openSheet', sheet: { type: 'switchPlan', date: activeDate } })
               : undefined
           }

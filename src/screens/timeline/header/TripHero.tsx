@@ -77,7 +77,7 @@ export function TripHero({
         <TripCover trip={timeline.snapshot.trip} />
         <LinearGradient
           colors={gradients.heroScrim}
-          locations={[0, 0.3, 1]}
+
           style={StyleSheet.absoluteFill}
         />
         <Animated.View style={[StyleSheet.absoluteFill, styles.collapsedScrim, fadeInStyle]} />

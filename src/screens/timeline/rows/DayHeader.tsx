@@ -26,7 +26,7 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
 
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <View style={styles.titleLine}>
         <Text role="heading" variant="heading">
           {getDayTitle(day)}
           {isToday && (
@@ -35,23 +35,24 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
             </Text>
           )}
         </Text>
-        <Text variant="footnote" color="textMuted">
-          {day.nodes.length > 0 ? `${date} · ${formatCostRange(day.costRange)}` : date}
-        </Text>
+        <View style={styles.actions}>{children}</View>
       </View>
-      {children}
+      <Text variant="footnote" color="textMuted">
+        {day.nodes.length > 0 ? `${date} · ${formatCostRange(day.costRange)}` : date}
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: {
+  header: { paddingTop: spacing.xxs, paddingBottom: 10 },
+  titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
-    paddingTop: spacing.sm,
-    paddingBottom: 10,
+    justifyContent: 'space-between',
+    marginBottom: -spacing.xxs,
   },
-  titles: { flexGrow: 1, flexBasis: 130 },
+  // The fixed height keeps the rows in place when selection mode hides the buttons.
+  actions: { flexDirection: 'row', gap: 6, minHeight: 36 },
 }));
