@@ -11,7 +11,7 @@ import { DaySection } from './DaySection';
 import { isFirstOutsideDay } from './displayOrder';
 import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
 import { UpNextCard } from './rows/UpNextCard';
-import type { DispatchCommand } from './types';
+import type { DispatchCommand, ItemSelection } from './types';
 import type { DayScroll } from './useDayScroll';
 import { useMoveNode } from './useMoveNode';
 import { useTimelineTrip } from './useTimelineTrip';
@@ -20,7 +20,7 @@ interface DayListProps {
   timeline: Timeline;
   days: TimelineDay[];
   today: string;
-  selectedItemIds: string[] | null;
+  selection: ItemSelection | null;
   dayScroll: DayScroll;
   /** Receives the scroll offset on the UI thread. */
   scrollOffset: SharedValue<number>;
@@ -34,7 +34,7 @@ export function DayList({
   timeline,
   days,
   today,
-  selectedItemIds,
+  selection,
   dayScroll,
   scrollOffset,
   topInset,
@@ -66,7 +66,7 @@ export function DayList({
           day={day}
           trip={trip}
           isToday={day.date === today}
-          selectedItemIds={selectedItemIds}
+          selectedItemIds={selection?.date === day.date ? selection.itemIds : null}
           focus={focus?.date === day.date ? focus : null}
           scrollViewRef={scrollViewRef}
           dispatch={dispatch}

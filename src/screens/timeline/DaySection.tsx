@@ -89,7 +89,7 @@ export const DaySection = memo(function DaySection({
             variant="outlined"
             size="small"
             label={t('selection.start')}
-            onPress={() => dispatch({ type: 'startSelection' })}
+            onPress={() => dispatch({ type: 'startSelection', date: day.date })}
           />
         )}
       </DayHeader>

@@ -34,7 +34,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
   const days = useMemo(() => sortDaysForDisplay(timeline.days), [timeline.days]);
   const dayScroll = useDayScroll(days, isDateInRange(today, trip) ? today : trip.startDate);
   const { activeDate, isListLoaded, scrollToTarget } = dayScroll;
-  const { dispatch, sheet, closeSheet, selectedItemIds, endSelection } = useTimelineCommands(timeline);
+  const { dispatch, sheet, closeSheet, selection, endSelection } = useTimelineCommands(timeline);
   const scrollOffset = useSharedValue(0);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
   const isEmpty = days.every((day) => day.nodes.length === 0);
@@ -55,7 +55,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
         timeline={timeline}
         scrollOffset={scrollOffset}
         collapseDistance={isEmpty ? 0 : summaryHeight}
-        selection={selectedItemIds && { count: selectedItemIds.length, onEnd: endSelection }}
+        selection={selection && { count: selection.itemIds.length, onEnd: endSelection }}
         onSummaryHeightChange={setSummaryHeight}
         onMenuPress={() => dispatch({ type: 'openSheet', sheet: { type: 'tripMenu', date: activeDate } })}
       >
@@ -66,7 +66,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           today={today}
           onDayPress={(date) => void scrollToTarget({ date })}
           onSwitchPlanPress={
-            timeline.branches.length > 0 && !selectedItemIds
+            timeline.branches.length > 0 && !selection
               ? () => dispatch({ type: 'openSheet', sheet: { type: 'switchPlan', date: activeDate } })
               : undefined
           }
@@ -80,7 +80,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           timeline={timeline}
           days={days}
           today={today}
-          selectedItemIds={selectedItemIds}
+          selection={selection}
           dayScroll={dayScroll}
           scrollOffset={scrollOffset}
           topInset={summaryHeight}
@@ -89,10 +89,10 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
         />
       )}
 
-      {selectedItemIds && (
-        <SelectionFooter timeline={timeline} selectedItemIds={selectedItemIds} onEnd={endSelection} />
+      {selection && (
+        <SelectionFooter timeline={timeline} selectedItemIds={selection.itemIds} onEnd={endSelection} />
       )}
-      {!selectedItemIds && !isEmpty && (
+      {!selection && !isEmpty && (
         <Fab
           label={t('add.button')}
           onPress={() => dispatch({ type: 'openSheet', sheet: { type: 'add', date: activeDate } })}

@@ -16,6 +16,12 @@ export interface FocusTarget {
   optionId?: string;
 }
 
+/** The items that are selected for "Make branch", on the one day that is in selection mode. */
+export interface ItemSelection {
+  date: string;
+  itemIds: string[];
+}
+
 export type TimelineSheet =
   | { type: 'tripMenu' | 'add' | 'addDecision' | 'switchPlan' | 'addAlternatives'; date: string }
   | { type: 'itemMenu'; itemId: string }
@@ -26,7 +32,7 @@ export type TimelineCommand =
   | { type: 'openSheet'; sheet: TimelineSheet }
   | { type: 'addItem'; date: string; optionId?: string }
   | { type: 'editItem' | 'toggleDone' | 'toggleSelected'; item: Item }
-  | { type: 'startSelection' }
+  | { type: 'startSelection'; date: string }
   | { type: 'editBranch' | 'compareOptions' | 'decideLater'; node: BranchNode }
   | { type: 'chooseOption'; choice: BranchOption };
 

@@ -6,7 +6,7 @@ import type { Timeline } from '@/domain/timeline/types';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useChooseOption } from '@/screens/branches/useChooseOption';
 
-import type { DispatchCommand, TimelineCommand, TimelineSheet } from './types';
+import type { DispatchCommand, ItemSelection, TimelineCommand, TimelineSheet } from './types';
 import { useItemEdits } from './useItemEdits';
 
 interface TimelineCommands {
@@ -15,7 +15,7 @@ interface TimelineCommands {
   sheet: TimelineSheet | null;
   closeSheet: () => void;
   /** Null outside selection mode. */
-  selectedItemIds: string[] | null;
+  selection: ItemSelection | null;
   endSelection: () => void;
 }
 
@@ -25,7 +25,7 @@ export function useTimelineCommands(timeline: Timeline): TimelineCommands {
   const { chooseOption, decideLater } = useChooseOption(tripId);
   const { toggleDone } = useItemEdits(timeline);
   const [sheet, setSheet] = useState<TimelineSheet | null>(null);
-  const [selectedItemIds, setSelectedItemIds] = useState<string[] | null>(null);
+  const [selection, setSelection] = useState<ItemSelection | null>(null);
 
   const dispatch = useStableCallback((command: TimelineCommand): void => {
     switch (command.type) {
@@ -38,9 +38,11 @@ export function useTimelineCommands(timeline: Timeline): TimelineCommands {
       case 'toggleDone':
         return toggleDone(command.item);
       case 'startSelection':
-        return setSelectedItemIds([]);
+        return setSelection({ date: command.date, itemIds: [] });
       case 'toggleSelected':
-        return setSelectedItemIds((itemIds) => xor(itemIds ?? [], [command.item.id]));
+        return setSelection(
+          (current) => current && { ...current, itemIds: xor(current.itemIds, [command.item.id]) },
+        );
       case 'editBranch':
         return navigation.navigate('BranchEditor', { tripId, branchId: command.node.id });
       case 'compareOptions':
@@ -56,7 +58,7 @@ export function useTimelineCommands(timeline: Timeline): TimelineCommands {
     dispatch,
     sheet,
     closeSheet: () => setSheet(null),
-    selectedItemIds,
-    endSelection: () => setSelectedItemIds(null),
+    selection,
+    endSelection: () => setSelection(null),
   };
 }
