@@ -58,6 +58,7 @@ function buildValue(name: string, schema: Schema, source: ValueSource): unknown 
       Object.entries(schema.properties).map(([key, property]) => [key, buildValue(key, property, source)]),
     );
   }
+  if (schema.type === 'null') return null;
   if (schema.type === 'boolean') return true;
   if (schema.type === 'integer' || schema.type === 'number') return 1;
   return schema.const ?? knownValues[name] ?? knownValues[schema.format ?? ''] ?? 'Text';
