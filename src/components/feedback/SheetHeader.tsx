@@ -7,6 +7,9 @@ import { Text } from '@/components/core/Text';
 import { useInitialFocusRef } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+/** The header does not scroll, so it must leave room for the content above the keyboard. */
+const MAX_TITLE_SCALE = 1.3;
+
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
@@ -24,7 +27,13 @@ export function SheetHeader({ title, subtitle, headerAccessory, onClose }: Sheet
       <View style={styles.grabber} />
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text ref={titleRef} role="heading" variant="title" numberOfLines={2}>
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
           {!!subtitle && (

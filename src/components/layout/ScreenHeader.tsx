@@ -9,6 +9,8 @@ import { Text } from '@/components/core/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 const leadingIcons = { back: 'chevron-left', close: 'close' } as const;
+/** The title shares one line with the buttons. */
+const MAX_TITLE_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -45,7 +47,13 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant={isRoot ? 'display' : 'heading'} align={align} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={isRoot ? 'display' : 'heading'}
+          align={align}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
         {!!subtitle && (

@@ -10,6 +10,7 @@ import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
 import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { addDecision } from '@/domain/branches/createBranches';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -41,6 +42,7 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
   const { trip } = timeline.snapshot;
   const { createId } = useServices();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const money = useMoneyFormatter(trip.currency);
   const applyEdit = useUndoableEdit(trip.id);
   const confirmDiscard = useConfirmDiscard();
@@ -94,10 +96,10 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
         <TextField
           label={t('addDecision.label')}
           placeholder={getDefaultLabel(form.values.kind)}
-          style={styles.label}
+          style={hasLargeText ? styles.fullWidth : styles.label}
           {...form.bindText('label')}
         />
-        <View style={styles.time}>
+        <View style={hasLargeText ? styles.fullWidth : styles.time}>
           <DecisionTimeField {...form.bindValue('startTime')} />
         </View>
       </View>
@@ -108,7 +110,8 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   kinds: { marginHorizontal: -spacing.gutter },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   label: { flex: 1 },
   time: { width: '38%' },
+  fullWidth: { width: '100%' },
 }));

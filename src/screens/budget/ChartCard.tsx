@@ -27,7 +27,7 @@ export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardPro
   const { t } = useTranslation('budget');
   const styles = useStyles();
   const [chartName, setChartName] = useState<(typeof CHART_NAMES)[number]>('day');
-  const { missingCount } = budget;
+  const { missingCount, totalRange } = budget;
 
   function toggleDate(date: string): void {
     onFilter({ date: date === selectedDate ? null : date, amounts: 'all' });
@@ -67,6 +67,14 @@ export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardPro
       ) : (
         <KindChart currency={trip.currency} kinds={budget.byKind} />
       )}
+      {totalRange.maxMinor > totalRange.minMinor && (
+        <View style={styles.legend}>
+          <View style={styles.swatch} />
+          <Text variant="caption" color="textMuted" style={styles.legendText}>
+            {t('charts.legend')}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
@@ -76,6 +84,9 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tabs: { flexDirection: 'row', gap: spacing.lg },
   control: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: 2, backgroundColor: colors.accent },
+  legendText: { flexShrink: 1 },
   underline: {
     position: 'absolute',
     left: 0,

@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ItemKind } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { KindIcon } from '@/components/core/KindIcon';
 import { Text } from '@/components/core/Text';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-
-/** On a narrower screen the card omits its icons, so that the text and both actions fit. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>;
 
@@ -37,7 +35,7 @@ export function MapCard({
 }: MapCardProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrowScreen();
   useChangeAnnouncement([title, ...details].join(', '));
 
   function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {

@@ -3,6 +3,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type AccessibilityActionEvent } from 'react-native';
 
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
+
 import { TripPhoto } from './TripPhoto';
 import { ZoomableView } from './ZoomableView';
 
@@ -32,6 +34,8 @@ export function PhotoPager({
   const [initialIndex] = useState(index);
   const [isZoomed, setIsZoomed] = useState(false);
   const clampIndex = (value: number): number => clamp(value, 0, photoIds.length - 1);
+  const positionLabel = t('position', { number: index + 1, total: photoIds.length });
+  useChangeAnnouncement(positionLabel);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     listRef.current?.scrollToIndex({
@@ -43,7 +47,7 @@ export function PhotoPager({
     <View
       accessible
       accessibilityRole="adjustable"
-      aria-label={t('position', { number: index + 1, total: photoIds.length })}
+      aria-label={positionLabel}
       accessibilityActions={PAGING_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
       style={{ width, height }}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
+import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { ChangeDescription, FieldDescription } from './describeChanges';
@@ -34,10 +35,10 @@ export function ChangeDetails({ change, otherAuthor }: ChangeDetailsProps): Reac
         </View>
       </View>
       {change.fields.length > 0 && (
-        <View style={styles.versions}>
+        <Columns>
           {otherAuthor !== undefined && <Version author={t('review.yours')} fields={ownFields} isCurrent />}
           <Version author={otherAuthor} fields={change.fields} />
-        </View>
+        </Columns>
       )}
     </View>
   );
@@ -82,9 +83,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   details: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  versions: { flexDirection: 'row', gap: spacing.sm },
   version: {
-    flex: 1,
+    flexGrow: 1,
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftRequest } from '@/api/ai';
-import { Button } from '@/components/core/Button';
-import { Text } from '@/components/core/Text';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Columns } from '@/components/layout/Columns';
@@ -21,6 +19,7 @@ import { FailureBanner } from '../FailureBanner';
 import { useAiNotice } from '../useAiNotice';
 import { DestinationAndDates } from './DestinationAndDates';
 import { buildDraftValues, DraftForm, toDraftRequest } from './draftForm';
+import { ModeButton } from './ModeButton';
 import { PreferenceFields } from './PreferenceFields';
 
 export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>): ReactElement {
@@ -55,30 +54,22 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
     <Footer note={form.errorSummary}>
       {errorCode && <FailureBanner code={errorCode} />}
       <Columns>
-        <Button
+        <ModeButton
           label={t('modes.quality')}
+          hint={errorCode ? null : t(hasWebSearch ? 'modeHints.quality' : 'modeHints.noWebSearch')}
           icon={isNarrowScreen ? undefined : 'web'}
           variant="tinted"
           isDisabled={errorCode !== null || !hasWebSearch}
           onPress={() => submitInMode('quality')}
         />
-        <Button
+        <ModeButton
           label={t('modes.fast')}
+          hint={errorCode ? null : t('modeHints.fast')}
           icon={isNarrowScreen ? undefined : 'lightning-bolt'}
           isDisabled={errorCode !== null}
           onPress={() => submitInMode('fast')}
         />
       </Columns>
-      {!errorCode && (
-        <Columns>
-          <Text variant="caption" color="textMuted" align="center">
-            {t(hasWebSearch ? 'modeHints.quality' : 'modeHints.noWebSearch')}
-          </Text>
-          <Text variant="caption" color="textMuted" align="center">
-            {t('modeHints.fast')}
-          </Text>
-        </Columns>
-      )}
     </Footer>
   );
 

@@ -7,6 +7,7 @@ import { Field } from '@/components/core/Field';
 import { TextField } from '@/components/core/TextField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { OPTION_LETTERS } from '@/domain/branches/optionLetters';
 import { limits } from '@/domain/limits';
 import type { MoneyFormatter } from '@/domain/money/formatMoney';
@@ -23,6 +24,7 @@ interface DecisionOptionFieldsProps {
 export function DecisionOptionFields({ form, money }: DecisionOptionFieldsProps): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const nameInputsRef = useRef<(TextInput | null)[]>([]);
   const { options } = form.values;
   const isFull = options.length >= limits.optionsPerBranch;
@@ -60,7 +62,7 @@ export function DecisionOptionFields({ form, money }: DecisionOptionFieldsProps)
               label={t('addDecision.optionPrice', { letter })}
               isLabelHidden
               placeholder={t('addDecision.pricePlaceholder')}
-              style={priceBinding.error ? styles.invalidPrice : styles.price}
+              style={priceBinding.error || hasLargeText ? styles.widePrice : styles.price}
               {...priceBinding}
             />
           </View>
@@ -84,7 +86,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xxs },
   name: { flexGrow: 1, flexBasis: '50%' },
   price: { width: '38%' },
-  /** Takes a line of its own, so that the message has room. */
-  invalidPrice: { width: '100%' },
+  /** Takes a line of its own, so that an error or large text has room. */
+  widePrice: { width: '100%' },
   addButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 }));

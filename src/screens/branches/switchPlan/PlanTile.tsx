@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { i18n } from '@/i18n/i18n';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { planStyles } from '@/theme/icons';
@@ -27,6 +28,7 @@ function getStatusText({ name, choices, matchCount }: PlanOffer): string {
 export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const title = t(`switchPlan.plans.${offer.name}`);
   const statusText = getStatusText(offer);
   const isDisabled = offer.choices.length === 0;
@@ -40,7 +42,7 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactEl
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, hasLargeText && styles.wideTile, isSelected && styles.selected]}
     >
       <View style={isUnavailable && styles.unavailable}>
         <IconTile {...planStyles[offer.name]} size={32} />
@@ -74,6 +76,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.border,
   },
+  wideTile: { flexBasis: '100%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   unavailable: { opacity: 0.35 },
   texts: { flex: 1 },

@@ -8,6 +8,7 @@ import { Card } from '@/components/core/Card';
 import { Divider } from '@/components/core/Divider';
 import { OptionLetter } from '@/components/core/OptionLetter';
 import { Text } from '@/components/core/Text';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { OptionSummary } from '@/domain/branches/optionSummary';
 import type { BranchNode, TimelineDay } from '@/domain/timeline/types';
 import { getOptionName } from '@/screens/branches/optionNames';
@@ -33,6 +34,7 @@ interface OptionCardProps {
 export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: OptionCardProps): ReactElement {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
 
   // All options share one height, so a long alternative is cut to the length of the chosen one.
@@ -48,9 +50,9 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
       isPadded={false}
       style={styles.card}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
         <OptionLetter letter={option.letter} isChosen={option.isChosen} />
-        <Text weight="semibold" numberOfLines={2} style={styles.name}>
+        <Text weight="semibold" numberOfLines={2} style={[styles.name, hasLargeText && styles.wideName]}>
           {getOptionName(option)}
         </Text>
         {option.isChosen && <Badge tone="solid" icon="check" label={t('option.chosen')} />}
@@ -111,7 +113,9 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingHeader: { flexWrap: 'wrap' },
   name: { flex: 1 },
+  wideName: { minWidth: '70%' },
   items: { flexGrow: 1, paddingTop: spacing.xs },
   facts: { flexDirection: 'row', alignItems: 'center', paddingBottom: 6 },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
