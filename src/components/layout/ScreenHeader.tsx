@@ -57,7 +57,13 @@ export function ScreenHeader({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="textMuted" align={align} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align={align}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {subtitle}
           </Text>
         )}

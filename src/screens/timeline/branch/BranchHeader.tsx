@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { BranchNode } from '@/domain/timeline/types';
 import { useIsRecordUnsynced } from '@/state/edits';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -19,11 +20,12 @@ interface BranchHeaderProps {
 export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): ReactElement {
   const { t } = useTranslation(['timeline', 'sync']);
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isWaitingToSync = useIsRecordUnsynced(node.branch.tripId, node.id);
 
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
+    <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
+      <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
         <Text variant="subheading" numberOfLines={2}>
           {node.branch.label}
         </Text>
@@ -51,5 +53,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  wrappingHeader: { flexWrap: 'wrap' },
   titles: { flex: 1 },
+  wideTitles: { minWidth: '100%' },
 }));
