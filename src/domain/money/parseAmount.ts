@@ -17,12 +17,15 @@ interface NumberSymbols {
   decimalSeparator: string;
 }
 
-/** Captures the text before the number, the number, and the text after it. In "Rs.50" the period ends the text. */
-const AMOUNT_PATTERN = /^(\p{L}+\.|\D*?)\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
+/** Captures the prefix, the number and the suffix. In "Rs.50" and "S/.50" the period belongs to the prefix. */
+const AMOUNT_PATTERN = /^(\p{L}+\/?\.|\D*?)\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
 /** No grouping, groups of three, or Indian grouping (1_50_000). */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}(_\d{3})+|[1-9]\d?(_\d{2})+_\d{3})$/;
 /** The dash that stands for zero decimals in "12,–", "12.-", "12:-" and "12/-". */
-const ZERO_DECIMALS_PATTERN = /(\d)[.,:/][-–—]+/;
+const ZERO_DECIMALS_PATTERN = /(\d)[.,:/][-–—]+(?=\D*$)/;
+
+/** NFKC would turn the superscript cents of "12⁹⁹" into digits of the integer. */
+const NON_DECIMAL_DIGIT_PATTERN = /\p{No}/u;
 const MAX_TEXT_LENGTH = 64;
 
 const getNumberSymbols = memoize((languageTag: string): NumberSymbols => {
@@ -88,7 +91,9 @@ export function parseAmount(text: string, currency: string, languageTag: string)
   const symbols = getNumberSymbols(languageTag);
   const normalizedText = normalizeText(text, symbols);
   if (normalizedText === '') return { amountMinor: null, error: null };
-  if (normalizedText.length > MAX_TEXT_LENGTH) return rejectAmount('malformed');
+  if (normalizedText.length > MAX_TEXT_LENGTH || NON_DECIMAL_DIGIT_PATTERN.test(text)) {
+    return rejectAmount('malformed');
+  }
 
   const [, prefix = '', numberText, suffix = ''] = AMOUNT_PATTERN.exec(normalizedText) ?? [];
   if (!numberText) return rejectAmount('malformed');
