@@ -68,6 +68,13 @@ it('keeps the session on a 401 for an earlier token', async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
+it('rejects a response that arrives after its session has ended', async () => {
+  const { sendRequest, getToken } = createClient({ body: { email: 'mia@example.com' } });
+  getToken.mockReturnValueOnce('earlier');
+
+  expect(await sendRequest()).toMatchObject({ code: 'unauthorized' });
+});
+
 it.each([
   [{ status: 429, body: { code: 'rate_limited' } }, 'Try again later'],
   [

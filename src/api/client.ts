@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, { type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 
 import type { ApiConnection } from '@/services/types';
@@ -50,11 +50,19 @@ export function createApiClient(
 ): ApiClient {
   const client = axios.create({ baseURL: baseUrl, adapter, timeout: DEFAULT_TIMEOUT_MS });
 
+  function hasCurrentToken(config: InternalAxiosRequestConfig | undefined): boolean {
+    return config?.headers.Authorization === buildAuthHeaders(getToken()).Authorization;
+  }
+
   function handleResponse(response: AxiosResponse): AxiosResponse {
     // A captive portal answers 200 with its own page, which must not count as an acknowledgement.
     const isFromApiServer = !isHtmlResponse(response);
     onReachability(isFromApiServer);
     if (!isFromApiServer) throw parseErrorResponse(response);
+    // The caller would store this response among the data of the next account.
+    if (response.config.headers.Authorization && !hasCurrentToken(response.config)) {
+      throw new ApiError('unauthorized', `The session ended during the request for ${response.config.url}`);
+    }
     return response;
   }
 
@@ -66,9 +74,7 @@ export function createApiClient(
     onReachability(!isNetworkError(apiError));
 
     // A late 401 for an earlier session's token must not end the current session.
-    const hasCurrentToken =
-      error.config?.headers.Authorization === buildAuthHeaders(getToken()).Authorization;
-    if (apiError.code === 'unauthorized' && hasCurrentToken) onUnauthorized();
+    if (apiError.code === 'unauthorized' && hasCurrentToken(error.config)) onUnauthorized();
     throw apiError;
   }
 
