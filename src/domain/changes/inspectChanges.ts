@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { FieldValues, RecordChange, VersionedChange } from './types';
 
 export const AMOUNT_FIELD_NAMES = ['costMinor', 'amountMinor', 'budgetMinor'];
@@ -17,6 +19,13 @@ export function isTripDelete(change: RecordChange): boolean {
 /** Returns whether `change` updates `sortIndex` and nothing else. */
 export function isReorder(change: RecordChange): boolean {
   return change.action === 'update' && Object.keys(change.fields).every((name) => name === 'sortIndex');
+}
+
+/** Returns whether `change` only removes a to-do's link to an item, as the delete of that item does. */
+export function isTodoUnlink(change: RecordChange): boolean {
+  return (
+    change.resource === 'todos' && change.action === 'update' && isEqual(change.fields, { itemId: null })
+  );
 }
 
 /** Returns whether the meaning of `change` depends on the currency of an existing trip. */

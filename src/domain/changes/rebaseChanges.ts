@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { buildUpdateChanges, getRecordFields } from './buildChanges';
-import { isReorder, isVersionedChange } from './inspectChanges';
+import { isReorder, isTodoUnlink, isVersionedChange } from './inspectChanges';
 import { hasSameValues, mergeFields } from './mergeFields';
 import {
   UNSYNCED_UPDATED_AT,
@@ -88,5 +88,5 @@ export function rebaseChanges(changes: RecordChange[], currentRecords: AnyRecord
 
 /** Returns whether nothing that the user entered is lost if the record of `change` no longer exists. */
 export function isObsoleteWithoutRecord(change: RecordChange): boolean {
-  return change.action === 'delete' || isReorder(change);
+  return change.action === 'delete' || isReorder(change) || isTodoUnlink(change);
 }

@@ -9,9 +9,9 @@ import {
 } from '@/domain/changes/buildChanges';
 import { invertChanges } from '@/domain/changes/invertChanges';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
-import { createItem } from '@/domain/timeline/editItems';
+import { createItem, deleteItems } from '@/domain/timeline/editItems';
 
-import { buildItem, buildTrip, FIRST_DAY, TRIP_ID } from '../../../test/factories';
+import { buildItem, buildTodo, buildTrip, FIRST_DAY, TRIP_ID } from '../../../test/factories';
 import { advanceTime, startEngine } from '../../../test/startEngine';
 
 const museum = buildItem({ title: 'Museum', costMinor: 1200, notes: 'Closed on Mondays' });
@@ -296,6 +296,16 @@ describe('conflicts', () => {
     await phone.applyEdit([createPark, ...buildUpdateChanges('items', museum, { sortIndex: 4096 })]);
 
     expect(phone.getServerItems()).toMatchObject([{ title: 'Park' }]);
+  });
+
+  it('deletes an item whose to-do was deleted meanwhile', async () => {
+    const todo = buildTodo({ itemId: museum.id });
+    const phone = await startEngine({ items: [museum], todos: [todo] });
+    phone.server.deleteRecord('todos', todo.id);
+
+    await phone.applyEdit(deleteItems(buildTimeline(phone.getView()!), [museum]));
+
+    expect(phone.getServerItems()).toEqual([]);
   });
 
   it('continues with unrelated edits after a rejection', async () => {

@@ -1,4 +1,5 @@
 import { buildDeleteChange } from '@/domain/changes/buildChanges';
+import { invertChanges } from '@/domain/changes/invertChanges';
 
 import { buildItem, TRIP_ID, USER_ID } from '../../../test/factories';
 import { advanceTime, startEngine } from '../../../test/startEngine';
@@ -48,6 +49,19 @@ it('keeps the edits of a removed member through a restart', async () => {
       changes: [{ fields: { title: 'Gallery' } }],
     },
   ]);
+});
+
+it('lists neither a refused delete nor its undo', async () => {
+  const changes = [buildDeleteChange('items', museum)];
+  await phone.setOnline(false);
+  await phone.applyEdit(changes);
+  await phone.applyEdit(invertChanges(changes));
+  phone.server.updateRecord('items', museum.id, { costMinor: 1500 });
+
+  await phone.setOnline(true);
+
+  expect(phone.getQueue()).toMatchObject({ pending: [], reviews: [] });
+  expect(phone.getView()?.items).toMatchObject([{ costMinor: 1500 }]);
 });
 
 describe('a delete of a record that changed meanwhile', () => {
