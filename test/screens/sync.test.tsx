@@ -83,6 +83,20 @@ it('still shows what a removed member typed', async () => {
   expect(screen.getByText('Gallery')).toBeOnTheScreen();
 });
 
+it('does not store an undone amount in a currency that was set meanwhile', async () => {
+  await pressButton('Actions for Museum');
+  const releaseResponses = app.server.holdResponses({ method: 'GET' });
+  app.server.updateRecord('trips', TRIP_ID, { title: 'Tokyo', currency: 'JPY' });
+  await pressButton('Delete plan');
+  releaseResponses();
+  await screen.findAllByText('Tokyo');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: '1 change to review' })).toBeOnTheScreen();
+  expect(app.server.getSnapshot(TRIP_ID).items).toEqual([]);
+});
+
 describe('after both members changed the title', () => {
   beforeEach(async () => {
     await renameMuseumOffline();

@@ -35,7 +35,7 @@ export function useUndoableEdit(tripId: string): ApplyEdit {
       showToast({
         message,
         detail,
-        action: { label: t('common:undo'), onPress: () => editTrip(invertChanges(changes)) },
+        action: { label: t('common:undo'), onPress: () => editTrip(invertChanges(changes), snapshot?.trip) },
       });
       return true;
     },

@@ -1,6 +1,6 @@
 import { partition, pick } from 'es-toolkit';
 
-import type { TripSnapshot, User } from '@/api/types';
+import type { Trip, TripSnapshot, User } from '@/api/types';
 import { isBatchable } from '@/domain/changes/inspectChanges';
 import { buildNewTripSnapshot } from '@/domain/changes/pendingTrips';
 import type { RecordChange } from '@/domain/changes/types';
@@ -46,7 +46,9 @@ export class TripEditor {
   enqueueChanges(tripId: string | null, changes: RecordChange[], originalTrip?: Edit['trip']): void {
     if (changes.length === 0) return;
     const { queues, sender, createId, getNowMs } = this.dependencies;
-    const trip = tripId ? (originalTrip ?? this.describeTrip(tripId, changes)) : null;
+    const trip = tripId
+      ? pick(originalTrip ?? this.getTrip(tripId, changes), ['id', 'title', 'currency'])
+      : null;
     const createdAt = new Date(getNowMs()).toISOString();
     queues.addEdits(
       tripId,
@@ -60,13 +62,13 @@ export class TripEditor {
     sender.scheduleEdits(tripId);
   }
 
-  private describeTrip(tripId: string, changes: RecordChange[]): Edit['trip'] {
+  private getTrip(tripId: string, changes: RecordChange[]): Trip {
     const { lists, views, getUser } = this.dependencies;
     const trip =
       (this.getView(tripId) ?? buildNewTripSnapshot(changes, getUser()))?.trip ??
       lists.getRecords('trips', null)?.find(({ id }) => id === tripId) ??
       views.findLastShownTrip(tripId);
     if (!trip) throw new Error(`tripId (${tripId}) names no trip that the app has shown`);
-    return pick(trip, ['id', 'title', 'currency']);
+    return trip;
   }
 }
