@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+import { useDismissActionToastOnMount } from '@/components/feedback/useToast';
 import { useServices } from '@/services/ServicesContext';
 
-function ScreenErrorBoundary({ children }: { children: ReactElement }): ReactElement {
+function ScreenLayout({ children }: { children: ReactElement }): ReactElement {
   const { crashReporter } = useServices();
+  useDismissActionToastOnMount();
   return <ErrorBoundary onError={crashReporter.reportError}>{children}</ErrorBoundary>;
 }
 
 /** Confines a render error to its screen, so that the other screens and tabs stay usable. */
 export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }

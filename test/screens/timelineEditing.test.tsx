@@ -237,3 +237,25 @@ describe('row actions', () => {
     await expectStoredDay(server, ['Breakfast', 'Museum', 'Park']);
   });
 });
+
+describe('the Undo toast', () => {
+  it('is dismissed when a sheet opens', async () => {
+    await renderTrip(buildThreeItemTrip());
+    await pressMenuAction('Park', 'Delete plan');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressButton('Trip menu');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('is dismissed when another screen opens', async () => {
+    await renderTrip(buildDinnerTrip());
+    await pressButton('Choose Ramen');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressButton('Compare Dinner');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});

@@ -5,7 +5,7 @@ import { Overlay } from './Overlay';
 import { OverlayHost } from './OverlayHost';
 import { Toast } from './Toast';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from './useConfirm';
-import { ToastContext, type ToastOptions } from './useToast';
+import { DismissActionToastContext, ToastContext, type ToastOptions } from './useToast';
 
 interface ConfirmRequest {
   options: ConfirmOptions;
@@ -19,6 +19,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [confirmRequest] = confirmRequests;
 
   const dismissToast = useCallback(() => setToast(null), []);
+  const dismissActionToast = useCallback(() => setToast((current) => (current?.action ? null : current)), []);
   const confirm = useCallback<Confirm>(
     (options) =>
       new Promise((resolve) => setConfirmRequests((requests) => [...requests, { options, resolve }])),
@@ -32,17 +33,19 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
 
   return (
     <ToastContext value={setToast}>
-      <ConfirmContext value={confirm}>
-        <OverlayHost>
-          {children}
-          {confirmRequest && (
-            <Overlay onBack={() => answerConfirmRequest(false)}>
-              <ConfirmDialog {...confirmRequest.options} onAnswer={answerConfirmRequest} />
-            </Overlay>
-          )}
-        </OverlayHost>
-        {toast && <Toast toast={toast} onDismiss={dismissToast} />}
-      </ConfirmContext>
+      <DismissActionToastContext value={dismissActionToast}>
+        <ConfirmContext value={confirm}>
+          <OverlayHost>
+            {children}
+            {confirmRequest && (
+              <Overlay onBack={() => answerConfirmRequest(false)}>
+                <ConfirmDialog {...confirmRequest.options} onAnswer={answerConfirmRequest} />
+              </Overlay>
+            )}
+          </OverlayHost>
+          {toast && <Toast toast={toast} onDismiss={dismissToast} />}
+        </ConfirmContext>
+      </DismissActionToastContext>
     </ToastContext>
   );
 }

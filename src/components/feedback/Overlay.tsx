@@ -7,6 +7,7 @@ import { TripIdContext } from '@/navigation/TripIdContext';
 
 import { OverlayRegistryContext } from './OverlayHost';
 import { useBackHandler } from './useBackHandler';
+import { useDismissActionToastOnMount } from './useToast';
 
 let lastOverlayKey = 0;
 
@@ -33,6 +34,7 @@ export function Overlay({ onBack, children }: OverlayProps): null {
   const form = useContext(FormikContext);
   const [key] = useState(createOverlayKey);
 
+  useDismissActionToastOnMount();
   useBackHandler(true, onBack);
   // An open overlay would cover the screen that a notification, a link or a toast navigates to.
   useEffect(() => navigation?.addListener('blur', () => onBack()), [navigation, onBack]);
