@@ -11,8 +11,9 @@ import {
   buildTimedTrip,
 } from '../test/timelineTrips';
 import { seedTrip, type Account } from './support/account';
-import { openTab, openTrip } from './support/app';
+import { openTab, openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButton, getTextbox } from './support/forms';
 import { dragElement, swipeElement } from './support/touch';
 
 async function openSeededTrip(page: Page, account: Account, snapshot: TripSnapshot) {
@@ -181,6 +182,21 @@ test('the list keeps its position after a visit to the item editor', async ({ pa
   await page.getByRole('button', { name: 'Close' }).tap();
 
   await expect(page.getByText('Stop 20.2', { exact: true })).toBeInViewport();
+});
+
+test('a saved item scrolls into view above its toast', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(12));
+  await tapButtons(page, 'Add to trip', /^Add plan/);
+  await getTextbox(page, 'Title').fill('Night market');
+
+  await getButton(page, 'Save').tap();
+
+  const toastBox = (await page.getByRole('status').filter({ hasText: 'Plan added' }).boundingBox())!;
+  await expect(async () => {
+    const { y, height } = (await page.getByText('Night market').boundingBox())!;
+    expect(y + height).toBeLessThan(toastBox.y);
+  }).toPass({ timeout: 15_000 });
+  await expect(page.getByText('Night market')).toBeInViewport();
 });
 
 test('"Show in timeline" on the map scrolls to the item and shows its option', async ({ page, account }) => {

@@ -9,6 +9,8 @@ export const sizes = {
   fab: 56,
   /** The bottom padding that lets a list scroll clear of the floating button. */
   fabClearance: 96,
+  /** The height above the tab bar that a toast and the floating button cover. */
+  toastClearance: 160,
 } as const;
 
 export const durationsMs = { fast: 150, normal: 220, slow: 300 } as const;

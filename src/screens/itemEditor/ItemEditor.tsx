@@ -12,28 +12,24 @@ import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGua
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { DEFAULT_ITEM_FIELDS, getDefaultTimeZone } from '@/domain/timeline/editItems';
 import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import type { RootStackParamList } from '@/navigation/types';
 
+import { buildNewItem } from './buildNewItem';
 import { ItemAttachments } from './ItemAttachments';
-import { buildItemValues, ItemForm, type EditableItemFields } from './itemForm';
+import { buildItemValues, ItemForm } from './itemForm';
 import { ItemFormFields } from './ItemFormFields';
 import { useItemEdits } from './useItemEdits';
 import { useItemPhotoPicker } from './useItemPhotoPicker';
+import { useReturnToOpener } from './useReturnToOpener';
 
 interface ItemEditorProps extends SequenceKey {
   timeline: Timeline;
   /** The item as it was when the editor opened, or null for a new one. */
   openedItem: Item | null;
   params: RootStackParamList['ItemEditor'];
-}
-
-function buildNewItem(timeline: Timeline, sequenceKey: SequenceKey): EditableItemFields {
-  const timeZone = getDefaultTimeZone(timeline, sequenceKey);
-  return { ...DEFAULT_ITEM_FIELDS, kind: 'sight', title: '', day: sequenceKey.day, timeZone };
 }
 
 function countAttachments({ links, photoIds }: ItemForm): number {
@@ -53,6 +49,7 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
   const form = useForm({ formClass: ItemForm, initialValues, onSubmit: saveAndClose });
   const picker = useItemPhotoPicker(form, params);
   const disableGuard = useUnsavedChangesGuard(form.dirty);
+  const returnToOpener = useReturnToOpener(trip.id);
 
   // Links and photos are at the end of the form, where a new one would be out of view.
   const addedAttachmentCount = countAttachments(form.values) - countAttachments(initialValues);
@@ -60,19 +57,19 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
     if (addedAttachmentCount > 0) scrollViewRef.current?.scrollToEnd();
   }, [addedAttachmentCount]);
 
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
-
   function saveAndClose(values: ItemForm): void {
     // A second tap can arrive before the screen has unmounted.
-    if (navigation.isFocused() && saveItem(initialValues, values)) closeEditor();
+    if (!navigation.isFocused()) return;
+    const itemId = saveItem(initialValues, values);
+    if (itemId === null) return;
+    disableGuard();
+    returnToOpener(itemId);
   }
 
   function deleteAndClose(): void {
     deleteItem();
-    closeEditor();
+    disableGuard();
+    navigation.goBack();
   }
 
   async function submitOrShowErrors(): Promise<void> {

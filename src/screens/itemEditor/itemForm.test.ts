@@ -20,6 +20,14 @@ it('keeps the zone of a stored time when the place changes', () => {
   );
 });
 
+it('fills in an empty title with the name of the place', () => {
+  expect(applyPlace(buildValues({ title: '' }), KYOTO, KYOTO).title).toBe('Kyoto');
+});
+
+it('keeps a typed title when the place changes', () => {
+  expect(applyPlace(buildValues({ title: 'Day trip' }), KYOTO, KYOTO).title).toBe('Day trip');
+});
+
 it('keeps an existing time when the kind becomes stay', () => {
   expect(applyKind(buildValues({ startAt: START_AT }), 'stay').schedule.startTime).toBe('18:00');
 });

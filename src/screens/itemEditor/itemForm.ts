@@ -107,10 +107,13 @@ export function applyKind(values: ItemForm, kind: ItemKind): ItemForm {
   return { ...values, kind, schedule: pinStayEndDate(schedule, kind) };
 }
 
+/** The place also fills in an empty title, and a zone that the user has not set. */
 export function applyPlace(values: ItemForm, place: PlaceValue, searchResult?: Place): ItemForm {
-  if (!searchResult || values.schedule.timeZone !== values.defaultTimeZone) return { ...values, place };
+  const title = values.title.trim() === '' ? place.name : values.title;
+  if (!searchResult || values.schedule.timeZone !== values.defaultTimeZone)
+    return { ...values, title, place };
   const { timeZone } = searchResult;
-  return { ...values, place, schedule: { ...values.schedule, timeZone }, defaultTimeZone: timeZone };
+  return { ...values, title, place, schedule: { ...values.schedule, timeZone }, defaultTimeZone: timeZone };
 }
 
 /** @param currency the trip's current currency, which another member can change while the form is open */

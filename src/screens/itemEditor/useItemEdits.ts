@@ -11,8 +11,8 @@ import { useServices } from '@/services/ServicesContext';
 import { toItemFields, type ItemForm } from './itemForm';
 
 interface ItemEdits {
-  /** Returns false if a limit of the trip prevents the edit. */
-  saveItem: (initialValues: ItemForm, values: ItemForm) => boolean;
+  /** Returns the item's ID, or null if a limit of the trip prevents the edit. */
+  saveItem: (initialValues: ItemForm, values: ItemForm) => string | null;
   deleteItem: () => void;
 }
 
@@ -34,10 +34,13 @@ export function useItemEdits(
       const dayText = formatTripDay(fields.day, trip);
       // If another member deleted the item meanwhile, the user's input is kept as a new item.
       if (!openedItem || !currentItem) {
-        return applyEdit(createItem(timeline, { ...fields, optionId }, createId), t('toasts.added'), dayText);
+        const itemId = createId();
+        const changes = createItem(timeline, { ...fields, optionId }, () => itemId);
+        return applyEdit(changes, t('toasts.added'), dayText) ? itemId : null;
       }
       const changedFields = pickChanged(toItemFields(initialValues, trip.currency), fields);
-      return applyEdit(updateItem(timeline, openedItem, changedFields), t('toasts.saved'), dayText);
+      const changes = updateItem(timeline, openedItem, changedFields);
+      return applyEdit(changes, t('toasts.saved'), dayText) ? openedItem.id : null;
     },
     deleteItem() {
       if (currentItem)

@@ -99,5 +99,5 @@ export function DayList({
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   container: { flex: 1 },
   day: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-  lastDay: { paddingBottom: sizes.fabClearance },
+  lastDay: { paddingBottom: sizes.toastClearance },
 }));

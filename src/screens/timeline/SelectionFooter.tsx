@@ -15,15 +15,23 @@ import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
 import { getDefaultBranchLabel } from './nodeLabels';
+import type { FocusTarget } from './types';
 
 interface SelectionFooterProps {
   timeline: Timeline;
   selectedItemIds: string[];
+  /** Receives the new branch. */
+  onFocus: (target: FocusTarget) => void;
   onEnd: () => void;
 }
 
 /** Takes the place of the tab bar in selection mode. */
-export function SelectionFooter({ timeline, selectedItemIds, onEnd }: SelectionFooterProps): ReactElement {
+export function SelectionFooter({
+  timeline,
+  selectedItemIds,
+  onFocus,
+  onEnd,
+}: SelectionFooterProps): ReactElement {
   const { t } = useTranslation('timeline');
   const { createId } = useServices();
   const applyEdit = useUndoableEdit(timeline.snapshot.trip.id);
@@ -45,7 +53,7 @@ export function SelectionFooter({ timeline, selectedItemIds, onEnd }: SelectionF
   function makeBranch(): void {
     const [firstItem] = items;
     if (!firstItem) return;
-    const { changes } = createBranchFromItems(
+    const { changes, branchId } = createBranchFromItems(
       timeline,
       { itemIds, label: getDefaultBranchLabel(firstItem) },
       createId,
@@ -53,6 +61,7 @@ export function SelectionFooter({ timeline, selectedItemIds, onEnd }: SelectionF
     playLightHaptic();
     applyEdit(changes, t('toasts.branchMade'), t('toasts.branchMadeDetail'));
     onEnd();
+    onFocus({ date: firstItem.day, nodeId: branchId });
   }
 
   return (

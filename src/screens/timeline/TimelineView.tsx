@@ -90,7 +90,12 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
       )}
 
       {selection && (
-        <SelectionFooter timeline={timeline} selectedItemIds={selection.itemIds} onEnd={endSelection} />
+        <SelectionFooter
+          timeline={timeline}
+          selectedItemIds={selection.itemIds}
+          onFocus={(target) => void scrollToTarget(target)}
+          onEnd={endSelection}
+        />
       )}
       {!selection && !isEmpty && (
         <Fab

@@ -4,6 +4,7 @@ import type { ScrollView, View } from 'react-native';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 
 import type { TimelineDay } from '@/domain/timeline/types';
+import { sizes } from '@/theme/metrics';
 
 import type { FocusTarget } from './types';
 
@@ -24,7 +25,7 @@ export interface DayScroll {
   attachList: (list: FlashListRef<TimelineDay> | null) => void;
   updateActiveDate: (scrollOffset: number) => void;
   scrollToTarget: (target: FocusTarget) => Promise<void>;
-  /** Scrolls `row` to the top unless it is fully visible. */
+  /** Scrolls `row` into the part of the list that a toast leaves visible. */
   revealRow: (row: View) => void;
 }
 
@@ -56,11 +57,11 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
     viewport.measureInWindow((_listLeft, listTop, _listWidth, listHeight) => {
       row.measureInWindow((_rowLeft, rowTop, _rowWidth, rowHeight) => {
         const distance = rowTop - listTop;
-        if (distance >= 0 && distance + rowHeight <= listHeight) return;
-        list.scrollToOffset({
-          offset: list.getAbsoluteLastScrollOffset() + distance - REVEAL_MARGIN,
-          animated: true,
-        });
+        const overflow = distance + rowHeight - (listHeight - sizes.toastClearance);
+        if (distance >= 0 && overflow <= 0) return;
+        const deltaToTop = distance - REVEAL_MARGIN;
+        const delta = distance < 0 ? deltaToTop : Math.min(overflow, deltaToTop);
+        list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + delta, animated: true });
       });
     });
   }, []);
@@ -84,6 +85,8 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
   async function scrollToTarget(target: FocusTarget): Promise<void> {
     const index = days.findIndex((day) => day.date === target.date);
     if (index < 0) return;
+    // Cancels a pending `revealRow`, which would scroll back to the previous target.
+    setFocus(null);
     if (!target.nodeId || !isDayVisible(index)) {
       setActiveDate(target.date);
       await listRef.current?.scrollToIndex({ index, animated: false });
