@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { TripSnapshot } from '@/api/types';
-
 import { buildItem } from '../test/factories';
-import type { Account } from './support/account';
+import { fetchSnapshot, type Account } from './support/account';
 import { fillDraftForm, openAlternativesSheet, seedAiTrip, suggestAlternative } from './support/ai';
 import { openApp, openTrip, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -15,7 +13,7 @@ async function acceptAlternative(page: Page) {
 
 /** Returns "label: source" for each option that AI added. */
 async function listAiOptions(account: Account, tripId: string) {
-  const { branches, options } = (await account.api.get<TripSnapshot>(`/trips/${tripId}`)).data;
+  const { branches, options } = await fetchSnapshot(account, tripId);
   return branches.flatMap(({ id, label }) =>
     options
       .filter(({ branchId, source }) => branchId === id && source !== 'manual')

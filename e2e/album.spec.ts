@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { buildAlbumEntry } from '../test/factories';
-import { seedTrip, type Account } from './support/account';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import {
   addAlbumPhotos,
   getPhotoTiles,
@@ -139,7 +139,7 @@ test('an entry that arrives before its upload shows the photo once that finishes
 
 test('deleting the cover photo deletes its file and restores the drawn cover', async ({ page, account }) => {
   const tripId = await seedTrip(account);
-  const getCoverPhotoId = async () => (await account.api.get(`/trips/${tripId}`)).data.trip.coverPhotoId;
+  const getCoverPhotoId = async () => (await fetchSnapshot(account, tripId)).trip.coverPhotoId;
   await openAlbum(page, account);
   await addAlbumPhotos(page, PHOTO_PATH);
   const entry = await waitForUploadedEntry(account, tripId);

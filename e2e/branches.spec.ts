@@ -13,7 +13,7 @@ import {
   listOptionTitles,
   type NodeSpec,
 } from '../test/planFactories';
-import { seedTrip, type Account } from './support/account';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import { openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { dragElement, swipeElement } from './support/touch';
@@ -25,7 +25,7 @@ const GALLERY = buildPricedOption('Gallery', 2500, { tag: 'rain' });
 async function openPlan(page: Page, account: Account, nodes: NodeSpec[], trip = buildTrip()) {
   const tripId = await seedTrip(account, buildPlanSnapshot(nodes, { trip }));
   await openTrip(page, account);
-  return async () => buildTimeline((await account.api.get(`/trips/${tripId}`)).data);
+  return async () => buildTimeline(await fetchSnapshot(account, tripId));
 }
 
 test('a decision between three restaurants is added, compared and settled', async ({ page, account }) => {

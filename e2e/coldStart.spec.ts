@@ -8,7 +8,7 @@ import { API_URL } from './support/addresses';
 import { uploadSamplePhoto } from './support/album';
 import { openTrip, setDeviceOffline, tapButton, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
-import { findSyncStatus } from './support/sync';
+import { getSyncStatus } from './support/sync';
 
 const SAMPLE_PHOTO_WIDTH = 1280;
 
@@ -32,7 +32,7 @@ test('an offline start 10 days later is signed in and opens the trip, phrases an
   await setDeviceOffline(page, true);
   // Images load outside the API client, so the browser must also refuse their requests.
   await page.route(`${API_URL}/**`, (route) => route.abort());
-  await findSyncStatus(page, 'Offline').waitFor();
+  await getSyncStatus(page, 'Offline').waitFor();
 
   await page.clock.setSystemTime(Date.now() + 10 * MS_PER_DAY);
   await page.reload();

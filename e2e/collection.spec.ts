@@ -4,7 +4,7 @@ import { addDays } from '@/domain/time/calendarDates';
 
 import { buildItem, buildTrip, FIRST_DAY } from '../test/factories';
 import { buildPlanSnapshot } from '../test/planFactories';
-import { seedTrip } from './support/account';
+import { fetchSnapshot, seedTrip } from './support/account';
 import { openTrip, tapButton } from './support/app';
 import { openCollection } from './support/collection';
 import { expect, test } from './support/fixtures';
@@ -59,7 +59,7 @@ test('a to-do is added, linked to an item and ticked', async ({ page, account })
 
   await expect(page.getByText('All done')).toBeVisible();
   await expect
-    .poll(async () => (await account.api.get(`/trips/${tripId}`)).data.todos)
+    .poll(async () => (await fetchSnapshot(account, tripId)).todos)
     .toMatchObject([{ text: 'Buy tickets', itemId: item.id, done: true }]);
 });
 

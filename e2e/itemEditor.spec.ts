@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { seedTrip, type Account } from './support/account';
-import { openApp } from './support/app';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
+import { openApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
-import {
-  addLibraryPhotos,
-  getButton,
-  getTextbox,
-  selectChoice,
-  selectPlace,
-  selectTime,
-} from './support/forms';
+import { addLibraryPhotos, getTextbox, selectChoice, selectPlace, selectTime } from './support/forms';
 import { pinchOutElement, swipeElement } from './support/touch';
 
 async function openNewItem(page: Page, account: Account) {
@@ -19,12 +12,12 @@ async function openNewItem(page: Page, account: Account) {
   const tripId = await seedTrip(account, { trip });
   await openApp(page, account, { isCameraDenied: true });
   await page.getByText('Japan').tap();
-  await getButton(page, 'Add plan').tap();
+  await tapButton(page, 'Add plan');
   return tripId;
 }
 
 function pollItems(account: Account, tripId: string) {
-  return expect.poll(async () => (await account.api.get(`/trips/${tripId}`)).data.items);
+  return expect.poll(async () => (await fetchSnapshot(account, tripId)).items);
 }
 
 async function createPhotoFile(background: string) {
@@ -46,10 +39,10 @@ test('an overnight flight is stored with every field', async ({ page, account })
   await getTextbox(page, 'Cost').fill('1.150,32 €');
   await getTextbox(page, 'Reservation code').fill('QX7L2P');
   await getTextbox(page, 'Notes').fill('Seats 41 A–C');
-  await getButton(page, 'Add link').tap();
+  await tapButton(page, 'Add link');
   await getTextbox(page, 'Web address').fill('example.com/check-in');
-  await getButton(page, 'Add').tap();
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Add');
+  await tapButton(page, 'Save');
 
   await expect(page.getByText('11:00 CET – 10:30 JST +1').first()).toBeVisible();
   await pollItems(account, tripId).toMatchObject([
@@ -75,7 +68,7 @@ test('a photo from the library is uploaded and stored on the item', async ({ pag
   );
 
   await addLibraryPhotos(page, await createPhotoFile('red'));
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
 
   const photo = await (await upload).json();
   await pollItems(account, tripId).toMatchObject([{ photoIds: [photo.id] }]);
@@ -84,7 +77,7 @@ test('a photo from the library is uploaded and stored on the item', async ({ pag
 test('a swipe in the viewer shows the next photo', async ({ page, account }) => {
   await openNewItem(page, account);
   await addLibraryPhotos(page, [await createPhotoFile('red'), await createPhotoFile('blue')]);
-  await getButton(page, 'Photo 1 of 2').tap();
+  await tapButton(page, 'Photo 1 of 2');
 
   await swipeElement(page.getByRole('dialog', { name: 'Photos' }), { offsetX: -300 });
 
@@ -94,7 +87,7 @@ test('a swipe in the viewer shows the next photo', async ({ page, account }) => 
 test('a pinch in the viewer enlarges the photo', async ({ page, account }) => {
   await openNewItem(page, account);
   await addLibraryPhotos(page, await createPhotoFile('red'));
-  await getButton(page, 'Photo 1 of 1').tap();
+  await tapButton(page, 'Photo 1 of 1');
   const image = page.getByRole('dialog', { name: 'Photos' }).locator('img');
 
   await pinchOutElement(image);
@@ -110,8 +103,8 @@ test('acceptance check 12: a denied camera shows an explanation with a Settings 
 }) => {
   await openNewItem(page, account);
 
-  await getButton(page, 'Add photo').tap();
-  await getButton(page, 'Take a photo').tap();
+  await tapButton(page, 'Add photo');
+  await tapButton(page, 'Take a photo');
 
   await expect(page.getByText(/needs the camera only to take photos/)).toBeVisible();
   await expect(page.getByRole('link', { name: 'Open Settings' })).toBeVisible();

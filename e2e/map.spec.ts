@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { TripSnapshot } from '@/api/types';
-
 import { buildPlanSnapshot } from '../test/planFactories';
-import { seedTrip, type Account } from './support/account';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import { openTab, openTrip } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -47,8 +45,8 @@ test('stores the tapped position of a new pin on the server', async ({ page, acc
   await page.getByRole('button', { name: 'Save pin' }).tap();
 
   const fetchLunch = async () => {
-    const { data } = await account.api.get<TripSnapshot>(`/trips/${tripId}`);
-    return data.items.find((item) => item.title === 'Lunch');
+    const { items } = await fetchSnapshot(account, tripId);
+    return items.find((item) => item.title === 'Lunch');
   };
   await expect
     .poll(fetchLunch)

@@ -1,18 +1,18 @@
 import type { Item } from '@/api/types';
 
 import { buildItem } from '../test/factories';
-import { seedTrip, type Account } from './support/account';
-import { openTrip, setDeviceOffline } from './support/app';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
+import { openTrip, setDeviceOffline, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/sharing';
-import { editItem, findSyncStatus } from './support/sync';
+import { editItem, getSyncStatus } from './support/sync';
 
 function seedMuseumTrip(account: Account) {
   return seedTrip(account, { items: [buildItem({ title: 'Museum', costMinor: 1200 })] });
 }
 
 async function fetchItem(account: Account, tripId: string): Promise<Item> {
-  return (await account.api.get(`/trips/${tripId}`)).data.items[0];
+  return (await fetchSnapshot(account, tripId)).items[0]!;
 }
 
 async function patchItem(account: Account, tripId: string, fields: Partial<Item>) {
@@ -31,8 +31,8 @@ test('acceptance check 10: an offline edit syncs on reconnect, and AI shows "Off
   await context.setOffline(true);
 
   await editItem(page, 'Museum', { Title: 'Gallery' });
-  await expect(findSyncStatus(page, 'Offline · 1 change waiting')).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await expect(getSyncStatus(page, 'Offline · 1 change waiting')).toBeVisible();
+  await tapButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Draft with AI/, disabled: true })).toContainText('Offline');
   await context.setOffline(false);
 
@@ -52,7 +52,7 @@ test('a cold start with no connection shows the trip with its pending edit', asy
   await page.getByText('Berlin in spring', { exact: true }).tap();
 
   await expect(page.getByText('Gallery', { exact: true })).toBeVisible();
-  await expect(findSyncStatus(page, 'Offline · 1 change waiting')).toBeVisible();
+  await expect(getSyncStatus(page, 'Offline · 1 change waiting')).toBeVisible();
 });
 
 test("a form that was open during another member's edit keeps both values", async ({ page, account }) => {
@@ -66,7 +66,7 @@ test("a form that was open during another member's edit keeps both values", asyn
     page.waitForResponse((response) => response.url().endsWith(tripId) && response.status() === 200),
     patchItem(jonas, tripId, { costMinor: 1500 }),
   ]);
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await tapButton(page, 'Save');
 
   await expect.poll(() => fetchItem(account, tripId)).toMatchObject({ title: 'Gallery', costMinor: 1500 });
 });

@@ -1,5 +1,5 @@
 import { buildPhrase } from '../test/factories';
-import { seedTrip } from './support/account';
+import { fetchSnapshot, seedTrip } from './support/account';
 import { openApp, openTrip, setDeviceOffline, tapButton, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/forms';
@@ -20,7 +20,7 @@ test("a phrase added offline takes the destination's language and survives a res
   await setDeviceOffline(page, false);
 
   await expect
-    .poll(async () => (await account.api.get(`/trips/${tripId}`)).data.phrases)
+    .poll(async () => (await fetchSnapshot(account, tripId)).phrases)
     .toMatchObject([{ source: 'Thank you', target: 'ありがとう', lang: 'ja' }]);
 });
 
@@ -33,7 +33,7 @@ test('a phrase that is made private leaves the trip', async ({ page, account }) 
   await tapButton(page, 'Save');
 
   await expect(getButton(page, /Danke schön.*Only me/)).toBeVisible();
-  await expect.poll(async () => (await account.api.get(`/trips/${tripId}`)).data.phrases).toEqual([]);
+  await expect.poll(async () => (await fetchSnapshot(account, tripId)).phrases).toEqual([]);
   await expect
     .poll(async () => (await account.api.get('/phrases')).data.data)
     .toMatchObject([{ target: 'Danke schön' }]);

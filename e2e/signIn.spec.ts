@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { fetchSignInCode } from '../dev/testLogins';
 import { API_URL } from './support/addresses';
-import { openApp } from './support/app';
+import { openApp, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox } from './support/forms';
 
@@ -13,7 +13,7 @@ async function requestCode(page: Page) {
   const email = `${randomUUID()}@example.com`;
   await openApp(page);
   await getTextbox(page, 'Email').fill(email);
-  await getButton(page, 'Send code').tap();
+  await tapButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
   return fetchSignInCode(API_URL, email);
 }
@@ -25,7 +25,7 @@ test('acceptance check 1: a new account signs in and sees "No trips yet" with bo
 
   await page.keyboard.type(code);
   await getTextbox(page, 'Your name').fill('Ada');
-  await getButton(page, 'Continue').tap();
+  await tapButton(page, 'Continue');
 
   await expect(page.getByText('No trips yet')).toBeVisible();
   await expect(getButton(page, 'New trip')).toBeEnabled();

@@ -9,16 +9,12 @@ import { createFaultyAdapter } from './simulation/faultyAdapter';
 import { operationArbitrary, runSimulation, sampleValues } from './simulation/runSimulation';
 import { startPhone } from './simulation/simulatedPhone';
 import { listLostValues } from './simulation/writeLog';
-import { createAccount, seedTrip, type Account } from './support/account';
+import { createAccount, fetchSnapshot, seedTrip, type Account } from './support/account';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/sharing';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const EDIT_COUNT = Number(process.env.SIMULATION_EDIT_COUNT ?? 300);
-
-async function fetchSnapshot(account: Account, tripId: string): Promise<TripSnapshot> {
-  return (await account.api.get(`/trips/${tripId}`)).data;
-}
 
 /** Removes what only the server can know: versions, and the order of its rows. */
 function normalizeSnapshot(snapshot: TripSnapshot) {

@@ -10,7 +10,7 @@ import {
   buildThreeItemTrip,
   buildTimedTrip,
 } from '../test/timelineTrips';
-import { seedTrip, type Account } from './support/account';
+import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import { openTab, openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox } from './support/forms';
@@ -52,7 +52,7 @@ test('acceptance check 2: adjacent items become the chosen option A, beside an e
   await expect(page.getByRole('group', { name: 'Option A' })).toHaveText(/Chosen.*Museum.*Park/);
   await expect(page.getByRole('group', { name: 'Option B' })).toContainText('Empty');
   await expect
-    .poll(async () => (await account.api.get<TripSnapshot>(`/trips/${tripId}`)).data.items)
+    .poll(async () => (await fetchSnapshot(account, tripId)).items)
     .toContainEqual(expect.objectContaining({ id, links, photoIds, optionId: expect.any(String) }));
 });
 

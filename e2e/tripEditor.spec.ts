@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { buildBranch, buildItem, buildOption } from '../test/factories';
 import { seedTrip, type Account } from './support/account';
-import { openApp, openTrip } from './support/app';
+import { openApp, openTrip, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox, selectChoice, selectDateRange, selectPlace } from './support/forms';
 
 async function openEditTrip(page: Page, account: Account) {
   await openTrip(page, account);
-  await getButton(page, 'Trip menu').tap();
-  await getButton(page, 'Edit trip').tap();
+  await tapButton(page, 'Trip menu');
+  await tapButton(page, 'Edit trip');
 }
 
 function pollResponse(account: Account, path: string) {
@@ -26,11 +26,11 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
     }) => {
       await openApp(page, account);
       await expect(page.getByText('No trips yet')).toBeVisible();
-      await getButton(page, 'New trip').tap();
+      await tapButton(page, 'New trip');
 
       await selectPlace(page, 'Destination', '京都', 'Kyoto, Japan');
       await selectDateRange(page, '2027-01-19', '2027-02-01');
-      await getButton(page, 'Save').tap();
+      await tapButton(page, 'Save');
 
       await expect(getButton(page, 'Trip menu')).toBeVisible();
       await pollResponse(account, '/trips').toMatchObject({
@@ -51,8 +51,8 @@ test('moving a trip with its plans keeps 09:00 across the change to summer time'
   await openEditTrip(page, account);
 
   await selectDateRange(page, '2027-03-25', '2027-04-03');
-  await getButton(page, 'Save').tap();
-  await getButton(page, 'Move the plans too').tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Move the plans too');
 
   await pollResponse(account, `/trips/${tripId}`).toMatchObject({
     trip: { endDate: '2027-04-03' },
@@ -72,7 +72,7 @@ test('shortening a trip keeps a branch under "Outside trip dates"', async ({ pag
   await openEditTrip(page, account);
 
   await selectDateRange(page, '2027-04-05', '2027-04-07');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
 
   await expect(page.getByText('Outside trip dates', { exact: true })).toBeVisible();
   await expect(page.getByText('Currywurst').first()).toBeVisible();
@@ -87,8 +87,8 @@ test('changing the currency keeps face values and saves the other edits', async 
 
   await selectChoice(page, 'Currency', 'JPY');
   await getTextbox(page, 'Total budget').fill('50,000');
-  await getButton(page, 'Save').tap();
-  await getButton(page, 'Change currency').tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Change currency');
 
   await pollResponse(account, `/trips/${tripId}`).toMatchObject({
     trip: { currency: 'JPY', budgetMinor: 50000 },

@@ -66,6 +66,10 @@ export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
 
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}
+
 export async function typeText(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(input, text));

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { signInAccount } from '../support/account';
-import { openApp } from '../support/app';
-import { getButton, getTextbox } from '../support/forms';
+import { openApp, tapButton } from '../support/app';
+import { getTextbox } from '../support/forms';
 import { defineScene } from './defineScene';
 
 async function submitEmail(page: Page, email: string) {
   await openApp(page);
   await getTextbox(page, 'Email').fill(email);
-  await getButton(page, 'Send code').tap();
+  await tapButton(page, 'Send code');
 }
 
 defineScene('auth-email', async ({ page }) => {

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { buildItem } from '../../test/factories';
 import { seedTrip, type Account } from '../support/account';
-import { openApp, setDeviceOffline } from '../support/app';
+import { openApp, setDeviceOffline, tapButton } from '../support/app';
 import {
   addLibraryPhotos,
   getButton,
@@ -45,8 +45,8 @@ async function openFlight(page: Page, account: Account) {
 
 async function openNewItem(page: Page, account: Account) {
   await openOsakaTrip(page, account);
-  await getButton(page, 'Add to trip').tap();
-  await getButton(page, 'Add plan').tap();
+  await tapButton(page, 'Add to trip');
+  await tapButton(page, 'Add plan');
   await expect(getTextbox(page, 'Title')).toBeVisible();
 }
 
@@ -58,7 +58,7 @@ defineScene('item-editor-stay', async ({ page, account }) => {
   await openNewItem(page, account);
   await page.getByRole('radio', { name: 'Stay' }).tap();
   await getTextbox(page, 'Title').fill('Ryokan 吉田山荘');
-  await getButton(page, 'Increase Nights').tap();
+  await tapButton(page, 'Increase Nights');
 });
 
 defineScene('item-editor-errors', async ({ page, account }) => {
@@ -66,7 +66,7 @@ defineScene('item-editor-errors', async ({ page, account }) => {
   await selectTime(page, 'Start time', '10:00');
   await selectTime(page, 'End time', '10:00');
   await getTextbox(page, 'Cost').fill('€12');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveCount(3);
 });
 
@@ -105,20 +105,20 @@ defineScene('item-editor-photos', async ({ page, account }) => {
 defineScene('item-editor-photo-viewer', async ({ page, account }) => {
   await openFlight(page, account);
   await addLibraryPhotos(page, PHOTO_PATHS);
-  await getButton(page, 'Photo 2 of 2').tap();
+  await tapButton(page, 'Photo 2 of 2');
   await expect(getButton(page, 'Remove photo')).toBeVisible();
 });
 
 defineScene('item-editor-permission', async ({ page, account }) => {
   await openFlight(page, account);
-  await getButton(page, 'Add photo').tap();
-  await getButton(page, 'Take a photo').tap();
+  await tapButton(page, 'Add photo');
+  await tapButton(page, 'Take a photo');
   await expect(page.getByRole('link', { name: 'Open Settings' })).toBeInViewport();
 });
 
 defineScene('item-editor-discard', async ({ page, account }) => {
   await openFlight(page, account);
   await getTextbox(page, 'Notes').fill('Seats 12 A–C');
-  await getButton(page, 'Close').tap();
+  await tapButton(page, 'Close');
   await expect(getButton(page, 'Discard')).toBeVisible();
 });

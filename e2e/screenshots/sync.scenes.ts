@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Item } from '@/api/types';
-
 import { buildItem } from '../../test/factories';
-import { seedTrip, type Account } from '../support/account';
-import { openTrip, setDeviceOffline } from '../support/app';
+import { fetchSnapshot, seedTrip, type Account } from '../support/account';
+import { openTrip, setDeviceOffline, tapButton } from '../support/app';
 import { createMember } from '../support/sharing';
-import { editItem, findSyncStatus } from '../support/sync';
+import { editItem, getSyncStatus } from '../support/sync';
 import { defineScene } from './defineScene';
 
 /** Opens a trip that Jonas shares, and goes offline. */
@@ -18,7 +16,7 @@ async function openOfflineTrip(page: Page, account: Account) {
     ],
   });
   const jonas = await createMember(account, tripId, 'Jonas');
-  const items: Item[] = (await jonas.api.get(`/trips/${tripId}`)).data.items;
+  const { items } = await fetchSnapshot(jonas, tripId);
   await openTrip(page, account);
   await page.getByText('Pergamon Museum', { exact: true }).waitFor();
   await setDeviceOffline(page, true);
@@ -41,7 +39,7 @@ async function openReview(page: Page) {
 defineScene('sync-offline', async ({ page, account }) => {
   await openOfflineTrip(page, account);
   await editItem(page, 'Pergamon Museum', { Title: 'Neues Museum' });
-  await findSyncStatus(page, '1 change waiting').waitFor();
+  await getSyncStatus(page, '1 change waiting').waitFor();
 });
 
 defineScene('sync-conflict', async ({ page, account }) => {
@@ -76,7 +74,7 @@ defineScene('sync-review-upload', async ({ page, account }) => {
     .getByRole('button', { name: /photo 1/i })
     .first()
     .waitFor();
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await tapButton(page, 'Save');
   await setDeviceOffline(page, false);
   await openReview(page);
 });

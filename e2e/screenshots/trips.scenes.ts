@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildItem } from '../../test/factories';
 import { seedTrip, signInAccount, type Account } from '../support/account';
 import { API_URL } from '../support/addresses';
-import { openApp, openTrip, setDeviceOffline } from '../support/app';
+import { openApp, openTrip, setDeviceOffline, tapButton } from '../support/app';
 import {
   getButton,
   getTextbox,
@@ -18,7 +18,7 @@ import { defineScene } from './defineScene';
 async function openNewTrip(page: Page, account: Account) {
   await openApp(page, account);
   await expect(page.getByText('No trips yet')).toBeVisible();
-  await getButton(page, 'New trip').tap();
+  await tapButton(page, 'New trip');
 }
 
 async function openEditTrip(page: Page, account: Account) {
@@ -29,8 +29,8 @@ async function openEditTrip(page: Page, account: Account) {
     ],
   });
   await openTrip(page, account);
-  await getButton(page, 'Trip menu').tap();
-  await getButton(page, 'Edit trip').tap();
+  await tapButton(page, 'Trip menu');
+  await tapButton(page, 'Edit trip');
 }
 
 defineScene('trips-list', async ({ page }) => {
@@ -91,7 +91,7 @@ defineScene('trip-editor-new', async ({ page, account }) => {
 defineScene('trip-editor-errors', async ({ page, account }) => {
   await openNewTrip(page, account);
   await getTextbox(page, 'Total budget').fill('1,2,3');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveCount(3);
 });
 
@@ -104,7 +104,7 @@ defineScene('trip-editor-place-search', async ({ page, account }) => {
 defineScene('trip-editor-dates', async ({ page, account }) => {
   await openNewTrip(page, account);
   await openField(page, 'Dates');
-  await getButton(page, '10 days').tap();
+  await tapButton(page, '10 days');
 });
 
 defineScene('trip-editor-time-zone', async ({ page, account }) => {
@@ -121,13 +121,13 @@ defineScene('trip-editor-currency', async ({ page, account }) => {
 defineScene('trip-editor-shift-plans', async ({ page, account }) => {
   await openEditTrip(page, account);
   await selectDateRange(page, '2027-04-19', '2027-04-21');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(getButton(page, 'Keep their dates')).toBeInViewport();
 });
 
 defineScene('trip-editor-change-currency', async ({ page, account }) => {
   await openEditTrip(page, account);
   await selectChoice(page, 'Currency', 'JPY');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(getButton(page, 'Change currency')).toBeVisible();
 });

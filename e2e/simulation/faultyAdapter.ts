@@ -32,7 +32,7 @@ export function createFaultyAdapter(selectFault: () => Fault, onResponse: (respo
   }
 
   const adapter: AxiosAdapter = async (config) => {
-    const answerWithStatus = (status: number) => settleResponse(config, { status, headers: {}, body: '' });
+    const respondWithStatus = (status: number) => settleResponse(config, { status, headers: {}, body: '' });
     switch (selectFault()) {
       case 'lostRequest':
         return settleResponse(config, null);
@@ -42,12 +42,12 @@ export function createFaultyAdapter(selectFault: () => Fault, onResponse: (respo
       case 'duplicate':
         return Promise.race([deliverRequest(config), deliverRequest(config)]);
       case 'status429':
-        return answerWithStatus(429);
+        return respondWithStatus(429);
       case 'status500':
-        return answerWithStatus(500);
+        return respondWithStatus(500);
       case 'status502':
         await Promise.allSettled([deliverRequest(config)]);
-        return answerWithStatus(502);
+        return respondWithStatus(502);
       case null:
         return deliverRequest(config);
     }

@@ -15,8 +15,6 @@ import { buildOperationChanges, type PlanOperation } from '../../test/planOperat
 import type { Account } from '../support/account';
 import { API_URL } from '../support/addresses';
 
-export type SimulatedPhone = Awaited<ReturnType<typeof startPhone>>;
-
 /** Returns one process's access to `disk`. A write takes a moment, and is lost once `signal` has aborted. */
 function openDisk(disk: KeyValueStore, signal: AbortSignal): KeyValueStore {
   async function runWrite(write: () => Promise<void>) {

@@ -45,3 +45,7 @@ export async function seedTrip(account: Account, seed: TripSeed = {}): Promise<s
   if (changes.length > 0) await account.api.post(`/trips/${tripId}/batch`, { changes });
   return tripId;
 }
+
+export async function fetchSnapshot(account: Account, tripId: string) {
+  return (await account.api.get<TripSnapshot>(`/trips/${tripId}`)).data;
+}

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { FIRST_DEVICE_ID, getSettingsKey, type DeviceSettings } from '../../dev/standIns/deviceSettings';
 import { signInAccount, type Account } from './account';
 import { API_URL } from './addresses';
+import { getButton } from './forms';
 
 const SETTINGS_KEY = getSettingsKey(FIRST_DEVICE_ID);
 
@@ -33,7 +34,7 @@ export async function openSampleTrip(page: Page, title = 'Kyoto in spring') {
 }
 
 export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
+  return getButton(page, name).tap();
 }
 
 export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {

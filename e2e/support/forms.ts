@@ -17,7 +17,7 @@ export async function openField(page: Page, label: string) {
 }
 
 /** Pages the open calendar to `date` and taps it. */
-export async function tapCalendarDate(page: Page, date: string) {
+async function tapCalendarDate(page: Page, date: string) {
   const monthText = await page.getByRole('heading', { name: /^\w+ \d{4}$/ }).innerText();
   const { months } = DateTime.fromISO(date)
     .startOf('month')

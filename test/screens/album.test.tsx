@@ -16,7 +16,7 @@ import {
 } from '../factories';
 import { PICKED_PHOTO } from '../fakes/photos';
 import { openField, searchPlace } from '../formActions';
-import { createTestApp, openTrip, pressButton, pressByRole, typeText } from '../renderApp';
+import { createTestApp, openTrip, pressButton, pressButtons, pressByRole, typeText } from '../renderApp';
 
 const ENTRIES_REQUEST = { method: 'get', path: /album-entries$/ };
 const UPLOAD_REQUEST = { method: 'post', path: /photos$/ };
@@ -49,10 +49,6 @@ async function renderAlbum(seed?: AlbumSeed) {
   await app.startApp();
   await openAlbum();
   return app;
-}
-
-async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) await pressButton(name);
 }
 
 function findButton(name: string | RegExp) {

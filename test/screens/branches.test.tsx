@@ -11,7 +11,7 @@ import {
   listDayTitles,
   listOptionTitles,
 } from '../planFactories';
-import { pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
+import { pressButton, pressButtons, pressByRole, renderTrip, typeText } from '../renderApp';
 
 const GARDEN = buildPricedOption('Garden', 1000, { isChosen: true });
 const GALLERY = buildPricedOption('Gallery', 2500, { tag: 'rain' });
@@ -36,10 +36,6 @@ const TWO_MEMBERS = [
 async function renderPlan(nodes, overrides) {
   const app = await renderTrip(buildPlanSnapshot(nodes, overrides));
   return { ...app, getStoredPlan: () => buildTimeline(app.server.getSnapshot(TRIP_ID)) };
-}
-
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
 }
 
 const listChosenNames = (timeline) => timeline.branches.map((node) => node.chosenOption?.option.name ?? null);

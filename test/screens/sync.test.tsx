@@ -32,7 +32,7 @@ async function renameMuseumOffline() {
   await pressButton('Save');
 }
 
-function waitForServerTitle(title: string) {
+function expectServerTitle(title: string) {
   return waitFor(() => expect(app.server.getSnapshot(TRIP_ID).items).toMatchObject([{ title }]));
 }
 
@@ -44,7 +44,7 @@ it('acceptance check 10: an offline edit syncs on reconnect, and AI shows "Offli
 
   await app.setOffline(false);
 
-  await waitForServerTitle('Gallery');
+  await expectServerTitle('Gallery');
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
@@ -119,7 +119,7 @@ describe('after both members changed the title', () => {
 
     await pressButton('Restore');
 
-    await waitForServerTitle('Palace');
+    await expectServerTitle('Palace');
   });
 
   it('empties the list on Dismiss', async () => {
@@ -142,7 +142,7 @@ describe('after the server refused an edit', () => {
   it('sends it again on Retry', async () => {
     await pressButton('Retry');
 
-    await waitForServerTitle('Gallery');
+    await expectServerTitle('Gallery');
   });
 
   it('asks before discarding it', async () => {
