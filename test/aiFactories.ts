@@ -46,7 +46,7 @@ export function buildDraftInput(overrides: Partial<DraftInput> = {}): DraftInput
 }
 
 /** Each day has one item, "Sight N", that costs 1000 minor units. */
-export function buildDraftResult(tripId: string, input: DraftInput): DraftResult {
+function buildDraftResult(tripId: string, input: DraftInput): DraftResult {
   const dates = listDates(input);
   const overBudgetMinor = Math.max(0, 1000 - (input.dailyBudgetMinor ?? 1000));
   return {

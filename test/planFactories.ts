@@ -3,8 +3,8 @@ import { applyChanges } from '@/domain/changes/applyChanges';
 import type { RecordChange } from '@/domain/changes/types';
 import { toInstant } from '@/domain/time/localTimes';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
-import { findDay, findOption } from '@/domain/timeline/nodes';
-import type { Timeline, TimelineNode } from '@/domain/timeline/types';
+import { findDay, findOption, getNodeTitle } from '@/domain/timeline/nodes';
+import type { Timeline } from '@/domain/timeline/types';
 
 import { buildBranch, buildItem, buildOption, buildSnapshot, FIRST_DAY, USER_ID } from './factories';
 
@@ -87,10 +87,6 @@ export function getItemByTitle(timeline: Timeline, title: string) {
 
 export function getOptionByName(timeline: Timeline, name: string) {
   return findOption(timeline, timeline.snapshot.options.find((option) => option.name === name)!.id)!;
-}
-
-export function getNodeTitle(node: TimelineNode) {
-  return node.type === 'item' ? node.item.title : node.branch.label;
 }
 
 export function listDayTitles(timeline: Timeline, date = FIRST_DAY) {

@@ -34,12 +34,21 @@ export class ApiError extends Error {
   }
 }
 
+export function getErrorCode(error: unknown): string {
+  return error instanceof ApiError ? error.code : 'unknown';
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
 export function isNetworkError(error: unknown): boolean {
   return hasErrorCode(error, NETWORK_ERROR_CODE);
+}
+
+/** Unlike a gateway error, status 500 can be caused by the request itself, so its repeats are counted. */
+export function isInternalServerError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 500;
 }
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];

@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n/i18n';
 import type errorMessages from '@/i18n/locales/en/errors.json';
 
-import { ApiError } from './ApiError';
+import { getErrorCode } from './ApiError';
 
 function isTranslatedCode(code: string): code is keyof typeof errorMessages {
   return i18n.exists(code, { ns: 'errors' });
@@ -13,5 +13,5 @@ export function getErrorCodeMessage(code: string): string {
 
 /** Returns the message that the user reads for `error`. It never holds the error's own text. */
 export function getErrorMessage(error: unknown): string {
-  return getErrorCodeMessage(error instanceof ApiError ? error.code : 'unknown');
+  return getErrorCodeMessage(getErrorCode(error));
 }

@@ -6,7 +6,7 @@ import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { CollectionScreen } from '@/screens/collection/CollectionScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
-import { useOpenTrip } from '@/state/tripSnapshot';
+import { useOpenTrip } from '@/state/openTrip';
 
 import { renderScreenLayout } from './renderScreenLayout';
 import { TripIdContext } from './TripIdContext';

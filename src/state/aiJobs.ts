@@ -16,7 +16,7 @@ import {
   type AiRequest,
   type DraftJobSummary,
 } from '@/api/ai';
-import { ApiError, hasErrorCode, NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { getErrorCode, hasErrorCode, NETWORK_ERROR_CODE } from '@/api/ApiError';
 import type { AiJob, TripSnapshot } from '@/api/types';
 import { isJobRunning } from '@/domain/ai/jobProgress';
 
@@ -114,7 +114,7 @@ export function useAiJob(jobId: string, request?: AiRequest): AiJobState {
   if (isStarting || (job && !isDeleted)) return { job, requestErrorCode: null, discardJob };
 
   const error = start.error ?? fetchError;
-  const errorCode = error && (error instanceof ApiError ? error.code : 'unknown');
+  const errorCode = error && getErrorCode(error);
   return { job: undefined, requestErrorCode: isOnline ? errorCode : NETWORK_ERROR_CODE, discardJob };
 }
 

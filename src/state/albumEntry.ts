@@ -5,7 +5,7 @@ import type { AlbumEntry } from '@/api/types';
 import { useMissingDataStatus, type MissingDataStatus } from './loadStatus';
 import { useAlbumEntries } from './recordLists';
 
-export type AlbumEntryResult = { refresh: () => Promise<unknown> } & (
+type AlbumEntryResult = { refresh: () => Promise<unknown> } & (
   { status: 'ready'; entry: AlbumEntry } | { status: MissingDataStatus | 'gone'; entry?: undefined }
 );
 

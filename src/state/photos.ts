@@ -12,7 +12,7 @@ import { isUploadPending } from './engine/UploadQueue';
 import { useEngine } from './EngineContext';
 
 /** The `source` of an image view. */
-export interface PhotoUri {
+interface PhotoUri {
   uri: string;
   headers?: Record<string, string>;
 }

@@ -1,19 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { TripSnapshot } from '@/api/types';
 
-import { useIsOnline } from './connectivity';
 import { useIsTripNew } from './edits';
 import { hasPendingTripCreate } from './engine/EditQueues';
-import { listAlbumThumbnails, listSnapshotPhotos } from './engine/offlinePhotos';
 import { useEngine } from './EngineContext';
 import { useMissingDataStatus, type MissingDataStatus } from './loadStatus';
-
-const POLL_INTERVAL_MS = 3000;
-const PHOTO_DOWNLOAD_INTERVAL_MS = 10_000;
 
 export type TripResult<Data> = { error: Error | null; refresh: () => Promise<void> } & (
   | ({ status: 'ready' } & Data)
@@ -24,7 +19,7 @@ function useIsTripGone(tripId: string): boolean {
   return useStore(useEngine().trips.goneStore, (isGoneByTripId) => Boolean(isGoneByTripId[tripId]));
 }
 
-function useIsTripOnServer(tripId: string): boolean {
+export function useIsTripOnServer(tripId: string): boolean {
   const isGone = useIsTripGone(tripId);
   const isNew = useIsTripNew(tripId);
   return !isGone && !isNew;
@@ -50,40 +45,6 @@ export function useTripSnapshot(tripId: string): TripResult<{ snapshot: TripSnap
 
   if (snapshot) return { status: 'ready', snapshot, error, refresh };
   return { status: isGone ? 'gone' : missingDataStatus, error, refresh };
-}
-
-/** Polls the trip and keeps its album and item photos on the phone, while the calling component is mounted. */
-export function useOpenTrip(tripId: string): void {
-  const { trips, photos, lists, queryClient } = useEngine();
-  const isOnline = useIsOnline();
-  const { isSuccess } = useQuery({
-    ...trips.buildSnapshotQuery(tripId),
-    enabled: useIsTripOnServer(tripId) && isOnline,
-    staleTime: POLL_INTERVAL_MS,
-    refetchInterval: (query) => query.state.data !== undefined && POLL_INTERVAL_MS,
-  });
-
-  useEffect(() => {
-    if (!isSuccess || !isOnline) return;
-    queryClient
-      .query(lists.buildQuery('albumEntries', tripId))
-      .then((entries) => photos.keepPhotos(listAlbumThumbnails(entries)))
-      .catch(noop);
-    queryClient.query(lists.buildQuery('comments', tripId)).catch(noop);
-  }, [isSuccess, isOnline, queryClient, lists, photos, tripId]);
-
-  useEffect(() => {
-    if (!isSuccess || !isOnline) return;
-    const keepPhotos = (): void => {
-      const snapshot = trips.getSnapshot(tripId);
-      if (snapshot) void photos.keepPhotos(listSnapshotPhotos(snapshot));
-      void photos.keepPhotos(listAlbumThumbnails(lists.getRecords('albumEntries', tripId)));
-    };
-    keepPhotos();
-    // A record can name a photo that another member is still uploading.
-    const timer = setInterval(keepPhotos, PHOTO_DOWNLOAD_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isSuccess, isOnline, trips, lists, photos, tripId]);
 }
 
 /** Returns a function that reads the trip with unsynced edits applied, without subscribing to it. */

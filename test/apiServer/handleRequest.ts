@@ -17,7 +17,6 @@ import { tripRoutes } from './routes/trips';
 import { voteRoutes } from './routes/votes';
 
 const routes: Route[] = [
-  // One line per route group.
   ...aiRoutes,
   ...albumRoutes,
   ...authRoutes,
@@ -44,7 +43,7 @@ export interface ApiResponse {
   body: unknown;
 }
 
-export interface ServerState {
+interface ServerState {
   database: Database;
   responseByIdempotencyKey: Map<string, ApiResponse>;
   getNowMs: () => number;

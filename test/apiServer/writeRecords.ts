@@ -12,7 +12,7 @@ export interface RecordWrite {
   fields?: object;
 }
 
-export interface WriteContext {
+interface WriteContext {
   database: Database;
   user: { id: string };
   getNowMs: () => number;

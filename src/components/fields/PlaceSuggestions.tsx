@@ -24,7 +24,7 @@ const PLACE_ICONS: Record<Place['kind'], IconName> = {
   sight: 'camera-outline',
 };
 
-export interface PlaceSuggestionsProps {
+interface PlaceSuggestionsProps {
   text: string;
   value: PlaceValue;
   search: { places: Place[]; status: 'ready' | 'loading' | 'offline' | 'error' };

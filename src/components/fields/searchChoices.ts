@@ -1,4 +1,6 @@
-import { deburr, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
+
+import { normalizeSearchText } from '@/domain/search/textSearch';
 
 export interface Choice {
   /** Not searched, because it can be a record ID. */
@@ -10,11 +12,7 @@ export interface Choice {
 }
 
 function splitWords(text: string): string[] {
-  return (
-    deburr(text)
-      .toLowerCase()
-      .match(/[^\s,()/_·-]+/g) ?? []
-  );
+  return normalizeSearchText(text).match(/[^\s,()/_·-]+/g) ?? [];
 }
 
 /** Returns how many of `queryWords` begin one of `words`. */

@@ -1,10 +1,9 @@
 import { maxBy } from 'es-toolkit';
 
 import type { AlternativeProposal, ErrorCode, Item, OptionTag } from '@/api/types';
-
-import { limits } from '../limits';
-import { listAllItems } from '../timeline/nodes';
-import type { BranchNode, TimelineNode } from '../timeline/types';
+import { limits } from '@/domain/limits';
+import { listAllItems } from '@/domain/timeline/nodes';
+import type { BranchNode, TimelineNode } from '@/domain/timeline/types';
 
 /** A part of a day that an alternative can replace: a branch, or a range of adjacent main-line items. */
 export interface AlternativeTarget {

@@ -5,9 +5,9 @@ import type { AiJobSummary } from '@/api/types';
 type Progress = AiJobSummary['progress'];
 
 /** `request` lasts until the server reports its first step. */
-export type StepName = 'request' | NonNullable<Progress>['step'];
+type StepName = 'request' | NonNullable<Progress>['step'];
 
-export interface JobStep {
+interface JobStep {
   name: StepName;
   state: 'done' | 'active' | 'pending';
 }

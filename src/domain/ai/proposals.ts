@@ -1,13 +1,13 @@
 import { compact, sumBy } from 'es-toolkit';
 
 import type { AlternativeProposal, Item, TripSnapshot } from '@/api/types';
-
-import { getFirstUnusedLetter } from '../branches/optionLetters';
-import { buildDeleteChange, buildUpdateChanges } from '../changes/buildChanges';
-import type { RecordChange } from '../changes/types';
-import { getDurationMinutes } from '../time/localTimes';
-import { findBranch, findOption } from '../timeline/nodes';
-import type { Timeline } from '../timeline/types';
+import { getFirstUnusedLetter } from '@/domain/branches/optionLetters';
+import { sumCostsMinor } from '@/domain/budget/costRange';
+import { buildDeleteChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
+import type { RecordChange } from '@/domain/changes/types';
+import { getDurationMinutes } from '@/domain/time/localTimes';
+import { findBranch, findOption } from '@/domain/timeline/nodes';
+import type { Timeline } from '@/domain/timeline/types';
 
 /** A proposal with the parts of the timeline that its preview shows. */
 export interface ResolvedProposal extends AlternativeProposal {
@@ -19,7 +19,7 @@ export interface ResolvedProposal extends AlternativeProposal {
 }
 
 /** New minus current. */
-export interface PlanDifference {
+interface PlanDifference {
   /** A missing amount counts as 0. */
   costMinor: number;
   missingAmountCount: number;
@@ -43,10 +43,6 @@ export function resolveProposal(timeline: Timeline, proposal: AlternativeProposa
     isUndecided: node?.chosenOption === null,
     nextItem: findItem(proposal.nextItemId),
   };
-}
-
-export function sumCostsMinor(items: Item[]): number {
-  return sumBy(items, ({ costMinor }) => costMinor ?? 0);
 }
 
 function countStops(items: Item[]): number {

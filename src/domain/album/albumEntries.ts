@@ -8,7 +8,7 @@ export type EntryFields = RecordFields<'albumEntries'>;
 
 export type PhotoEntry = AlbumEntry & { photoId: string };
 
-export interface AlbumDay {
+interface AlbumDay {
   /** Null for the entries that have no day. */
   date: string | null;
   entries: AlbumEntry[];

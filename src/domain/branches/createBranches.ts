@@ -10,14 +10,14 @@ import type { CreateId, Timeline, TimelineDay, TimelineNode } from '@/domain/tim
 
 import { DEFAULT_OPTION_FIELDS } from './editOptions';
 
-export type MakeBranchDisabledReason = 'emptySelection' | 'notOnMainLine' | 'differentDays' | 'notAdjacent';
+type MakeBranchDisabledReason = 'emptySelection' | 'notOnMainLine' | 'differentDays' | 'notAdjacent';
 
-export interface CreatedBranch {
+interface CreatedBranch {
   changes: RecordChange[];
   branchId: string;
 }
 
-export interface CreatedBranchFromItems extends CreatedBranch {
+interface CreatedBranchFromItems extends CreatedBranch {
   /** Option B, which the user fills next. */
   emptyOptionId: string;
 }

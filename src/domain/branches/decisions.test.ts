@@ -12,8 +12,8 @@ describe('listDecisions', () => {
     ]);
 
     expect(listDecisions(timeline)).toMatchObject({
-      undecided: [{ node: { branch: { label: 'Dinner' } }, amountAtStakeMinor: 60 }],
-      decided: [{ node: { branch: { label: 'Lunch' } }, amountAtStakeMinor: 15 }],
+      undecided: [{ node: { branch: { label: 'Dinner' } }, costSpreadMinor: 60 }],
+      decided: [{ node: { branch: { label: 'Lunch' } }, costSpreadMinor: 15 }],
     });
   });
 });

@@ -8,14 +8,14 @@ export interface Decision {
   node: BranchNode;
   day: TimelineDay;
   /** The cost of the most expensive option minus that of the least expensive. */
-  amountAtStakeMinor: number;
+  costSpreadMinor: number;
   voteCount: number;
 }
 
 function buildDecision(node: BranchNode, day: TimelineDay): Decision {
   const { minMinor, maxMinor } = getEnclosingRange(node.options.map(({ costMinor }) => costMinor));
   const voteCount = sumBy(node.options, ({ voters }) => voters.length);
-  return { node, day, amountAtStakeMinor: maxMinor - minMinor, voteCount };
+  return { node, day, costSpreadMinor: maxMinor - minMinor, voteCount };
 }
 
 /** Returns the trip's branches in two lists, each in timeline order. */

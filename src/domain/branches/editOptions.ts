@@ -17,7 +17,7 @@ import { getFirstUnusedLetter } from './optionLetters';
 
 export type OptionDetails = Pick<Option, 'name' | 'tag' | 'notes'>;
 
-export interface CreatedOption {
+interface CreatedOption {
   changes: RecordChange[];
   optionId: string;
 }

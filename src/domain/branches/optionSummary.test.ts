@@ -85,6 +85,6 @@ describe('compareOptions', () => {
 
     const comparisons = compareSpecs(options, [{ title: 'Lunch', ...buildTimes('12:30', '13:30') }]);
 
-    expect(comparisons).toMatchObject([{ clashingItems: [] }, { clashingItems: [{ title: 'Lunch' }] }]);
+    expect(comparisons).toMatchObject([{ overlappingItems: [] }, { overlappingItems: [{ title: 'Lunch' }] }]);
   });
 });

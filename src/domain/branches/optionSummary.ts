@@ -5,7 +5,7 @@ import { replaceSummand, type CostRange } from '@/domain/budget/costRange';
 import { getDistanceMeters, hasCoordinates } from '@/domain/places/coordinates';
 import { getTimeSpan, type TimeSpan } from '@/domain/timeline/timeSpans';
 import { findDay, listCountedItems } from '@/domain/timeline/nodes';
-import { listClashingItems } from '@/domain/timeline/overlaps';
+import { listOverlappingItems } from '@/domain/timeline/overlaps';
 import type { BranchNode, Timeline, TimelineOption } from '@/domain/timeline/types';
 
 import { findMostVotedOption, hasCheapestBadge } from './optionRanking';
@@ -30,7 +30,7 @@ export interface OptionComparison extends OptionSummary {
   /** The day's cost with this option chosen. */
   dayCostRange: CostRange;
   /** The counted items outside the branch that this option overlaps. */
-  clashingItems: Item[];
+  overlappingItems: Item[];
 }
 
 export function summarizeOptions(node: BranchNode): OptionSummary[] {
@@ -68,6 +68,6 @@ export function compareOptions(timeline: Timeline, node: BranchNode): OptionComp
     differenceMinor: baseline && summary !== baseline ? summary.costMinor - baseline.costMinor : null,
     distanceMeters: getRouteDistanceMeters(summary.items),
     dayCostRange: replaceSummand(currentDayRange, node.costRange, summary.costMinor),
-    clashingItems: listClashingItems(summary.items, otherItems),
+    overlappingItems: listOverlappingItems(summary.items, otherItems),
   }));
 }

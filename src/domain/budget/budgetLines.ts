@@ -22,7 +22,7 @@ type LineSource =
 /** A counted item, a free cost line or an undecided branch. The lines add up to the trip's total. */
 export type BudgetLine = LineSource & LineAmount & { id: string; label: string; date: string | null };
 
-export interface BudgetFilter {
+interface BudgetFilter {
   /** Null matches every line, those without a date included. */
   date: string | null;
   onlyWithAmounts: boolean;

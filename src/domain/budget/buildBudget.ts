@@ -5,7 +5,7 @@ import { listAllItems } from '@/domain/timeline/nodes';
 import type { Timeline, TimelineOption } from '@/domain/timeline/types';
 
 import { listBudgetLines, sumBudgetLines, type BudgetLine } from './budgetLines';
-import { getEnclosingRange, sumCostRanges, type CostRange } from './costRange';
+import { getEnclosingRange, sumCostRanges, sumCostsMinor, type CostRange } from './costRange';
 
 export interface DayCost {
   date: string;
@@ -60,7 +60,7 @@ function sumByDay(timeline: Timeline, lines: BudgetLine[]): DayCost[] {
 }
 
 function getKindCostMinor(option: TimelineOption, kind: ItemKind): number {
-  return sumBy(option.items, (item) => (item.kind === kind ? (item.costMinor ?? 0) : 0));
+  return sumCostsMinor(option.items.filter((item) => item.kind === kind));
 }
 
 /** In an undecided branch, each kind ranges over what the options spend on that kind. */

@@ -6,7 +6,7 @@ import type { Timeline } from '@/domain/timeline/types';
 
 import { findCheapestSelections } from './cheapestSelections';
 
-export const MAX_LISTED_COMBINATIONS = 50;
+const MAX_LISTED_COMBINATIONS = 50;
 
 export interface Combination {
   /** Unique within one list, and independent of the current choices. */

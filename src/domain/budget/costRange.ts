@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Item } from '@/api/types';
+
 /** The lowest and highest cost that the undecided branches allow. Both are equal if none is undecided. */
 export interface CostRange {
   minMinor: number;
@@ -13,6 +15,11 @@ export function toCostRange(amountMinor: number): CostRange {
 /** Returns the smallest range that contains all of `amountsMinor`, which must not be empty. */
 export function getEnclosingRange(amountsMinor: number[]): CostRange {
   return { minMinor: Math.min(...amountsMinor), maxMinor: Math.max(...amountsMinor) };
+}
+
+/** A missing amount counts as 0. */
+export function sumCostsMinor(items: Item[]): number {
+  return sumBy(items, ({ costMinor }) => costMinor ?? 0);
 }
 
 export function sumCostRanges(ranges: CostRange[]): CostRange {

@@ -19,7 +19,7 @@ const SET_FIELD_NAMES = ['links', 'photoIds'];
 /** The fields that name the list in which `sortIndex` is a position. */
 const PARENT_FIELD_NAMES = ['day', 'optionId'];
 
-export interface FieldMerge {
+interface FieldMerge {
   /** The values to write over the current record. */
   fields: FieldValues;
   /** The values that someone else set and `fields` overwrites. */
@@ -37,7 +37,7 @@ export function hasSameValues(left: FieldValues, right: FieldValues, fieldNames:
 }
 
 /** Returns the names of the fields that merge together with `fieldName`, itself included. */
-export function getMergeUnit(resource: Resource, fieldName: string): string[] {
+function getMergeUnit(resource: Resource, fieldName: string): string[] {
   return UNITS_BY_RESOURCE[resource]?.find((unit) => unit.includes(fieldName)) ?? [fieldName];
 }
 

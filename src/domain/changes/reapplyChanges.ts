@@ -12,7 +12,7 @@ import type {
   ResourceChange,
 } from './types';
 
-export type FindRecord = (reference: { resource: Resource; id: string }) => AnyRecord | undefined;
+type FindRecord = (reference: { resource: Resource; id: string }) => AnyRecord | undefined;
 
 interface Reference {
   fieldName: string;
@@ -47,14 +47,14 @@ function retargetChange(
 /** Returns `change` with no reference to a missing record, or null if it depends on that record. */
 function resolveReference(
   change: RecordChange,
-  exists: (resource: Resource, id: string) => boolean,
+  hasRecord: (resource: Resource, id: string) => boolean,
 ): RecordChange | null {
   if (change.action === 'delete') return change;
   if (change.action === 'vote')
-    return change.optionId === null || exists('options', change.optionId) ? change : null;
+    return change.optionId === null || hasRecord('options', change.optionId) ? change : null;
   const reference = REFERENCE_BY_RESOURCE[change.resource];
   const targetId = reference && (change.fields as FieldValues)[reference.fieldName];
-  if (!reference || typeof targetId !== 'string' || exists(reference.resource, targetId)) return change;
+  if (!reference || typeof targetId !== 'string' || hasRecord(reference.resource, targetId)) return change;
   if (!reference.isOptional) return null;
   return { ...change, fields: { ...change.fields, [reference.fieldName]: null } } as RecordChange;
 }
@@ -75,10 +75,10 @@ export function reapplyChanges(changes: RecordChange[], findRecord: FindRecord):
   const retargetedChanges = changes.flatMap((change) =>
     change.action === 'vote' ? [change] : (retargetChange(change, findRecord(change)) as RecordChange[]),
   );
-  const exists = (resource: Resource, id: string): boolean =>
+  const hasRecord = (resource: Resource, id: string): boolean =>
     findRecord({ resource, id }) !== undefined ||
     retargetedChanges.some((change) => change.action === 'create' && change.id === id);
-  const resolvedChanges = retargetedChanges.map((change) => resolveReference(change, exists));
+  const resolvedChanges = retargetedChanges.map((change) => resolveReference(change, hasRecord));
   const isResolved = resolvedChanges.every((change) => change !== null);
   return isResolved && !createsBranchWithoutOption(resolvedChanges) ? resolvedChanges : [];
 }

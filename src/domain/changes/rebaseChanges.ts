@@ -22,7 +22,7 @@ export interface Replacement {
   updatedBy: string | null;
 }
 
-export interface Rebase {
+interface Rebase {
   changes: RecordChange[];
   replacements: Replacement[];
   /** The current records that differ from what the user saw, in more than their order. */

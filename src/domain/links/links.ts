@@ -1,8 +1,8 @@
-import { limits } from '../limits';
+import { limits } from '@/domain/limits';
 
-export type LinkError = 'malformed' | 'unsupportedScheme' | 'severalLinks' | 'tooLong';
+type LinkError = 'malformed' | 'unsupportedScheme' | 'severalLinks' | 'tooLong';
 
-export type ParsedLink = { url: string; error: null } | { url: null; error: LinkError };
+type ParsedLink = { url: string; error: null } | { url: null; error: LinkError };
 
 const EMBEDDED_URL_PATTERN = /(?:^|[^\w=/:])(https?:\/\/[^\s<>"“”「」]+)/gi;
 /** Matches "mailto:" but not the port in "example.com:8080". */

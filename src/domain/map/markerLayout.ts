@@ -24,7 +24,7 @@ export interface DistanceLabelLayout {
   distanceMeters: number;
 }
 
-export interface MarkerLayout {
+interface MarkerLayout {
   pins: PinLayout[];
   distanceLabels: DistanceLabelLayout[];
 }

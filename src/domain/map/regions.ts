@@ -2,7 +2,7 @@ import { TILE_SIZE } from './projection';
 import type { Viewport } from './viewport';
 
 /** The form in which the phone's map takes and reports its visible area. */
-export interface Region {
+interface Region {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

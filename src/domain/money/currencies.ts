@@ -1,6 +1,6 @@
 import { data as iso4217Records } from 'currency-codes';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   /** Number of minor-unit digits according to ISO 4217. */
@@ -36,10 +36,6 @@ export function findCurrency(code: string): Currency | undefined {
 
 export function getMinorUnitDigits(currency: string): number {
   return findCurrency(currency)?.digits ?? DEFAULT_DIGITS;
-}
-
-export function toMajorUnits(amountMinor: number, currency: string): number {
-  return amountMinor / 10 ** getMinorUnitDigits(currency);
 }
 
 /** Keeps the face value and applies no exchange rate: 40.00 EUR becomes 40 JPY. A half rounds up. */

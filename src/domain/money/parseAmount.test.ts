@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { limits } from '../limits';
+import { limits } from '@/domain/limits';
+
 import { getMoneyFormatter } from './formatMoney';
 import { parseAmount } from './parseAmount';
 

@@ -1,15 +1,15 @@
 import { memoize } from 'es-toolkit';
 
-import { limits } from '../limits';
+import { limits } from '@/domain/limits';
+
 import { getMinorUnitDigits } from './currencies';
 import { isLabelOfAnyCurrency, isLabelOfCurrency } from './currencyLabels';
 
-export type AmountError =
+type AmountError =
   'malformed' | 'negative' | 'otherCurrency' | 'ambiguousSeparator' | 'tooManyDecimals' | 'tooLarge';
 
 /** Blank text is valid and gives an `amountMinor` of null. */
-export type ParsedAmount =
-  { amountMinor: number | null; error: null } | { amountMinor: null; error: AmountError };
+type ParsedAmount = { amountMinor: number | null; error: null } | { amountMinor: null; error: AmountError };
 
 interface NumberSymbols {
   /** The locale's digits from 0 to 9. */

@@ -5,7 +5,7 @@ import type { Phrase, Trip, TripSnapshot } from '@/api/types';
 import { normalizeSearchText } from '@/domain/search/textSearch';
 import { findTimeZoneRecord } from '@/domain/time/timeZones';
 
-export interface Language {
+interface Language {
   /** A BCP 47 tag. */
   tag: string;
   name: string;

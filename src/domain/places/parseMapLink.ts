@@ -1,4 +1,5 @@
-import { decodeUrlText } from '../links/links';
+import { decodeUrlText } from '@/domain/links/links';
+
 import type { Coordinates } from './coordinates';
 import { parseCoordinates } from './parseCoordinates';
 
@@ -24,7 +25,7 @@ const NAME_PATTERNS = [
   /[?&]q=([^&#]+)/,
 ];
 
-export interface MapLink {
+interface MapLink {
   name: string | null;
   coordinates: Coordinates | null;
 }

@@ -1,11 +1,12 @@
-import { limits } from '../limits';
+import { limits } from '@/domain/limits';
+
 import { formatCoordinates, type Coordinates } from './coordinates';
 import { parseCoordinates } from './parseCoordinates';
 import { parseMapLink } from './parseMapLink';
 
-export type PlaceTextError = 'linkWithoutCoordinates' | 'coordinatesOutOfRange';
+type PlaceTextError = 'linkWithoutCoordinates' | 'coordinatesOutOfRange';
 
-export type ParsedPlaceText =
+type ParsedPlaceText =
   | { type: 'text' }
   | ({ type: 'location'; name: string } & Coordinates)
   | { type: 'error'; error: PlaceTextError };

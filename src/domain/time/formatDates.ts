@@ -22,7 +22,7 @@ const DATE_PATTERNS = {
   month: 'LLLL yyyy',
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 const getDateFormatter = memoize((style: DateStyle) =>
   // Names follow the app's language. For en-US luxon reads its own tables and does not call Intl.

@@ -24,7 +24,7 @@ export interface Schedule {
   endTimeZone: string | null;
 }
 
-export type ScheduleError = 'nonexistentStart' | 'nonexistentEnd' | 'endNotAfterStart';
+type ScheduleError = 'nonexistentStart' | 'nonexistentEnd' | 'endNotAfterStart';
 
 function getStartAt({ startDate, startTime, timeZone }: Schedule): string | null {
   return startTime && toInstant({ date: startDate, time: startTime }, timeZone);

@@ -1,8 +1,8 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Branch, Item, Member, Option, TripSnapshot } from '@/api/types';
 import { getOptionLetter } from '@/domain/branches/optionLetters';
-import { getEnclosingRange } from '@/domain/budget/costRange';
+import { getEnclosingRange, sumCostsMinor } from '@/domain/budget/costRange';
 
 import { toItemNode } from './nodes';
 import { sortRecords } from './sortIndexes';
@@ -35,7 +35,7 @@ function buildOptions(
       option,
       letter,
       items,
-      costMinor: sumBy(items, (item) => item.costMinor ?? 0),
+      costMinor: sumCostsMinor(items),
       missingCount: items.filter((item) => item.costMinor === null).length,
       voters: votersByOptionId[option.id] ?? [],
     };

@@ -7,12 +7,12 @@ import {
   buildPricedOption,
   buildTimes,
   getItemByTitle,
-  getNodeTitle,
   getOptionByName,
   listDayTitles,
 } from '../../../test/planFactories';
 import { buildTimeline } from './buildTimeline';
 import { resolveFinalPlan } from './finalPlan';
+import { getNodeTitle } from './nodes';
 import { findUpNext } from './upNext';
 
 const THREE_OPTIONS = [

@@ -14,7 +14,7 @@ import type { Position } from './sortIndexes';
 import type { BranchNode, CreateId, Timeline } from './types';
 
 export type ItemFields = Omit<RecordFields<'items'>, 'sortIndex'>;
-export type NewItemFields = Pick<ItemFields, 'day' | 'kind' | 'title' | 'timeZone'> & Partial<ItemFields>;
+type NewItemFields = Pick<ItemFields, 'day' | 'kind' | 'title' | 'timeZone'> & Partial<ItemFields>;
 
 export const DEFAULT_ITEM_FIELDS = {
   optionId: null,

@@ -6,7 +6,7 @@ import { limits } from '@/domain/limits';
 
 const LIMITED_RESOURCES = ['items', 'branches', 'costLines', 'todos', 'phrases'] as const;
 
-export interface ExceededLimit {
+interface ExceededLimit {
   name: `${(typeof LIMITED_RESOURCES)[number]}PerTrip` | 'optionsPerBranch';
   maxCount: number;
 }

@@ -9,7 +9,7 @@ import { updateItem } from './editItems';
 import { listAllItems, listSequence, type BranchOption, type SequenceKey } from './nodes';
 import { allocatePosition, type Position } from './sortIndexes';
 import { getNodeTimeSpan, listIntervals, type TimeSpan } from './timeSpans';
-import { isInTimeOrder, suggestOffsetMinutes, type NeighbourSpans } from './timeSuggestion';
+import { isInTimeOrder, suggestOffsetMinutes, type NeighborSpans } from './timeSuggestion';
 import type { Timeline, TimelineNode } from './types';
 
 type Instants = Pick<Item, 'startAt' | 'endAt'>;
@@ -23,7 +23,7 @@ export interface TimeConflict {
   removeTimeChanges: RecordChange[];
 }
 
-export type MoveResult = { type: 'moved'; changes: RecordChange[] } | TimeConflict;
+type MoveResult = { type: 'moved'; changes: RecordChange[] } | TimeConflict;
 
 function getSequenceKey(node: TimelineNode): SequenceKey {
   return node.type === 'item' ? node.item : { day: node.branch.day, optionId: null };
@@ -42,7 +42,7 @@ function shiftItem(item: Item, offsetMinutes: number): Instants {
   return item.kind === 'stay' && getEndDayOffset(item) > 0 ? { ...instants, endAt: item.endAt } : instants;
 }
 
-function findNeighbourSpans(siblings: TimelineNode[], index: number): NeighbourSpans {
+function findNeighborSpans(siblings: TimelineNode[], index: number): NeighborSpans {
   const listSpans = (nodes: TimelineNode[]): TimeSpan[] =>
     nodes.flatMap((node) => getNodeTimeSpan(node) ?? []);
   return { previous: listSpans(siblings.slice(0, index)).at(-1), next: listSpans(siblings.slice(index))[0] };
@@ -82,8 +82,8 @@ export function moveTimelineNode(timeline: Timeline, node: TimelineNode, toIndex
     buildMoveChanges(node, sequenceKey.day, position, getTimes);
 
   const span = getNodeTimeSpan(node);
-  const neighbours = findNeighbourSpans(siblings, index);
-  if (!span || isInTimeOrder(span.startMs, neighbours))
+  const neighbors = findNeighborSpans(siblings, index);
+  if (!span || isInTimeOrder(span.startMs, neighbors))
     return { type: 'moved', changes: buildChanges(() => ({})) };
 
   const conflict: TimeConflict = {
@@ -92,7 +92,7 @@ export function moveTimelineNode(timeline: Timeline, node: TimelineNode, toIndex
     suggestion: null,
     removeTimeChanges: buildChanges(() => ({ startAt: null, endAt: null, endTimeZone: null })),
   };
-  const offsetMinutes = suggestOffsetMinutes(span, listIntervals(listAllItems(node)), neighbours);
+  const offsetMinutes = suggestOffsetMinutes(span, listIntervals(listAllItems(node)), neighbors);
   if (offsetMinutes === null) return conflict;
   const times = { ...span, ...shiftInstants(span, offsetMinutes) };
   return {

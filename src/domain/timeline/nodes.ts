@@ -15,6 +15,10 @@ export function isUndecided(node: TimelineNode): boolean {
   return node.type === 'branch' && node.chosenOption === null;
 }
 
+export function getNodeTitle(node: TimelineNode): string {
+  return node.type === 'item' ? node.item.title : node.branch.label;
+}
+
 export function getNodeCostRange(node: TimelineNode): CostRange {
   return node.type === 'item' ? toCostRange(node.item.costMinor ?? 0) : node.costRange;
 }

@@ -27,7 +27,7 @@ export function findOverlaps(items: Item[]): Map<string, Item> {
 }
 
 /** Returns those of `otherItems` that overlap any of `items`. */
-export function listClashingItems(items: Item[], otherItems: Item[]): Item[] {
+export function listOverlappingItems(items: Item[], otherItems: Item[]): Item[] {
   const intervals = listExclusiveIntervals(items);
   return listExclusiveIntervals(otherItems)
     .filter((other) => intervals.some((interval) => areOverlapping(interval, other)))

@@ -4,7 +4,7 @@ import { getEndDate } from '@/domain/time/itemTimes';
 
 import type { StayContinuation } from './types';
 
-export interface Stay {
+interface Stay {
   item: Item;
   checkOutDate: string;
 }

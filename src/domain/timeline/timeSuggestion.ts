@@ -9,12 +9,12 @@ import type { ItemInterval, TimeSpan } from './timeSpans';
 const ASSUMED_DURATION_MS = 60 * MS_PER_MINUTE;
 
 /** The nearest timed nodes on each side of a drop position. */
-export interface NeighbourSpans {
+export interface NeighborSpans {
   previous: TimeSpan | undefined;
   next: TimeSpan | undefined;
 }
 
-export function isInTimeOrder(startMs: number, { previous, next }: NeighbourSpans): boolean {
+export function isInTimeOrder(startMs: number, { previous, next }: NeighborSpans): boolean {
   return (previous?.startMs ?? -Infinity) <= startMs && startMs <= (next?.startMs ?? Infinity);
 }
 
@@ -23,7 +23,7 @@ function getDurationMs(span: TimeSpan): number {
 }
 
 /** A node moved later starts when the previous one ends. A node moved earlier ends when the next one starts. */
-function findPreferredStartMs(span: TimeSpan, { previous, next }: NeighbourSpans): number {
+function findPreferredStartMs(span: TimeSpan, { previous, next }: NeighborSpans): number {
   const previousEndMs = previous ? previous.startMs + getDurationMs(previous) : -Infinity;
   const nextStartMs = next?.startMs ?? Infinity;
   const isMovedEarlier = span.startMs > nextStartMs;
@@ -36,16 +36,16 @@ function getOffsetToClockTime({ item, startMs }: ItemInterval, time: string): nu
 }
 
 /**
- * Returns the offset in minutes that fits a node between `neighbours` while each of its `intervals` still
+ * Returns the offset in minutes that fits a node between `neighbors` while each of its `intervals` still
  * starts on its own day, or null if there is no such offset.
  */
 export function suggestOffsetMinutes(
   span: TimeSpan,
   intervals: ItemInterval[],
-  neighbours: NeighbourSpans,
+  neighbors: NeighborSpans,
 ): number | null {
   const minOffsetMs = Math.max(...intervals.map((interval) => getOffsetToClockTime(interval, '00:00')));
   const maxOffsetMs = Math.min(...intervals.map((interval) => getOffsetToClockTime(interval, '23:59')));
-  const offsetMs = clamp(findPreferredStartMs(span, neighbours) - span.startMs, minOffsetMs, maxOffsetMs);
-  return isInTimeOrder(span.startMs + offsetMs, neighbours) ? offsetMs / MS_PER_MINUTE : null;
+  const offsetMs = clamp(findPreferredStartMs(span, neighbors) - span.startMs, minOffsetMs, maxOffsetMs);
+  return isInTimeOrder(span.startMs + offsetMs, neighbors) ? offsetMs / MS_PER_MINUTE : null;
 }

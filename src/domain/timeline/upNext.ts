@@ -5,7 +5,7 @@ import { getNodeTimeSpan } from './timeSpans';
 import { findDay } from './nodes';
 import type { Timeline, TimelineDay, TimelineNode } from './types';
 
-export interface UpNext {
+interface UpNext {
   /** An item, or a branch that is still undecided. */
   node: TimelineNode;
   /** Zero or negative while the node is in progress. Null if it has no time. */
@@ -13,7 +13,7 @@ export interface UpNext {
 }
 
 /** Returns the day that contains `nowMs` in the trip's zone, or undefined before and after the trip. */
-export function findToday(timeline: Timeline, nowMs: number): TimelineDay | undefined {
+function findToday(timeline: Timeline, nowMs: number): TimelineDay | undefined {
   const day = findDay(timeline, getToday(nowMs, timeline.snapshot.trip.timeZone));
   return day?.dayNumber ? day : undefined;
 }

@@ -1,10 +1,9 @@
 import { compact } from 'es-toolkit';
 
 import type { TripSnapshot } from '@/api/types';
+import { rescaleAmount } from '@/domain/money/currencies';
 
-import { rescaleAmount } from '../money/currencies';
-
-export interface CurrencyChangePreview {
+interface CurrencyChangePreview {
   /** One of the trip's amounts before and after the change; a rounded one if any is rounded. */
   example: { fromMinor: number; toMinor: number };
   roundedCount: number;

@@ -1,8 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { TripSnapshot } from '@/api/types';
-
-import { isDateInRange, type DateRange } from '../time/calendarDates';
+import { isDateInRange, type DateRange } from '@/domain/time/calendarDates';
 
 /** Returns the date of each main-line item, branch and dated cost line. */
 function listRecordDates({ items, branches, costLines }: TripSnapshot): string[] {

@@ -1,15 +1,14 @@
 import { orderBy, partition } from 'es-toolkit';
 
 import type { Trip } from '@/api/types';
-
-import { countDays, getDayDifference, getDayNumber } from '../time/calendarDates';
-import { getToday } from '../time/localTimes';
+import { countDays, getDayDifference, getDayNumber } from '@/domain/time/calendarDates';
+import { getToday } from '@/domain/time/localTimes';
 
 export const TRIP_FILTERS = ['upcoming', 'past', 'all'] as const;
 
 export type TripFilter = (typeof TRIP_FILTERS)[number];
 
-export type TripCountdown =
+type TripCountdown =
   | { phase: 'ongoing'; dayNumber: number; dayCount: number }
   | ({ phase: 'upcoming' | 'past' } & RoundedPeriod);
 

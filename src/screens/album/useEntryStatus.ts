@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { AlbumEntry, Trip } from '@/api/types';
 import { isCoverEntry } from '@/domain/album/albumEntries';
-import { useIsRecordUnsynced } from '@/state/edits';
 import { useUploadProgress } from '@/state/photos';
 import { useFailedUploads } from '@/state/reviews';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import type { IconName } from '@/theme/icons';
 
 export interface EntryStatus {

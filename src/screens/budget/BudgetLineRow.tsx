@@ -9,7 +9,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import type { BudgetLine } from '@/domain/budget/budgetLines';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { useIsRecordUnsynced } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { branchStyle, extraCostStyle, kindStyles, type CategoryStyle } from '@/theme/icons';
 

@@ -23,7 +23,7 @@ export function describeCombination(combination: Combination): string {
     return choices.map(({ option }) => getOptionName(option)).join(SEPARATOR);
   if (isCurrent) return i18n.t('budget:combinations.currentChoices');
 
-  // The listed combinations share most of their cheapest options, so the dearer ones tell them apart.
+  // The listed combinations share most of their cheapest options, so the others distinguish them.
   const parts = orderBy(differences, [getSurchargeMinor], ['desc'])
     .slice(0, MAX_NAMED_CHOICES)
     .map(({ node, option }) =>

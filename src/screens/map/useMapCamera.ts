@@ -10,7 +10,7 @@ import type { MapSelection } from './useMapSelection';
 /** Shows a whole city. */
 const DESTINATION_ZOOM = 11;
 
-export interface MapCamera {
+interface MapCamera {
   /** Where the map was last sent, and where it is after the user's gestures. */
   targetViewport: Viewport;
   viewport: Viewport;

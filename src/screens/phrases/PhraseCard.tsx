@@ -9,7 +9,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { getLanguage } from '@/domain/phrases/languages';
-import { useIsRecordUnsynced } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { SpeechErrorBanner } from './SpeechErrorBanner';

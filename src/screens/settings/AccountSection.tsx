@@ -12,8 +12,8 @@ import { Section } from '@/components/layout/Section';
 import { useServices } from '@/services/ServicesContext';
 import { useAuth } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
-import { usePendingCount } from '@/state/edits';
 import { useReviewCount } from '@/state/reviews';
+import { usePendingCount } from '@/state/syncStatus';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

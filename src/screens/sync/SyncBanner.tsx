@@ -8,8 +8,8 @@ import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { useAnnouncement } from '@/hooks/useScreenReader';
 import { useIsOnline } from '@/state/connectivity';
-import { useIsRetrying, usePendingCount } from '@/state/edits';
 import { useReviewCount } from '@/state/reviews';
+import { useIsRetrying, usePendingCount } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 /** Shows the connection, the pending count and the link to "Changes to review". Empty while all is synced. */

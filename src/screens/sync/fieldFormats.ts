@@ -16,7 +16,7 @@ export interface FormatContext {
   timeFormatter: TimeFormatter;
 }
 
-export interface FieldFormat {
+interface FieldFormat {
   label: keyof typeof syncMessages.fields;
   fieldNames: string[];
   /** Limits the format to one resource, where several have a field of that name. */

@@ -1,11 +1,6 @@
 import type { Item } from '@/api/types';
 import { toLocalDateTime } from '@/domain/time/localTimes';
-import type { TimelineNode } from '@/domain/timeline/types';
 import { i18n } from '@/i18n/i18n';
-
-export function getNodeTitle(node: TimelineNode): string {
-  return node.type === 'item' ? node.item.title : node.branch.label;
-}
 
 /** Names a new branch after the part of the day in which `firstItem` starts, or else after its title. */
 export function getDefaultBranchLabel(firstItem: Item): string {

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecordChange } from '@/domain/changes/types';
 import { moveTimelineNode, type TimeConflict } from '@/domain/timeline/moveNodes';
+import { getNodeTitle } from '@/domain/timeline/nodes';
 import type { Timeline, TimelineNode } from '@/domain/timeline/types';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-
-import { getNodeTitle } from './nodeLabels';
 
 /** A move that waits for the user to resolve its time conflict. */
 export interface PendingMove {

@@ -7,7 +7,7 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import { useChooseOption } from '@/screens/branches/useChooseOption';
 
 import type { DispatchCommand, ItemSelection, TimelineCommand, TimelineSheet } from './types';
-import { useItemEdits } from './useItemEdits';
+import { useTimelineItemEdits } from './useTimelineItemEdits';
 
 interface TimelineCommands {
   /** Has a constant identity, so it renders no day again. */
@@ -23,7 +23,7 @@ export function useTimelineCommands(timeline: Timeline): TimelineCommands {
   const tripId = timeline.snapshot.trip.id;
   const navigation = useNavigation();
   const { chooseOption, decideLater } = useChooseOption(tripId);
-  const { toggleDone } = useItemEdits(timeline);
+  const { toggleDone } = useTimelineItemEdits(timeline);
   const [sheet, setSheet] = useState<TimelineSheet | null>(null);
   const [selection, setSelection] = useState<ItemSelection | null>(null);
 

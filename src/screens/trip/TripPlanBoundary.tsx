@@ -9,7 +9,7 @@ import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { useTripPlan, type TripPlanResult } from '@/state/tripPlan';
 
-export type ReadyTripPlan = Extract<TripPlanResult, { status: 'ready' }>;
+type ReadyTripPlan = Extract<TripPlanResult, { status: 'ready' }>;
 
 const defaultSkeleton = (
   <Skeleton>

@@ -9,7 +9,7 @@ import { useEditTrip } from '@/state/edits';
 import { useReadTripSnapshot } from '@/state/tripSnapshot';
 
 /** Returns false, and queues nothing, if `changes` would exceed one of the trip's limits. */
-export type ApplyEdit = (changes: RecordChange[], message: string, detail?: string) => boolean;
+type ApplyEdit = (changes: RecordChange[], message: string, detail?: string) => boolean;
 
 /** Returns a stable function that queues an edit and shows `message` in a toast with Undo. */
 export function useUndoableEdit(tripId: string): ApplyEdit {

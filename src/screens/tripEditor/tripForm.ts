@@ -14,7 +14,7 @@ import type { DeviceLocale } from '@/services/types';
 
 const FALLBACK_CURRENCY = 'USD';
 
-export type TripFields = Omit<RecordFields<'trips'>, 'coverPhotoId'>;
+type TripFields = Omit<RecordFields<'trips'>, 'coverPhotoId'>;
 
 export class TripForm extends MoneyForm {
   destination: PlaceValue = EMPTY_PLACE;

@@ -12,7 +12,7 @@ import { useTripOperations } from '@/state/tripOperations';
 
 import { applyCurrency, buildTripValues, toTripFields, type TripForm } from './tripForm';
 
-export interface TripSaveRequest {
+interface TripSaveRequest {
   values: TripForm;
   /** Whether the trip's records move with its dates. */
   shiftsPlans: boolean;

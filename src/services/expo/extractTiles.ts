@@ -5,7 +5,7 @@ import type { MapAppearance } from '@/theme/mapColors';
 
 import { getTilePackAsset } from './tilePackAssets';
 
-export interface TileExtraction {
+interface TileExtraction {
   /** A file URI with the placeholders `{z}`, `{x}` and `{y}`. */
   urlTemplate: string;
   writtenCount: number;

@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { noop, sortBy } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 
 import { isTripDelete } from '@/domain/changes/inspectChanges';
-import { getToday } from '@/domain/time/localTimes';
+import { filterTrips } from '@/domain/trips/tripList';
 import type { DeviceServices } from '@/services/types';
 
 import type { EditQueues } from './EditQueues';
@@ -93,17 +93,17 @@ export class AccountData {
   private async prefetchUpcomingTrips(): Promise<void> {
     const { queryClient, trips, photos, getNowMs } = this.dependencies;
     const listedTrips = await queryClient.query(trips.buildListQuery());
-    void photos.keepPhotos(listCoverPhotos(listedTrips));
-    const upcomingTrips = listedTrips.filter((trip) => trip.endDate >= getToday(getNowMs(), trip.timeZone));
+    void photos.cachePhotos(listCoverPhotos(listedTrips));
+    const upcomingTrips = filterTrips(listedTrips, 'upcoming', getNowMs());
     const snapshots = await Promise.all(
-      sortBy(upcomingTrips, ['startDate']).map(({ id, revision }) => {
+      upcomingTrips.map(({ id, revision }) => {
         const snapshot = trips.getSnapshot(id);
         return snapshot?.trip.revision === revision
           ? snapshot
           : queryClient.query(trips.buildSnapshotQuery(id));
       }),
     );
-    await photos.keepPhotos(snapshots.flatMap(listSnapshotPhotos));
+    await photos.cachePhotos(snapshots.flatMap(listSnapshotPhotos));
   }
 
   private deleteUnusedPhotos(): Promise<void> {

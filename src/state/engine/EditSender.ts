@@ -1,7 +1,7 @@
 import { isEqual, noop, xor } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, isRejection } from '@/api/ApiError';
+import { isInternalServerError, isRejection, type ApiError } from '@/api/ApiError';
 import { getCurrentRecords, sendChangeSet, type Acknowledgement } from '@/api/changeSets';
 import type { ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
@@ -119,7 +119,7 @@ export class EditSender {
   private async handleError(tripId: string | null, edit: PendingEdit, error: unknown): Promise<void> {
     const { queues, events } = this.dependencies;
     if (!isRejection(error)) {
-      if (error instanceof ApiError && error.status === 500) {
+      if (isInternalServerError(error)) {
         queues.updateEdit(tripId, edit.id, { serverErrorCount: edit.serverErrorCount + 1 });
       }
       this.setRetrying(tripId, true);

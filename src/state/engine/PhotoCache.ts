@@ -41,7 +41,7 @@ export class PhotoCache {
   }
 
   /** Downloads those of `photos` that are not on the phone. One that fails is left for the next call. */
-  async keepPhotos(photos: PhotoFile[]): Promise<void> {
+  async cachePhotos(photos: PhotoFile[]): Promise<void> {
     const token = this.getToken();
     for (const photo of photos) {
       if (this.getToken() === token) await this.ensureStored(photo).catch(noop);

@@ -13,7 +13,7 @@ import type { QueryPersister } from './QueryPersister';
 /** The resources that the server lists outside a snapshot. For phrases these are the private ones. */
 export type ListResource = 'trips' | 'phrases' | 'albumEntries' | 'comments';
 
-export function isListResource(resource: Resource, tripId: string | null): resource is ListResource {
+function isListResource(resource: Resource, tripId: string | null): resource is ListResource {
   return resource === 'phrases' ? tripId === null : ['trips', 'albumEntries', 'comments'].includes(resource);
 }
 

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, isRejection } from '@/api/ApiError';
+import { isInternalServerError, isRejection } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import { uploadPhoto, type PhotoReference } from '@/api/photos';
 import type { DeviceServices } from '@/services/types';
@@ -119,7 +119,7 @@ export class UploadQueue {
     if (isRejection(error)) {
       return this.rejectUpload(photoId, error.status === 413 ? 'photo_too_large' : error.code);
     }
-    if (error instanceof ApiError && error.status === 500) {
+    if (isInternalServerError(error)) {
       const fields = { serverErrorCount: serverErrorCount + 1 };
       if (isStalled(fields)) return this.rejectUpload(photoId, error.code);
       this.updateUpload(photoId, fields);

@@ -10,7 +10,8 @@ import { useConfirm } from '@/components/feedback/useConfirm';
 import { canDeleteComment } from '@/domain/album/albumEntries';
 import { buildDeleteChange } from '@/domain/changes/buildChanges';
 import { useCurrentUser } from '@/state/auth';
-import { useEditTrip, useIsRecordUnsynced } from '@/state/edits';
+import { useEditTrip } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { spacing } from '@/theme/metrics';
 
 import { getAuthor } from '../albumLabels';

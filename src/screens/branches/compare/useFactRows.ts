@@ -38,8 +38,8 @@ export function useFactRows(options: OptionComparison[], currency: string): Fact
     { label: t('compare.dayTotal'), getText: ({ dayCostRange }) => formatCostRange(dayCostRange) },
     {
       label: t('compare.clashes'),
-      getText: ({ clashingItems }) => clashingItems.map(({ title }) => title).join(', ') || null,
-      getColor: ({ clashingItems }) => (clashingItems.length > 0 ? 'warning' : 'text'),
+      getText: ({ overlappingItems }) => overlappingItems.map(({ title }) => title).join(', ') || null,
+      getColor: ({ overlappingItems }) => (overlappingItems.length > 0 ? 'warning' : 'text'),
     },
     { label: t('compare.notes'), isProse: true, getText: ({ option }) => option.notes || null },
   ];

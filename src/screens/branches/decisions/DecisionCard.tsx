@@ -31,7 +31,7 @@ export function DecisionCard({ decision, currency, onPress }: DecisionCardProps)
   const { t } = useTranslation(['branches', 'timeline']);
   const styles = useStyles();
   const { formatAmount } = useMoneyFormatter(currency);
-  const { node, day, amountAtStakeMinor, voteCount } = decision;
+  const { node, day, costSpreadMinor, voteCount } = decision;
   const { chosenOption, options } = node;
   const listedOptions = chosenOption ? [chosenOption] : options.slice(0, MAX_LISTED_OPTIONS);
   const details = compact([
@@ -52,10 +52,10 @@ export function DecisionCard({ decision, currency, onPress }: DecisionCardProps)
               {details.join(' · ')}
             </Text>
           </View>
-          {amountAtStakeMinor > 0 && (
+          {costSpreadMinor > 0 && (
             <Badge
               tone={chosenOption ? 'neutral' : 'warning'}
-              label={t('decisions.atStake', { amount: formatAmount(amountAtStakeMinor) })}
+              label={t('decisions.atStake', { amount: formatAmount(costSpreadMinor) })}
             />
           )}
         </View>

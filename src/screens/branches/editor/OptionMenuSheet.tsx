@@ -11,7 +11,7 @@ import {
 } from '@/domain/branches/editOptions';
 import { limits } from '@/domain/limits';
 import { listSequence, type BranchOption } from '@/domain/timeline/nodes';
-import { useItemEdits } from '@/screens/timeline/useItemEdits';
+import { useTimelineItemEdits } from '@/screens/timeline/useTimelineItemEdits';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 import { kindStyles } from '@/theme/icons';
@@ -36,7 +36,7 @@ export function OptionMenuSheet({
   const { t } = useTranslation('branches');
   const { createId } = useServices();
   const applyEdit = useUndoableEdit(node.branch.tripId);
-  const { moveIntoOption } = useItemEdits(timeline);
+  const { moveIntoOption } = useTimelineItemEdits(timeline);
   const [isPickingItem, setIsPickingItem] = useState(false);
 
   const target = { node, option };

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/core/Touchable';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { TodoEntry } from '@/domain/collection/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-import { useIsRecordUnsynced } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { describeSource } from '../describeSource';

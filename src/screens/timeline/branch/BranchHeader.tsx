@@ -7,7 +7,7 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { BranchNode } from '@/domain/timeline/types';
-import { useIsRecordUnsynced } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { Mark } from '../rows/Mark';

@@ -96,7 +96,7 @@ export function OptionCarousel({ pageIndex, onPageChange, children }: OptionCaro
             aria-hidden
             tabIndex={-1}
             onPress={() => !isGestureActive() && onPageChange(pageIndex + (isLastPage ? -1 : 1))}
-            style={[styles.neighbourEdge, isLastPage ? styles.leftEdge : styles.rightEdge]}
+            style={[styles.neighborEdge, isLastPage ? styles.leftEdge : styles.rightEdge]}
           />
         )}
       </View>
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row' },
   page: { width: `${PAGE_WIDTH_PERCENT}%`, paddingHorizontal: 4 },
   onlyPage: { width: '100%' },
-  neighbourEdge: { position: 'absolute', top: 0, bottom: 0, width: `${100 - PAGE_WIDTH_PERCENT}%` },
+  neighborEdge: { position: 'absolute', top: 0, bottom: 0, width: `${100 - PAGE_WIDTH_PERCENT}%` },
   leftEdge: { left: 0 },
   rightEdge: { right: 0 },
 });

@@ -8,7 +8,7 @@ import { formatDuration } from '@/domain/time/formatTimes';
 import { getEndDayOffset, getEndTimeZone, hasOtherTimeZone } from '@/domain/time/itemTimes';
 import { getDurationMinutes } from '@/domain/time/localTimes';
 import { getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
-import { useIsRecordUnsynced } from '@/state/edits';
+import { useIsRecordUnsynced } from '@/state/syncStatus';
 
 import type { TripFormat } from '../types';
 import { Mark, type MarkProps } from './Mark';

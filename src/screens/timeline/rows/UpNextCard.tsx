@@ -9,6 +9,7 @@ import { ChipRow } from '@/components/core/ChipRow';
 import { Text } from '@/components/core/Text';
 import { MS_PER_MINUTE } from '@/domain/time/calendarDates';
 import { formatDuration } from '@/domain/time/formatTimes';
+import { getNodeTitle } from '@/domain/timeline/nodes';
 import { getNodeTimeSpan } from '@/domain/timeline/timeSpans';
 import type { Timeline } from '@/domain/timeline/types';
 import { findUpNext } from '@/domain/timeline/upNext';
@@ -17,7 +18,6 @@ import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { getNodeTitle } from '../nodeLabels';
 import type { DispatchCommand } from '../types';
 import { useCopyReservationCode } from '../useCopyReservationCode';
 

@@ -10,7 +10,7 @@ import type { Timeline } from '@/domain/timeline/types';
 
 import type { FocusTarget } from '../types';
 import { useCopyReservationCode } from '../useCopyReservationCode';
-import { useItemEdits } from '../useItemEdits';
+import { useTimelineItemEdits } from '../useTimelineItemEdits';
 import { MoveIntoOptionSheet } from './MoveIntoOptionSheet';
 import { MoveToDaySheet } from './MoveToDaySheet';
 
@@ -25,7 +25,7 @@ interface ItemMenuSheetProps {
 export function ItemMenuSheet({ timeline, item, onFocus = noop, onClose }: ItemMenuSheetProps): ReactElement {
   const { t } = useTranslation('timeline');
   const navigation = useNavigation();
-  const edits = useItemEdits(timeline);
+  const edits = useTimelineItemEdits(timeline);
   const copyReservationCode = useCopyReservationCode();
   const [submenu, setSubmenu] = useState<'day' | 'option' | null>(null);
 

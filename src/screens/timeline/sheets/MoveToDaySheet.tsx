@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { TripDaySheet } from '@/components/fields/TripDaySheet';
 import { moveNodeToDay } from '@/domain/timeline/moveNodes';
+import { getNodeTitle } from '@/domain/timeline/nodes';
 import type { Timeline, TimelineNode } from '@/domain/timeline/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-
-import { getNodeTitle } from '../nodeLabels';
 
 interface MoveToDaySheetProps {
   timeline: Timeline;

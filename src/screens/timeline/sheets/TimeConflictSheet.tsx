@@ -8,10 +8,10 @@ import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/feedback/Sheet';
 import { Columns } from '@/components/layout/Columns';
 import type { RecordChange } from '@/domain/changes/types';
+import { getNodeTitle } from '@/domain/timeline/nodes';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { getNodeTitle } from '../nodeLabels';
 import type { PendingMove } from '../useMoveNode';
 
 interface TimeConflictSheetProps {

@@ -25,7 +25,7 @@ interface ItemEdits {
 }
 
 /** Returns the edits of one item. Each shows a toast with Undo. */
-export function useItemEdits(timeline: Timeline): ItemEdits {
+export function useTimelineItemEdits(timeline: Timeline): ItemEdits {
   const { t } = useTranslation('timeline');
   const { createId } = useServices();
   const applyEdit = useUndoableEdit(timeline.snapshot.trip.id);
