@@ -52,6 +52,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
     {
       name: 'screenshots',
       testMatch: '*.scenes.ts',
