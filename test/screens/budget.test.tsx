@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import type { TripSnapshot } from '@/api/types';
 
-import { buildCostLine, buildSnapshot, buildTrip, TRIP_ID } from '../factories';
+import { buildCostLine, buildMember, buildSnapshot, buildTrip, TRIP_ID } from '../factories';
 import { buildPlanSnapshot, buildPricedOption } from '../planFactories';
 import { pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
 
@@ -43,6 +45,15 @@ describe('the total', () => {
 
   it('is divided by the party size', async () => {
     await renderBudget(buildPlanSnapshot(UNDECIDED_PLAN, { trip: buildTrip({ partySize: 2 }) }));
+
+    expect(await findInTotal('€62.50 – 70.00 each for 2 people')).toBeVisible();
+  });
+
+  it('can be split between the members of a trip that has one traveller', async () => {
+    const members = [buildMember(), buildMember({ userId: randomUUID(), role: 'member' })];
+    await renderBudget(buildPlanSnapshot(UNDECIDED_PLAN, { members }));
+
+    await pressButton('Split between 2 members');
 
     expect(await findInTotal('€62.50 – 70.00 each for 2 people')).toBeVisible();
   });

@@ -78,7 +78,12 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
 
   const header = (
     <View style={styles.header}>
-      <TotalCard trip={trip} budget={budget} isUndecided={timeline.undecidedCount > 0} />
+      <TotalCard
+        trip={trip}
+        budget={budget}
+        memberCount={timeline.snapshot.members.length}
+        isUndecided={timeline.undecidedCount > 0}
+      />
       {budget.byKind.length > 0 && (
         <ChartCard
           trip={trip}

@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { AmountSheet } from './AmountSheet';
 import { RangeBar } from './RangeBar';
+import { TotalCardButton } from './TotalCardButton';
 
 function describeTarget({ status, differenceRange }: BudgetTarget, money: MoneyFormatter): string {
   const { minMinor, maxMinor } = differenceRange;
@@ -78,16 +79,11 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
           </View>
         </Touchable>
       ) : (
-        <Touchable
-          aria-label={t('total.setBudget')}
-          style={[styles.row, styles.prompt]}
+        <TotalCardButton
+          icon="plus-circle-outline"
+          label={t('total.setBudget')}
           onPress={() => setIsSheetOpen(true)}
-        >
-          <Icon name="plus-circle-outline" size={18} color="onImage" />
-          <Text variant="label" color="onImage">
-            {t('total.setBudget')}
-          </Text>
-        </Touchable>
+        />
       )}
       {isSheetOpen && (
         <AmountSheet
@@ -102,10 +98,9 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   target: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   status: { flexShrink: 1 },
-  prompt: { alignSelf: 'flex-start', minHeight: sizes.touchTarget },
 }));

@@ -9,11 +9,14 @@ import { Text } from '@/components/core/Text';
 import { useCountingNumber } from '@/components/core/useCountingNumber';
 import type { Budget } from '@/domain/budget/buildBudget';
 import type { CostRange } from '@/domain/budget/costRange';
+import { buildUpdateChanges } from '@/domain/changes/buildChanges';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { BudgetTargetButton } from './BudgetTargetButton';
+import { TotalCardButton } from './TotalCardButton';
 
 /** The window width that one character of the `display` variant needs, the card's margins included. */
 const DISPLAY_CHARACTER_WIDTH = 20;
@@ -21,13 +24,22 @@ const DISPLAY_CHARACTER_WIDTH = 20;
 interface TotalCardProps {
   trip: Trip;
   budget: Budget;
+  memberCount: number;
   isUndecided: boolean;
 }
 
-export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactElement {
+export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardProps): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
   const { formatCostRange } = useMoneyFormatter(trip.currency);
+  const applyEdit = useUndoableEdit(trip.id);
+
+  function splitBetweenMembers(): void {
+    applyEdit(
+      buildUpdateChanges('trips', trip, { partySize: memberCount }),
+      t('total.partySizeSaved', { memberCount }),
+    );
+  }
 
   return (
     <LinearGradient
@@ -49,6 +61,13 @@ export function TotalCard({ trip, budget, isUndecided }: TotalCardProps): ReactE
         <Text variant="footnote" color="onImage">
           {t('total.perPerson', { amount: formatCostRange(budget.perPersonRange), count: trip.partySize })}
         </Text>
+      )}
+      {trip.partySize === 1 && memberCount > 1 && (
+        <TotalCardButton
+          icon="account-multiple-outline"
+          label={t('total.split', { memberCount })}
+          onPress={splitBetweenMembers}
+        />
       )}
       <BudgetTargetButton trip={trip} budget={budget} />
     </LinearGradient>
