@@ -156,7 +156,12 @@ describe('during the trip', () => {
     return buildPlanSnapshot(
       [
         { title: 'Breakfast', ...buildTimes('08:00', '09:00', TODAY) },
-        { title: 'Lunch', reservationCode: 'QX7L2P', ...buildTimes('12:30', '13:30', TODAY) },
+        {
+          title: 'Lunch',
+          placeName: 'Markthalle',
+          reservationCode: 'QX7L2P',
+          ...buildTimes('12:30', '13:30', TODAY),
+        },
         { title: 'Opera', ...buildTimes('19:00', null, TODAY) },
       ],
       { trip: buildTrip({ startDate: '2027-03-23', endDate: '2027-03-25' }) },
@@ -181,6 +186,14 @@ describe('during the trip', () => {
     await pressButton('Mark as done');
 
     expect(screen.getByLabelText('Up next')).toHaveTextContent(/Opera/);
+  });
+
+  it('opens the place of "Up next" in the maps app', async () => {
+    const { services } = await renderTrip(buildOngoingTrip());
+
+    await pressButton('Open in Maps');
+
+    expect(services.links.openExternalUrl).toHaveBeenCalledWith(expect.stringContaining('q=Markthalle'));
   });
 
   it('copies the reservation code', async () => {

@@ -65,6 +65,15 @@ describe('making a branch', () => {
     ).toBeOnTheScreen();
   });
 
+  it('adds a further item from the card of a shorter option', async () => {
+    const options = [{ name: 'A', items: [{}, {}], isChosen: true }, buildPricedOption('Ramen', 2500)];
+    await renderTrip(buildPlanSnapshot([{ options }]));
+
+    await pressButton('Add plan to Ramen');
+
+    expect(await screen.findByText(/^Day 1 .* Option B$/)).toBeOnTheScreen();
+  });
+
   it('adds a backup in two taps and brings it into view', async () => {
     await renderTrip(buildThreeItemTrip());
 

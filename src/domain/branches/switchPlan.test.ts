@@ -77,6 +77,16 @@ describe('selectOptionsByTag', () => {
     ]);
   });
 
+  it('leads back to the untagged option from a tagged one that was chosen directly', () => {
+    const options = [{ name: 'Garden' }, { name: 'Museum', tag: 'rain', isChosen: true }];
+
+    expect(listChosenNames(switchPlan(buildPlan([{ options }]), 'main'))).toEqual(['Garden']);
+  });
+
+  it('treats untagged choices as the main plan in use', () => {
+    expect(selectOptionsByTag(timeline, 'main', null)).toMatchObject({ matchCount: 3, changes: [] });
+  });
+
   it('skips empty and partly priced options for the cheapest plan', () => {
     const options = [
       { name: 'Empty' },

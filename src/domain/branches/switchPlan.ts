@@ -23,7 +23,15 @@ export interface PlanSwitch {
   changes: RecordChange[];
 }
 
+/** In a decided branch that has no `main` option, the untagged options are the main plan. */
+function listMainOptions({ options, chosenOption }: BranchNode): TimelineOption[] {
+  const mainOptions = options.filter(({ option }) => option.tag === 'main');
+  if (mainOptions.length > 0 || !chosenOption) return mainOptions;
+  return options.filter(({ option }) => option.tag === null);
+}
+
 function listMatchingOptions(node: BranchNode, planName: PlanName): TimelineOption[] {
+  if (planName === 'main') return listMainOptions(node);
   if (planName === 'cheapest') return listCheapestOptions(node);
   if (planName !== 'mostVoted') return node.options.filter(({ option }) => option.tag === planName);
   const mostVotedOption = findMostVotedOption(node);

@@ -134,6 +134,29 @@ describe('stays', () => {
   });
 });
 
+describe('arrivals', () => {
+  it('list overnight transport on its end date in the end zone', () => {
+    const flight = {
+      title: 'Flight',
+      kind: 'transport',
+      endTimeZone: 'Asia/Tokyo',
+      ...buildTimes('09:00', '22:00'),
+    };
+
+    expect(buildPlan([flight]).days.map((day) => day.arrivals)).toMatchObject([
+      [],
+      [{ title: 'Flight' }],
+      [],
+    ]);
+  });
+
+  it('omit transport that ends on its first day', () => {
+    const train = { kind: 'transport', ...buildTimes('09:00', '22:00') };
+
+    expect(buildPlan([train]).days.flatMap((day) => day.arrivals)).toEqual([]);
+  });
+});
+
 describe('overlaps', () => {
   const tour = { title: 'Tour', ...buildTimes('14:00', '17:00') };
 

@@ -4,6 +4,7 @@ import type { Item, TripSnapshot } from '@/api/types';
 import { sumCostRanges, toCostRange } from '@/domain/budget/costRange';
 import { getDayNumber, listDates } from '@/domain/time/calendarDates';
 
+import { groupArrivalsByDate } from './arrivals';
 import { buildNodesByDate } from './buildNodes';
 import { findDay, getNodeCostRange, isBranchNode, isUndecided, listCountedItems } from './nodes';
 import { findOverlaps } from './overlaps';
@@ -25,6 +26,7 @@ function buildDays(snapshot: TripSnapshot): TimelineDay[] {
 
   const countedItems = dates.flatMap((date) => nodesByDate.get(date) ?? []).flatMap(listCountedItems);
   const stays = listStays(countedItems);
+  const arrivalsByDate = groupArrivalsByDate(countedItems);
   const overlaps = findOverlaps(countedItems);
 
   return dates.map((date) => {
@@ -33,6 +35,7 @@ function buildDays(snapshot: TripSnapshot): TimelineDay[] {
       date,
       dayNumber: getDayNumber(date, snapshot.trip),
       stays: listStayContinuations(stays, date),
+      arrivals: arrivalsByDate[date] ?? [],
       nodes,
       costRange: sumCostRanges(nodes.map(getNodeCostRange)),
       undecidedCount: nodes.filter(isUndecided).length,

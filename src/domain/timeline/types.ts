@@ -48,6 +48,8 @@ export interface TimelineDay {
   /** Counts from 1. Null if `date` is outside the trip's dates. */
   dayNumber: number | null;
   stays: StayContinuation[];
+  /** The transport items of earlier days that end on `date`. */
+  arrivals: Item[];
   nodes: TimelineNode[];
   /** The cost of `nodes`. Free cost lines are not included. */
   costRange: CostRange;

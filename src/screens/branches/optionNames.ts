@@ -6,3 +6,12 @@ import { i18n } from '@/i18n/i18n';
 export function getOptionName({ option, letter }: TimelineOption): string {
   return isLetterName(option.name) ? i18n.t('branches:unnamedOption', { letter }) : option.name;
 }
+
+/** Names an option where its items are not shown. An unnamed one takes the title of its first item. */
+export function describeOption(timelineOption: TimelineOption): string {
+  const { option, items } = timelineOption;
+  const [firstItem] = items;
+  if (!firstItem || !isLetterName(option.name)) return getOptionName(timelineOption);
+  const { title } = firstItem;
+  return items.length === 1 ? title : i18n.t('branches:itemAndMore', { title, otherCount: items.length - 1 });
+}

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import type { Combination } from '@/domain/budget/combinations';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { getOptionName } from '@/screens/branches/optionNames';
+import { describeOption } from '@/screens/branches/optionNames';
 
 import { useApplyCombination } from './useApplyCombination';
 
@@ -41,7 +41,7 @@ export function CombinationSheet({ trip, combination, onClose }: CombinationShee
       {combination.differences.map(({ node, option }) => (
         <ListRow
           key={node.id}
-          title={getOptionName(option)}
+          title={describeOption(option)}
           subtitle={`${node.branch.label} · ${formatTripDay(node.branch.day, trip)}`}
           leading={<OptionLetter letter={option.letter} isChosen={false} />}
           value={formatAmount(option.costMinor)}

@@ -3,7 +3,7 @@ import { orderBy } from 'es-toolkit';
 import type { Combination } from '@/domain/budget/combinations';
 import type { BranchOption } from '@/domain/timeline/nodes';
 import { i18n } from '@/i18n/i18n';
-import { getOptionName } from '@/screens/branches/optionNames';
+import { describeOption } from '@/screens/branches/optionNames';
 
 const MAX_NAMED_CHOICES = 3;
 const SEPARATOR = ' · ';
@@ -20,14 +20,14 @@ export function isDescribedByDifferences({ choices }: Combination): boolean {
 export function describeCombination(combination: Combination): string {
   const { choices, differences, isCurrent } = combination;
   if (!isDescribedByDifferences(combination))
-    return choices.map(({ option }) => getOptionName(option)).join(SEPARATOR);
+    return choices.map(({ option }) => describeOption(option)).join(SEPARATOR);
   if (isCurrent) return i18n.t('budget:combinations.currentChoices');
 
   // The listed combinations share most of their cheapest options, so the others distinguish them.
   const parts = orderBy(differences, [getSurchargeMinor], ['desc'])
     .slice(0, MAX_NAMED_CHOICES)
     .map(({ node, option }) =>
-      i18n.t('budget:combinations.difference', { branch: node.branch.label, option: getOptionName(option) }),
+      i18n.t('budget:combinations.difference', { branch: node.branch.label, option: describeOption(option) }),
     );
   const unnamedCount = differences.length - parts.length;
   if (unnamedCount > 0) parts.push(i18n.t('budget:combinations.more', { count: unnamedCount }));

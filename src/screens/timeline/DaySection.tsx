@@ -8,13 +8,14 @@ import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
 import { AlternativesButton } from '@/screens/ai/alternative/AlternativesButton';
 
 import { BranchCard } from './branch/BranchCard';
+import { listContinuations } from './continuations';
 import { getDayTitle } from './dayLabels';
 import { NodeRow } from './NodeRow';
 import { AddRow } from './rows/AddRow';
+import { ContinuationRow } from './rows/ContinuationRow';
 import { DayHeader } from './rows/DayHeader';
 import { Rail } from './rows/Rail';
 import { SelectableItemRow } from './rows/SelectableItemRow';
-import { StayRow } from './rows/StayRow';
 import { SortableNodeList, type MoveProps } from './SortableNodeList';
 import type { DispatchCommand, FocusTarget, TimelineTrip } from './types';
 import type { MoveNode } from './useMoveNode';
@@ -94,11 +95,11 @@ export const DaySection = memo(function DaySection({
         )}
       </DayHeader>
       <Rail>
-        {day.stays.map((stay) => (
-          <StayRow
-            key={stay.item.id}
-            stay={stay}
-            onPress={isSelecting ? undefined : () => dispatch({ type: 'editItem', item: stay.item })}
+        {listContinuations(day).map((continuation) => (
+          <ContinuationRow
+            key={continuation.item.id}
+            continuation={continuation}
+            onPress={isSelecting ? undefined : () => dispatch({ type: 'editItem', item: continuation.item })}
           />
         ))}
         {day.nodes.length > 0 && (

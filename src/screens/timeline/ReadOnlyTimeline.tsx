@@ -13,12 +13,13 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { BranchCard } from './branch/BranchCard';
 import { UndecidedBranchRow } from './branch/UndecidedBranchRow';
+import { listContinuations } from './continuations';
 import { isFirstOutsideDay, sortDaysForDisplay } from './displayOrder';
+import { ContinuationRow } from './rows/ContinuationRow';
 import { DayHeader } from './rows/DayHeader';
 import { ItemSummary } from './rows/ItemSummary';
 import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
 import { Rail, RAIL_ICON_SIZE, RailRow } from './rows/Rail';
-import { StayRow } from './rows/StayRow';
 import { useTimelineTrip } from './useTimelineTrip';
 
 interface ReadOnlyTimelineProps {
@@ -63,7 +64,9 @@ export function ReadOnlyTimeline({
 
   function renderDay(day: TimelineDay): ReactElement {
     const rows = [
-      ...day.stays.map((stay) => <StayRow key={stay.item.id} stay={stay} />),
+      ...listContinuations(day).map((continuation) => (
+        <ContinuationRow key={continuation.item.id} continuation={continuation} />
+      )),
       ...day.nodes.map((node) => renderNode(node, day)),
     ];
     return (

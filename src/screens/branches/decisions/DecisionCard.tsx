@@ -16,7 +16,7 @@ import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { OptionCost } from '../OptionCost';
-import { getOptionName } from '../optionNames';
+import { describeOption } from '../optionNames';
 
 const MAX_LISTED_OPTIONS = 4;
 
@@ -66,7 +66,7 @@ export function DecisionCard({ decision, currency, onPress }: DecisionCardProps)
         <View key={option.id} style={styles.row}>
           <OptionLetter letter={option.letter} isChosen={option === chosenOption} />
           <Text weight="medium" numberOfLines={2} style={styles.name}>
-            {getOptionName(option)}
+            {describeOption(option)}
           </Text>
           <AvatarStack members={option.voters} size={24} />
           <OptionCost option={option} currency={currency} />

@@ -42,7 +42,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     marginTop: spacing.md,
     marginBottom: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.imageScrim,
     overflow: 'hidden',
   },
   fill: { height: '100%', backgroundColor: colors.onImage },

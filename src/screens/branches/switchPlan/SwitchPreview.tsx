@@ -11,7 +11,7 @@ import type { BranchOption } from '@/domain/timeline/nodes';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { OptionCost } from '../OptionCost';
-import { getOptionName } from '../optionNames';
+import { describeOption } from '../optionNames';
 
 interface SwitchPreviewProps {
   choices: BranchOption[];
@@ -31,11 +31,11 @@ export function SwitchPreview({ choices, trip }: SwitchPreviewProps): ReactEleme
               {`${formatDate(node.branch.day)} · ${node.branch.label}`}
             </Text>
             <Text weight="semibold" numberOfLines={2}>
-              {getOptionName(option)}
+              {describeOption(option)}
             </Text>
             <Text variant="footnote" color="textMuted" numberOfLines={1}>
               {node.chosenOption
-                ? t('switchPlan.replaces', { name: getOptionName(node.chosenOption) })
+                ? t('switchPlan.replaces', { name: describeOption(node.chosenOption) })
                 : t('switchPlan.settles')}
             </Text>
           </View>

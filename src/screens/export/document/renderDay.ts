@@ -1,9 +1,12 @@
+import { partition } from 'es-toolkit';
+
 import { html, type Html } from '@/domain/export/html';
 import { formatDate } from '@/domain/time/formatDates';
 import type { TimelineDay } from '@/domain/timeline/types';
 import { i18n } from '@/i18n/i18n';
+import { listContinuations } from '@/screens/timeline/continuations';
 
-import { renderItemRow, renderStayRow, renderUndecidedRow } from './renderRows';
+import { renderContinuationRow, renderItemRow, renderUndecidedRow } from './renderRows';
 import type { DocumentOptions } from './types';
 
 function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: DocumentOptions): Html {
@@ -20,12 +23,13 @@ function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: D
 
 /** `day` comes from the final plan, so each of its branches is undecided. */
 export function renderDay(day: TimelineDay, options: DocumentOptions): Html {
+  const [endings, nights] = partition(listContinuations(day), ({ endAt }) => endAt !== null);
   const [firstRow = html`<p class="free-day">${i18n.t('export:document.freeDay')}</p>`, ...otherRows] = [
-    ...day.stays.filter((stay) => stay.nightNumber === null).map((stay) => renderStayRow(stay, options)),
+    ...endings.map((ending) => renderContinuationRow(ending, options)),
     ...day.nodes.map((node) =>
       node.type === 'item' ? renderItemRow(node.item, options) : renderUndecidedRow(node, options),
     ),
-    ...day.stays.filter((stay) => stay.nightNumber !== null).map((stay) => renderStayRow(stay, options)),
+    ...nights.map((night) => renderContinuationRow(night, options)),
   ];
   // WebKit ignores `break-after: avoid`, so the heading shares an unbreakable block with the first row.
   return html`<section>

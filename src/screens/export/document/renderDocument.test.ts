@@ -40,6 +40,17 @@ describe('renderDocument', () => {
     );
   });
 
+  it('lists the arrival of overnight transport on its last day', () => {
+    const train = {
+      title: 'Night train',
+      kind: 'transport',
+      ...buildTimes('21:00'),
+      endAt: '2027-04-06T05:30:00.000Z',
+    };
+
+    expect(renderText(buildPlan([train]))).toMatch(/Day 2 .*07:30 CEST Arrival · Night train/);
+  });
+
   it('heads a day with its date and subtotal', () => {
     const timeline = buildPlan([{ costMinor: 1900 }, { costMinor: 600 }]);
 

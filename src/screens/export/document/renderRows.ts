@@ -7,9 +7,10 @@ import { formatDate } from '@/domain/time/formatDates';
 import { getEndDate, getEndTimeZone } from '@/domain/time/itemTimes';
 import { listAllItems } from '@/domain/timeline/nodes';
 import { getTimeSpan } from '@/domain/timeline/timeSpans';
-import type { BranchNode, StayContinuation, TimelineOption } from '@/domain/timeline/types';
+import type { BranchNode, TimelineOption } from '@/domain/timeline/types';
 import { i18n } from '@/i18n/i18n';
-import { getOptionName } from '@/screens/branches/optionNames';
+import { describeOption } from '@/screens/branches/optionNames';
+import type { Continuation } from '@/screens/timeline/continuations';
 import { lightColors } from '@/theme/colors';
 import { kindStyles } from '@/theme/icons';
 
@@ -57,23 +58,23 @@ export function renderItemRow(item: Item, options: DocumentOptions): Html {
   );
 }
 
-export function renderStayRow(
-  { item, nightNumber, nightCount }: StayContinuation,
+export function renderContinuationRow(
+  { item, label, endAt }: Continuation,
   { times }: DocumentOptions,
 ): Html {
-  const isCheckOut = nightNumber === null;
-  const label = isCheckOut
-    ? i18n.t('export:document.checkOut')
-    : i18n.t('export:document.night', { nightNumber, nightCount });
-  const time = isCheckOut && item.endAt ? times.formatZonedTime(item.endAt, getEndTimeZone(item)) : null;
-  return renderRow(time, kindStyles.stay.color, html`<p class="stay">${label} · ${item.title}</p>`);
+  const time = endAt && times.formatZonedTime(endAt, getEndTimeZone(item));
+  return renderRow(
+    time,
+    kindStyles[item.kind].color,
+    html`<p class="continuation">${label} · ${item.title}</p>`,
+  );
 }
 
 function renderOption(option: TimelineOption, { money }: DocumentOptions): Html {
   const hasAmount = option.items.length > option.missingCount;
   const amount = hasAmount ? money.formatAmount(option.costMinor) : i18n.t('export:document.noAmount');
   return html`<div class="line">
-    <i class="checkbox"></i><span>${getOptionName(option)}</span><span class="amount detail">${amount}</span>
+    <i class="checkbox"></i><span>${describeOption(option)}</span><span class="amount detail">${amount}</span>
   </div>`;
 }
 

@@ -48,7 +48,7 @@ const RULES = `
   .heading { margin-bottom: 0.5rem; padding-bottom: 0.4rem; border-bottom: 2px solid ${colors.primary}; }
   .heading h2 { flex: none; color: ${colors.primary}; }
   .heading .detail { font-size: 1.05rem; }
-  .free-day, .stay { line-height: 1.6rem; color: ${colors.textMuted}; }
+  .free-day, .continuation { line-height: 1.6rem; color: ${colors.textMuted}; }
 
   /* Floated or positioned text would be out of order for whoever copies it from the PDF. */
   .row { display: table; table-layout: fixed; width: 100%; }

@@ -32,7 +32,7 @@ interface OptionCardProps {
 }
 
 export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: OptionCardProps): ReactElement {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'branches']);
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -41,6 +41,12 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
   const maxItemCount = Math.max(MIN_VISIBLE_ITEM_COUNT, node.chosenOption?.items.length ?? 0);
   const isTruncated = !isExpanded && option.items.length > maxItemCount;
   const visibleItems = isTruncated ? option.items.slice(0, maxItemCount - 1) : option.items;
+  const hasSpareRow =
+    !option.isEmpty &&
+    option.items.length < maxItemCount &&
+    node.options.some(({ items }) => items.length > option.items.length);
+  const addItem =
+    dispatch && (() => dispatch({ type: 'addItem', date: node.branch.day, optionId: option.id }));
 
   return (
     <Card
@@ -86,11 +92,16 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
             onPress={() => setIsExpanded(true)}
           />
         )}
-        {option.isEmpty && (
-          <EmptyOption
-            onAdd={
-              dispatch && (() => dispatch({ type: 'addItem', date: node.branch.day, optionId: option.id }))
-            }
+        {option.isEmpty && <EmptyOption onAdd={addItem} />}
+        {addItem && hasSpareRow && (
+          <Button
+            variant="text"
+            size="small"
+            icon="plus"
+            label={t('option.addItem')}
+            aria-label={t('branches:editor.addItemTo', { name: getOptionName(option) })}
+            onPress={addItem}
+            style={styles.addButton}
           />
         )}
       </View>
@@ -117,6 +128,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   name: { flex: 1 },
   wideName: { minWidth: '70%' },
   items: { flexGrow: 1, paddingTop: spacing.xs },
+  addButton: { alignSelf: 'flex-start', paddingHorizontal: spacing.xs },
   facts: { flexDirection: 'row', alignItems: 'center', paddingBottom: 6 },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 }));

@@ -9,6 +9,7 @@ import { formatDuration } from '@/domain/time/formatTimes';
 import { getDurationMinutes } from '@/domain/time/localTimes';
 import type { BranchNode } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { formatOptionCost } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -23,7 +24,7 @@ interface OptionFooterProps {
 
 export function OptionFooter({ node, option, currency, dispatch }: OptionFooterProps): ReactElement {
   const { t } = useTranslation('timeline');
-  const { formatAmount, formatDifference } = useMoneyFormatter(currency);
+  const money = useMoneyFormatter(currency);
   const styles = useStyles();
   const { differenceMinor, timeSpan, isEmpty } = option;
 
@@ -32,7 +33,7 @@ export function OptionFooter({ node, option, currency, dispatch }: OptionFooterP
       <View style={styles.figures}>
         <View style={styles.amounts}>
           <Text weight="semibold" color={isEmpty ? 'textMuted' : 'text'} isTabular>
-            {isEmpty ? t('option.empty') : formatAmount(option.costMinor)}
+            {formatOptionCost(option, money)}
           </Text>
           {!!differenceMinor && !isEmpty && (
             <Text
@@ -40,7 +41,7 @@ export function OptionFooter({ node, option, currency, dispatch }: OptionFooterP
               color={differenceMinor < 0 && option.missingCount === 0 ? 'success' : 'textMuted'}
               isTabular
             >
-              {formatDifference(differenceMinor)}
+              {money.formatDifference(differenceMinor)}
             </Text>
           )}
         </View>

@@ -5,7 +5,7 @@ import { OptionLetter } from '@/components/core/OptionLetter';
 import { Text } from '@/components/core/Text';
 import type { BranchNode } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { getOptionName } from '@/screens/branches/optionNames';
+import { describeOption } from '@/screens/branches/optionNames';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { BranchFrame } from './BranchFrame';
@@ -23,7 +23,7 @@ export function UndecidedBranchRow({ node, currency }: { node: BranchNode; curre
           <View key={option.id} style={styles.option}>
             <OptionLetter letter={option.letter} />
             <Text weight="medium" numberOfLines={2} style={styles.name}>
-              {getOptionName(option)}
+              {describeOption(option)}
             </Text>
           </View>
         ))}

@@ -1,41 +1,40 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { KindIcon } from '@/components/core/KindIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { getEndTimeZone } from '@/domain/time/itemTimes';
-import type { StayContinuation } from '@/domain/timeline/types';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+import type { Continuation } from '../continuations';
 import { RailRow } from './Rail';
 
-interface StayRowProps {
-  stay: StayContinuation;
+interface ContinuationRowProps {
+  continuation: Continuation;
   onPress?: () => void;
 }
 
-/** The slim row that a stay has on each day after its first. */
-export function StayRow({ stay: { item, nightNumber, nightCount }, onPress }: StayRowProps): ReactElement {
-  const { t } = useTranslation('timeline');
+/** The slim row that a stay or overnight transport has on a day after its first. */
+export function ContinuationRow({
+  continuation: { item, label, endAt },
+  onPress,
+}: ContinuationRowProps): ReactElement {
   const { formatZonedTime } = useTimeFormatter();
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
 
   return (
-    <RailRow isSlim icon={<KindIcon kind="stay" size={22} shape="circle" />}>
+    <RailRow isSlim icon={<KindIcon kind={item.kind} size={22} shape="circle" />}>
       <Container hitSlop={4} onPress={onPress} style={styles.row}>
-        <Text variant="label">
-          {nightNumber === null ? t('stay.checkOut') : t('stay.night', { nightNumber, nightCount })}
-        </Text>
+        <Text variant="label">{label}</Text>
         <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.title}>
           {item.title}
         </Text>
-        {nightNumber === null && item.endAt !== null && (
+        {endAt !== null && (
           <Text variant="label" color="textMuted" isTabular>
-            {formatZonedTime(item.endAt, getEndTimeZone(item))}
+            {formatZonedTime(endAt, getEndTimeZone(item))}
           </Text>
         )}
       </Container>

@@ -15,6 +15,7 @@ import type { Timeline } from '@/domain/timeline/types';
 import { findUpNext } from '@/domain/timeline/upNext';
 import { useNowMs } from '@/hooks/useClock';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { useOpenInMaps } from '@/screens/map/useOpenInMaps';
 import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -27,9 +28,10 @@ interface UpNextCardProps {
 }
 
 export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElement | null {
-  const { t } = useTranslation('timeline');
+  const { t } = useTranslation(['timeline', 'map']);
   const { formatItemTimes } = useTimeFormatter();
   const copyReservationCode = useCopyReservationCode();
+  const openInMaps = useOpenInMaps();
   const styles = useStyles();
   const upNext = findUpNext(timeline, useNowMs());
   if (!upNext) return null;
@@ -37,8 +39,9 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
   const { node, startsInMs } = upNext;
   const item = node.type === 'item' ? node.item : null;
   const reservationCode = item?.reservationCode;
+  const placeName = item?.placeName;
   const timeSpan = getNodeTimeSpan(node);
-  const details = [timeSpan && formatItemTimes(timeSpan), item?.placeName].filter(Boolean).join(' · ');
+  const details = [timeSpan && formatItemTimes(timeSpan), placeName].filter(Boolean).join(' · ');
 
   return (
     <LinearGradient
@@ -86,6 +89,13 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
             icon="check"
             label={t('itemMenu.markDone')}
             onPress={() => dispatch({ type: 'toggleDone', item })}
+          />
+        )}
+        {!!placeName && (
+          <Chip
+            icon="map-marker-outline"
+            label={t('map:stop.openInMaps')}
+            onPress={() => openInMaps({ name: placeName, lat: item.lat, lon: item.lon })}
           />
         )}
         {!!reservationCode && (
