@@ -224,6 +224,15 @@ describe('details', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Only web links (http or https) can be added.');
   });
 
+  it('reports a link that the phone refuses to open', async () => {
+    const { services } = await openItem({ links: ['https://example.com/menu'] });
+    services.links.openWebPage.mockRejectedValue(new Error('No matching browser activity'));
+
+    await pressByRole('link', 'example.com/menu');
+
+    expect(await screen.findByText('That link couldn’t be opened.')).toBeOnTheScreen();
+  });
+
   it('opens a link in the in-app browser', async () => {
     const { services } = await openItem({ links: ['https://example.com/menu'] });
 

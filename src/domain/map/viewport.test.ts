@@ -43,3 +43,7 @@ describe('fitViewport', () => {
     fc.assert(property, { seed: 1 });
   });
 });
+
+it('returns a valid zoom for a frame that the controls cover entirely', () => {
+  expect(fitViewport([{ lat: 35, lon: 135 }], { width: 320, height: 0 }).zoom).toBe(16);
+});

@@ -36,9 +36,10 @@ export function fitViewport(positions: Coordinates[], frameSize: Size): Viewport
   const yValues = points.map((point) => point.y);
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
+  // With large text the frame can have a height of 0, for which a single position would give NaN.
   const scale = Math.min(
-    Math.max(frameSize.width - FIT_MARGIN.width, frameSize.width * MIN_FIT_RATIO) / (right - left),
-    Math.max(frameSize.height - FIT_MARGIN.height, frameSize.height * MIN_FIT_RATIO) / (bottom - top),
+    Math.max(frameSize.width - FIT_MARGIN.width, frameSize.width * MIN_FIT_RATIO, 1) / (right - left),
+    Math.max(frameSize.height - FIT_MARGIN.height, frameSize.height * MIN_FIT_RATIO, 1) / (bottom - top),
   );
   return {
     center: unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, 0),

@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/core/IconButton';
-import { useToast } from '@/components/feedback/useToast';
 import type { Source } from '@/domain/collection/types';
 import { formatLink } from '@/domain/links/links';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { useOpenInMaps } from '@/screens/map/useOpenInMaps';
-import { useServices } from '@/services/ServicesContext';
 
 export function OpenLinkButton({ url }: { url: string }): ReactElement {
   const { t } = useTranslation('collection');
-  const { links } = useServices();
-  const showToast = useToast();
-
-  function openLink(): void {
-    links.openWebPage(url).catch(() => showToast({ icon: 'alert-circle-outline', message: t('linkFailed') }));
-  }
+  const openWebPage = useOpenWebPage();
 
   return (
     <IconButton
@@ -24,7 +18,7 @@ export function OpenLinkButton({ url }: { url: string }): ReactElement {
       label={t('openLink', { link: formatLink(url) })}
       variant="tinted"
       size="small"
-      onPress={openLink}
+      onPress={() => openWebPage(url)}
     />
   );
 }

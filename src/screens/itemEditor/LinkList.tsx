@@ -8,7 +8,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { formatLink } from '@/domain/links/links';
-import { useServices } from '@/services/ServicesContext';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface LinkListProps {
@@ -20,7 +20,7 @@ interface LinkListProps {
 
 export function LinkList({ value: urls, onChange, ...fieldProps }: LinkListProps): ReactElement {
   const { t } = useTranslation('items');
-  const { links } = useServices();
+  const openWebPage = useOpenWebPage();
   const styles = useStyles();
   return (
     <Field label={t('links.label')} {...fieldProps}>
@@ -32,7 +32,7 @@ export function LinkList({ value: urls, onChange, ...fieldProps }: LinkListProps
               icon="link-variant"
               color="primary"
               title={formatLink(url)}
-              onPress={() => links.openWebPage(url)}
+              onPress={() => openWebPage(url)}
               style={styles.link}
             />
             <IconButton

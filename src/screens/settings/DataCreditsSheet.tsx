@@ -6,7 +6,7 @@ import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import { Sheet } from '@/components/feedback/Sheet';
-import { useServices } from '@/services/ServicesContext';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 
 const SOURCES = [
   { key: 'places', url: 'https://www.geonames.org' },
@@ -19,7 +19,7 @@ const SOURCES = [
 
 export function DataCreditsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');
-  const { links } = useServices();
+  const openWebPage = useOpenWebPage();
 
   return (
     <Sheet isVisible title={t('credits.title')} subtitle={t('credits.subtitle')} onClose={onClose}>
@@ -32,7 +32,7 @@ export function DataCreditsSheet({ onClose }: { onClose: () => void }): ReactEle
             subtitle={t(`credits.${key}.description`)}
             trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
             isPadded={false}
-            onPress={() => links.openWebPage(url)}
+            onPress={() => openWebPage(url)}
           />
         ))}
       </View>

@@ -12,6 +12,8 @@ import type { MapViewProps } from '../map';
 import { extractTiles } from './extractTiles';
 
 const DOT_PATTERN = [1, 9];
+/** With large text the controls can cover the whole map, which would leave no area to fit a region into. */
+const MAX_PADDING_RATIO = 0.75;
 
 interface TileSource {
   urlTemplate: string;
@@ -52,7 +54,8 @@ export function NativeMapView({
   onViewportChange,
   onPress,
 }: MapViewProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const bottomPadding = Math.min(insets.bottom, height * MAX_PADDING_RATIO - insets.top);
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const tileSource = useTileSource(tilePositions, appearance);
@@ -66,7 +69,7 @@ export function NativeMapView({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(targetViewport, width)}
-      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={isReady ? { top: insets.top, bottom: bottomPadding, left: 0, right: 0 } : undefined}
       userInterfaceStyle={appearance}
       // The marker layout assumes a flat map with north at the top.
       rotateEnabled={false}

@@ -8,12 +8,12 @@ import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
 import { getLinkHost } from '@/domain/links/links';
-import { useServices } from '@/services/ServicesContext';
+import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 export function DraftSources({ items }: { items: Item[] }): ReactElement {
   const { t } = useTranslation('ai');
-  const { links } = useServices();
+  const openWebPage = useOpenWebPage();
   const styles = useStyles();
   const sources = items.flatMap((item) => item.links.map((url) => ({ url, title: item.title })));
 
@@ -27,7 +27,7 @@ export function DraftSources({ items }: { items: Item[] }): ReactElement {
             title={title}
             subtitle={getLinkHost(url)}
             trailing={<Icon name="open-in-new" color="textMuted" />}
-            onPress={() => void links.openWebPage(url)}
+            onPress={() => openWebPage(url)}
           />
         ))}
       </ListCard>
