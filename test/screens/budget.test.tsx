@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { TripSnapshot } from '@/api/types';
 
 import { buildCostLine, buildMember, buildSnapshot, buildTrip, TRIP_ID } from '../factories';
 import { buildPlanSnapshot, buildPricedOption } from '../planFactories';
-import { pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
+import { POLL_TIMEOUT_MS, pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
 
 const UNDECIDED_PLAN = [
   { title: 'Hotel', costMinor: 10000 },
@@ -172,6 +172,34 @@ describe('cost lines', () => {
         { label: 'Rail pass', amountMinor: 115032, date: null },
       ]),
     );
+  });
+
+  it('stores one cost line on a double tap', async () => {
+    const { server } = await renderBudget(buildSnapshot());
+    await pressButton('Add a cost');
+    await typeText('What is it for?', 'Visa');
+    await typeText('Amount', '40');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await waitFor(() => expect(server.getSnapshot(TRIP_ID).costLines).toHaveLength(1));
+  });
+
+  it('keeps the face value of an amount if the currency changes while the form is open', async () => {
+    const { server } = await renderBudget(buildSnapshot());
+    await pressButton('Add a cost');
+    await typeText('What is it for?', 'Visa');
+    await typeText('Amount', '40');
+    server.updateRecord('trips', TRIP_ID, { title: 'Tokyo', currency: 'JPY' });
+    await screen.findByText('Tokyo', {}, { timeout: POLL_TIMEOUT_MS });
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([{ amountMinor: 40 }]));
   });
 
   it('refuses a free cost line without a label', async () => {

@@ -9,9 +9,8 @@ import {
   TRIP_ID,
   USER_ID,
 } from '../factories';
-import { openTrip, pressButton, renderTrip, typeText } from '../renderApp';
+import { openTrip, POLL_TIMEOUT_MS, pressButton, renderTrip, typeText } from '../renderApp';
 
-const POLL_TIMEOUT_MS = 15_000;
 const museum = buildItem({ title: 'Museum', costMinor: 1200 });
 const snapshot = buildSnapshot({
   trip: buildTrip({ createdByAi: true }),

@@ -1,5 +1,6 @@
 import { plainToInstance, type ClassConstructor } from 'class-transformer';
 import { getIn, useFormik, type FormikHelpers, type FormikProps } from 'formik';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { validateForm } from './validators';
@@ -52,6 +53,18 @@ export function useForm<Values extends object>({
     onSubmit: async (values, helpers) => onSubmit(plainToInstance(formClass, values), helpers),
   });
 
+  // A second tap can arrive before the render that closes the form or shows it as submitting.
+  const isSubmittingRef = useRef(false);
+  useLayoutEffect(() => {
+    isSubmittingRef.current = formik.isSubmitting;
+  });
+
+  async function submitForm(): Promise<void> {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    await formik.submitForm();
+  }
+
   function getError(path: string): string | undefined {
     const isShown =
       formik.submitCount > 0 || (getIn(formik.touched, path) && getIn(formik.values, path) !== '');
@@ -60,6 +73,7 @@ export function useForm<Values extends object>({
 
   return {
     ...formik,
+    submitForm,
     getError,
     errorSummary: formik.submitCount > 0 && !formik.isValid ? t('errors.summary') : undefined,
     bindText: (path) => ({

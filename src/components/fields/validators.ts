@@ -9,7 +9,7 @@ import {
 import { setIn, type FormikErrors } from 'formik';
 
 import { limits } from '@/domain/limits';
-import { getMinorUnitDigits } from '@/domain/money/currencies';
+import { getMinorUnitDigits, rescaleAmount } from '@/domain/money/currencies';
 import { getMoneyFormatter } from '@/domain/money/formatMoney';
 import { parseAmount } from '@/domain/money/parseAmount';
 import { i18n } from '@/i18n/i18n';
@@ -63,9 +63,18 @@ export function findAmountError(text: string, { currency, languageTag }: MoneyFo
   });
 }
 
-/** Returns the amount in validated `text`, or null if it is blank. */
-export function readAmountMinor(text: string, { currency, languageTag }: MoneyForm): number | null {
-  return parseAmount(text, currency, languageTag).amountMinor;
+/**
+ * Returns the amount in validated `text`, or null if it is blank.
+ *
+ * @param tripCurrency the currency of the result, which another member can change while the form is open
+ */
+export function readAmountMinor(
+  text: string,
+  { currency, languageTag }: MoneyForm,
+  tripCurrency = currency,
+): number | null {
+  const { amountMinor } = parseAmount(text, currency, languageTag);
+  return amountMinor === null ? null : rescaleAmount(amountMinor, currency, tripCurrency);
 }
 
 export function IsAmount(): PropertyDecorator {

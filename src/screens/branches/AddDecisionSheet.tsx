@@ -55,7 +55,7 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
       options: range(INITIAL_OPTION_COUNT).map(() => createBlankOption(money)),
     },
     onSubmit(values) {
-      const { changes, branchId } = addDecision(timeline, toNewDecision(values), createId);
+      const { changes, branchId } = addDecision(timeline, toNewDecision(values, trip.currency), createId);
       if (!applyEdit(changes, t('toasts.decisionAdded'))) return;
       onClose();
       onAdded?.({ date: values.day, nodeId: branchId });

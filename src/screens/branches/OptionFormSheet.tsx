@@ -56,8 +56,8 @@ export function OptionFormSheet({
       tag: details?.tag ?? null,
       notes: details?.notes ?? '',
     },
-    onSubmit: ({ name, tag, notes, price }) =>
-      onSubmit({ name: name || letter, tag, notes }, readAmountMinor(price, money)),
+    onSubmit: ({ name, tag, notes, price, ...moneyForm }) =>
+      onSubmit({ name: name || letter, tag, notes }, readAmountMinor(price, moneyForm, currency)),
   });
 
   async function requestClose(): Promise<void> {

@@ -54,7 +54,7 @@ export function CostLineEditor({ title, trip, initialCostLine }: CostLineEditorP
   }
 
   function saveCostLine(values: CostLineForm): void {
-    const fields = toCostLineFields(values);
+    const fields = toCostLineFields(values, trip.currency);
     const changes = costLine
       ? buildUpdateChanges('costLines', costLine, fields)
       : [buildCreateChange('costLines', createId(), fields)];

@@ -21,6 +21,10 @@ export function buildCostLineValues(costLine: CostLine | undefined, money: Money
   return { label, amount, date, currency: money.currency, languageTag: money.languageTag };
 }
 
-export function toCostLineFields(values: CostLineForm): RecordFields<'costLines'> {
-  return { label: values.label, date: values.date, amountMinor: readAmountMinor(values.amount, values) };
+export function toCostLineFields(values: CostLineForm, tripCurrency: string): RecordFields<'costLines'> {
+  return {
+    label: values.label,
+    date: values.date,
+    amountMinor: readAmountMinor(values.amount, values, tripCurrency),
+  };
 }

@@ -5,7 +5,6 @@ import type { ItemKind, Place } from '@/api/types';
 import { EMPTY_PLACE, type PlaceValue } from '@/components/fields/placeValue';
 import { IsAmount, IsText, MoneyForm, readAmountMinor, Satisfies } from '@/components/fields/validators';
 import { limits } from '@/domain/limits';
-import { rescaleAmount } from '@/domain/money/currencies';
 import type { MoneyFormatter } from '@/domain/money/formatMoney';
 import {
   DEFAULT_CHECK_IN_TIME,
@@ -116,10 +115,8 @@ export function applyPlace(values: ItemForm, place: PlaceValue, searchResult?: P
   return { ...values, title, place, schedule: { ...values.schedule, timeZone }, defaultTimeZone: timeZone };
 }
 
-/** @param currency the trip's current currency, which another member can change while the form is open */
-export function toItemFields(values: ItemForm, currency: string): EditableItemFields {
+export function toItemFields(values: ItemForm, tripCurrency: string): EditableItemFields {
   const { kind, title, schedule, place, notes, links, photoIds } = values;
-  const costMinor = readAmountMinor(values.cost, values);
   return {
     kind,
     title,
@@ -127,7 +124,7 @@ export function toItemFields(values: ItemForm, currency: string): EditableItemFi
     placeName: place.name || null,
     lat: place.lat,
     lon: place.lon,
-    costMinor: costMinor === null ? null : rescaleAmount(costMinor, values.currency, currency),
+    costMinor: readAmountMinor(values.cost, values, tripCurrency),
     reservationCode: values.reservationCode || null,
     notes,
     links,

@@ -1,6 +1,6 @@
 import { validateForm } from '@/components/fields/validators';
 
-import { DecisionForm } from './DecisionForm';
+import { DecisionForm, toNewDecision } from './DecisionForm';
 
 describe('DecisionForm', () => {
   it('refuses a start time that a daylight saving transition skips', () => {
@@ -14,5 +14,15 @@ describe('DecisionForm', () => {
     expect(validateForm(DecisionForm, values).startTime).toBe(
       'This time doesn’t exist: the clocks go forward.',
     );
+  });
+});
+
+describe('toNewDecision', () => {
+  it("keeps the face value of a price that was typed in the trip's previous currency", () => {
+    const options = [{ name: 'Ramen', price: '40', currency: 'EUR', languageTag: 'en-US' }];
+
+    const decision = toNewDecision({ ...new DecisionForm(), options }, 'JPY');
+
+    expect(decision.options).toEqual([{ name: 'Ramen', costMinor: 40 }]);
   });
 });

@@ -48,7 +48,10 @@ export function getDefaultLabel(kind: ItemKind): string {
   return i18n.t(`branches:addDecision.defaultLabels.${kind}`);
 }
 
-export function toNewDecision({ day, startTime, kind, label, options }: DecisionForm): NewDecision {
+export function toNewDecision(
+  { day, startTime, kind, label, options }: DecisionForm,
+  tripCurrency: string,
+): NewDecision {
   return {
     day,
     startTime,
@@ -56,7 +59,7 @@ export function toNewDecision({ day, startTime, kind, label, options }: Decision
     label: label || getDefaultLabel(kind),
     options: listFilledOptions(options).map((option) => ({
       name: option.name,
-      costMinor: readAmountMinor(option.price, option),
+      costMinor: readAmountMinor(option.price, option, tripCurrency),
     })),
   };
 }
