@@ -202,6 +202,19 @@ describe('cost lines', () => {
     await waitFor(() => expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([{ amountMinor: 40 }]));
   });
 
+  it('dates a new cost line today during the trip', async () => {
+    const trip = buildTrip({ startDate: '2027-03-23', endDate: '2027-03-25' });
+    const { server } = await renderBudget(buildSnapshot({ trip }));
+
+    await pressButton('Add a cost');
+    await typeText('What is it for?', 'Taxi');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([{ date: '2027-03-24' }]),
+    );
+  });
+
   it('refuses a free cost line without a label', async () => {
     await renderBudget(buildSnapshot());
 

@@ -17,6 +17,8 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCreateChange, buildDeleteChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { RecordChange } from '@/domain/changes/types';
+import { isDateInRange } from '@/domain/time/calendarDates';
+import { useToday } from '@/hooks/useClock';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
@@ -37,12 +39,16 @@ export function CostLineEditor({ title, trip, initialCostLine }: CostLineEditorP
   const { createId } = useServices();
   const navigation = useNavigation();
   const money = useMoneyFormatter(trip.currency);
+  const today = useToday(trip.timeZone);
   const applyEdit = useUndoableEdit(trip.id);
   // Saving compares with the line as it was opened, so another member's edit to another field survives.
   const [costLine] = useState(initialCostLine);
   const form = useForm({
     formClass: CostLineForm,
-    initialValues: buildCostLineValues(costLine, money),
+    initialValues: buildCostLineValues(
+      costLine ?? { date: isDateInRange(today, trip) ? today : null },
+      money,
+    ),
     onSubmit: saveCostLine,
   });
   const disableGuard = useUnsavedChangesGuard(form.dirty);

@@ -15,8 +15,8 @@ export class CostLineForm extends MoneyForm {
   date: string | null = null;
 }
 
-export function buildCostLineValues(costLine: CostLine | undefined, money: MoneyFormatter): CostLineForm {
-  const { label = '', amountMinor = null, date = null } = costLine ?? {};
+export function buildCostLineValues(costLine: Partial<CostLine>, money: MoneyFormatter): CostLineForm {
+  const { label = '', amountMinor = null, date = null } = costLine;
   const amount = amountMinor === null ? '' : money.formatNumber(amountMinor);
   return { label, amount, date, currency: money.currency, languageTag: money.languageTag };
 }
