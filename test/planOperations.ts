@@ -124,7 +124,7 @@ const OPERATIONS = {
     return createBranchFromItems(timeline, { itemIds, label: text }, createId).changes;
   },
   addBackup: ({ timeline, item, createId }) =>
-    item?.optionId === null && addBackup(timeline, item, createId).changes,
+    item?.optionId === null && addBackup(timeline, item, item.title, createId).changes,
   addDecision: ({ timeline, day, text, pick, createId }) => {
     const options = ['Ramen', 'Sushi', 'Udon'].map((name) => ({ name, costMinor: pick(COSTS_MINOR) }));
     return addDecision(

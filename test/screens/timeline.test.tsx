@@ -255,6 +255,15 @@ describe('trip menu', () => {
     );
   });
 
+  it('opens Export from the preview', async () => {
+    await renderTrip(buildDinnerTrip());
+    await pressMenuAction('Preview final');
+
+    await pressButton('Export');
+
+    expect(await screen.findByRole('heading', { name: 'Export' })).toBeOnTheScreen();
+  });
+
   it('previews the free cost lines', async () => {
     await renderTrip(buildPlanSnapshot([{}], { costLines: [buildCostLine({ label: 'Insurance' })] }));
 

@@ -86,7 +86,7 @@ describe('making a branch', () => {
     const { server } = await renderTrip(buildThreeItemTrip());
     await selectItems('Museum', 'Park');
     await pressButton('Make branch');
-    await expectStoredDay(server, ['Breakfast', 'Museum']);
+    await expectStoredDay(server, ['Breakfast', 'What to see']);
 
     await pressButton('Undo');
 

@@ -64,7 +64,12 @@ describe('createBranchFromItems', () => {
 
 describe('addBackup', () => {
   it('keeps the item as the main plan beside an empty backup', () => {
-    const { changes, emptyOptionId } = addBackup(timeline, getItemByTitle(timeline, 'Park'), randomUUID);
+    const { changes, emptyOptionId } = addBackup(
+      timeline,
+      getItemByTitle(timeline, 'Park'),
+      'Afternoon',
+      randomUUID,
+    );
 
     expect(applyEdit(timeline, changes).branches[0].options).toMatchObject([
       { option: { tag: 'main' }, items: [{ title: 'Park' }] },

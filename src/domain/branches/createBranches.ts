@@ -109,12 +109,13 @@ export function createBranchFromItems(
 }
 
 /** Makes the main-line `item` the main plan of a new branch, beside an empty backup. */
-export function addBackup(timeline: Timeline, item: Item, createId: CreateId): CreatedBranchFromItems {
-  return createBranchFromItems(
-    timeline,
-    { itemIds: [item.id], label: item.title, tags: ['main', 'backup'] },
-    createId,
-  );
+export function addBackup(
+  timeline: Timeline,
+  item: Item,
+  label: string,
+  createId: CreateId,
+): CreatedBranchFromItems {
+  return createBranchFromItems(timeline, { itemIds: [item.id], label, tags: ['main', 'backup'] }, createId);
 }
 
 /** Creates an undecided branch. Each option gets one item of the same name, which holds its price. */

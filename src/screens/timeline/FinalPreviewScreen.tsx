@@ -17,6 +17,7 @@ import { Section } from '@/components/layout/Section';
 import type { Timeline } from '@/domain/timeline/types';
 import type { RootScreenProps } from '@/navigation/types';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+import { useIsOnline } from '@/state/connectivity';
 import { spacing } from '@/theme/metrics';
 
 import { TripTotal } from './header/TripTotal';
@@ -40,6 +41,7 @@ export function FinalPreviewScreen({ route }: RootScreenProps<'FinalPreview'>): 
 function FinalPlan({ timeline }: { timeline: Timeline }): ReactElement {
   const { t } = useTranslation('timeline');
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { snapshot, undecidedCount } = timeline;
 
   if (timeline.days.every((day) => day.nodes.length === 0)) {
@@ -80,6 +82,13 @@ function FinalPlan({ timeline }: { timeline: Timeline }): ReactElement {
           </Text>
           <TripTotal timeline={timeline} variant="title" color="text" />
         </View>
+        <Button
+          variant="tinted"
+          icon="file-pdf-box"
+          label={t(isOnline ? 'tripMenu.export' : 'finalPreview.exportOffline')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('Export', { tripId: snapshot.trip.id })}
+        />
       </Footer>
     </>
   );

@@ -12,6 +12,7 @@ import { getOptionName } from '@/screens/branches/optionNames';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
+import { getDefaultBranchLabel } from './nodeLabels';
 import type { FocusTarget } from './types';
 
 interface ItemEdits {
@@ -39,7 +40,12 @@ export function useTimelineItemEdits(timeline: Timeline): ItemEdits {
       );
     },
     addItemBackup(item) {
-      const { changes, branchId, emptyOptionId } = addBackup(timeline, item, createId);
+      const { changes, branchId, emptyOptionId } = addBackup(
+        timeline,
+        item,
+        getDefaultBranchLabel(item),
+        createId,
+      );
       applyEdit(changes, t('toasts.backupAdded'));
       return { date: item.day, nodeId: branchId, optionId: emptyOptionId };
     },
