@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
+import { random, retry } from 'es-toolkit';
 
 import type { Trip, TripSnapshot } from '@/api/types';
 import { getRecordFields } from '@/domain/changes/buildChanges';
@@ -16,7 +17,11 @@ export type Account = Awaited<ReturnType<typeof signInAccount>>;
 type TripSeed = Partial<Pick<TripSnapshot, (typeof SEEDED_RESOURCES)[number]>> & { trip?: Partial<Trip> };
 
 export async function signInAccount(email: string, platform: 'ios' | 'android' = 'ios') {
-  const { token, user } = await createTestSession(API_URL, email, platform);
+  // Parallel workers that sign in as one sample user replace each other's codes.
+  const { token, user } = await retry(() => createTestSession(API_URL, email, platform), {
+    retries: 2,
+    delay: () => random(100, 1000),
+  });
   const api = axios.create({ baseURL: API_URL, headers: { Authorization: `Bearer ${token}` } });
   return { token, user, platform, api };
 }

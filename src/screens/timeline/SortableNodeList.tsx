@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { memoize } from 'es-toolkit';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps, ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import { playLightHaptic, playSelectionHaptic } from '@/components/core/haptics'
 import { IsGestureActiveContext } from '@/components/core/Touchable';
 import { useGestureGuard } from '@/components/core/useGestureGuard';
 import type { TimelineNode } from '@/domain/timeline/types';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { durationsMs } from '@/theme/metrics';
 
 import { TimeConflictSheet } from './sheets/TimeConflictSheet';
@@ -44,22 +46,29 @@ export function SortableNodeList<Node extends TimelineNode>({
     if (move) setPendingDrop({ move, droppedNodes });
   }
 
-  function getMoveProps(node: Node, index: number): MoveProps {
-    return {
-      accessibilityActions: [
-        ...(index > 0 ? [{ name: 'moveUp', label: t('move.up') }] : []),
-        ...(index < nodes.length - 1 ? [{ name: 'moveDown', label: t('move.down') }] : []),
-      ],
-      onAccessibilityAction: ({ nativeEvent }) =>
-        moveNode(node, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1), nodes),
-    };
-  }
+  const moveNodeByOffset = useStableCallback((index: number, offset: number) =>
+    moveNode(nodes[index], index + offset, nodes),
+  );
+  const lastIndex = nodes.length - 1;
+  // An index keeps its props, so that memoized rows skip an edit of another row.
+  const getMoveProps = useMemo(
+    () =>
+      memoize((index: number): MoveProps => ({
+        accessibilityActions: [
+          ...(index > 0 ? [{ name: 'moveUp', label: t('move.up') }] : []),
+          ...(index < lastIndex ? [{ name: 'moveDown', label: t('move.down') }] : []),
+        ],
+        onAccessibilityAction: ({ nativeEvent }) =>
+          moveNodeByOffset(index, nativeEvent.actionName === 'moveUp' ? -1 : 1),
+      })),
+    [lastIndex, moveNodeByOffset, t],
+  );
 
   return (
     <IsGestureActiveContext value={isGestureActive}>
       <Sortable.Grid
         data={pendingDrop?.droppedNodes ?? nodes}
-        renderItem={({ item: node, index }) => renderNode(node, { moveProps: getMoveProps(node, index) })}
+        renderItem={({ item: node, index }) => renderNode(node, { moveProps: getMoveProps(index) })}
         scrollableRef={scrollableRef}
         customHandle
         overDrag="vertical"

@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
@@ -16,6 +16,24 @@ const defaultSkeleton = (
     <SkeletonRows />
   </Skeleton>
 );
+
+interface PausableContentProps {
+  isPaused: boolean;
+  renderContent: () => ReactNode;
+}
+
+/** Keeps its last output while `isPaused`, so that an edit does not recompute every tab that was ever opened. */
+const PausableContent = memo(
+  function PausableContent({ renderContent }: PausableContentProps): ReactNode {
+    return renderContent();
+  },
+  (_previousProps, { isPaused }) => isPaused,
+);
+
+function useIsHiddenTab(): boolean {
+  const route = useRoute();
+  return useNavigationState(({ type, routes, index }) => type === 'tab' && routes[index]?.key !== route.key);
+}
 
 interface TripPlanBoundaryProps {
   tripId: string;
@@ -34,8 +52,10 @@ export function TripPlanBoundary({
 }: TripPlanBoundaryProps): ReactNode {
   const { t } = useTranslation('timeline');
   const navigation = useNavigation();
+  const isHiddenTab = useIsHiddenTab();
   const plan = useTripPlan(tripId);
-  if (plan.status === 'ready') return children(plan);
+  if (plan.status === 'ready')
+    return <PausableContent isPaused={isHiddenTab} renderContent={() => children(plan)} />;
 
   return (
     <Screen>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,7 +22,7 @@ interface ItemRowProps {
   dispatch: DispatchCommand;
 }
 
-export function ItemRow({
+export const ItemRow = memo(function ItemRow({
   item,
   trip,
   overlappedItem,
@@ -57,6 +57,6 @@ export function ItemRow({
       </Card>
     </RailRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ menuButton: { position: 'absolute', right: 4, bottom: 1 } });
