@@ -43,7 +43,7 @@ defineScene('budget-by-kind-offline', async ({ page }) => {
 defineScene('budget-date-filter', async ({ page }) => {
   await openSampleBudget(page);
   await page.getByRole('button', { name: /^Day 3 ·/ }).tap();
-  await page.getByText('Undecided · 2 options').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Dinner Undecided/ }).scrollIntoViewIfNeeded();
 });
 
 defineScene('budget-missing-amount', async ({ page }) => {
