@@ -71,6 +71,17 @@ describe('createItem', () => {
 });
 
 describe('updateItem', () => {
+  it.each([
+    { name: 'Ramn', expected: 'Ramen' },
+    { name: 'Cheap and quick', expected: 'Cheap and quick' },
+  ])('names the option $name $expected when its only item, Ramn, is retitled', ({ name, expected }) => {
+    const timeline = buildPlan([{ options: [{ name, items: [{ title: 'Ramn' }] }] }]);
+
+    const changes = updateItem(timeline, getItemByTitle(timeline, 'Ramn'), { title: 'Ramen' });
+
+    expect(applyEdit(timeline, changes).snapshot.options).toMatchObject([{ name: expected }]);
+  });
+
   it('moves an item to the position of its new start time', () => {
     const timeline = buildPlan([
       { title: 'Museum', ...buildTimes('10:00') },

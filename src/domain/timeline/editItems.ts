@@ -94,6 +94,13 @@ export function createItem(timeline: Timeline, newFields: NewItemFields, createI
   ];
 }
 
+/** An option that is named after its only item follows that item's new `title`. */
+function renameParentOption(timeline: Timeline, item: Item, title: string | undefined): RecordChange[] {
+  const parent = findOption(timeline, item.optionId)?.option;
+  if (title === undefined || parent?.items.length !== 1 || parent.option.name !== item.title) return [];
+  return buildUpdateChanges('options', parent.option, { name: title });
+}
+
 /**
  * Changes those of `nextFields` that differ from `item`, and repositions it if its day, option or start changed.
  *
@@ -103,7 +110,8 @@ export function updateItem(timeline: Timeline, item: Item, nextFields: Partial<I
   const [change] = buildUpdateChanges('items', item, nextFields);
   if (!change) return [];
   const { fields } = change;
-  if (!('day' in fields || 'optionId' in fields || 'startAt' in fields)) return [change];
+  const optionChanges = renameParentOption(timeline, item, fields.title);
+  if (!('day' in fields || 'optionId' in fields || 'startAt' in fields)) return [change, ...optionChanges];
 
   const editedItem = { ...item, ...fields };
   const optionId = resolveOptionId(timeline, editedItem);
@@ -111,6 +119,7 @@ export function updateItem(timeline: Timeline, item: Item, nextFields: Partial<I
   const { sortIndex, siblingChanges } = positionItem(timeline, movedItem, item.optionId);
   return [
     ...buildUpdateChanges('items', item, { ...fields, optionId, sortIndex }),
+    ...optionChanges,
     ...siblingChanges,
     ...repositionParentBranch(timeline, movedItem),
   ];
