@@ -139,6 +139,14 @@ describe('the Map tab', () => {
 
     expect(screen.getByRole('heading', { name: 'No places yet' })).toBeVisible();
   });
+
+  it('leads to the timeline if the trip has items but none has a place', async () => {
+    await openMap(buildPlanSnapshot([{ title: 'Lunch' }]));
+
+    await pressButton('Go to the timeline');
+
+    expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+  });
 });
 
 describe('giving a place a pin', () => {

@@ -34,8 +34,9 @@ export function MapScreen(): ReactElement {
 
 function TripPlaces({ timeline }: { timeline: Timeline }): ReactElement {
   const routes = useMemo(() => listDayRoutes(timeline.days), [timeline.days]);
-  const { trip } = timeline.snapshot;
-  return routes.length === 0 ? <EmptyMap trip={trip} /> : <MapOrList trip={trip} allRoutes={routes} />;
+  const { trip, items } = timeline.snapshot;
+  if (routes.length === 0) return <EmptyMap trip={trip} hasItems={items.length > 0} />;
+  return <MapOrList trip={trip} allRoutes={routes} />;
 }
 
 function MapOrList({ trip, allRoutes }: { trip: Trip; allRoutes: DayRoute[] }): ReactElement {
