@@ -9,7 +9,7 @@ import { createFaultyAdapter } from './simulation/faultyAdapter';
 import { operationArbitrary, runSimulation, sampleValues } from './simulation/runSimulation';
 import { startPhone } from './simulation/simulatedPhone';
 import { listLostValues } from './simulation/writeLog';
-import { createAccount, fetchSnapshot, seedTrip, type Account } from './support/account';
+import { createAccount, fetchSnapshot, seedTrip } from './support/account';
 import { expect, test } from './support/fixtures';
 import { createMember } from './support/sharing';
 

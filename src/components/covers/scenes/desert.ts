@@ -26,7 +26,10 @@ export const desert: Scene = {
     },
     { paths: ['M0 150C30 146 50 138 72 140C56 150 96 160 70 186H0Z'], fill: 'middle', opacity: 0.6 },
     { paths: ['M0 190C100 186 160 156 230 153S340 164 400 176V240H0Z'], fill: ['middle', 'near'] },
-    { paths: ['M230 152.6C300 149.6 340 163.6 400 175.6V230H290C330 196 222 180 230 153Z'], fill: ['far', 'middle'] },
+    {
+      paths: ['M230 152.6C300 149.6 340 163.6 400 175.6V230H290C330 196 222 180 230 153Z'],
+      fill: ['far', 'middle'],
+    },
     {
       paths: placeMotif(CAMEL, [
         [208, 155, 0.74, -6],
