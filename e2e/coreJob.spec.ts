@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 
 import { fetchSignInCode } from '../dev/testLogins';
 import { API_URL } from './support/addresses';
-import { openApp, tapButton, tapButtons } from './support/app';
+import { getTripTotal, openApp, tapButton, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
-import { getButton, getTextbox, openField, selectPlace } from './support/forms';
+import { getTextbox, openField, selectPlace } from './support/forms';
 import { swipeElement } from './support/touch';
 
 async function signIn(page: Page, email: string) {
@@ -15,11 +15,6 @@ async function signIn(page: Page, email: string) {
   await tapButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
   await getTextbox(page, 'Code').fill(await fetchSignInCode(API_URL, email));
-}
-
-/** The expanded and the collapsed hero each show the total. */
-function getTripTotal(page: Page) {
-  return page.getByLabel('Trip total').first();
 }
 
 async function saveItem(page: Page, title: string, cost: string) {
@@ -83,7 +78,7 @@ test('a new user builds a branching plan that survives a restart and reaches the
   });
 
   await test.step('choose option B', async () => {
-    await getButton(page, 'Choose Option B').tap();
+    await tapButton(page, 'Choose Option B');
     await expect(getTripTotal(page)).toHaveText('€125.00');
   });
 

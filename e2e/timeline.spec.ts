@@ -11,7 +11,7 @@ import {
   buildTimedTrip,
 } from '../test/timelineTrips';
 import { fetchSnapshot, seedTrip, type Account } from './support/account';
-import { openTab, openTrip, tapButtons } from './support/app';
+import { getTripTotal, openTab, openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox } from './support/forms';
 import { dragElement, swipeElement } from './support/touch';
@@ -78,7 +78,7 @@ test('acceptance check 4: the total follows the option that is swiped to and cho
 
   await page.getByRole('button', { name: 'Choose Ramen' }).tap();
 
-  await expect(page.getByLabel('Trip total')).toHaveText('€125.00');
+  await expect(getTripTotal(page)).toHaveText('€125.00');
 });
 
 test('a swipe shows the next option without choosing it', async ({ page, account }) => {
@@ -87,7 +87,7 @@ test('a swipe shows the next option without choosing it', async ({ page, account
   await swipeElement(page.getByRole('group', { name: 'Option A' }), { offsetX: -180 });
 
   await expect(page.getByRole('group', { name: 'Option B' })).toBeInViewport({ ratio: 0.99 });
-  await expect(page.getByLabel('Trip total')).toHaveText('€140.00');
+  await expect(getTripTotal(page)).toHaveText('€140.00');
 });
 
 test('a long press and drag reorders items, and the order survives a restart', async ({ page, account }) => {

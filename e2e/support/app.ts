@@ -41,6 +41,11 @@ export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await tapButton(page, name);
 }
 
+/** A collapsed hero has two totals: the one in its bar, then the one in its hidden summary. */
+export function getTripTotal(page: Page) {
+  return page.getByLabel('Trip total').first();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).tap();
 }
