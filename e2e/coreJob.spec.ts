@@ -30,7 +30,7 @@ async function expectSavedPlan(page: Page) {
   await expect(getTripTotal(page)).toHaveText('€125.00');
 }
 
-test('a new user builds a branching plan that survives a restart and reaches the server', async ({
+test('a new user builds a branching plan that reaches the server and survives a restart', async ({
   page,
   browser,
 }) => {
@@ -82,15 +82,15 @@ test('a new user builds a branching plan that survives a restart and reaches the
     await expect(getTripTotal(page)).toHaveText('€125.00');
   });
 
-  await test.step('restart the app', async () => {
-    await page.reload();
-    await expectSavedPlan(page);
-  });
-
   await test.step('sign in on another phone', async () => {
     const otherPage = await browser.newPage();
     await signIn(otherPage, email);
     await expectSavedPlan(otherPage);
     await otherPage.close();
+  });
+
+  await test.step('restart the app', async () => {
+    await page.reload();
+    await expectSavedPlan(page);
   });
 });

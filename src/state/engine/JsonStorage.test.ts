@@ -39,6 +39,16 @@ it('keeps the previous large value when a write is interrupted', async () => {
   expect(await storage.readValue('trip')).toBe(LARGE_TEXT);
 });
 
+it('writes a value before it lists the obsolete chunks', async () => {
+  const { store, storage } = createStorage();
+  const setItem = jest.spyOn(store, 'setItem');
+  const getAllKeys = jest.spyOn(store, 'getAllKeys');
+
+  await storage.writeValue('queue', 'edit');
+
+  expect(setItem.mock.invocationCallOrder[0]).toBeLessThan(getAllKeys.mock.invocationCallOrder[0]!);
+});
+
 it('removes the chunks of a replaced value', async () => {
   const { store, storage } = createStorage();
   await storage.writeValue('trip', LARGE_TEXT);

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 
 import type { KeyValueStore } from '@/services/types';
 
@@ -96,25 +96,20 @@ export class JsonStorage {
     return JSON.parse(chunks.join('')).value;
   }
 
+  /** Starts with the write itself, so that a long render cannot delay it and widen the window for data loss. */
   private async writeRow(key: string, value: unknown): Promise<void> {
-    const obsoleteChunkKeys = await this.listKeys(key + CHUNK_SEPARATOR);
-    if (value === undefined) {
-      await this.store.removeItem(key);
-    } else {
-      const text = JSON.stringify({ value });
-      await this.store.setItem(
-        key,
-        text.length > MAX_CHUNK_LENGTH ? await this.writeChunks(key, text) : text,
-      );
-    }
-    await this.removeKeys(obsoleteChunkKeys);
+    const text = JSON.stringify({ value });
+    const chunkKeys = text.length > MAX_CHUNK_LENGTH ? await this.writeChunks(key, text) : [];
+    if (value === undefined) await this.store.removeItem(key);
+    else await this.store.setItem(key, chunkKeys.length > 0 ? JSON.stringify({ chunkKeys }) : text);
+    await this.removeKeys(difference(await this.listKeys(key + CHUNK_SEPARATOR), chunkKeys));
   }
 
-  /** Returns the row that names the chunks. They get new keys, so an interrupted write keeps the old value. */
-  private async writeChunks(key: string, text: string): Promise<string> {
+  /** Returns the chunks' keys. They are new, so an interrupted write keeps the old value. */
+  private async writeChunks(key: string, text: string): Promise<string[]> {
     const keyPrefix = key + CHUNK_SEPARATOR + this.createId();
     const entries = splitText(text).map((chunk, index): [string, string] => [`${keyPrefix}/${index}`, chunk]);
     await this.store.multiSet(entries);
-    return JSON.stringify({ chunkKeys: entries.map(([chunkKey]) => chunkKey) });
+    return entries.map(([chunkKey]) => chunkKey);
   }
 }
