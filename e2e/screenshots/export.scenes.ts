@@ -21,7 +21,7 @@ defineScene('export-failed', async ({ page }) => {
   await openExport(page);
   await page.evaluate(() => (window.open = () => null));
   await page.getByRole('button', { name: 'Share PDF' }).tap();
-  await page.getByText('The PDF could not be shared').waitFor();
+  await page.getByText('The PDF couldn’t be shared').waitFor();
 });
 
 defineScene('export-empty', async ({ page, account }) => {

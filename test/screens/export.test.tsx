@@ -84,7 +84,7 @@ describe('Export', () => {
 
     await pressButton('Share PDF');
 
-    expect(await screen.findByText('The PDF could not be shared. Try again.')).toBeVisible();
+    expect(await screen.findByText('The PDF couldn’t be shared. Try again.')).toBeVisible();
   });
 
   it('labels the disabled button "Offline" without a connection', async () => {

@@ -126,7 +126,7 @@ export function SheetPanel({
               </SheetScrollView>
             )}
             <View
-              style={!!footer && styles.footer}
+              style={!!footer && [styles.footer, fittedHeight > maxHeight && styles.footerDivider]}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
@@ -158,5 +158,9 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    // The width is constant, so that showing the divider does not change the measured height.
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
   },
+  footerDivider: { borderTopColor: colors.border },
 }));

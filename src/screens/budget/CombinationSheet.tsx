@@ -9,6 +9,7 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import type { Combination } from '@/domain/budget/combinations';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { formatOptionCost } from '@/screens/branches/OptionCost';
 import { describeOption } from '@/screens/branches/optionNames';
 
 import { useApplyCombination } from './useApplyCombination';
@@ -22,7 +23,7 @@ interface CombinationSheetProps {
 /** Lists every choice that using `combination` would change. */
 export function CombinationSheet({ trip, combination, onClose }: CombinationSheetProps): ReactElement {
   const { t } = useTranslation('budget');
-  const { formatAmount } = useMoneyFormatter(trip.currency);
+  const money = useMoneyFormatter(trip.currency);
   const applyCombination = useApplyCombination(trip);
 
   function applyAndClose(): void {
@@ -33,7 +34,7 @@ export function CombinationSheet({ trip, combination, onClose }: CombinationShee
   return (
     <Sheet
       isVisible
-      title={formatAmount(combination.totalMinor)}
+      title={money.formatAmount(combination.totalMinor)}
       subtitle={t('combinations.changeCount', { count: combination.differences.length })}
       footer={<Button label={t('combinations.useThis')} onPress={applyAndClose} />}
       onClose={onClose}
@@ -44,7 +45,7 @@ export function CombinationSheet({ trip, combination, onClose }: CombinationShee
           title={describeOption(option)}
           subtitle={`${node.branch.label} · ${formatTripDay(node.branch.day, trip)}`}
           leading={<OptionLetter letter={option.letter} isChosen={false} />}
-          value={formatAmount(option.costMinor)}
+          value={formatOptionCost(option, money)}
           isPadded={false}
         />
       ))}

@@ -52,7 +52,7 @@ export function MapCard({
 
   return (
     <Card role="group" aria-label={t('card')} style={styles.card}>
-      {badge}
+      {!!badge && <View style={styles.badge}>{badge}</View>}
       <View style={styles.summary}>
         {hasIcons && <KindIcon kind={kind} />}
         <View style={styles.texts}>
@@ -77,6 +77,7 @@ export function MapCard({
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
+  badge: { alignItems: 'flex-start' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   // Aligned to the bottom, so that a control stays under the thumb when the height of the text changes.

@@ -47,6 +47,6 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  scrim: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  scrim: { paddingHorizontal: spacing.lg, paddingTop: 64, paddingBottom: spacing.md },
   body: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -42,7 +42,7 @@ export function MemberList({ trip, members }: Pick<TripSnapshot, 'trip' | 'membe
       <IconButton
         variant="plain"
         size="small"
-        icon="account-remove-outline"
+        icon="minus-circle-outline"
         label={t('remove.action', { name: member.displayName })}
         isDisabled={!isOnline}
         onPress={() => removeMember(member)}

@@ -28,8 +28,8 @@ interface ReadOnlyTimelineProps {
   isFinal?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
-  /** Returns what is shown at the end of a day's header. */
-  renderDayAccessory?: (date: string) => ReactNode;
+  /** Returns what is shown between a day's header and its rows. */
+  renderDaySummary?: (date: string) => ReactNode;
 }
 
 /** A scrolling list of any snapshot's days in the timeline layout, with no way to edit them. */
@@ -38,7 +38,7 @@ export function ReadOnlyTimeline({
   isFinal = false,
   header,
   footer,
-  renderDayAccessory,
+  renderDaySummary,
 }: ReadOnlyTimelineProps): ReactElement {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
@@ -72,9 +72,8 @@ export function ReadOnlyTimeline({
     return (
       <View style={styles.day}>
         {isFirstOutsideDay(days, day) && <OutsideDatesBanner />}
-        <DayHeader day={day} currency={trip.currency}>
-          {renderDayAccessory?.(day.date)}
-        </DayHeader>
+        <DayHeader day={day} currency={trip.currency} />
+        {renderDaySummary?.(day.date)}
         <Rail>{rows.slice(0, -1)}</Rail>
         {rows.at(-1) ?? <Text color="textMuted">{t('day.free')}</Text>}
       </View>

@@ -13,7 +13,15 @@ export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' |
   const isNarrowScreen = useIsNarrowScreen();
 
   if (isOnline && isNarrowScreen && size === 'small') {
-    return <IconButton icon="creation" label={t('alternatives.button')} variant="tinted" onPress={onPress} />;
+    return (
+      <IconButton
+        icon="creation"
+        label={t('alternatives.button')}
+        variant="tinted"
+        size="small"
+        onPress={onPress}
+      />
+    );
   }
   return (
     <Button

@@ -7,6 +7,7 @@ import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { tagStyles } from '@/theme/icons';
 
@@ -20,6 +21,8 @@ interface TypeTilesProps {
 export function TypeTiles({ value, onChange }: TypeTilesProps): ReactElement {
   const { t } = useTranslation('ai');
   const styles = useStyles();
+  // Compact tiles keep the targets below them in view on a small phone.
+  const isCompact = useIsNarrowScreen();
 
   return (
     <View role="radiogroup" aria-label={t('alternatives.type')} style={styles.grid}>
@@ -31,16 +34,20 @@ export function TypeTiles({ value, onChange }: TypeTilesProps): ReactElement {
           accessibilityHint={t(`types.${type}.description`)}
           aria-checked={type === value}
           onPress={() => onChange(type)}
-          style={[styles.tile, type === value && styles.selected]}
+          style={[styles.tile, isCompact && styles.compactTile, type === value && styles.selected]}
         >
-          <View style={styles.icons}>
-            <IconTile {...tagStyles[type]} size={40} />
-            {type === value && <Icon name="check-circle" size={22} color="primary" />}
+          <View style={!isCompact && styles.icons}>
+            <IconTile {...tagStyles[type]} size={isCompact ? 28 : 40} />
+            {type === value && !isCompact && <Icon name="check-circle" size={22} color="primary" />}
           </View>
-          <Text variant="subheading">{t(`types.${type}.name`)}</Text>
-          <Text variant="caption" color="textMuted">
-            {t(`types.${type}.description`)}
+          <Text variant="subheading" style={styles.name}>
+            {t(`types.${type}.name`)}
           </Text>
+          {!isCompact && (
+            <Text variant="caption" color="textMuted">
+              {t(`types.${type}.description`)}
+            </Text>
+          )}
         </Touchable>
       ))}
     </View>
@@ -57,6 +64,15 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.border,
   },
+  compactTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  name: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 }));

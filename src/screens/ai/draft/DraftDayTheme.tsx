@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { DraftResult } from '@/api/types';
+import { Badge } from '@/components/core/Badge';
 import { Text } from '@/components/core/Text';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface DraftDayThemeProps {
   day: DraftResult['days'][number];
@@ -14,18 +16,25 @@ interface DraftDayThemeProps {
 export function DraftDayTheme({ day, currency }: DraftDayThemeProps): ReactElement {
   const { t } = useTranslation('ai');
   const { formatAmount } = useMoneyFormatter(currency);
-  const isOverBudget = day.overBudgetMinor > 0;
+  const styles = useStyles();
 
   return (
-    <View style={styles.texts}>
-      <Text weight="semibold" align="right" numberOfLines={1}>
-        {day.area}
+    <View style={styles.summary}>
+      <Text color="textMuted">
+        <Text weight="semibold">{day.area}</Text>
+        {` · ${day.theme}`}
       </Text>
-      <Text variant="footnote" color={isOverBudget ? 'warning' : 'textMuted'} align="right" numberOfLines={1}>
-        {isOverBudget ? t('draft.dayOverBudget', { amount: formatAmount(day.overBudgetMinor) }) : day.theme}
-      </Text>
+      {day.overBudgetMinor > 0 && (
+        <Badge
+          tone="warning"
+          icon="wallet-outline"
+          label={t('draft.dayOverBudget', { amount: formatAmount(day.overBudgetMinor) })}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ texts: { maxWidth: '50%' } });
+const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { alignItems: 'flex-start', gap: spacing.xs, paddingBottom: spacing.md },
+}));

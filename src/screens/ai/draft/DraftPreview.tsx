@@ -87,7 +87,7 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
         snapshot={snapshot}
         header={header}
         footer={hasSources ? <DraftSources items={result.items} /> : undefined}
-        renderDayAccessory={renderDayTheme}
+        renderDaySummary={renderDayTheme}
       />
       <Footer>
         <View accessible style={styles.total}>

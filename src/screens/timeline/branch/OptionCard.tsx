@@ -9,6 +9,7 @@ import { Divider } from '@/components/core/Divider';
 import { OptionLetter } from '@/components/core/OptionLetter';
 import { Text } from '@/components/core/Text';
 import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { OptionSummary } from '@/domain/branches/optionSummary';
 import type { BranchNode, TimelineDay } from '@/domain/timeline/types';
 import { getOptionName } from '@/screens/branches/optionNames';
@@ -35,6 +36,7 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
   const { t } = useTranslation(['timeline', 'branches']);
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isExpanded, setIsExpanded] = useState(false);
 
   // All options share one height, so a long alternative is cut to the length of the chosen one.
@@ -61,7 +63,9 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
         <Text weight="semibold" numberOfLines={2} style={[styles.name, hasLargeText && styles.wideName]}>
           {getOptionName(option)}
         </Text>
-        {option.isChosen && <Badge tone="solid" icon="check" label={t('option.chosen')} />}
+        {option.isChosen && (
+          <Badge tone="solid" icon={isNarrowScreen ? undefined : 'check'} label={t('option.chosen')} />
+        )}
         {!option.isChosen && option.isCheapest && <Badge tone="success" label={t('option.cheapest')} />}
       </View>
 

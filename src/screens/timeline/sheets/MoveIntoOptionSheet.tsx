@@ -12,6 +12,7 @@ import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import type { BranchOption } from '@/domain/timeline/nodes';
 import type { BranchNode, Timeline } from '@/domain/timeline/types';
+import { OptionCost } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
 
 interface MoveIntoOptionSheetProps {
@@ -28,6 +29,7 @@ export function MoveIntoOptionSheet({
   onClose,
 }: MoveIntoOptionSheetProps): ReactElement {
   const { t } = useTranslation('timeline');
+  const { trip } = timeline.snapshot;
   const styles = useScrollContentStyles();
   const [sameDayBranches, otherBranches] = partition(
     timeline.branches,
@@ -36,13 +38,16 @@ export function MoveIntoOptionSheet({
 
   function renderBranch(node: BranchNode): ReactElement {
     return (
-      <Section title={`${node.branch.label} · ${formatTripDay(node.branch.day, timeline.snapshot.trip)}`}>
+      <Section title={`${node.branch.label} · ${formatTripDay(node.branch.day, trip)}`}>
         <View>
           {node.options.map((option) => (
             <ListRow
               key={option.id}
+              aria-label={getOptionName(option)}
               title={getOptionName(option)}
+              subtitle={option.items.map(({ title }) => title).join(' · ')}
               leading={<OptionLetter letter={option.letter} isChosen={option === node.chosenOption} />}
+              trailing={<OptionCost option={option} currency={trip.currency} />}
               isPadded={false}
               isDisabled={option.id === item.optionId}
               onPress={() => {
