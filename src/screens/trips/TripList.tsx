@@ -13,6 +13,7 @@ import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { filterTrips, TRIP_FILTERS, type TripFilter } from '@/domain/trips/tripList';
 import { useNowMs } from '@/hooks/useClock';
 import { DraftJobCards } from '@/screens/ai/draft/DraftJobCards';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { TripCard } from './TripCard';
 
@@ -24,7 +25,8 @@ interface TripListProps {
 
 export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactElement {
   const { t } = useTranslation('trips');
-  const styles = useScrollContentStyles();
+  const styles = useStyles();
+  const scrollStyles = useScrollContentStyles();
   const nowMs = useNowMs();
   const [selectedFilter, setSelectedFilter] = useState<TripFilter>();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -35,7 +37,7 @@ export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactE
 
   return (
     <>
-      <ChipRow role="tablist" isScrollable>
+      <ChipRow role="tablist" isScrollable style={styles.filters}>
         {TRIP_FILTERS.map((filter) => (
           <Chip
             key={filter}
@@ -53,7 +55,7 @@ export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactE
         // Each mounted card loads its trip.
         initialNumToRender={4}
         windowSize={3}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={scrollStyles.content}
         refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={draftJobs.length > 0 ? <DraftJobCards jobs={draftJobs} /> : null}
         ListEmptyComponent={
@@ -71,3 +73,5 @@ export function TripList({ trips, draftJobs, onRefresh }: TripListProps): ReactE
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({ filters: { marginTop: spacing.xs } }));
