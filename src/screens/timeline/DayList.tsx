@@ -16,6 +16,9 @@ import type { DayScroll } from './useDayScroll';
 import { useMoveNode } from './useMoveNode';
 import { useTimelineTrip } from './useTimelineTrip';
 
+/** A full day fills the screen alone, and the default batch of two would double the time to open a trip. */
+const FIRST_BATCH_PROPS = { initialDrawBatchSize: 1 };
+
 interface DayListProps {
   timeline: Timeline;
   days: TimelineDay[];
@@ -85,6 +88,7 @@ export function DayList({
         keyExtractor={(day) => day.date}
         renderItem={({ item: day }) => renderDay(day)}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        overrideProps={FIRST_BATCH_PROPS}
         ListHeaderComponent={<View style={{ height: topInset }} />}
         onLoad={markListLoaded}
         onScroll={(event) => updateActiveDate(event.nativeEvent.contentOffset.y)}
