@@ -59,7 +59,7 @@ defineScene('ai-form-no-model', async ({ page, account }) => {
   await openApp(page, account);
   await tapButton(page, 'Draft with AI');
   await page.getByText('AI isn’t set up').waitFor();
-  await page.getByRole('button', { name: /^Local time zone/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Home time zone/ }).scrollIntoViewIfNeeded();
 });
 
 defineScene('ai-notice', async ({ page, account }) => {

@@ -109,7 +109,7 @@ defineScene('trip-editor-dates', async ({ page, account }) => {
 
 defineScene('trip-editor-time-zone', async ({ page, account }) => {
   await openNewTrip(page, account);
-  await searchField(page, 'Local time zone', 'united');
+  await searchField(page, 'Home time zone', 'united');
 });
 
 defineScene('trip-editor-currency', async ({ page, account }) => {

@@ -124,15 +124,23 @@ describe('the form', () => {
 });
 
 describe('a failed draft', () => {
-  it('says so, and keeps the input', async () => {
+  it('says that it failed', async () => {
+    const { server } = await openFilledForm();
+    server.database.aiJobError = 'timeout';
+
+    await submitForm();
+
+    expect(await screen.findByText('Draft failed – try again')).toBeOnTheScreen();
+  });
+
+  it('keeps the input', async () => {
     const { server } = await openFilledForm();
     server.database.aiJobError = 'timeout';
     await typeText('Anything else?', 'Vegetarian');
 
     await submitForm();
-    expect(await screen.findByText('Draft failed – try again')).toBeOnTheScreen();
-
     await pressButton('Change details');
+
     expect(await screen.findByDisplayValue('Vegetarian')).toBeOnTheScreen();
   });
 

@@ -1,11 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import type { DayRoute } from '@/domain/map/routes';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
+import { spacing } from '@/theme/metrics';
 
 const SELECTED_CHIP_OFFSET = 200;
 
@@ -26,7 +27,13 @@ export function DayFilter({ routes, value, onChange }: DayFilterProps): ReactEle
   }
 
   return (
-    <ChipRow isScrollable scrollViewRef={scrollViewRef} role="radiogroup" aria-label={t('dayFilter')}>
+    <ChipRow
+      isScrollable
+      scrollViewRef={scrollViewRef}
+      role="radiogroup"
+      aria-label={t('dayFilter')}
+      style={styles.row}
+    >
       <Chip role="radio" label={t('allDays')} isSelected={value === null} onPress={() => onChange(null)} />
       {routes.map(({ day }) => (
         <Chip
@@ -41,3 +48,5 @@ export function DayFilter({ routes, value, onChange }: DayFilterProps): ReactEle
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginTop: spacing.xs } });

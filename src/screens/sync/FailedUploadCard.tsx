@@ -11,12 +11,17 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { ReviewCardLayout } from './ReviewCardLayout';
 
+/** Sending the same file again gets the same answer. */
+const FILE_ERROR_CODES = new Set(['photo_too_large', 'too_many_pixels', 'invalid_photo']);
+
 export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const confirm = useConfirm();
   const source = usePhotoUri(upload.tripId, upload.photoId, 'thumbnail');
   const trip = useTrips().trips?.find(({ id }) => id === upload.tripId);
+  const errorCode = upload.errorCode ?? 'unknown';
+  const canRetry = trip !== undefined && !FILE_ERROR_CODES.has(errorCode);
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -33,9 +38,9 @@ export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactEle
       tripTitle={trip?.title ?? t('review.photo')}
       badgeLabel={t('review.badges.notUploaded')}
       isUnsaved
-      message={getErrorCodeMessage(upload.errorCode ?? 'unknown')}
+      message={getErrorCodeMessage(errorCode)}
       secondaryAction={{ label: t('review.actions.discard'), onPress: confirmDiscard }}
-      primaryAction={trip ? { label: t('review.actions.retry'), onPress: upload.retry } : null}
+      primaryAction={canRetry ? { label: t('review.actions.retry'), onPress: upload.retry } : null}
     >
       <Image source={source} accessibilityLabel={t('review.photo')} style={styles.photo} />
     </ReviewCardLayout>
