@@ -88,13 +88,9 @@ test.describe(`three members who make ${EDIT_COUNT} edits over a faulty network`
     const wasMissing = (id: string) => deletedIds.has(id) || !finalIds.has(id);
     const isRedundant = ({ changes }: ChangeSet) =>
       changes.every((change) => 'id' in change && isObsoleteWithoutRecord(change) && wasMissing(change.id));
-    const undoneIds = new Set(
-      run.undoPairs.filter((pair) => pair.every((id) => !storedIds.has(id) && !listedIds.has(id))).flat(),
-    );
     return groupBy(run.edits, (edit) => {
       if (storedIds.has(edit.id)) return listedIds.has(edit.id) ? 'storedAndListed' : 'stored';
       if (listedIds.has(edit.id)) return 'listed';
-      if (undoneIds.has(edit.id)) return 'undone';
       return isRedundant(edit) ? 'redundant' : 'lost';
     });
   }
@@ -111,7 +107,7 @@ test.describe(`three members who make ${EDIT_COUNT} edits over a faulty network`
     expect(run.views).toEqual([finalSnapshot, finalSnapshot, finalSnapshot]);
   });
 
-  test('have every edit stored or listed for review, unless it has no effect', () => {
+  test('have every edit stored or listed for review, unless it deletes or moves only missing records', () => {
     expect(run.edits).toHaveLength(EDIT_COUNT);
     expect(groupEditsByOutcome().lost).toBeUndefined();
   });

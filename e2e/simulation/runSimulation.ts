@@ -66,9 +66,6 @@ function limitPlanSize(
 export async function runSimulation(accounts: Account[], tripId: string, seed: number, editCount: number) {
   const faults = sampleValues(faultArbitrary, seed, 10_000);
   const edits: ChangeSet[] = [];
-  const lastEditByAccount = new Map<Account, ChangeSet>();
-  /** Each holds the ID of an edit and the ID of its undo. */
-  const undoPairs: string[][] = [];
   const writes: LoggedWrite[] = [];
   const injectedEvents: string[] = [];
   const offlineAccounts = new Set<Account>();
@@ -97,11 +94,7 @@ export async function runSimulation(accounts: Account[], tripId: string, seed: n
     if (edits.length === editCount) break;
     const { account, phone } = members[memberNumber % members.length]!;
     const edit = await phone.performOperation(limitPlanSize(phone.getView(), operation));
-    if (edit) {
-      edits.push(edit);
-      if (operation === 'undo') undoPairs.push([lastEditByAccount.get(account)!.id, edit.id]);
-      lastEditByAccount.set(account, edit);
-    }
+    if (edit) edits.push(edit);
 
     if (nextEvent === 'restart' || nextEvent === 'disconnect') injectedEvents.push(nextEvent);
     if (nextEvent === 'restart') await phone.restart();
@@ -121,5 +114,5 @@ export async function runSimulation(accounts: Account[], tripId: string, seed: n
   const views = members.map(({ phone }) => phone.getView());
   const reviews = members.flatMap(({ phone }) => phone.getQueue().reviews);
   await Promise.all(members.map(({ phone }) => phone.engine.stop()));
-  return { edits, undoPairs, writes, views, reviews, injectedEvents };
+  return { edits, writes, views, reviews, injectedEvents };
 }

@@ -18,6 +18,10 @@ it('keeps an item in an option that the same edit creates', () => {
   expect(reapplyChanges(changes, findOnlyBranch)).toEqual(changes);
 });
 
+it('does not overwrite an existing record with the values of its create', () => {
+  expect(reapplyChanges([createItem], () => ({ ...item, costMinor: 1500 }))).toEqual([]);
+});
+
 it('cannot choose an option that is gone', () => {
   expect(
     reapplyChanges(buildUpdateChanges('branches', branch, { chosenOptionId: option.id }), findOnlyBranch),

@@ -1,6 +1,6 @@
 import { mapValues, omit, pick } from 'es-toolkit';
 
-import { buildCreateChange, buildDeleteChange, buildUpdateChanges } from './buildChanges';
+import { buildCreateChange, buildDeleteChange } from './buildChanges';
 import { AMOUNT_FIELD_NAMES } from './inspectChanges';
 import { isObsoleteWithoutRecord } from './rebaseChanges';
 import type {
@@ -38,8 +38,8 @@ function retargetChange(
   if (!record && change.action === 'update') {
     return [buildCreateChange<Resource>(resource, id, { ...change.baseFields, ...change.fields })];
   }
-  if (record && change.action === 'create')
-    return buildUpdateChanges<Resource>(resource, record, change.fields);
+  // The existing record is newer than the create, as after the undo of a refused delete.
+  if (record && change.action === 'create') return [];
   if (record && change.action === 'delete') return [buildDeleteChange<Resource>(resource, record)];
   return [change];
 }

@@ -1,4 +1,4 @@
-import { isEqual, noop, xor } from 'es-toolkit';
+import { noop, xor } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { isInternalServerError, isRejection, type ApiError } from '@/api/ApiError';
@@ -6,7 +6,6 @@ import { getCurrentRecords, sendChangeSet, type Acknowledgement } from '@/api/ch
 import type { ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
 import { isTripCreate, isTripDelete, isVersionedChange } from '@/domain/changes/inspectChanges';
-import { invertChanges } from '@/domain/changes/invertChanges';
 import { adoptVersion, isObsoleteWithoutRecord, rebaseChanges } from '@/domain/changes/rebaseChanges';
 import type { AnyRecord, VersionedChange } from '@/domain/changes/types';
 
@@ -162,22 +161,9 @@ export class EditSender {
     else queues.discardEntries(tripId, [edit.id]);
   }
 
-  /** Lists `edit` for review. If the next edit is its undo, both are dropped, because they have no effect. */
   private async rejectEdit(tripId: string | null, edit: PendingEdit, error: ApiError): Promise<void> {
     if (!edit.changes.some(isTripCreate)) await this.refreshServerData(tripId);
-
-    const { queues } = this.dependencies;
-    // Unlike `edit`, the queued edit has the versions from which its undo was built.
-    const [queuedEdit, nextEdit] = queues.getQueue(tripId).pending;
-    if (
-      queuedEdit?.id === edit.id &&
-      nextEdit &&
-      isEqual(nextEdit.changes, invertChanges(queuedEdit.changes))
-    ) {
-      queues.discardEntries(tripId, [edit.id, nextEdit.id]);
-    } else {
-      queues.rejectEdits(tripId, [edit.id], error.code);
-    }
+    this.dependencies.queues.rejectEdits(tripId, [edit.id], error.code);
   }
 
   /** A refused change proves the cached data stale, and that data shows again once the change is removed. */
