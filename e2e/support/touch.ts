@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 const MOVE_STEP_COUNT = 16;
 const LONG_PRESS_FRAME_COUNT = 45;
 const HOVER_FRAME_COUNT = 20;
+const GRID_LAYOUT_FRAME_COUNT = 40;
 
 interface Point {
   x: number;
@@ -50,6 +51,9 @@ export async function swipeElement(locator: Locator, { offsetX = 0, offsetY = 0 
 
 /** Long-presses `source` and drops it on the centre of `target`. */
 export async function dragElement(source: Locator, target: Locator) {
+  await expect(source).toBeVisible();
+  // react-native-sortables ignores touches until 100 ms after it has measured its rows.
+  await waitForFrames(source.page(), GRID_LAYOUT_FRAME_COUNT);
   const frameCounts = { before: LONG_PRESS_FRAME_COUNT, after: HOVER_FRAME_COUNT };
   await moveTouch(source.page(), await getCenter(source), await getCenter(target), frameCounts);
 }
