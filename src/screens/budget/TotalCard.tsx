@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
+import { BrandCard } from '@/components/core/BrandCard';
 import { Text } from '@/components/core/Text';
 import { useCountingNumber } from '@/components/core/useCountingNumber';
 import type { Budget } from '@/domain/budget/buildBudget';
@@ -12,7 +12,6 @@ import type { CostRange } from '@/domain/budget/costRange';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { BudgetTargetButton } from './BudgetTargetButton';
@@ -42,14 +41,7 @@ export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardP
   }
 
   return (
-    <LinearGradient
-      role="group"
-      aria-label={t('total.title')}
-      colors={gradients.brand}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <BrandCard role="group" aria-label={t('total.title')} style={styles.card}>
       <View style={styles.titleRow}>
         <Text variant="label" weight="medium" color="onImage">
           {t('total.title')}
@@ -70,7 +62,7 @@ export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardP
         />
       )}
       <BudgetTargetButton trip={trip} budget={budget} />
-    </LinearGradient>
+    </BrandCard>
   );
 }
 
@@ -88,7 +80,7 @@ function CountingTotal({ currency, range }: { currency: string; range: CostRange
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  card: { gap: spacing.xxs, padding: spacing.lg, paddingBottom: spacing.sm, borderRadius: radii.cover },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { paddingBottom: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
 }));

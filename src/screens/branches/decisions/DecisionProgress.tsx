@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BrandCard } from '@/components/core/BrandCard';
 import { Text } from '@/components/core/Text';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactElement {
@@ -18,7 +17,7 @@ export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactEle
   const decidedCount = totalCount - undecidedCount;
 
   return (
-    <LinearGradient accessible colors={gradients.brand} start={[0, 0]} end={[1, 1]} style={styles.card}>
+    <BrandCard accessible>
       <Text variant="title" color="onImage">
         {undecidedCount > 0 ? t('decisions.open', { count: undecidedCount }) : t('decisions.allDecided')}
       </Text>
@@ -31,12 +30,11 @@ export function DecisionProgress({ timeline }: { timeline: Timeline }): ReactEle
       <Text variant="caption" color="onImage">
         {t('decisions.progress', { decidedCount, totalCount })}
       </Text>
-    </LinearGradient>
+    </BrandCard>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  card: { gap: spacing.xxs, padding: spacing.lg, borderRadius: radii.cover },
   track: {
     height: 8,
     marginTop: spacing.md,

@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
+import { BrandCard } from '@/components/core/BrandCard';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { Text } from '@/components/core/Text';
@@ -16,7 +16,6 @@ import { findUpNext } from '@/domain/timeline/upNext';
 import { useNowMs } from '@/hooks/useClock';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { useOpenInMaps } from '@/screens/map/useOpenInMaps';
-import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { DispatchCommand } from '../types';
@@ -44,14 +43,7 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
   const details = [timeSpan && formatItemTimes(timeSpan), placeName].filter(Boolean).join(' · ');
 
   return (
-    <LinearGradient
-      role="region"
-      aria-label={t('upNext.title')}
-      colors={gradients.brand}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <BrandCard role="region" aria-label={t('upNext.title')} style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" variant="label" color="onImage">
           {t('upNext.title')}
@@ -107,18 +99,12 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
           />
         )}
       </ChipRow>
-    </LinearGradient>
+    </BrandCard>
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  card: {
-    gap: spacing.xxs,
-    marginVertical: spacing.xs,
-    padding: spacing.lg,
-    paddingTop: spacing.md,
-    borderRadius: radii.cover,
-  },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { marginVertical: spacing.xs, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
   actions: { paddingTop: 10 },
 }));
