@@ -1,4 +1,12 @@
-import { avatarColors, darkColors, gradients, lightColors, toneColors, type ColorName } from './colors';
+import {
+  avatarColors,
+  darkColors,
+  gradients,
+  lightColors,
+  neutralAvatarColor,
+  toneColors,
+  type ColorName,
+} from './colors';
 import { doneStyle, kindStyles, tagStyles } from './icons';
 import { MUTED_PIN_COLOR } from './mapColors';
 
@@ -57,9 +65,13 @@ describe.each([
 const categoryColors = Object.values({ ...kindStyles, ...tagStyles, doneStyle }).map(({ color }) => color);
 const captionScrims = [gradients.imageScrim, gradients.heroScrim].map((stops) => stops.at(-1)!);
 
-it.each([...avatarColors, ...categoryColors, MUTED_PIN_COLOR, ...gradients.brand, ...captionScrims])(
-  'onImage on the fill %s has enough contrast for text',
-  (fill) => {
-    expect(getContrast(lightColors.onImage, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  },
-);
+it.each([
+  ...avatarColors,
+  neutralAvatarColor,
+  ...categoryColors,
+  MUTED_PIN_COLOR,
+  ...gradients.brand,
+  ...captionScrims,
+])('onImage on the fill %s has enough contrast for text', (fill) => {
+  expect(getContrast(lightColors.onImage, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});

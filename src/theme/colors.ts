@@ -82,7 +82,20 @@ export const toneColors = {
 
 export type Tone = keyof typeof toneColors;
 
-export const avatarColors = ['#BE185D', '#0F766E', '#6D28D9', '#B45309', '#1D4ED8', '#4D7C0F', '#A21CAF'];
+export const avatarColors = [
+  '#BE185D',
+  '#0F766E',
+  '#6D28D9',
+  '#B45309',
+  '#1D4ED8',
+  '#4D7C0F',
+  '#A21CAF',
+  '#B91C1C',
+  '#0369A1',
+  '#713F12',
+];
+/** For a user who is shown outside a trip, or who has left it. */
+export const neutralAvatarColor = '#52637D';
 
 export const gradients = {
   brand: ['#2563EB', '#1E3A8A'],

@@ -1,27 +1,28 @@
-import { sumBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { avatarColors } from '@/theme/colors';
+import { avatarColors, neutralAvatarColor } from '@/theme/colors';
 
 import { Text } from './Text';
+import { TripMembersContext } from './TripMembersContext';
 
 interface AvatarProps {
-  /** Selects the colour, so that a user keeps it on every screen. */
   userId: string;
   displayName: string;
   size?: number;
   style?: StyleProp<ViewStyle>;
 }
 
+/** The colour follows the user's index among the trip's members, so that two with one initial look different. */
 export function Avatar({ userId, displayName, size = 40, style }: AvatarProps): ReactElement {
-  const colorIndex = sumBy([...userId], (character) => character.charCodeAt(0)) % avatarColors.length;
+  const memberIndex = useContext(TripMembersContext).findIndex((member) => member.userId === userId);
   const [initial = ''] = displayName.trim().toUpperCase();
   const shape = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: avatarColors[colorIndex],
+    backgroundColor:
+      memberIndex === -1 ? neutralAvatarColor : avatarColors[memberIndex % avatarColors.length],
   };
 
   return (

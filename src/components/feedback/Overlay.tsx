@@ -3,6 +3,7 @@ import { FormikContext } from 'formik';
 import { useContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { TripIdContext } from '@/navigation/TripIdContext';
 
 import { OverlayRegistryContext } from './OverlayHost';
@@ -31,6 +32,7 @@ export function Overlay({ onBack, children }: OverlayProps): null {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const tripId = useContext(TripIdContext);
+  const members = useContext(TripMembersContext);
   const form = useContext(FormikContext);
   const [key] = useState(createOverlayKey);
 
@@ -54,7 +56,9 @@ export function Overlay({ onBack, children }: OverlayProps): null {
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <TripIdContext value={tripId}>
-            <FormikContext value={form}>{children}</FormikContext>
+            <TripMembersContext value={members}>
+              <FormikContext value={form}>{children}</FormikContext>
+            </TripMembersContext>
           </TripIdContext>
         </NavigationRouteContext>
       </NavigationContext>,

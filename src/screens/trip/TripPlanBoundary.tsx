@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
+import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
@@ -54,8 +55,13 @@ export function TripPlanBoundary({
   const navigation = useNavigation();
   const isHiddenTab = useIsHiddenTab();
   const plan = useTripPlan(tripId);
-  if (plan.status === 'ready')
-    return <PausableContent isPaused={isHiddenTab} renderContent={() => children(plan)} />;
+  if (plan.status === 'ready') {
+    return (
+      <TripMembersContext value={plan.snapshot.members}>
+        <PausableContent isPaused={isHiddenTab} renderContent={() => children(plan)} />
+      </TripMembersContext>
+    );
+  }
 
   return (
     <Screen>

@@ -6,6 +6,7 @@ import type { Trip } from '@/api/types';
 import { AvatarStack } from '@/components/core/AvatarStack';
 import { Badge } from '@/components/core/Badge';
 import { Text } from '@/components/core/Text';
+import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { SkeletonBlock } from '@/components/feedback/Skeleton';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -32,7 +33,11 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
   const { members } = timeline.snapshot;
   return (
     <View style={styles.summary}>
-      {members.length > 1 && <AvatarStack members={members} size={28} />}
+      {members.length > 1 && (
+        <TripMembersContext value={members}>
+          <AvatarStack members={members} size={28} />
+        </TripMembersContext>
+      )}
       <ProgressBadge timeline={timeline} />
       <Total timeline={timeline} />
     </View>
