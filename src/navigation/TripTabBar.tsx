@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 
@@ -25,10 +25,15 @@ const MAX_LABEL_SCALE = 1.1;
 export function TripTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
 
   return (
-    <Animated.View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, tabBarStyle]}>
+    <Animated.View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }, tabBarStyle]}
+      onLayout={(event) => setTabBarHeight?.(event.nativeEvent.layout.height)}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TripTabParamList;
         const isSelected = index === state.index;

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { useDismissActionToastOnMount } from '@/components/feedback/useToast';
+import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { useServices } from '@/services/ServicesContext';
 
 function ScreenLayout({ children }: { children: ReactElement }): ReactElement {
   const { crashReporter } = useServices();
   useDismissActionToastOnMount();
+  useToastClearance(useContext(BottomTabBarHeightContext) ?? 0);
   return <ErrorBoundary onError={crashReporter.reportError}>{children}</ErrorBoundary>;
 }
 

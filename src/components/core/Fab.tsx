@@ -1,7 +1,10 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
+import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,7 +18,9 @@ interface FabProps {
 
 /** The floating action button of a tab screen. Pad the list under it by `sizes.fabClearance`. */
 export function Fab({ label, icon = 'plus', onPress }: FabProps): ReactElement {
+  const { sizes, spacing } = useTheme();
   const styles = useStyles();
+  useToastClearance(useBottomTabBarHeight() + spacing.gutter + sizes.fab);
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.fab}>
       <Icon name={icon} size={28} color="onPrimary" />

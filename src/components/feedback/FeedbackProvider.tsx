@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -6,6 +7,7 @@ import { OverlayHost } from './OverlayHost';
 import { Toast } from './Toast';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from './useConfirm';
 import { DismissActionToastContext, ToastContext, type ToastOptions } from './useToast';
+import { ToastClearanceContext, type AddToastClearance } from './useToastClearance';
 
 interface ConfirmRequest {
   options: ConfirmOptions;
@@ -15,11 +17,18 @@ interface ConfirmRequest {
 /** Hosts sheets, dialogs and toasts. Mount it below every provider that their content reads. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [clearances, setClearances] = useState<{ height: number }[]>([]);
   const [confirmRequests, setConfirmRequests] = useState<ConfirmRequest[]>([]);
   const [confirmRequest] = confirmRequests;
+  const maxClearance = Math.max(0, ...clearances.map(({ height }) => height));
 
   const dismissToast = useCallback(() => setToast(null), []);
   const dismissActionToast = useCallback(() => setToast((current) => (current?.action ? null : current)), []);
+  const addClearance = useCallback<AddToastClearance>((height) => {
+    const clearance = { height };
+    setClearances((current) => [...current, clearance]);
+    return () => setClearances((current) => without(current, clearance));
+  }, []);
   const confirm = useCallback<Confirm>(
     (options) =>
       new Promise((resolve) => setConfirmRequests((requests) => [...requests, { options, resolve }])),
@@ -34,17 +43,19 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <ToastContext value={setToast}>
       <DismissActionToastContext value={dismissActionToast}>
-        <ConfirmContext value={confirm}>
-          <OverlayHost>
-            {children}
-            {confirmRequest && (
-              <Overlay onBack={() => answerConfirmRequest(false)}>
-                <ConfirmDialog {...confirmRequest.options} onAnswer={answerConfirmRequest} />
-              </Overlay>
-            )}
-          </OverlayHost>
-          {toast && <Toast toast={toast} onDismiss={dismissToast} />}
-        </ConfirmContext>
+        <ToastClearanceContext value={addClearance}>
+          <ConfirmContext value={confirm}>
+            <OverlayHost>
+              {children}
+              {confirmRequest && (
+                <Overlay onBack={() => answerConfirmRequest(false)}>
+                  <ConfirmDialog {...confirmRequest.options} onAnswer={answerConfirmRequest} />
+                </Overlay>
+              )}
+            </OverlayHost>
+            {toast && <Toast toast={toast} clearance={maxClearance} onDismiss={dismissToast} />}
+          </ConfirmContext>
+        </ToastClearanceContext>
       </DismissActionToastContext>
     </ToastContext>
   );

@@ -22,6 +22,7 @@ import { OverlayExitContext } from './OverlayHost';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
 import { useOverlayTransition } from './useOverlayTransition';
+import { useToastClearance } from './useToastClearance';
 
 const ESTIMATED_HEADER_HEIGHT = 62;
 const TOP_GAP = 12;
@@ -55,6 +56,7 @@ export function SheetPanel({
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(insets.bottom + footerHeight);
 
   // The library's dynamic sizing measures only the scroll content, not a fixed header and footer.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom);

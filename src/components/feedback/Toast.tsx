@@ -19,21 +19,23 @@ const TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 7000;
 /** A screen reader reaches the action only after the rest of the screen. */
 const SCREEN_READER_ACTION_TIMEOUT_MS = 30_000;
-/** Clears a footer, or the tab bar together with the floating button. */
-const BOTTOM_OFFSET = 140;
 
 interface ToastProps {
   toast: ToastOptions;
+  /** The height at the bottom of the window that the toast leaves uncovered. */
+  clearance: number;
   onDismiss: () => void;
 }
 
-export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
+export function Toast({ toast, clearance, onDismiss }: ToastProps): ReactElement {
   const { message, detail, icon, action } = toast;
   const { screenReader } = useServices();
   const actionTimeoutMs = useIsScreenReaderEnabled() ? SCREEN_READER_ACTION_TIMEOUT_MS : ACTION_TIMEOUT_MS;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  // The keyboard replaces the bottom inset, and a footer moves up with it.
+  const bottom = Math.max(keyboardHeight, insets.bottom) + Math.max(clearance - insets.bottom, 0);
 
   useEffect(() => {
     screenReader.announceMessage(compact([toast.message, toast.detail]).join(', '));
@@ -48,7 +50,7 @@ export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
     <Animated.View
       role="status"
       entering={FadeInDown.duration(durationsMs.normal)}
-      style={[styles.toast, { bottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET }]}
+      style={[styles.toast, { bottom }]}
     >
       <Pressable onPress={onDismiss} style={styles.content}>
         {icon && <Icon name={icon} color="onInverse" />}
@@ -86,6 +88,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     left: spacing.gutter,
     right: spacing.gutter,
     flexDirection: 'row',
+    marginBottom: spacing.md,
     minHeight: sizes.control,
     borderRadius: radii.card,
     backgroundColor: colors.inverseSurface,

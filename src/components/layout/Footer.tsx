@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
+import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { useAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
@@ -19,9 +20,15 @@ export function Footer({ note, children }: FooterProps): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const [height, setHeight] = useState(0);
   useAnnouncement(note);
+  useToastClearance(height);
+
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+    <View
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {!!note && (
         <Text variant="footnote" color="textMuted" align="center">
           {note}
