@@ -5,13 +5,14 @@ import { ScrollView } from 'react-native';
 import type { Trip } from '@/api/types';
 import { SearchField } from '@/components/core/SearchField';
 import { Sheet } from '@/components/feedback/Sheet';
-import { PlaceSuggestions } from '@/components/fields/PlaceSuggestions';
 import type { PlaceChangeHandler, PlaceValue } from '@/components/fields/placeValue';
 import { limits } from '@/domain/limits';
 import { hasCoordinates } from '@/domain/places/coordinates';
 import { parsePlaceText } from '@/domain/places/parsePlaceText';
 import { usePlaceSearch } from '@/state/places';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { PlaceSuggestions } from './PlaceSuggestions';
 
 export interface PlaceSearchProps {
   value: PlaceValue;

@@ -6,15 +6,14 @@ import type { Place } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { ListRow, type ListRowProps } from '@/components/core/ListRow';
 import { Banner } from '@/components/feedback/Banner';
+import { EMPTY_PLACE, type PlaceChangeHandler, type PlaceValue } from '@/components/fields/placeValue';
+import { findLengthError } from '@/components/fields/validators';
 import { limits } from '@/domain/limits';
 import { formatCoordinates, hasCoordinates } from '@/domain/places/coordinates';
 import { parsePlaceText } from '@/domain/places/parsePlaceText';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
 import { useTheme } from '@/theme/useTheme';
-
-import { EMPTY_PLACE, type PlaceChangeHandler, type PlaceValue } from './placeValue';
-import { findLengthError } from './validators';
 
 const PLACE_ICONS: Record<Place['kind'], IconName> = {
   city: 'city-variant-outline',
