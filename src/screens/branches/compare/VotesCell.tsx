@@ -20,7 +20,7 @@ export function VotesCell({ node, option }: { node: BranchNode; option: OptionSu
       >
         {t('votes', { count: voters.length })}
       </Text>
-      <VoteControl tripId={node.branch.tripId} node={node} option={option} />
+      <VoteControl node={node} option={option} />
     </View>
   );
 }

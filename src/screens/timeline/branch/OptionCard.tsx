@@ -117,7 +117,7 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
             <Badge tone="warning" label={t('option.missing', { count: option.missingCount })} />
           )}
         </View>
-        {dispatch && trip.isShared && <VoteControl tripId={trip.id} node={node} option={option} />}
+        {dispatch && trip.isShared && <VoteControl node={node} option={option} />}
       </View>
       <Divider />
       <OptionFooter node={node} option={option} currency={trip.currency} dispatch={dispatch} />
