@@ -16,6 +16,8 @@ export interface TextFieldProps
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** Marks the input as invalid without the message, which an enclosing `Field` shows. */
+  isErrorHidden?: boolean;
   icon?: IconName;
   prefix?: string;
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export interface TextFieldProps
 export function TextField({
   label,
   isLabelHidden = false,
+  isErrorHidden = false,
   error,
   hint,
   icon,
@@ -45,7 +48,12 @@ export function TextField({
   const textBinding = useImmediateText(inputProps);
 
   return (
-    <Field label={isLabelHidden ? undefined : label} error={error} hint={hint} style={style}>
+    <Field
+      label={isLabelHidden ? undefined : label}
+      error={isErrorHidden ? undefined : error}
+      hint={hint}
+      style={style}
+    >
       <View
         style={[
           inputStyles.frame,
