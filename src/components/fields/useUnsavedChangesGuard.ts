@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/feedback/useConfirm';
 
 /** Returns a function that asks whether to discard unsaved input, and resolves to the answer. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation('fields');
   const confirm = useConfirm();
   return () =>
@@ -16,6 +16,14 @@ export function useConfirmDiscard(): () => Promise<boolean> {
       cancelLabel: t('discard.cancel'),
       isDestructive: true,
     });
+}
+
+/** Returns the `onClose` handler of a sheet, which asks for confirmation while `hasUnsavedChanges` is true. */
+export function useGuardedClose(hasUnsavedChanges: boolean, onClose: () => void): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  };
 }
 
 /**

@@ -9,7 +9,7 @@ import { ChipRow } from '@/components/core/ChipRow';
 import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
-import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { addDecision } from '@/domain/branches/createBranches';
 import type { Timeline } from '@/domain/timeline/types';
@@ -19,7 +19,13 @@ import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { kindStyles } from '@/theme/icons';
 
-import { DecisionForm, getDayValues, getDefaultLabel, toNewDecision } from './addDecision/DecisionForm';
+import {
+  DecisionForm,
+  getDayValues,
+  getDefaultLabel,
+  hasTypedText,
+  toNewDecision,
+} from './addDecision/DecisionForm';
 import { DecisionOptionFields } from './addDecision/DecisionOptionFields';
 import { DecisionTimeField } from './addDecision/DecisionTimeField';
 import { DayChip } from './DayChip';
@@ -45,7 +51,6 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
   const hasLargeText = useHasLargeText();
   const money = useMoneyFormatter(trip.currency);
   const applyEdit = useUndoableEdit(trip.id);
-  const confirmDiscard = useConfirmDiscard();
 
   const form = useForm({
     formClass: DecisionForm,
@@ -61,15 +66,10 @@ export function AddDecisionSheet({ timeline, day, onAdded, onClose }: AddDecisio
       onAdded?.({ date: values.day, nodeId: branchId });
     },
   });
+  const requestClose = useGuardedClose(hasTypedText(form.values), onClose);
 
   function selectDay(date: string): void {
     void form.setValues({ ...form.values, ...getDayValues(timeline, date) });
-  }
-
-  async function requestClose(): Promise<void> {
-    const { label, options } = form.values;
-    const hasText = label !== '' || options.some(({ name, price }) => name !== '' || price !== '');
-    if (!hasText || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -9,7 +9,7 @@ import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { MoneyField } from '@/components/fields/MoneyField';
 import { useForm } from '@/components/fields/useForm';
-import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { IsText, readAmountMinor } from '@/components/fields/validators';
 import type { OptionDetails } from '@/domain/branches/editOptions';
 import { limits } from '@/domain/limits';
@@ -47,7 +47,6 @@ export function OptionFormSheet({
 }: OptionFormSheetProps): ReactElement {
   const { t } = useTranslation(['branches', 'common']);
   const money = useMoneyFormatter(currency);
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     formClass: OptionForm,
     initialValues: {
@@ -59,10 +58,7 @@ export function OptionFormSheet({
     onSubmit: ({ name, tag, notes, price, ...moneyForm }) =>
       onSubmit({ name: name || letter, tag, notes }, readAmountMinor(price, moneyForm, currency)),
   });
-
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.dirty, onClose);
 
   return (
     <Sheet

@@ -5,7 +5,7 @@ import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
-import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { Satisfies } from '@/components/fields/validators';
 import { limits } from '@/domain/limits';
 import { parseLink } from '@/domain/links/links';
@@ -28,7 +28,6 @@ interface LinkSheetProps {
 
 export function LinkSheet({ onAdd, onClose }: LinkSheetProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     formClass: LinkForm,
     initialValues: { text: '' },
@@ -38,10 +37,7 @@ export function LinkSheet({ onAdd, onClose }: LinkSheetProps): ReactElement {
       onClose();
     },
   });
-
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useGuardedClose(form.dirty, onClose);
 
   return (
     <Sheet

@@ -40,6 +40,10 @@ export class DecisionForm {
   options: PricedOptionForm[] = [];
 }
 
+export function hasTypedText({ label, options }: DecisionForm): boolean {
+  return label !== '' || listFilledOptions(options).length > 0;
+}
+
 export function getDayValues(timeline: Timeline, day: string): Pick<DecisionForm, 'day' | 'timeZone'> {
   return { day, timeZone: getDefaultTimeZone(timeline, { day, optionId: null }) };
 }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
-import { useConfirmDiscard } from '@/components/fields/useUnsavedChangesGuard';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { IsText } from '@/components/fields/validators';
 import { buildCreateChange, buildDeleteChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { RecordChange } from '@/domain/changes/types';
@@ -39,13 +39,13 @@ export function TodoSheet({ timeline, todo, onClose }: TodoSheetProps): ReactEle
   const { createId } = useServices();
   const { trip } = timeline.snapshot;
   const applyEdit = useUndoableEdit(trip.id);
-  const confirmDiscard = useConfirmDiscard();
   const sources = useMemo(() => listItemSources(timeline), [timeline]);
   const form = useForm({
     formClass: TodoForm,
     initialValues: { text: todo?.text ?? '', itemId: todo?.itemId ?? null },
     onSubmit: saveTodo,
   });
+  const requestClose = useGuardedClose(form.dirty, onClose);
 
   function applyAndClose(changes: RecordChange[], message: string): void {
     if (applyEdit(changes, message)) onClose();
@@ -58,10 +58,6 @@ export function TodoSheet({ timeline, todo, onClose }: TodoSheetProps): ReactEle
       ? buildUpdateChanges('todos', todo, fields)
       : [buildCreateChange('todos', createId(), { ...fields, done: false })];
     applyAndClose(changes, t(todo ? 'todoSheet.saved' : 'todoSheet.added'));
-  }
-
-  async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
   const deleteButton = todo && (
