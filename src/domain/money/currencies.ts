@@ -1,5 +1,7 @@
 import { data as iso4217Records } from 'currency-codes';
 
+import narrowSymbols from './narrowSymbols.json';
+
 interface Currency {
   code: string;
   name: string;
@@ -21,6 +23,11 @@ const CARIBBEAN_GUILDER: Currency = {
   countries: ['Curaçao', 'Sint Maarten'],
 };
 
+/** Currencies with a minor unit in ISO 4217 whose prices are written without it (0 digits in CLDR 48). */
+const WHOLE_UNIT_CODES = new Set(
+  'AFN ALL COP HUF IDR IQD IRR KPW LAK LBP MGA MMK PKR SOS SYP YER'.split(' '),
+);
+
 const DEFAULT_DIGITS = 2;
 
 export const currencies: Currency[] = iso4217Records
@@ -29,6 +36,7 @@ export const currencies: Currency[] = iso4217Records
   .concat(CARIBBEAN_GUILDER);
 
 const currenciesByCode = new Map(currencies.map((currency) => [currency.code, currency]));
+const narrowSymbolsByCode = new Map(Object.entries(narrowSymbols));
 
 export function findCurrency(code: string): Currency | undefined {
   return currenciesByCode.get(code);
@@ -36,6 +44,15 @@ export function findCurrency(code: string): Currency | undefined {
 
 export function getMinorUnitDigits(currency: string): number {
   return findCurrency(currency)?.digits ?? DEFAULT_DIGITS;
+}
+
+/** Returns the CLDR narrow symbol ("¥", not "JP¥"), or the code if `currency` has none. */
+export function getNarrowSymbol(currency: string): string {
+  return narrowSymbolsByCode.get(currency) ?? currency;
+}
+
+export function isPricedInWholeUnits(currency: string): boolean {
+  return getMinorUnitDigits(currency) === 0 || WHOLE_UNIT_CODES.has(currency);
 }
 
 /** Keeps the face value and applies no exchange rate: 40.00 EUR becomes 40 JPY. A half rounds up. */

@@ -1,7 +1,7 @@
-import { findCurrency } from './currencies';
-import { getMoneyFormatter } from './formatMoney';
+import { findCurrency, getNarrowSymbol } from './currencies';
+import { getCurrencyAffixes } from './formatMoney';
 
-/** Labels on local price tags that neither ISO 4217 nor the English symbol provides, in lower case. */
+/** Labels on local price tags, in lower case. */
 const LOCAL_LABELS: Record<string, string[]> = {
   CHF: ['fr', 'sfr'],
   CNY: ['元', 'rmb'],
@@ -38,15 +38,21 @@ function normalizeLabel(label: string): string {
   return label.normalize('NFKC').toLowerCase().replace(/[.\s]/g, '');
 }
 
+function getLocaleSymbol(currency: string, languageTag: string): string {
+  const { prefix, suffix } = getCurrencyAffixes(currency, languageTag);
+  return prefix + suffix;
+}
+
 /** Returns whether `label` is the code, a symbol or a name of `currency`. */
 export function isLabelOfCurrency(label: string, currency: string, languageTag: string): boolean {
   const name = findCurrency(currency)?.name ?? currency;
-  const englishSymbol = getMoneyFormatter(currency, 'en-US').symbol;
+  const narrowSymbol = getNarrowSymbol(currency);
   const acceptedLabels = [
     currency,
-    getMoneyFormatter(currency, languageTag).symbol,
-    englishSymbol,
-    ...(englishSymbol.match(/\p{Sc}/u) ?? []),
+    getLocaleSymbol(currency, languageTag),
+    getLocaleSymbol(currency, 'en-US'),
+    narrowSymbol,
+    ...(narrowSymbol.match(/\p{Sc}/u) ?? []),
     ...(/Dollar|Peso/.test(name) ? ['$'] : []),
     ...[name, ...name.split(' ')].flatMap((word) => [word, `${word}s`]),
     ...(LOCAL_LABELS[currency] ?? []),

@@ -1,13 +1,17 @@
 import { memoize } from 'es-toolkit';
 
-import { getMinorUnitDigits } from './currencies';
+import { getMinorUnitDigits, getNarrowSymbol, isPricedInWholeUnits } from './currencies';
+
+/** Nearly every locale has a one-character symbol for it, so its format shows where a narrow symbol goes. */
+const PATTERN_CURRENCY = 'EUR';
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface MoneyFormatter {
   currency: string;
   languageTag: string;
-  /** "€", or the code if the locale has no symbol for the currency. */
+  /** "€", or the code if the currency has no symbol. */
   symbol: string;
-  /** Returns "€1,150.32". */
+  /** Returns "€1,150.32" or "Rp 1,250,000". */
   formatAmount(amountMinor: number): string;
   /** Returns "1,150.32", which `parseAmount` reads back as the same amount. */
   formatNumber(amountMinor: number): string;
@@ -17,23 +21,49 @@ export interface MoneyFormatter {
   formatDifference(differenceMinor: number): string;
 }
 
-function createMoneyFormatter(currency: string, languageTag: string): MoneyFormatter {
-  // Intl's own digit counts differ from ISO 4217 for some currencies, and between platforms.
-  const digits = getMinorUnitDigits(currency);
-  const digitOptions = { minimumFractionDigits: digits, maximumFractionDigits: digits };
-  const numberFormat = new Intl.NumberFormat(languageTag, digitOptions);
-  const currencyFormat = new Intl.NumberFormat(languageTag, { ...digitOptions, style: 'currency', currency });
-
-  const formatAmount = (amountMinor: number): string => currencyFormat.format(amountMinor / 10 ** digits);
-  const formatNumber = (amountMinor: number): string => numberFormat.format(amountMinor / 10 ** digits);
-  const [prefix = '', suffix = ''] = formatAmount(0)
+/** Returns the text before and after the number in the locale's own format for `currency`. */
+export function getCurrencyAffixes(
+  currency: string,
+  languageTag: string,
+): { prefix: string; suffix: string } {
+  // Hermes on iOS has no formatToParts.
+  const [prefix = '', suffix = ''] = new Intl.NumberFormat(languageTag, { style: 'currency', currency })
+    .format(0)
     .replace(/\p{Cf}/gu, '')
     .split(/\p{Nd}(?:.\p{Nd}+)?/u);
+  return { prefix, suffix };
+}
+
+/**
+ * Takes only the number format and the symbol's position from `Intl`. Hermes ignores
+ * `currencyDisplay: 'narrowSymbol'`, and its digit counts differ between iOS and Android.
+ */
+function createMoneyFormatter(currency: string, languageTag: string): MoneyFormatter {
+  const digits = getMinorUnitDigits(currency);
+  const integerFormat = new Intl.NumberFormat(languageTag);
+  const decimalFormat = new Intl.NumberFormat(languageTag, {
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+  const symbol = getNarrowSymbol(currency);
+  const { prefix, suffix } = getCurrencyAffixes(PATTERN_CURRENCY, languageTag);
+  const separator = /\s/.test(prefix + suffix) || /\p{L}$/u.test(symbol) ? NO_BREAK_SPACE : '';
+
+  function formatNumber(amountMinor: number): string {
+    const amount = amountMinor / 10 ** digits;
+    const omitsFraction = isPricedInWholeUnits(currency) && Number.isInteger(amount);
+    return (omitsFraction ? integerFormat : decimalFormat).format(amount);
+  }
+
+  function formatAmount(amountMinor: number): string {
+    const numberText = formatNumber(amountMinor);
+    return prefix ? symbol + separator + numberText : numberText + separator + symbol;
+  }
 
   return {
     currency,
     languageTag,
-    symbol: (prefix + suffix).trim() || currency,
+    symbol,
     formatAmount,
     formatNumber,
     formatCostRange({ minMinor, maxMinor }) {

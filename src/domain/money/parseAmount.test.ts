@@ -34,6 +34,8 @@ it.each([
   ['Rs.50', 'INR', 'en-US', 5000],
   ['S/.50', 'PEN', 'en-US', 5000],
   ['Rp 1.500.000', 'IDR', 'en-US', 150000000],
+  ['JP¥184,200', 'JPY', 'en-US', 184200],
+  ['CA$20', 'CAD', 'de-DE', 2000],
   ['$20', 'CAD', 'en-US', 2000],
   ['١٢٫٥٠', 'EUR', 'ar-EG', 1250],
 ])('parses %j as %s in %s to %i', (text, currency, languageTag, expected) => {
@@ -65,7 +67,7 @@ it.each([
 });
 
 it.each(['formatNumber', 'formatAmount'])('reads back every output of %s', (methodName) => {
-  const currencies = fc.constantFrom('EUR', 'JPY', 'KWD', 'INR', 'CHF', 'USD', 'DKK');
+  const currencies = fc.constantFrom('EUR', 'JPY', 'KWD', 'INR', 'CHF', 'USD', 'DKK', 'IDR', 'IQD');
   const languageTags = fc.constantFrom(
     'en-US',
     'de-DE',
@@ -77,7 +79,11 @@ it.each(['formatNumber', 'formatAmount'])('reads back every output of %s', (meth
     'da-DK',
     'ar-EG',
   );
-  const amountsMinor = fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: limits.amountMinor }));
+  const amountsMinor = fc.oneof(
+    fc.nat(2_000_000),
+    fc.nat(20_000).map((amount) => amount * 1000),
+    fc.integer({ min: 0, max: limits.amountMinor }),
+  );
 
   fc.assert(
     fc.property(currencies, languageTags, amountsMinor, (currency, languageTag, amountMinor) => {
