@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses } from './support/concurrency.js';
 import {
+  buildDeleteChange,
   createBranch,
   createItem,
+  createRecord,
   createTrip,
   deleteRecord,
   getSnapshot,
@@ -93,6 +95,36 @@ describe('deleting a branch', () => {
     const { branch } = await createBranch(user, trip.id, { isDecided: true });
 
     await deleteRecord(user, 'branches', branch);
+
+    expect(await getSnapshot(user, trip.id)).toMatchObject({ branches: [], options: [] });
+  });
+
+  it('is stale if another member has added an option that the request does not name', async () => {
+    const trip = await createTrip(user);
+    const { branch } = await createBranch(user, trip.id);
+    const member = await server.createMember(trip.id);
+    const option = await createRecord(member, `/trips/${trip.id}/options`, {
+      branchId: branch.id,
+      name: 'C',
+    });
+
+    expect(await deleteRecord(user, 'branches', branch)).toMatchObject({
+      status: 409,
+      body: { code: 'stale_write', currentRecords: [{ resource: 'options', record: option }] },
+    });
+  });
+
+  it("succeeds in a batch that names another member's options", async () => {
+    const trip = await createTrip(user);
+    const { branch, optionA, optionB } = await createBranch(await server.createMember(trip.id), trip.id);
+
+    await user.post(`/trips/${trip.id}/batch`, {
+      changes: [
+        buildDeleteChange('branches', branch),
+        buildDeleteChange('options', optionA),
+        buildDeleteChange('options', optionB),
+      ],
+    });
 
     expect(await getSnapshot(user, trip.id)).toMatchObject({ branches: [], options: [] });
   });

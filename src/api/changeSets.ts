@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import { kebabCase } from 'es-toolkit';
+import { compact, kebabCase } from 'es-toolkit';
 
 import { hasAmount, isVersionedChange } from '@/domain/changes/inspectChanges';
 import {
@@ -97,9 +97,9 @@ export async function sendChangeSet(
 
 /** Returns the server's current version of each record that made the write fail with `stale_write`. */
 export function getCurrentRecords({ details }: ApiError): AnyRecord[] {
-  const { currentRecord, currentRecords = [] } = details as {
+  const { currentRecord, currentRecords } = details as {
     currentRecord?: AnyRecord;
     currentRecords?: StoredRecord[];
   };
-  return currentRecord ? [currentRecord] : currentRecords.flatMap(({ record }) => record ?? []);
+  return compact(currentRecords?.map(({ record }) => record) ?? [currentRecord]);
 }

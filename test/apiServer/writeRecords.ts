@@ -28,10 +28,28 @@ function getRecord(database: Database, { resource, id }: RecordWrite) {
   return record;
 }
 
-function assertVersions(database: Database, writes: RecordWrite[]) {
-  const currentRecords = writes
-    .filter((write) => write.updatedAt && write.updatedAt !== getRecord(database, write).updatedAt)
+function hasRow(rows: { id: string }[], id: string | null) {
+  return rows.some((row) => row.id === id);
+}
+
+/** Returns the options and comments of other members that `deletes` would remove without naming them. */
+function listUnseenChildren({ database, user }: WriteContext, deletes: RecordWrite[]) {
+  const options = database.options.filter(({ branchId }) => hasRow(deletes, branchId));
+  const comments = database.comments.filter(({ entryId }) => hasRow(deletes, entryId));
+  return [
+    ...options.map((record) => ({ resource: 'options', id: record.id, record })),
+    ...comments.map((record) => ({ resource: 'comments', id: record.id, record })),
+  ].filter(({ id, record }) => !hasRow(deletes, id) && record.updatedBy !== user.id);
+}
+
+function assertVersions(context: WriteContext, writes: RecordWrite[]) {
+  const { database } = context;
+  const versionedWrites = writes.filter((write) => write.updatedAt);
+  const deletes = versionedWrites.filter((write) => write.action === 'delete');
+  const staleRecords = versionedWrites
+    .filter((write) => write.updatedAt !== getRecord(database, write).updatedAt)
     .map((write) => ({ resource: write.resource, id: write.id, record: getRecord(database, write) }));
+  const currentRecords = [...staleRecords, ...listUnseenChildren(context, deletes)];
   if (currentRecords[0]) {
     throw new HttpError(409, 'stale_write', { currentRecord: currentRecords[0].record, currentRecords });
   }
@@ -76,10 +94,6 @@ function applyWrite(context: WriteContext, tripId: string | null, write: RecordW
   return null;
 }
 
-function hasRow(rows: { id: string }[], id: string | null) {
-  return rows.some((row) => row.id === id);
-}
-
 function cascadeDeletes(database: Database, deletes: RecordWrite[]) {
   database.options = database.options.filter((option) => !hasRow(deletes, option.branchId));
   database.comments = database.comments.filter((comment) => !hasRow(deletes, comment.entryId));
@@ -105,7 +119,7 @@ export function writeRecords(
   writes: RecordWrite[],
 ): StoredRecord[] {
   const { database } = context;
-  assertVersions(database, writes);
+  assertVersions(context, writes);
   const results = writes.map((write) => ({
     resource: write.resource,
     id: write.id,

@@ -16,6 +16,10 @@ export function isTripDelete(change: RecordChange): boolean {
   return change.resource === 'trips' && change.action === 'delete';
 }
 
+export function isAlbumChange({ resource }: RecordChange): boolean {
+  return resource === 'albumEntries' || resource === 'comments';
+}
+
 /** Returns whether `change` updates `sortIndex` and nothing else. */
 export function isReorder(change: RecordChange): boolean {
   return change.action === 'update' && Object.keys(change.fields).every((name) => name === 'sortIndex');

@@ -63,9 +63,12 @@ function rebaseUpdate(
 
 /**
  * Returns `changes` as edits of `currentRecords`, the versions with which the server refused them.
- * Returns null if one of them deletes a record that has changed, because that would discard unseen work.
+ * Returns null if a delete would discard unseen work: a changed record, or a child that `changes` does not name.
  */
 export function rebaseChanges(changes: RecordChange[], currentRecords: AnyRecord[]): Rebase | null {
+  const changedIds = new Set(changes.filter(isVersionedChange).map(({ id }) => id));
+  if (currentRecords.some(({ id }) => !changedIds.has(id))) return null;
+
   const currentRecordById = new Map(currentRecords.map((record) => [record.id, record]));
   const rebase: Rebase = { changes: [], replacements: [], conflictingRecords: [] };
 

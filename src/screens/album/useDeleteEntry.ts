@@ -4,8 +4,10 @@ import type { AlbumEntry, Trip } from '@/api/types';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { isCoverEntry } from '@/domain/album/albumEntries';
 import { buildDeleteChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
+import { cascadeDeletes } from '@/domain/changes/cascadeDeletes';
 import { useEditTrip } from '@/state/edits';
 import { useCancelUpload } from '@/state/photos';
+import { useComments } from '@/state/recordLists';
 
 /**
  * The returned function resolves to whether the user confirmed the deletion. There is no Undo, because the
@@ -16,6 +18,7 @@ export function useDeleteEntry(trip: Trip): (entry: AlbumEntry) => Promise<boole
   const confirm = useConfirm();
   const editTrip = useEditTrip(trip.id);
   const cancelUpload = useCancelUpload();
+  const comments = useComments(trip.id).records;
 
   return async function deleteEntry(entry) {
     const isConfirmed = await confirm({
@@ -28,7 +31,7 @@ export function useDeleteEntry(trip: Trip): (entry: AlbumEntry) => Promise<boole
 
     if (entry.photoId) cancelUpload(entry.photoId);
     if (isCoverEntry(entry, trip)) editTrip(buildUpdateChanges('trips', trip, { coverPhotoId: null }));
-    editTrip([buildDeleteChange('albumEntries', entry)]);
+    editTrip(cascadeDeletes([buildDeleteChange('albumEntries', entry)], { comments }));
     return true;
   };
 }

@@ -218,6 +218,17 @@ describe('conflicts', () => {
     expect(phone.events).toEqual([{ type: 'conflict', hasReplacedValues: false }]);
   });
 
+  it('merges all stale records of a batch in one further request', async () => {
+    const phone = await startEngine({ items: [museum, park] });
+    for (const { id } of [museum, park]) phone.server.updateRecord('items', id, { costMinor: 1500 });
+
+    await phone.applyEdit(
+      [museum, park].flatMap((item) => buildUpdateChanges('items', item, { done: true })),
+    );
+
+    expect(phone.getWriteRequests()).toHaveLength(2);
+  });
+
   it('lets the last write win and lists the replaced value', async () => {
     const phone = await startEngine({ items: [museum] });
     phone.server.updateRecord('items', museum.id, { title: 'Palace' });

@@ -5,7 +5,12 @@ import { isInternalServerError, isRejection, type ApiError } from '@/api/ApiErro
 import { getCurrentRecords, sendChangeSet, type Acknowledgement } from '@/api/changeSets';
 import type { ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
-import { isTripCreate, isTripDelete, isVersionedChange } from '@/domain/changes/inspectChanges';
+import {
+  isAlbumChange,
+  isTripCreate,
+  isTripDelete,
+  isVersionedChange,
+} from '@/domain/changes/inspectChanges';
 import { adoptVersion, isObsoleteWithoutRecord, rebaseChanges } from '@/domain/changes/rebaseChanges';
 import type { AnyRecord, VersionedChange } from '@/domain/changes/types';
 
@@ -155,21 +160,27 @@ export class EditSender {
       return this.rejectEdit(tripId, edit, error);
     }
 
-    await this.refreshServerData(tripId);
+    await this.refreshServerData(tripId, edit);
     const changes = edit.changes.filter((change) => change !== missingChange);
     if (changes.length > 0) queues.updateEdit(tripId, edit.id, { changes });
     else queues.discardEntries(tripId, [edit.id]);
   }
 
   private async rejectEdit(tripId: string | null, edit: PendingEdit, error: ApiError): Promise<void> {
-    if (!edit.changes.some(isTripCreate)) await this.refreshServerData(tripId);
+    if (!edit.changes.some(isTripCreate)) await this.refreshServerData(tripId, edit);
     this.dependencies.queues.rejectEdits(tripId, [edit.id], error.code);
   }
 
   /** A refused change proves the cached data stale, and that data shows again once the change is removed. */
-  private async refreshServerData(tripId: string | null): Promise<void> {
+  private async refreshServerData(tripId: string | null, { changes }: PendingEdit): Promise<void> {
     const { trips, lists } = this.dependencies;
     await (tripId ? trips.refreshSnapshot(tripId) : lists.refreshRecords('phrases', null));
+    if (changes.some(isAlbumChange)) {
+      await Promise.all([
+        lists.refreshRecords('albumEntries', tripId),
+        lists.refreshRecords('comments', tripId),
+      ]);
+    }
   }
 
   private async pruneAcknowledged(tripId: string | null): Promise<void> {

@@ -1,7 +1,16 @@
 import { buildDeleteChange } from '@/domain/changes/buildChanges';
+import { cascadeDeletes } from '@/domain/changes/cascadeDeletes';
 import { invertChanges } from '@/domain/changes/invertChanges';
 
-import { buildItem, TRIP_ID, USER_ID } from '../../../test/factories';
+import {
+  buildAlbumEntry,
+  buildBranch,
+  buildComment,
+  buildItem,
+  buildOption,
+  TRIP_ID,
+  USER_ID,
+} from '../../../test/factories';
 import { advanceTime, startEngine } from '../../../test/startEngine';
 
 const FIVE_ATTEMPTS_MS = 15_000;
@@ -78,6 +87,80 @@ describe('a delete of a record that changed meanwhile', () => {
     await applyFirstEntry();
 
     expect(phone.getServerItems()).toEqual([]);
+  });
+});
+
+describe('a delete of a branch to which another member added an option', () => {
+  const branch = buildBranch();
+  const seenOption = buildOption({ branchId: branch.id, name: 'A' });
+  const addedOption = buildOption({ branchId: branch.id, name: 'B' });
+
+  beforeEach(() => {
+    phone.server.createRecord('branches', branch);
+    phone.server.createRecord('options', seenOption);
+  });
+
+  async function deleteBranchAfter(writeAsOtherMember: () => void) {
+    const snapshot = await phone.engine.trips.refreshSnapshot(TRIP_ID);
+    writeAsOtherMember();
+    await phone.applyEdit(cascadeDeletes([buildDeleteChange('branches', snapshot.branches[0]!)], snapshot));
+  }
+
+  it('is listed and not resent', async () => {
+    await deleteBranchAfter(() => phone.server.createRecord('options', addedOption));
+
+    expect(phone.getView()?.options).toMatchObject([{ name: 'A' }, { name: 'B' }]);
+    expect(phone.getReviews()).toMatchObject([{ reason: 'stale_write' }]);
+  });
+
+  it('can be confirmed', async () => {
+    await deleteBranchAfter(() => phone.server.createRecord('options', addedOption));
+
+    await applyFirstEntry();
+
+    expect(phone.server.getSnapshot(TRIP_ID)).toMatchObject({ branches: [], options: [] });
+  });
+
+  it("moves that option's item to the main line when it is confirmed", async () => {
+    await deleteBranchAfter(() => {
+      phone.server.createRecord('options', addedOption);
+      phone.server.updateRecord('items', museum.id, { optionId: addedOption.id });
+    });
+
+    await applyFirstEntry();
+
+    expect(phone.getServerItems()).toMatchObject([{ title: 'Museum', optionId: null }]);
+  });
+});
+
+describe("a delete of an album entry with another member's comment", () => {
+  const entry = buildAlbumEntry();
+  const changes = [buildDeleteChange('albumEntries', entry)];
+
+  beforeEach(() => {
+    phone.server.seedRecords('albumEntries', [entry]);
+    phone.server.createRecord('comments', buildComment({ entryId: entry.id }));
+  });
+
+  it('is stored if the user saw the comment', async () => {
+    await phone.applyEdit(cascadeDeletes(changes, { comments: phone.server.database.comments }));
+
+    expect(phone.server.database.albumEntries).toEqual([]);
+  });
+
+  it('is listed and not resent if the user did not see the comment', async () => {
+    await phone.applyEdit(changes);
+
+    expect(phone.server.database.comments).toHaveLength(1);
+    expect(phone.getReviews()).toMatchObject([{ reason: 'stale_write' }]);
+  });
+
+  it('can be confirmed', async () => {
+    await phone.applyEdit(changes);
+
+    await applyFirstEntry();
+
+    expect(phone.server.database).toMatchObject({ albumEntries: [], comments: [] });
   });
 });
 

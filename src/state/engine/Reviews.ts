@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import type { PhotoReference } from '@/api/photos';
+import { cascadeDeletes } from '@/domain/changes/cascadeDeletes';
 import { detachPhoto } from '@/domain/changes/detachPhoto';
 import { isTripCreate } from '@/domain/changes/inspectChanges';
 import { omitAmounts, reapplyChanges } from '@/domain/changes/reapplyChanges';
@@ -76,6 +77,9 @@ export class Reviews {
     const snapshot = tripId ? editor.getView(tripId) : undefined;
     if (tripId && !snapshot) return entry.changes.filter(isTripCreate);
     const changes = entry.reason === 'currency_changed' ? omitAmounts(entry.changes) : entry.changes;
-    return reapplyChanges(changes, (reference) => findRecord({ tripId, snapshot, lists }, reference));
+    return cascadeDeletes(
+      reapplyChanges(changes, (reference) => findRecord({ tripId, snapshot, lists }, reference)),
+      { ...snapshot, comments: lists.getRecords('comments', tripId) },
+    );
   }
 }

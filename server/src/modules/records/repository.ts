@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
+import { comments, options } from '../../db/schema/records.js';
 import { ApiError } from '../../errors.js';
 import type { Write } from '../writes/types.js';
 import type { CreateChange, RecordChange, UpdateChange } from './changes.js';
@@ -7,7 +8,14 @@ import { resourceNames, resources, type AnyRecord, type ResourceName } from './r
 import { getRecordStatements } from './statements.js';
 
 type RecordTarget = Pick<RecordChange, 'resource' | 'id'>;
+export type StoredRecord = RecordTarget & { record: AnyRecord };
 export type RecordPatch = Pick<UpdateChange, 'resource' | 'id' | 'fields'>;
+
+/** The foreign keys with ON DELETE CASCADE. */
+const CASCADES = [
+  { parentResource: 'branches', resource: 'options', parentIdColumn: options.branchId },
+  { parentResource: 'albumEntries', resource: 'comments', parentIdColumn: comments.entryId },
+] as const;
 
 export function groupByResource<Target extends RecordTarget>(targets: Target[]): [ResourceName, Target[]][] {
   return resourceNames
@@ -39,6 +47,23 @@ export async function selectRecords(write: Write, targets: RecordTarget[]): Prom
     records.push(...(await getRecordStatements(write.transaction, resource).select.execute({ ids })));
   }
   return records.filter((record) => isRecordInScope(write, record));
+}
+
+/** Returns the records to which deleting `targets` cascades. */
+export async function selectChildRecords(
+  { transaction }: Write,
+  targets: RecordTarget[],
+): Promise<StoredRecord[]> {
+  const children: StoredRecord[] = [];
+  for (const { parentResource, resource, parentIdColumn } of CASCADES) {
+    const parentIds = targets.filter((target) => target.resource === parentResource).map(({ id }) => id);
+    if (parentIds.length === 0) continue;
+
+    const { table } = resources[resource];
+    const records = await transaction.select().from(table).where(inArray(parentIdColumn, parentIds));
+    children.push(...records.map((record) => ({ resource, id: record.id, record })));
+  }
+  return children;
 }
 
 export async function insertRecords(

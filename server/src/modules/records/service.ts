@@ -17,8 +17,10 @@ import {
   createRecordNotFoundError,
   deleteRecords,
   insertRecords,
+  selectChildRecords,
   selectRecords,
   updateRecords,
+  type StoredRecord,
 } from './repository.js';
 import { resources, type AnyRecord, type RecordOf, type ResourceName } from './resources.js';
 
@@ -26,52 +28,65 @@ function indexById(records: AnyRecord[]): Map<string, AnyRecord> {
   return new Map(records.map((record) => [record.id, record]));
 }
 
-/** Any member changes any record, except that a comment is its author's, and the owner's to delete. */
+/** Any member changes any record but a comment. Another author's is deleted by the owner, or with its entry. */
 function assertPermission(
   { userId, trip }: Write,
   change: UpdateChange | DeleteChange,
   record: AnyRecord,
+  deletedEntryIds: Set<string>,
 ): void {
-  const isForeignComment =
-    change.resource === 'comments' && 'authorId' in record && record.authorId !== userId;
-  const isDeletionByOwner = change.action === 'delete' && trip?.ownerId === userId;
+  const isForeignComment = 'entryId' in record && record.authorId !== userId;
+  if (!isForeignComment) return;
+  if (change.action === 'delete' && (trip?.ownerId === userId || deletedEntryIds.has(record.entryId))) return;
 
-  if (isForeignComment && !isDeletionByOwner) {
-    throw new ApiError(
-      'forbidden',
-      `User ${userId} cannot ${change.action} comment ${change.id} of another author`,
-    );
-  }
+  throw new ApiError(
+    'forbidden',
+    `User ${userId} cannot ${change.action} comment ${change.id} of another author`,
+  );
+}
+
+function assertNoStaleRecords(staleRecords: StoredRecord[]): void {
+  const currentRecords = staleRecords.map(({ resource, id, record }) => ({
+    resource,
+    id,
+    record: resources[resource].recordSchema.parse(record),
+  }));
+  const currentRecord = currentRecords[0]?.record;
+  if (!currentRecord) return;
+
+  throw new ApiError(
+    'stale_write',
+    `The request changes or deletes ${currentRecord.id} without its updatedAt (${currentRecord.updatedAt})`,
+    { details: { currentRecord, currentRecords } },
+  );
 }
 
 /** Returns the stored records by ID, and throws if one is missing, forbidden or stale. */
 async function loadTargetRecords(
   write: Write,
-  changes: (UpdateChange | DeleteChange)[],
+  updates: UpdateChange[],
+  deletes: DeleteChange[],
 ): Promise<Map<string, AnyRecord>> {
+  const changes = [...updates, ...deletes];
+  const deletedEntryIds = new Set(
+    deletes.filter(({ resource }) => resource === 'albumEntries').map(({ id }) => id),
+  );
   const recordById = indexById(await selectRecords(write, changes));
 
-  const currentRecords = [];
+  const staleRecords: StoredRecord[] = [];
   for (const change of changes) {
     const { resource, id, updatedAt } = change;
     const record = recordById.get(id);
     if (!record) throw createRecordNotFoundError(change);
-    assertPermission(write, change, record);
-    if (isStaleVersion(updatedAt, record)) {
-      currentRecords.push({ resource, id, record: resources[resource].recordSchema.parse(record) });
-    }
+    assertPermission(write, change, record, deletedEntryIds);
+    if (isStaleVersion(updatedAt, record)) staleRecords.push({ resource, id, record });
   }
 
-  const [firstStale] = currentRecords;
-  if (firstStale) {
-    throw new ApiError(
-      'stale_write',
-      `updatedAt of ${firstStale.id} differs from the stored ${firstStale.record.updatedAt}`,
-      {
-        details: { currentRecord: firstStale.record, currentRecords },
-      },
-    );
-  }
+  // The user has seen a child only if the request names it or they wrote its current version.
+  const unseenChildren = (await selectChildRecords(write, deletes)).filter(
+    ({ id, record }) => !recordById.has(id) && record.updatedBy !== write.userId,
+  );
+  assertNoStaleRecords([...staleRecords, ...unseenChildren]);
   return recordById;
 }
 
@@ -86,7 +101,7 @@ export async function applyChanges(write: Write, changes: RecordChange[]): Promi
   const updates = changes.filter((change) => change.action === 'update');
   const deletes = changes.filter((change) => change.action === 'delete');
 
-  const previousById = await loadTargetRecords(write, [...updates, ...deletes]);
+  const previousById = await loadTargetRecords(write, updates, deletes);
   // Deletes run first, so that their cascades cannot silently undo a create or an update.
   await deleteRecords(write, deletes);
   const recordById = indexById([
