@@ -1,6 +1,8 @@
-import { maxBy } from 'es-toolkit';
+// The server applies the same rules. Change both with a case in server/test/ai/targetCases.json.
+import { compact, maxBy } from 'es-toolkit';
 
 import type { AlternativeProposal, ErrorCode, Item, OptionTag } from '@/api/types';
+import { listCheapestOptions } from '@/domain/branches/optionRanking';
 import { limits } from '@/domain/limits';
 import { listAllItems } from '@/domain/timeline/nodes';
 import type { BranchNode, TimelineNode } from '@/domain/timeline/types';
@@ -24,7 +26,7 @@ export function listFixedItems(nodes: TimelineNode[]): Item[] {
   return nodes.flatMap((node) => (node.type === 'item' && isFixedItem(node.item) ? node.item : []));
 }
 
-/** Omits a range of transport alone, which only leads to another plan. The server applies the same rules. */
+/** Omits a range of transport alone, which only leads to another plan. */
 export function listAlternativeTargets(nodes: TimelineNode[]): AlternativeTarget[] {
   const targets: AlternativeTarget[] = [];
   let openRange: AlternativeTarget | null = null;
@@ -60,12 +62,23 @@ export function getTargetReference({ node, items }: AlternativeTarget): Alternat
     : { type: 'itemRange', itemIds: items.map(({ id }) => id) };
 }
 
-/** Returns the code with which the server would refuse a `tag` alternative for all of `targets`, or null. */
-export function findTargetErrorCode(targets: AlternativeTarget[], tag: OptionTag): ErrorCode | null {
-  if (targets.every(({ node }) => node && node.options.length >= limits.optionsPerBranch))
-    return 'too_many_options';
+/** Returns the items that a cheaper plan is compared with: the chosen option's, else the cheapest option's. */
+function listComparedItems({ node, items }: AlternativeTarget): Item[] {
+  if (!node) return items;
+  const candidates = compact([node.chosenOption, ...listCheapestOptions(node), ...node.options]);
+  return candidates.find((option) => option.items.length > 0)?.items ?? [];
+}
 
-  const costsMinor = targets.flatMap(({ items }) => items.map(({ costMinor }) => costMinor));
+function findErrorCode(target: AlternativeTarget, tag: OptionTag): ErrorCode | null {
+  if (target.node && target.node.options.length >= limits.optionsPerBranch) return 'too_many_options';
+
+  const costsMinor = listComparedItems(target).map(({ costMinor }) => costMinor);
   if (tag !== 'cheaper' || costsMinor.some((costMinor) => costMinor !== null && costMinor > 0)) return null;
   return costsMinor.length === 0 || costsMinor.includes(null) ? 'ai_target_unpriced' : 'ai_target_free';
+}
+
+/** Returns the code with which the server would refuse a `tag` alternative for all of `targets`, or null. */
+export function findTargetErrorCode(targets: AlternativeTarget[], tag: OptionTag): ErrorCode | null {
+  const errorCodes = targets.map((target) => findErrorCode(target, tag));
+  return errorCodes.includes(null) ? null : (errorCodes[0] ?? null);
 }
