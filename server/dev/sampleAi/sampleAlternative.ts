@@ -10,9 +10,9 @@ import { buildClockSpan, parseClockSpan, type MinuteSpan } from './clock.js';
 import { replaceStops, replaceTransport } from './sampleReplacements.js';
 
 const textByType: Record<AlternativeType, Pick<Alternative, 'name' | 'summary'>> = {
-  rain: { name: 'If it rains', summary: 'The same part of the day, under a roof.' },
-  slower: { name: 'Take it easy', summary: 'Less to fit in, and time to spare.' },
-  cheaper: { name: 'On a budget', summary: 'The same part of the day, for less.' },
+  rain: { name: 'If it rains', summary: 'The same hours, under a roof.' },
+  slower: { name: 'Take it easy', summary: 'Less to fit in, time to spare.' },
+  cheaper: { name: 'On a budget', summary: 'The same hours, for less.' },
   quiet: { name: 'Quiet corners', summary: 'Places that most visitors miss.' },
 };
 
@@ -21,10 +21,15 @@ const MAX_STOP_MINUTES = 120;
 const MAX_STOP_COUNT = 6;
 const TRANSFER_MINUTES = 15;
 
-/** Returns the current plan's own time within the window, or the window if the plan has no times. */
-function getAvailableSpan({ window, currentPlan }: AlternativeData): MinuteSpan {
-  const windowSpan = parseClockSpan(window);
-  const spans = currentPlan.items.flatMap((item) =>
+/** Returns the part of the window before any overnight journey departs. */
+function getWindowSpan({ window, overnightJourneys }: AlternativeData): MinuteSpan {
+  return parseClockSpan({ start: window.start, end: overnightJourneys[0]?.time?.start ?? window.end });
+}
+
+/** Returns the time of the current plan's stops within the window, or the window if they have no times. */
+function getAvailableSpan(data: AlternativeData): MinuteSpan {
+  const windowSpan = getWindowSpan(data);
+  const spans = data.currentPlan.items.flatMap((item) =>
     item.time && isStop(item) ? parseClockSpan(item.time) : [],
   );
   if (spans.length === 0) return windowSpan;
@@ -51,16 +56,11 @@ function selectStops({ type, currentPlan }: AlternativeData): Pick<ItemData, 'ki
   );
 }
 
-/** Returns the current plan's transport before and after `span`, which the new plan needs too. */
-function listTransport(data: AlternativeData, span: MinuteSpan): AlternativeItem[] {
-  const { currentPlan, window } = data;
-  return currentPlan.items.flatMap(({ time, ...item }) => {
-    if (!time || isStop(item)) return [];
-    const { startMinute, endMinute } = parseClockSpan(time);
-    const durationMinutes = Math.min(endMinute, parseClockSpan(window).endMinute) - startMinute;
-    if (durationMinutes <= 0 || (endMinute > span.startMinute && startMinute < span.endMinute)) return [];
-    return { ...replaceTransport(item, data), ...buildClockSpan(startMinute, durationMinutes) };
-  });
+/** Returns the timed transport among `items`, at unchanged times. */
+function listKeptJourneys(items: ItemData[], data: AlternativeData): AlternativeItem[] {
+  return items.flatMap(({ time, ...item }) =>
+    time && !isStop(item) ? { ...replaceTransport(item, data), ...time } : [],
+  );
 }
 
 function floorToFiveMinutes(minutes: number): number {
@@ -81,11 +81,18 @@ export function buildSampleAlternative(data: AlternativeData): Alternative {
     ...buildClockSpan(span.startMinute + index * intervalMinutes, visitMinutes - restMinutes),
   }));
 
+  const { items } = data.currentPlan;
+  const firstStopIndex = Math.max(
+    0,
+    items.findIndex((item) => item.time && isStop(item)),
+  );
+  const earlierJourneys = listKeptJourneys(items.slice(0, firstStopIndex), data);
+  const laterJourneys = listKeptJourneys(items.slice(firstStopIndex), data).filter(
+    (journey) => parseClockSpan(journey).startMinute >= span.endMinute,
+  );
   return {
     ...textByType[data.type],
     label: getLabel(span),
-    items: [...stops, ...listTransport(data, span)].sort((first, second) =>
-      first.start.localeCompare(second.start),
-    ),
+    items: [...earlierJourneys, ...stops, ...laterJourneys],
   };
 }

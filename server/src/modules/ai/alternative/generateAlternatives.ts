@@ -14,7 +14,13 @@ import type {
   DraftPreferences,
 } from '../schemas.js';
 import type { TripPlan } from './dayNodes.js';
-import { buildAlternativeData, promptByAlternativeType, type Alternative } from './prompts.js';
+import { findKeptJourney } from './journeys.js';
+import {
+  buildAlternativeData,
+  promptByAlternativeType,
+  type Alternative,
+  type AlternativeItem,
+} from './prompts.js';
 import { findAlternativeViolations } from './rules.js';
 import type { TargetContext } from './targetContext.js';
 import { getTargetReference, listNodeIds, type Target } from './targets.js';
@@ -60,11 +66,21 @@ function createSightRegistry({ plan, targetContexts }: AlternativeRequest): Sigh
   return registry;
 }
 
+/** Returns the time fields that do not follow from the clock times of `item`. */
+function getTimeOverrides(item: AlternativeItem, { hasTimes, journeys }: TargetContext): Partial<Item> {
+  if (!hasTimes) return { startAt: null, endAt: null };
+  const keptJourney = findKeptJourney(item, journeys);
+  if (!keptJourney) return {};
+  const { startAt, endAt, timeZone, endTimeZone } = keptJourney.item;
+  return { startAt, endAt, timeZone, endTimeZone };
+}
+
 function buildProposal(
   alternative: Alternative,
   { type, plan }: AlternativeRequest,
-  { target, date, timeZone, currentItems, laterItems, hasTimes }: TargetContext,
+  targetContext: TargetContext,
 ): AlternativeProposal {
+  const { target, date, timeZone, currentItems, laterItems } = targetContext;
   const { trip } = plan;
   const branch = target.type === 'branch' ? target.record : null;
   const option: Option = {
@@ -94,8 +110,7 @@ function buildProposal(
     items: alternative.items.map((item, index) => {
       const sortIndex = (index + 1) * SORT_INDEX_STEP;
       const fields = { optionId: option.id, sortIndex, notes: item.reason, links: [] };
-      const timedItem = buildItem(item, fields, itemContext);
-      return hasTimes ? timedItem : { ...timedItem, startAt: null, endAt: null };
+      return { ...buildItem(item, fields, itemContext), ...getTimeOverrides(item, targetContext) };
     }),
     currentItemIds: currentItems.map(({ id }) => id),
     nextItemId: laterItems.find(({ startAt }) => startAt !== null)?.id ?? null,

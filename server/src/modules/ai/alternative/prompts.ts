@@ -25,6 +25,8 @@ export interface AlternativeData {
   day: { date: string; weekday: string };
   window: ClockSpan;
   currentPlan: { label: string | null; cost: number; items: ItemData[] };
+  /** Those of `currentPlan.items` that the reply must keep. */
+  overnightJourneys: ItemData[];
   previousItem: ItemData | null;
   nextItem: ItemData | null;
   existingOptions: { name: string; itemTitles: string[] }[];
@@ -60,6 +62,7 @@ function defineAlternativePrompt(goal: string): Prompt<Alternative> {
       'List its items in order, with no overlap, between window.start and window.end.',
       'Stay near currentPlan, and leave time to come from previousItem and to reach nextItem.',
       'Keep a meal wherever currentPlan has one, and any transport that is still needed, such as to an airport.',
+      'End the plan with each of overnightJourneys, with the same start and end, although it ends after window.end.',
       'Suit trip.interests and respect trip.notes.',
       'It must differ from currentPlan and from each of existingOptions. Use none of excludedSights.',
     ],
@@ -107,6 +110,9 @@ export function buildAlternativeData(
       cost: convertToMajorUnits(sumItemCostsMinor(currentItems), trip.currency),
       items: currentItems.map(buildItemData),
     },
+    overnightJourneys: context.journeys
+      .filter(({ isOvernight }) => isOvernight)
+      .map(({ item }) => buildItemData(item)),
     previousItem: previousItem ? buildItemData(previousItem) : null,
     nextItem: nextItem ? buildItemData(nextItem) : null,
     existingOptions: (branch?.options ?? []).map(({ name, items }) => ({

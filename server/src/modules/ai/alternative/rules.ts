@@ -1,7 +1,8 @@
 import type { Item } from '../../records/schemas.js';
 import { convertToMajorUnits, findAmountViolations, sumCostsMinor } from '../generation/activity.js';
 import {
-  findTimeViolations,
+  findDurationViolations,
+  findOverlapViolations,
   formatClockSpan,
   MINUTE_MS,
   resolveClockSpan,
@@ -10,6 +11,7 @@ import {
 import { isSameVenue, isStop } from '../generation/venues.js';
 import type { Violation } from '../generation/violations.js';
 import type { AlternativeType } from '../schemas.js';
+import { findKeptJourney, type Journey } from './journeys.js';
 import type { Alternative, AlternativeItem } from './prompts.js';
 import { sumItemCostsMinor, type TargetContext } from './targetContext.js';
 import { getItemTimeSpan } from './timeWindow.js';
@@ -18,7 +20,9 @@ import { getItemTimeSpan } from './timeWindow.js';
 const MIN_TIME_SHIFT_MS = 60 * MINUTE_MS;
 const MIN_EXTRA_FREE_TIME_MS = 15 * MINUTE_MS;
 
-type ProposedItem = AlternativeItem & TimeSpan;
+interface ProposedItem extends AlternativeItem, TimeSpan {
+  keptJourney: Journey | undefined;
+}
 
 interface RuleContext extends TargetContext {
   currency: string;
@@ -98,17 +102,34 @@ function findDuplicateViolations(items: ProposedItem[], { target }: TargetContex
     }));
 }
 
+function findOvernightViolations(items: ProposedItem[], { journeys }: TargetContext): Violation[] {
+  return journeys
+    .filter((journey) => journey.isOvernight && !items.some(({ keptJourney }) => keptJourney === journey))
+    .map(({ item, clockSpan: { start, end } }) => ({
+      rule: 'overnight_journey',
+      message: `Keep the transport "${item.title}", with start ${start} and end ${end}.`,
+    }));
+}
+
+function resolveProposedItem(item: AlternativeItem, context: TargetContext): ProposedItem {
+  const keptJourney = findKeptJourney(item, context.journeys);
+  return { ...item, ...(keptJourney?.timeSpan ?? resolveClockSpan(item, context)), keptJourney };
+}
+
 /** Checks the rules that do not depend on the rest of the trip. */
 export function findAlternativeViolations(
   alternative: Alternative,
   type: AlternativeType,
   context: RuleContext,
 ): Violation[] {
-  const items = alternative.items.map((item) => ({ ...item, ...resolveClockSpan(item, context) }));
+  const items = alternative.items.map((item) => resolveProposedItem(item, context));
+  const newItems = items.filter(({ keptJourney }) => !keptJourney);
   return [
-    ...findTimeViolations(items, context),
+    ...findDurationViolations(newItems),
+    ...findOverlapViolations(items),
     ...findAmountViolations(items, context.currency),
-    ...findWindowViolations(items, context),
+    ...findWindowViolations(newItems, context),
+    ...findOvernightViolations(items, context),
     ...findDuplicateViolations(items, context),
     ...ruleByType[type](items, context).map((message): Violation => ({ rule: 'alternative_type', message })),
   ];

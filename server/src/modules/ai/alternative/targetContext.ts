@@ -12,6 +12,7 @@ import {
   type OptionWithItems,
   type TripPlan,
 } from './dayNodes.js';
+import { listJourneys, type Journey } from './journeys.js';
 import { findDefaultTarget, listNodeIds, listTargets, requireTarget, type Target } from './targets.js';
 import { getTimeWindow, separateWindows } from './timeWindow.js';
 
@@ -22,6 +23,8 @@ export interface TargetContext extends LocalDay {
   target: Target;
   /** The plan that the alternative is compared with. */
   currentItems: Item[];
+  /** The journeys among `currentItems`. */
+  journeys: Journey[];
   earlierItems: Item[];
   laterItems: Item[];
   window: TimeSpan;
@@ -68,7 +71,8 @@ function buildTargetContext(
   const hasTimes = items.currentItems.some(({ startAt }) => startAt !== null);
   // Transport can start in another zone than the one where the day is spent.
   const localDay = { date: day, timeZone: items.currentItems.find(isStop)?.timeZone ?? tripTimeZone };
-  return { target, ...items, ...localDay, hasTimes, window: getTimeWindow(items, localDay) };
+  const journeys = listJourneys(items.currentItems, localDay);
+  return { target, ...items, ...localDay, journeys, hasTimes, window: getTimeWindow(items, localDay) };
 }
 
 /** Returns why no alternative of `type` can exist for the target, or null if one can. */

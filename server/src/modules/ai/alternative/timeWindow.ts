@@ -1,6 +1,6 @@
 import type { Item } from '../../records/schemas.js';
 import {
-  clampToDay,
+  getDaySpan,
   MINUTE_MS,
   resolveClockSpan,
   type LocalDay,
@@ -48,11 +48,10 @@ export function getTimeWindow(
 
   const firstMs = Math.min(...statedTimesMs);
   const lastMs = Math.max(...statedTimesMs);
-  const window = {
-    startMs: Math.min(firstMs, Math.max(gapStartMs, firstMs - MAX_EXTENSION_MS)),
-    endMs: Math.max(lastMs, Math.min(gapEndMs, lastMs + MAX_EXTENSION_MS)),
-  };
-  return clampToDay(window, day);
+  const startMs = Math.min(firstMs, Math.max(gapStartMs, firstMs - MAX_EXTENSION_MS));
+  const endMs = Math.max(lastMs, Math.min(gapEndMs, lastMs + MAX_EXTENSION_MS));
+  const daySpan = getDaySpan(day);
+  return { startMs: Math.max(startMs, daySpan.startMs), endMs: Math.min(endMs, daySpan.endMs) };
 }
 
 /** Splits the time that consecutive windows share at its midpoint, so that their alternatives cannot overlap. */

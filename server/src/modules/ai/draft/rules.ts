@@ -1,5 +1,5 @@
 import { convertToMajorUnits, findAmountViolations, sumCostsMinor } from '../generation/activity.js';
-import { findTimeViolations } from '../generation/times.js';
+import { findDurationViolations, findOverlapViolations, resolveClockSpan } from '../generation/times.js';
 import { createRepeatViolation, isStop, SightRegistry, type Visit } from '../generation/venues.js';
 import type { Violation } from '../generation/violations.js';
 import type { DraftInput, Pace } from '../schemas.js';
@@ -74,8 +74,13 @@ function findDecisionPointViolations(slots: Slot[]): Violation[] {
 
 /** Checks the rules that do not depend on other days. */
 export function findDayViolations({ slots }: DayPlan, date: string, input: DraftInput): Violation[] {
+  const spans = slots.map((slot) => ({
+    ...slot,
+    ...resolveClockSpan(slot, { date, timeZone: input.timeZone }),
+  }));
   return [
-    ...findTimeViolations(slots, { date, timeZone: input.timeZone }),
+    ...findDurationViolations(spans),
+    ...findOverlapViolations(spans),
     ...findAmountViolations(listChoices(slots), input.currency),
     ...findPaceViolations(slots, input.pace),
     ...findBudgetViolations(slots, input),

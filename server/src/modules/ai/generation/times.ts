@@ -43,26 +43,28 @@ export function resolveClockSpan({ start, end }: ClockSpan, day: LocalDay): Time
   return { startMs: parseClockTime(start, day).toMillis(), endMs: endTime.toMillis() };
 }
 
-/** Limits `span` to what a clock span on `day` can express: from midnight to the latest overnight end. */
-export function clampToDay({ startMs, endMs }: TimeSpan, day: LocalDay): TimeSpan {
+/** Returns what a clock span on `day` can express: from midnight to the latest overnight end. */
+export function getDaySpan(day: LocalDay): TimeSpan {
   return {
-    startMs: Math.max(startMs, parseClockTime('00:00', day).toMillis()),
-    endMs: Math.min(endMs, parseClockTime(LATEST_OVERNIGHT_END, day).plus({ days: 1 }).toMillis()),
+    startMs: parseClockTime('00:00', day).toMillis(),
+    endMs: parseClockTime(LATEST_OVERNIGHT_END, day).plus({ days: 1 }).toMillis(),
   };
 }
 
-/** Checks that each span ends after it starts, and starts no earlier than the previous one ends. */
-export function findTimeViolations(clockSpans: ClockSpan[], day: LocalDay): Violation[] {
-  const messages: string[] = [];
-  let previousEndMs = -Infinity;
-  for (const clockSpan of clockSpans) {
-    const { startMs, endMs } = resolveClockSpan(clockSpan, day);
-    const label = `${clockSpan.start}-${clockSpan.end}`;
-    if (endMs <= startMs || endMs - startMs > MAX_DURATION_MS) {
-      messages.push(`${label} must end after it starts, within 12 hours.`);
-    }
-    if (startMs < previousEndMs) messages.push(`${label} starts before the previous entry ends.`);
-    previousEndMs = endMs;
-  }
-  return messages.map((message) => ({ rule: 'times', message }));
+export function findDurationViolations(spans: (ClockSpan & TimeSpan)[]): Violation[] {
+  return spans
+    .filter(({ startMs, endMs }) => endMs <= startMs || endMs - startMs > MAX_DURATION_MS)
+    .map(({ start, end }) => ({
+      rule: 'times',
+      message: `${start}-${end} must end after it starts, within 12 hours.`,
+    }));
+}
+
+export function findOverlapViolations(spans: (ClockSpan & TimeSpan)[]): Violation[] {
+  return spans
+    .filter(({ startMs }, index) => startMs < (spans[index - 1]?.endMs ?? -Infinity))
+    .map(({ start, end }) => ({
+      rule: 'times',
+      message: `${start}-${end} starts before the previous entry ends.`,
+    }));
 }

@@ -7,6 +7,7 @@ const severityByRule = {
   dates: 'fatal',
   times: 'fatal',
   window: 'fatal',
+  overnight_journey: 'fatal',
   duplicate_option: 'fatal',
   alternative_type: 'fatal',
   repeated_sight: 'tolerated',
