@@ -1,6 +1,9 @@
 /** The code of a request that got no answer from the API server. */
 export const NETWORK_ERROR_CODE = 'network_error';
 
+/** The code of a request that a proxy answered although the API server is reachable. */
+export const BLOCKED_ERROR_CODE = 'request_blocked';
+
 interface ApiErrorOptions {
   status?: number;
   retryAfterMs?: number;
@@ -12,7 +15,7 @@ export class ApiError extends Error {
   override readonly name = 'ApiError';
   /** A snake_case code, which is also a key of the `errors` translations. */
   readonly code: string;
-  /** The HTTP status, or null if there was no response. */
+  /** The HTTP status, or null if there was no response or it says nothing about the request. */
   readonly status: number | null;
   /** The name of the invalid field, for a validation error. */
   readonly field: string | null;
@@ -46,9 +49,9 @@ export function isNetworkError(error: unknown): boolean {
   return hasErrorCode(error, NETWORK_ERROR_CODE);
 }
 
-/** Unlike a gateway error, status 500 can be caused by the request itself, so its repeats are counted. */
-export function isInternalServerError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status === 500;
+/** Unlike an outage, these failures can be caused by the request itself, so their repeats are counted. */
+export function isCountedFailure(error: unknown): error is ApiError {
+  return error instanceof ApiError && (error.status === 500 || error.code === BLOCKED_ERROR_CODE);
 }
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];

@@ -3,9 +3,11 @@ import { isPlainObject } from 'es-toolkit';
 
 import type { ApiConnection } from '@/services/types';
 
-import { ApiError, isNetworkError, NETWORK_ERROR_CODE } from './ApiError';
+import { ApiError, BLOCKED_ERROR_CODE, NETWORK_ERROR_CODE } from './ApiError';
 
 export type ApiClient = AxiosInstance;
+
+export const HEALTH_PATH = '/health';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -21,15 +23,16 @@ export function buildAuthHeaders(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-/** Returns the error code for a response that a proxy or captive portal sent in place of the API server. */
-function getProxyErrorCode(status: number): string {
+/** Returns the error code for a status that means the same from a proxy as from the API server. */
+function getProxyErrorCode(status: number): string | null {
   if (status === 413) return 'payload_too_large';
   if (status === 429) return 'rate_limited';
   if (status >= 500 && status <= 504) return 'internal_error';
-  return NETWORK_ERROR_CODE;
+  return null;
 }
 
-function parseErrorResponse({ status, data, headers }: AxiosResponse<unknown>): ApiError {
+/** Returns null for a response that may be a captive portal's. */
+function parseErrorResponse({ status, data, headers }: AxiosResponse<unknown>): ApiError | null {
   const retryAfterMs = (Number(headers['retry-after']) || 0) * 1000;
   if (isPlainObject(data) && typeof data.code === 'string') {
     const { code, message, ...details } = data;
@@ -37,7 +40,7 @@ function parseErrorResponse({ status, data, headers }: AxiosResponse<unknown>): 
   }
   const code = getProxyErrorCode(status);
   const message = `The response with status ${status} is not from the API server`;
-  return new ApiError(code, message, code === NETWORK_ERROR_CODE ? {} : { status, retryAfterMs });
+  return code ? new ApiError(code, message, { status, retryAfterMs }) : null;
 }
 
 function isHtmlResponse({ headers }: AxiosResponse): boolean {
@@ -54,11 +57,23 @@ export function createApiClient(
     return config?.headers.Authorization === buildAuthHeaders(getToken()).Authorization;
   }
 
-  function handleResponse(response: AxiosResponse): AxiosResponse {
+  function throwNetworkError(message: string): never {
+    onReachability(false);
+    throw new ApiError(NETWORK_ERROR_CODE, message);
+  }
+
+  /** A captive portal intercepts every request, and so the probe too. A proxy's filter blocks only some. */
+  async function throwInterceptionError({ config, status }: AxiosResponse): Promise<never> {
+    const message = `The response for ${config.url} with status ${status} is not from the API server`;
+    if (config.url === HEALTH_PATH) throwNetworkError(message);
+    await client.get(HEALTH_PATH, { signal: config.signal });
+    throw new ApiError(BLOCKED_ERROR_CODE, message);
+  }
+
+  async function handleResponse(response: AxiosResponse): Promise<AxiosResponse> {
     // A captive portal answers 200 with its own page, which must not count as an acknowledgement.
-    const isFromApiServer = !isHtmlResponse(response);
-    onReachability(isFromApiServer);
-    if (!isFromApiServer) throw parseErrorResponse(response);
+    if (isHtmlResponse(response)) return throwInterceptionError(response);
+    onReachability(true);
     // The caller would store this response among the data of the next account.
     if (response.config.headers.Authorization && !hasCurrentToken(response.config)) {
       throw new ApiError('unauthorized', `The session ended during the request for ${response.config.url}`);
@@ -66,12 +81,12 @@ export function createApiClient(
     return response;
   }
 
-  function handleError(error: unknown): never {
+  async function handleError(error: unknown): Promise<never> {
     if (!axios.isAxiosError(error) || error.code === axios.AxiosError.ERR_CANCELED) throw error;
-    const apiError = error.response
-      ? parseErrorResponse(error.response)
-      : new ApiError(NETWORK_ERROR_CODE, error.message);
-    onReachability(!isNetworkError(apiError));
+    if (!error.response) throwNetworkError(error.message);
+    const apiError = parseErrorResponse(error.response);
+    if (!apiError) return throwInterceptionError(error.response);
+    onReachability(true);
 
     // A late 401 for an earlier session's token must not end the current session.
     if (apiError.code === 'unauthorized' && hasCurrentToken(error.config)) onUnauthorized();

@@ -36,9 +36,13 @@ export function settleResponse(
 
 export function createAdapter(respond: (request: ApiRequest) => Promise<ApiResponse | null>): AxiosAdapter {
   return async (config) => {
-    const aborted = new Promise<null>((resolve) =>
-      config.signal?.addEventListener?.('abort', () => resolve(null)),
-    );
-    return settleResponse(config, await Promise.race([respond(parseRequest(config)), aborted]));
+    const apiResponse = await new Promise<ApiResponse | null>((resolve, reject) => {
+      const handleAbort = () => resolve(null);
+      config.signal?.addEventListener?.('abort', handleAbort);
+      respond(parseRequest(config))
+        .then(resolve, reject)
+        .finally(() => config.signal?.removeEventListener?.('abort', handleAbort));
+    });
+    return settleResponse(config, apiResponse);
   };
 }

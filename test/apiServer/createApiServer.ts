@@ -24,7 +24,14 @@ const STATUS_BY_FAULT_CODE = {
   database_unavailable: 503,
 } as const;
 
-type Fault = keyof typeof STATUS_BY_FAULT_CODE | HttpError;
+/** What a proxy's filter or a captive portal sends in place of the API server. */
+const HTML_403_RESPONSE = {
+  status: 403,
+  headers: { 'content-type': 'text/html' },
+  body: '<h1>Forbidden</h1>',
+};
+
+type Fault = keyof typeof STATUS_BY_FAULT_CODE | 'html_403' | HttpError;
 
 /** An absent property matches every request. A string `path` must match whole. */
 interface RequestMatcher {
@@ -45,7 +52,8 @@ function isMatch({ method, path, query = {} }: RequestMatcher, request: ApiReque
   return isSamePath && hasQuery && (!method || method.toUpperCase() === request.method);
 }
 
-function buildFaultResponse(fault: Fault) {
+function buildFaultResponse(fault: Fault): ApiResponse {
+  if (fault === 'html_403') return HTML_403_RESPONSE;
   return buildErrorResponse(
     typeof fault === 'string' ? new HttpError(STATUS_BY_FAULT_CODE[fault], fault) : fault,
   );

@@ -1,7 +1,7 @@
 import { noop, xor } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { isInternalServerError, isRejection, type ApiError } from '@/api/ApiError';
+import { isCountedFailure, isRejection, type ApiError } from '@/api/ApiError';
 import { getCurrentRecords, sendChangeSet, type Acknowledgement } from '@/api/changeSets';
 import type { ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
@@ -123,7 +123,7 @@ export class EditSender {
   private async handleError(tripId: string | null, edit: PendingEdit, error: unknown): Promise<void> {
     const { queues, events } = this.dependencies;
     if (!isRejection(error)) {
-      if (isInternalServerError(error)) {
+      if (isCountedFailure(error)) {
         queues.updateEdit(tripId, edit.id, { serverErrorCount: edit.serverErrorCount + 1 });
       }
       this.setRetrying(tripId, true);

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import { createApiClient, type ApiClient } from '@/api/client';
+import { createApiClient, HEALTH_PATH, type ApiClient } from '@/api/client';
 import type { User } from '@/api/types';
 import type { DeviceServices } from '@/services/types';
 
@@ -60,7 +60,7 @@ export class Engine {
       onReachability: (isReachable) => this.connectivity.setOnline(isReachable),
       onUnauthorized: () => void this.auth.expireSession(),
     });
-    this.connectivity = new Connectivity(services.network, () => this.api.get('/health'));
+    this.connectivity = new Connectivity(services.network, () => this.api.get(HEALTH_PATH));
     this.storage = new JsonStorage(services.keyValueStore, createId);
     this.preferences = new Preferences(this.storage);
     this.persister = new QueryPersister(this.queryClient, this.storage);

@@ -182,11 +182,24 @@ describe('an amount in an earlier currency', () => {
   });
 });
 
-describe('an edit that the server keeps answering with 500', () => {
+it('stays offline and lists nothing behind a captive portal', async () => {
+  phone.server.failRequests({}, 'html_403');
+  await phone.updateItem(museum.id, { title: 'Gallery' });
+
+  await advanceTime(FIVE_ATTEMPTS_MS);
+
+  expect(phone.engine.connectivity.isOnline).toBe(false);
+  expect(phone.getReviews()).toEqual([]);
+});
+
+describe.each([
+  ['the server keeps answering with 500', 'internal_error'],
+  ['a proxy keeps blocking', 'html_403'],
+] as const)('an edit that %s', (_, fault) => {
   let endFault: () => void;
 
   beforeEach(async () => {
-    endFault = phone.server.failRequests({ method: 'PATCH' }, 'internal_error');
+    endFault = phone.server.failRequests({ method: 'PATCH' }, fault);
     await phone.updateItem(museum.id, { title: 'Gallery' });
   });
 

@@ -58,6 +58,15 @@ it('gives up an upload whose file is missing', async () => {
   expect(phone.engine.uploads.uploads).toMatchObject([{ errorCode: 'photo_file_missing' }]);
 });
 
+it('gives up an upload that a proxy has blocked five times', async () => {
+  phone.server.failRequests({ path: /photos$/ }, 'html_403');
+  await addPhoto();
+
+  await advanceTime(1000 + 2000 + 4000 + 8000);
+
+  expect(phone.engine.uploads.uploads).toMatchObject([{ errorCode: 'request_blocked' }]);
+});
+
 describe('after a 413', () => {
   let photoId: string;
 

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { isInternalServerError, isRejection } from '@/api/ApiError';
+import { isCountedFailure, isRejection } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import { uploadPhoto, type PhotoReference } from '@/api/photos';
 import type { DeviceServices } from '@/services/types';
@@ -15,7 +15,7 @@ import { UPLOADS_NAME } from './storageNames';
 import type { SyncEvents } from './SyncEvents';
 
 export interface Upload extends PhotoReference {
-  /** How many times the server answered this upload with status 500. */
+  /** How many times this upload got status 500 or was blocked by a proxy. */
   serverErrorCount: number;
   /** Why the upload was given up, or null while it is pending. */
   errorCode: string | null;
@@ -119,7 +119,7 @@ export class UploadQueue {
     if (isRejection(error)) {
       return this.rejectUpload(photoId, error.status === 413 ? 'photo_too_large' : error.code);
     }
-    if (isInternalServerError(error)) {
+    if (isCountedFailure(error)) {
       const fields = { serverErrorCount: serverErrorCount + 1 };
       if (isStalled(fields)) return this.rejectUpload(photoId, error.code);
       this.updateUpload(photoId, fields);

@@ -14,7 +14,7 @@ export interface PendingEdit extends Edit {
   isRebased: boolean;
   /** What merges have made this edit overwrite. Each becomes a review entry once the edit is stored. */
   replacements: Replacement[];
-  /** How many times the server answered this edit with status 500. */
+  /** How many times this edit got status 500 or was blocked by a proxy. */
   serverErrorCount: number;
 }
 
