@@ -55,6 +55,12 @@ describe('buildBudget', () => {
     expect(budget.perPersonRange).toEqual({ minMinor: 67, maxMinor: 72 });
   });
 
+  it('rounds the cost per person to a whole rupiah', () => {
+    const trip = buildTrip({ currency: 'IDR', partySize: 3 });
+
+    expect(buildBudget(buildPlan([{ costMinor: 100_000 }], { trip })).perPersonRange.minMinor).toBe(33_300);
+  });
+
   it('sums by day, with the dated cost lines', () => {
     expect(budget.byDay.map(({ costRange }) => costRange)).toEqual([
       { minMinor: 125, maxMinor: 125 },

@@ -1,6 +1,7 @@
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 
 import type { ItemKind } from '@/api/types';
+import { roundToPriceUnit } from '@/domain/money/currencies';
 import { listAllItems } from '@/domain/timeline/nodes';
 import type { Timeline, TimelineOption } from '@/domain/timeline/types';
 
@@ -29,7 +30,7 @@ export interface BudgetTarget {
 
 export interface Budget {
   totalRange: CostRange;
-  /** The total divided by the party size, rounded to a minor unit. */
+  /** The total divided by the party size, rounded with `roundToPriceUnit`. */
   perPersonRange: CostRange;
   /** Null if the trip has no budget. */
   target: BudgetTarget | null;
@@ -85,13 +86,13 @@ function sumByKind(lines: BudgetLine[]): KindCost[] {
 
 export function buildBudget(timeline: Timeline): Budget {
   const { totalRange } = timeline;
-  const { partySize, budgetMinor } = timeline.snapshot.trip;
+  const { currency, partySize, budgetMinor } = timeline.snapshot.trip;
   const lines = listBudgetLines(timeline);
   return {
     totalRange,
     perPersonRange: {
-      minMinor: Math.round(totalRange.minMinor / partySize),
-      maxMinor: Math.round(totalRange.maxMinor / partySize),
+      minMinor: roundToPriceUnit(totalRange.minMinor / partySize, currency),
+      maxMinor: roundToPriceUnit(totalRange.maxMinor / partySize, currency),
     },
     target: budgetMinor === null ? null : compareWithBudget(totalRange, budgetMinor),
     lines,

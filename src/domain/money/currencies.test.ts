@@ -1,4 +1,4 @@
-import { findCurrency, rescaleAmount } from './currencies';
+import { findCurrency, rescaleAmount, roundToPriceUnit } from './currencies';
 
 it.each([
   [4000, 'EUR', 'JPY', 40],
@@ -7,6 +7,14 @@ it.each([
   [1005, 'KWD', 'USD', 101],
 ])('rescales %i minor units of %s to %s as %i', (amountMinor, fromCurrency, toCurrency, expected) => {
   expect(rescaleAmount(amountMinor, fromCurrency, toCurrency)).toBe(expected);
+});
+
+it.each([
+  [3333.3, 'EUR', 3333],
+  [3333.3, 'JPY', 3333],
+  [3333.3, 'IDR', 3300],
+])('rounds %d minor units of %s to %i', (amountMinor, currency, expected) => {
+  expect(roundToPriceUnit(amountMinor, currency)).toBe(expected);
 });
 
 it('includes the Caribbean guilder', () => {

@@ -55,6 +55,12 @@ export function isPricedInWholeUnits(currency: string): boolean {
   return getMinorUnitDigits(currency) === 0 || WHOLE_UNIT_CODES.has(currency);
 }
 
+/** Rounds a computed amount to the smallest unit that prices in `currency` have: a cent, a yen or a rupiah. */
+export function roundToPriceUnit(amountMinor: number, currency: string): number {
+  const unitMinor = isPricedInWholeUnits(currency) ? 10 ** getMinorUnitDigits(currency) : 1;
+  return Math.round(amountMinor / unitMinor) * unitMinor;
+}
+
 /** Keeps the face value and applies no exchange rate: 40.00 EUR becomes 40 JPY. A half rounds up. */
 export function rescaleAmount(amountMinor: number, fromCurrency: string, toCurrency: string): number {
   return Math.round(

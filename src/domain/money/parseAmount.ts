@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { limits } from '@/domain/limits';
 
-import { getMinorUnitDigits } from './currencies';
+import { getMinorUnitDigits, isPricedInWholeUnits } from './currencies';
 import { isLabelOfAnyCurrency, isLabelOfCurrency } from './currencyLabels';
 
 type AmountError =
@@ -52,7 +52,7 @@ function normalizeText(text: string, { digits }: NumberSymbols): string {
 /** Returns the role of the last period or comma in `numberText`. */
 function classifyLastSeparator(
   numberText: string,
-  minorUnitDigits: number,
+  currency: string,
   { decimalSeparator }: NumberSymbols,
 ): 'decimal' | 'grouping' | 'ambiguous' {
   const separators: string[] = numberText.match(/[.,]/g) ?? [];
@@ -60,16 +60,18 @@ function classifyLastSeparator(
   if (!lastSeparator || separators.includes(lastSeparator)) return 'grouping';
   const hasTwoReadings = /^[1-9]\d{0,2}[.,]\d{3}$/.test(numberText);
   if (!hasTwoReadings) return 'decimal';
-  if (minorUnitDigits === 0 || lastSeparator !== decimalSeparator) return 'grouping';
-  return minorUnitDigits === 3 ? 'decimal' : 'ambiguous';
+  if (lastSeparator !== decimalSeparator) return 'grouping';
+  if (getMinorUnitDigits(currency) === 3) return 'decimal';
+  return isPricedInWholeUnits(currency) ? 'grouping' : 'ambiguous';
 }
 
 function rejectAmount(error: AmountError): ParsedAmount {
   return { amountMinor: null, error };
 }
 
-function parseNumber(numberText: string, minorUnitDigits: number, symbols: NumberSymbols): ParsedAmount {
-  const separatorRole = classifyLastSeparator(numberText, minorUnitDigits, symbols);
+function parseNumber(numberText: string, currency: string, symbols: NumberSymbols): ParsedAmount {
+  const minorUnitDigits = getMinorUnitDigits(currency);
+  const separatorRole = classifyLastSeparator(numberText, currency, symbols);
   if (separatorRole === 'ambiguous') return rejectAmount('ambiguousSeparator');
 
   const [integerText = '', fraction = ''] =
@@ -104,5 +106,5 @@ export function parseAmount(text: string, currency: string, languageTag: string)
   );
   if (unknownLabel) return rejectAmount(isLabelOfAnyCurrency(unknownLabel) ? 'otherCurrency' : 'malformed');
 
-  return parseNumber(numberText, getMinorUnitDigits(currency), symbols);
+  return parseNumber(numberText, currency, symbols);
 }

@@ -6,10 +6,10 @@ import type { Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
 import { BrandCard } from '@/components/core/BrandCard';
 import { Text } from '@/components/core/Text';
-import { useCountingNumber } from '@/components/core/useCountingNumber';
 import type { Budget } from '@/domain/budget/buildBudget';
 import type { CostRange } from '@/domain/budget/costRange';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
+import { useCountingCost } from '@/hooks/useCountingCost';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -69,13 +69,12 @@ export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardP
 function CountingTotal({ currency, range }: { currency: string; range: CostRange }): ReactElement {
   const { formatCostRange } = useMoneyFormatter(currency);
   const { width } = useWindowDimensions();
-  const minMinor = useCountingNumber(range.minMinor);
-  const maxMinor = useCountingNumber(range.maxMinor);
+  const totalText = useCountingCost(currency, range);
   const fitsDisplayVariant = formatCostRange(range).length * DISPLAY_CHARACTER_WIDTH <= width;
 
   return (
     <Text variant={fitsDisplayVariant ? 'display' : 'title'} color="onImage" isTabular>
-      {formatCostRange({ minMinor, maxMinor })}
+      {totalText}
     </Text>
   );
 }

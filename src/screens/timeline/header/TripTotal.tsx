@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text, type TextProps } from '@/components/core/Text';
-import { useCountingNumber } from '@/components/core/useCountingNumber';
 import type { Timeline } from '@/domain/timeline/types';
+import { useCountingCost } from '@/hooks/useCountingCost';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
 export function TripTotal({ timeline, ...textProps }: TextProps & { timeline: Timeline }): ReactElement {
   const { t } = useTranslation('timeline');
-  const { formatCostRange } = useMoneyFormatter(timeline.snapshot.trip.currency);
-  const minMinor = useCountingNumber(timeline.totalRange.minMinor);
-  const maxMinor = useCountingNumber(timeline.totalRange.maxMinor);
-  const isRange = timeline.totalRange.minMinor !== timeline.totalRange.maxMinor;
+  const { currency } = timeline.snapshot.trip;
+  const { formatCostRange } = useMoneyFormatter(currency);
+  const totalText = useCountingCost(currency, timeline.totalRange);
 
   return (
     <Text
@@ -20,7 +19,7 @@ export function TripTotal({ timeline, ...textProps }: TextProps & { timeline: Ti
       isTabular
       {...textProps}
     >
-      {formatCostRange({ minMinor, maxMinor: isRange ? maxMinor : minMinor })}
+      {totalText}
     </Text>
   );
 }
