@@ -1,5 +1,4 @@
 import { clipboard } from '@/services/expo/clipboard';
-import { readDeviceLocale } from '@/services/expo/deviceLocale';
 import type { DeviceServices } from '@/services/types';
 
 import { appLinks } from './appLinks';
@@ -7,6 +6,7 @@ import { BrowserHtmlView } from './BrowserHtmlView';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { readDeviceSettings } from './deviceSettings';
 import { links } from './links';
+import { readBrowserLocale } from './locale';
 import { BrowserMapView } from './map/BrowserMapView';
 import { createApiConnection, createNetworkMonitor } from './network';
 import { createPhotoFiles } from './photoFiles';
@@ -22,7 +22,7 @@ export function createBrowserServices(deviceId: string): DeviceServices {
   return {
     platform: readDeviceSettings(deviceId).platform,
     api: createApiConnection(deviceId),
-    locale: readDeviceLocale(),
+    locale: readBrowserLocale(),
     getNowMs: Date.now,
     createId: () => crypto.randomUUID(),
     tokenStore: createTokenStore(deviceId),

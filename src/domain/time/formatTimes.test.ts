@@ -43,6 +43,16 @@ describe('formatItemTimes', () => {
     expect(formatItemTimes(item)).toBe('08:40 – 09:00 CEST');
   });
 
+  it.each([
+    ['2027-04-05T07:00:00.000Z', '8:40 – 9:00 AM CEST'],
+    ['2027-04-05T10:00:00.000Z', '8:40 AM – 12:00 PM CEST'],
+    ['2027-04-06T07:00:00.000Z', '8:40 AM – 9:00 AM CEST +1'],
+  ])('formats a 12-hour range that ends at %s as %s', (endAt, expected) => {
+    const item = buildItem({ startAt: '2027-04-05T06:40:00.000Z', endAt });
+
+    expect(createTimeFormatter(false).formatItemTimes(item)).toBe(expected);
+  });
+
   it('marks an arrival on the next date with +1', () => {
     const flight = buildItem({
       day: '2027-03-20',

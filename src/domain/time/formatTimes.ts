@@ -1,5 +1,7 @@
+import { compact } from 'es-toolkit';
+
 import { getEndDayOffset, getEndTimeZone, type ItemTimes } from './itemTimes';
-import { toLocalDateTime } from './localTimes';
+import { toLocalDateTime, type LocalDateTime } from './localTimes';
 import { getZoneAbbreviation } from './timeZones';
 
 const MIN_HOURS_SHOWN_AS_DAYS = 48;
@@ -11,13 +13,19 @@ export function formatDuration(totalMinutes: number): string {
   const hours = totalHours - days * 24;
   const minutes = totalMinutes % 60;
   const parts = [days && `${days} d`, hours && `${hours} h`, minutes && `${minutes} min`];
-  return parts.filter(Boolean).join(' ') || '0 min';
+  return compact(parts).join(' ') || '0 min';
 }
 
 /** Returns "+1", "−1", or an empty string for 0. */
 export function formatDayOffset(dayOffset: number): string {
   if (dayOffset === 0) return '';
   return `${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+}
+
+/** Returns the digits and the period of `HH:mm` on a 12-hour clock. */
+function toTwelveHourTime(time: string): { digits: string; period: 'AM' | 'PM' } {
+  const hour = Number(time.slice(0, 2));
+  return { digits: `${hour % 12 || 12}:${time.slice(3)}`, period: hour < 12 ? 'AM' : 'PM' };
 }
 
 export interface TimeFormatter {
@@ -34,8 +42,8 @@ export interface TimeFormatter {
 export function createTimeFormatter(uses24HourClock: boolean): TimeFormatter {
   function formatClockTime(time: string): string {
     if (uses24HourClock) return time;
-    const hour = Number(time.slice(0, 2));
-    return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`;
+    const { digits, period } = toTwelveHourTime(time);
+    return `${digits} ${period}`;
   }
 
   function formatTime(instant: string, timeZone: string): string {
@@ -46,6 +54,13 @@ export function createTimeFormatter(uses24HourClock: boolean): TimeFormatter {
     return `${formatTime(instant, timeZone)} ${getZoneAbbreviation(instant, timeZone)}`;
   }
 
+  /** Omits an AM or PM that the end of the range repeats, as in "8:40 – 9:00 AM". */
+  function formatRangeStart(start: LocalDateTime, end: LocalDateTime): string {
+    const { digits, period } = toTwelveHourTime(start.time);
+    const sharesPeriod = start.date === end.date && period === toTwelveHourTime(end.time).period;
+    return sharesPeriod && !uses24HourClock ? digits : formatClockTime(start.time);
+  }
+
   function formatItemTimes(item: ItemTimes): string | null {
     const { startAt, endAt, timeZone } = item;
     if (!endAt) return startAt && formatZonedTime(startAt, timeZone);
@@ -54,7 +69,9 @@ export function createTimeFormatter(uses24HourClock: boolean): TimeFormatter {
       `${formatZonedTime(endAt, endTimeZone)} ${formatDayOffset(getEndDayOffset(item))}`.trimEnd();
     if (!startAt) return `– ${endText}`;
     const hasOneZone = getZoneAbbreviation(startAt, timeZone) === getZoneAbbreviation(endAt, endTimeZone);
-    const startText = hasOneZone ? formatTime(startAt, timeZone) : formatZonedTime(startAt, timeZone);
+    const startText = hasOneZone
+      ? formatRangeStart(toLocalDateTime(startAt, timeZone), toLocalDateTime(endAt, endTimeZone))
+      : formatZonedTime(startAt, timeZone);
     return `${startText} – ${endText}`;
   }
 

@@ -5,7 +5,7 @@ import { getOffsetMinutes } from './timeZones';
 
 export const NOON = '12:00';
 
-interface LocalDateTime {
+export interface LocalDateTime {
   date: string;
   /** Clock time as `HH:mm`. */
   time: string;
