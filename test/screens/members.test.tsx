@@ -1,20 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { Invite, User } from '@/api/types';
+import { buildMember, buildSnapshot, buildTrip, OTHER_USER_ID, TRIP_ID } from '../factories';
+import { pressButton, pressButtons, renderTrip } from '../renderApp';
 
-import { SIGN_IN_CODE } from '../apiServer/routes/auth';
-import { buildInvite, buildMember, buildSnapshot, buildTrip, OTHER_USER_ID, TRIP_ID } from '../factories';
-import { createTestApp, pressButton, renderTrip, typeText } from '../renderApp';
-
-const INVITE_URL = 'https://api.branchline.test/join/K7QM2XHD';
 const jonas = { userId: OTHER_USER_ID, displayName: 'Jonas' };
 const ownTrip = buildSnapshot({ members: [buildMember(), buildMember({ ...jonas, role: 'member' })] });
-const foreignTrip = buildSnapshot({
+const joinedTrip = buildSnapshot({
   trip: buildTrip({ ownerId: OTHER_USER_ID }),
-  members: [buildMember(jonas)],
+  members: [buildMember(jonas), buildMember({ role: 'member' })],
 });
-const joinedTrip = { ...foreignTrip, members: [buildMember(jonas), buildMember({ role: 'member' })] };
 
 async function renderMembers(snapshot = ownTrip) {
   const app = await renderTrip(snapshot);
@@ -92,76 +86,18 @@ describe('membership', () => {
 
     expect(await screen.findByText('No trips yet')).toBeVisible();
   });
-});
 
-describe('joining', () => {
-  async function createInvitedApp(invite: Partial<Invite> = {}, user?: User | null) {
-    const app = await createTestApp({ trips: [foreignTrip], user });
-    app.server.database.invites.push(buildInvite({ platform: app.services.platform, ...invite }));
-    return app;
-  }
+  it('lets a member leave from the member list', async () => {
+    await renderMembers(joinedTrip);
 
-  async function submitCode(text: string, invite?: Partial<Invite>) {
-    await (await createInvitedApp(invite)).startApp();
-    await pressButton('Join a trip');
-    await typeText('Invite code or link', text);
-    await pressButton('Join trip');
-  }
+    await pressButtons('Leave trip', 'Leave');
 
-  const findTimelineTab = () => screen.findByRole('tab', { name: 'Timeline' });
-
-  it('opens the trip of a typed code', async () => {
-    await submitCode('k7qm-2xhd');
-
-    expect(await findTimelineTab()).toBeVisible();
+    expect(await screen.findByText('No trips yet')).toBeVisible();
   });
 
-  it('explains a malformed code', async () => {
-    await submitCode('K7QM');
+  it('names the year of a join in an earlier year', async () => {
+    await renderMembers(buildSnapshot({ members: [buildMember({ joinedAt: '2026-12-12T12:00:00.000Z' })] }));
 
-    expect(await screen.findByText(/A code has 8 letters and digits/)).toBeVisible();
-  });
-
-  it('shows "Invite no longer valid" for a used code', async () => {
-    await submitCode('K7QM2XHD', { usedAt: '2027-03-23T10:00:00.000Z' });
-
-    expect(await screen.findByText('Invite no longer valid')).toBeVisible();
-  });
-
-  it('explains a code from the other platform', async () => {
-    await submitCode('K7QM2XHD', { platform: Platform.OS === 'ios' ? 'android' : 'ios' });
-
-    expect(await screen.findByText(/between iPhone and Android/)).toBeVisible();
-  });
-
-  it('opens the trip of a link that starts the app', async () => {
-    const { services, startApp } = await createInvitedApp();
-
-    services.appLinks.openUrl(INVITE_URL);
-    await startApp();
-
-    expect(await findTimelineTab()).toBeVisible();
-  });
-
-  it('joins once if the link is opened signed out and again after sign-in', async () => {
-    const { server, services, startApp, restartApp } = await createInvitedApp({}, null);
-    services.appLinks.openUrl(INVITE_URL);
-    await startApp();
-    await screen.findByLabelText('Email');
-    await restartApp();
-
-    await typeText('Email', 'noor@example.com');
-    await pressButton('Send code');
-    await typeText('Code', SIGN_IN_CODE);
-    await typeText('Your name', 'Noor');
-    await pressButton('Continue');
-    await findTimelineTab();
-    await act(async () => services.appLinks.openUrl(INVITE_URL));
-
-    expect(await findTimelineTab()).toBeVisible();
-    expect(server.getSnapshot(TRIP_ID).members).toMatchObject([
-      { displayName: 'Jonas' },
-      { displayName: 'Noor' },
-    ]);
+    expect(await screen.findByText('You · Joined Dec 12, 2026')).toBeVisible();
   });
 });

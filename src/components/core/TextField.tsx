@@ -21,6 +21,8 @@ export interface TextFieldProps
   icon?: IconName;
   prefix?: string;
   trailing?: ReactNode;
+  /** The height of an empty multiline input. */
+  minInputHeight?: number;
   /** The height at which a multiline input stops growing and scrolls. */
   maxInputHeight?: number;
   ref?: Ref<TextInput>;
@@ -35,6 +37,7 @@ export function TextField({
   icon,
   prefix,
   trailing,
+  minInputHeight,
   maxInputHeight = 220,
   style,
   onFocus,
@@ -74,7 +77,13 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, inputProps.multiline && [styles.multiline, { maxHeight: maxInputHeight }]]}
+          style={[
+            styles.input,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: minInputHeight, maxHeight: maxInputHeight },
+            ],
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { AlbumEntry, TripSnapshot } from '@/api/types';
 import { listPhotoEntries } from '@/domain/album/albumEntries';
 import { PhotoViewer } from '@/screens/photos/PhotoViewer';
 import { useAlbumEntries } from '@/state/recordLists';
+import { sizes } from '@/theme/metrics';
 
 import { EntryMenuButton } from './EntryMenuButton';
-import { ViewerCaption } from './ViewerCaption';
+import { DeletedEntryCaption, ViewerCaption } from './ViewerCaption';
 
 interface AlbumViewerProps {
   snapshot: TripSnapshot;
@@ -38,31 +40,40 @@ export function AlbumViewer({
     navigation.navigate('AlbumEntry', { tripId: trip.id, entryId }, { pop: true });
   }
 
+  function openReview(): void {
+    onClose();
+    navigation.navigate('ReviewChanges');
+  }
+
   function handleDeleted(entryId: string): void {
     onClose();
     onDeleted?.(entryId);
   }
 
-  function renderMenu(index: number): ReactElement | undefined {
+  function renderMenu(index: number): ReactElement {
     const entry = findEntry(index);
+    // The spacer keeps the toolbar's position label centred.
+    if (!entry) return <View style={{ width: sizes.touchTarget }} />;
     return (
-      entry && (
-        <EntryMenuButton
-          trip={trip}
-          entry={entry}
-          variant="onImage"
-          onDeleted={() => handleDeleted(entry.id)}
-        />
-      )
+      <EntryMenuButton
+        trip={trip}
+        entry={entry}
+        variant="onImage"
+        onDeleted={() => handleDeleted(entry.id)}
+      />
     );
   }
 
-  function renderCaption(index: number): ReactElement | undefined {
+  function renderCaption(index: number): ReactElement {
     const entry = findEntry(index);
+    if (!entry) return <DeletedEntryCaption />;
     return (
-      entry && (
-        <ViewerCaption snapshot={snapshot} entry={entry} onCommentsPress={() => openComments(entry.id)} />
-      )
+      <ViewerCaption
+        snapshot={snapshot}
+        entry={entry}
+        onCommentsPress={() => openComments(entry.id)}
+        onReviewPress={openReview}
+      />
     );
   }
 

@@ -42,7 +42,8 @@ export function useEntryStatus(entry: AlbumEntry, trip: Trip): EntryStatus | nul
   if (isUnsynced) {
     return { icon: 'cloud-sync-outline', label: t('sync:waitingToSync'), shortLabel: t('upload.waiting') };
   }
-  if (isCoverEntry(entry, trip))
+  if (isCoverEntry(entry, trip)) {
     return { icon: 'star', label: t('cover.badge'), shortLabel: t('cover.badge') };
+  }
   return null;
 }

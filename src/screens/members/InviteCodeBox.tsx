@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Invite } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { formatInviteCode } from '@/domain/invites/inviteCodes';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { useTheme } from '@/theme/useTheme';
 
 interface InviteCodeBoxProps {
   invite: Invite | undefined;
@@ -18,21 +18,25 @@ interface InviteCodeBoxProps {
 
 export function InviteCodeBox({ invite, isOffline, onCopy }: InviteCodeBoxProps): ReactElement {
   const { t } = useTranslation('members');
-  const { colors } = useTheme();
   const styles = useStyles();
+
+  if (isOffline) {
+    return (
+      <View style={styles.box}>
+        <Icon name="cloud-off-outline" color="textMuted" />
+        <Text color="textMuted" style={styles.message}>
+          {t('invite.offline')}
+        </Text>
+      </View>
+    );
+  }
 
   if (!invite) {
     return (
-      <View style={styles.box}>
-        {isOffline ? (
-          <Icon name="cloud-off-outline" color="textMuted" />
-        ) : (
-          <ActivityIndicator color={colors.textMuted} />
-        )}
-        <Text color="textMuted" style={styles.message}>
-          {t(isOffline ? 'invite.offline' : 'invite.loading')}
-        </Text>
-      </View>
+      <Skeleton style={styles.box}>
+        <SkeletonBlock width={76} height={20} />
+        <SkeletonBlock width={76} height={20} />
+      </Skeleton>
     );
   }
 
@@ -59,6 +63,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     gap: spacing.md,
     minHeight: 60,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

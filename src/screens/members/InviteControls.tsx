@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { TripSnapshot } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
-import { useToast } from '@/components/feedback/useToast';
-import { formatDate } from '@/domain/time/formatDates';
-import { toLocalDateTime } from '@/domain/time/localTimes';
+import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTimestampFormatter } from '@/hooks/useTimestampFormatter';
 import { useServices } from '@/services/ServicesContext';
 import { useInvite } from '@/state/members';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -20,8 +18,9 @@ import { useSendInvite } from './useSendInvite';
 export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'members'>): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const styles = useStyles();
-  const { locale, platform } = useServices();
-  const showToast = useToast();
+  const { platform } = useServices();
+  const { formatLocalDate } = useTimestampFormatter();
+  const showError = useErrorToast();
   const { invite, status, refresh, createNewInvite, isCreating } = useInvite(trip.id, members);
   const { sentCodes, shareInvite, copyInvite } = useSendInvite(trip);
 
@@ -38,11 +37,6 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
   // A code admits one person, so sharing again takes a new one.
   const isSent = invite !== undefined && sentCodes.includes(invite.code);
   const shareLabel = t(isSent ? 'invite.shareAnother' : 'invite.share');
-  const expiryDate = invite && formatDate(toLocalDateTime(invite.expiresAt, locale.timeZone).date);
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
-  }
 
   async function shareUnsentInvite(): Promise<void> {
     await shareInvite(invite && !isSent ? invite : await createNewInvite());
@@ -53,7 +47,7 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
       <InviteCodeBox invite={invite} isOffline={status === 'offline'} onCopy={copyInvite} />
       <Text variant="footnote" color="textMuted">
         {t(isSent ? 'invite.sent' : `invite.audience.${platform}`)}{' '}
-        {expiryDate && t('invite.expiry', { date: expiryDate })}
+        {invite && t('invite.expiry', { date: formatLocalDate(invite.expiresAt) })}
       </Text>
       <View style={styles.actions}>
         <Button

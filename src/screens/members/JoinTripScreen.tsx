@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { TextField } from '@/components/core/TextField';
+import { CoverScene } from '@/components/covers/CoverScene';
 import { Banner } from '@/components/feedback/Banner';
-import { Illustration } from '@/components/feedback/Illustration';
 import { useForm } from '@/components/fields/useForm';
 import { Satisfies } from '@/components/fields/validators';
 import { Footer } from '@/components/layout/Footer';
@@ -20,7 +19,9 @@ import type { RootScreenProps } from '@/navigation/types';
 import { useIsOnline } from '@/state/connectivity';
 import { useJoinTrip } from '@/state/members';
 import { usePushPermission } from '@/state/push';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/useTheme';
+
+import { CoverCard } from './CoverCard';
 
 class JoinForm {
   @Satisfies((text: string) => (parseInviteCode(text) ? undefined : i18n.t('members:join.malformed')))
@@ -29,15 +30,15 @@ class JoinForm {
 
 export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'>): ReactElement {
   const { t } = useTranslation(['members', 'common']);
-  const styles = useStyles();
+  const { isDark } = useTheme();
   const isOnline = useIsOnline();
   const { shouldRequestPermission, requestPermission } = usePushPermission();
-  const { mutate, error, isPending } = useJoinTrip();
+  const { mutate: acceptInvite, reset: clearError, error, isPending } = useJoinTrip();
 
   function joinTrip(codeText: string): void {
     const code = parseInviteCode(codeText);
-    if (!code) return;
-    mutate(code, {
+    if (!code || !isOnline) return;
+    acceptInvite(code, {
       onSuccess({ trip }) {
         navigation.replace('Trip', { tripId: trip.id });
         if (shouldRequestPermission) requestPermission();
@@ -55,9 +56,17 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
     void form.setValues({ codeText: formatInviteCode(code) });
     joinTrip(code);
   });
+  // A link that is opened offline joins on reconnect.
   useEffect(() => {
     if (route.params?.code) joinFromLink(route.params.code);
-  }, [route.params]);
+  }, [route.params, isOnline]);
+
+  function changeCodeText(text: string): void {
+    const code = parseInviteCode(text);
+    void form.setFieldValue('codeText', code ? formatInviteCode(code) : text);
+    if (route.params?.code) navigation.setParams({ code: undefined });
+    if (error) clearError();
+  }
 
   return (
     <FormScreen
@@ -73,38 +82,33 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
         </Footer>
       }
     >
-      <View style={styles.introduction}>
-        <Illustration name="members" />
-        {!error && (
-          <Text color="textMuted" align="center">
-            {t('join.introduction')}
-          </Text>
-        )}
-      </View>
-      {error && <JoinErrorBanner error={error} />}
-      <TextField
-        label={t('join.label')}
-        icon="ticket-confirmation-outline"
-        placeholder={t('join.placeholder')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus={!route.params?.code}
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
-        {...form.bindText('codeText')}
-      />
+      <CoverCard
+        title={t('join.heading')}
+        cover={<CoverScene sceneName="hills" paletteName={isDark ? 'moonlight' : 'ocean'} />}
+      >
+        <Text>{t('join.introduction')}</Text>
+        <TextField
+          label={t('join.label')}
+          icon="ticket-confirmation-outline"
+          placeholder={t('join.placeholder')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus={!route.params?.code}
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+          {...form.bindText('codeText')}
+          onChangeText={changeCodeText}
+        />
+        {error && isOnline && <JoinErrorBanner error={error} />}
+      </CoverCard>
     </FormScreen>
   );
 }
 
 function JoinErrorBanner({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation('members');
-  if (!hasErrorCode(error, 'invite_invalid'))
-    return <Banner tone="danger" message={getErrorMessage(error)} />;
-  return <Banner tone="danger" title={getErrorMessage(error)} message={t('join.invalidHelp')} />;
+  const message = getErrorMessage(error);
+  if (!hasErrorCode(error, 'invite_invalid')) return <Banner tone="danger" message={message} />;
+  return <Banner tone="danger" title={message} message={t('join.invalidHelp')} />;
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  introduction: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-}));

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import type { Member, Trip } from '@/api/types';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useMembershipActions } from '@/state/members';
 
 interface MembershipCommands {
@@ -18,6 +18,7 @@ export function useMembershipCommands(trip: Trip): MembershipCommands {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const actions = useMembershipActions(trip.id);
 
   async function runCommand(
@@ -37,7 +38,7 @@ export function useMembershipCommands(trip: Trip): MembershipCommands {
       await performAction();
       showToast({ message: t(`${command}.done`, { name }), icon: 'check' });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+      showError(error);
     }
   }
 

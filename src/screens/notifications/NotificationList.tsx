@@ -1,19 +1,19 @@
 import { groupBy } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 
 import type { Notification } from '@/api/types';
 import { ListCard } from '@/components/core/ListCard';
 import { Banner } from '@/components/feedback/Banner';
+import { usePullToRefresh } from '@/components/feedback/usePullToRefresh';
 import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import { addDays } from '@/domain/time/calendarDates';
 import { formatDate } from '@/domain/time/formatDates';
-import { toLocalDateTime } from '@/domain/time/localTimes';
 import { useToday } from '@/hooks/useClock';
-import { useServices } from '@/services/ServicesContext';
+import { useTimestampFormatter } from '@/hooks/useTimestampFormatter';
 import { usePushPermission } from '@/state/push';
 import { spacing } from '@/theme/metrics';
 
@@ -35,25 +35,19 @@ export function NotificationList({
   const { t } = useTranslation('notifications');
   const styles = useScrollContentStyles();
   const paddingBottom = useBottomInset() + spacing.xl;
-  const { locale } = useServices();
+  const { getLocalDate } = useTimestampFormatter();
   const today = useToday();
   const openNotification = useOpenNotification();
   const { shouldRequestPermission, requestPermission } = usePushPermission();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
 
-  const notificationsByDate = groupBy(
-    notifications,
-    ({ createdAt }) => toLocalDateTime(createdAt, locale.timeZone).date,
-  );
+  const notificationsByDate = groupBy(notifications, ({ createdAt }) => getLocalDate(createdAt));
 
   function formatDayTitle(date: string): string {
     if (date === today) return t('today');
-    return date === addDays(today, -1) ? t('yesterday') : formatDate(date, 'long');
-  }
-
-  function handleRefresh(): void {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
+    if (date === addDays(today, -1)) return t('yesterday');
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatDate(date, isCurrentYear ? 'withWeekday' : 'withYear');
   }
 
   return (
@@ -83,8 +77,7 @@ export function NotificationList({
         ) : null
       }
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
+      refreshControl={<RefreshControl {...refreshProps} />}
       onEndReached={onEndReached}
     />
   );

@@ -8,8 +8,7 @@ import { Avatar } from '@/components/core/Avatar';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
-import { useTimeFormatter } from '@/hooks/useTimeFormatter';
-import { useServices } from '@/services/ServicesContext';
+import { useTimestampFormatter } from '@/hooks/useTimestampFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { notificationStyles } from '@/theme/icons';
 
@@ -23,11 +22,10 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
-  const { locale } = useServices();
-  const { formatTime } = useTimeFormatter();
+  const { formatLocalTime } = useTimestampFormatter();
 
   const { text, read, type, actorId, actorName, tripTitle, createdAt } = notification;
-  const details = compact([tripTitle, formatTime(createdAt, locale.timeZone)]);
+  const details = compact([tripTitle, formatLocalTime(createdAt)]);
 
   return (
     <Touchable

@@ -6,10 +6,11 @@ import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
-import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { useIsOnline } from '@/state/connectivity';
 import { useInbox, useMarkNotificationsRead } from '@/state/notifications';
 
@@ -25,6 +26,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
     if (status === 'loading') {
       return (
         <Skeleton>
+          <SkeletonBlock width={56} />
           <SkeletonRows rowCount={6} />
         </Skeleton>
       );
@@ -56,6 +58,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
           )
         }
       />
+      <SyncBanner />
       {renderContent()}
     </Screen>
   );

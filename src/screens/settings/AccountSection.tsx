@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { useConfirm } from '@/components/feedback/useConfirm';
-import { useToast } from '@/components/feedback/useToast';
 import { Section } from '@/components/layout/Section';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAuth } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
@@ -20,22 +19,28 @@ export function AccountSection(): ReactElement {
   const { push } = useServices();
   const auth = useAuth();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOnline = useIsOnline();
-  const unsyncedCount = usePendingCount() + useReviewCount();
+  const pendingCount = usePendingCount();
+  const reviewCount = useReviewCount();
 
   const { mutate: endSession, isPending } = useMutation({
     mutationFn: (action: 'signOut' | 'deleteAccount') => auth[action](),
     // After an offline sign-out the server still holds the push token.
     onSuccess: () => push.unregisterDevice().catch(noop),
-    onError: (error) => showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' }),
+    onError: showError,
   });
 
   async function confirmSignOut(): Promise<void> {
-    const losesChanges = unsyncedCount > 0;
+    const warnings = compact([
+      pendingCount > 0 && t('signOut.unsynced', { count: pendingCount }),
+      reviewCount > 0 && t('signOut.unreviewed', { count: reviewCount }),
+    ]);
+    const losesChanges = warnings.length > 0;
+    const lossMessage = [...warnings, t('signOut.loss', { count: pendingCount + reviewCount })].join(' ');
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message: losesChanges ? t('signOut.unsynced', { count: unsyncedCount }) : t('signOut.message'),
+      message: losesChanges ? lossMessage : t('signOut.message'),
       confirmLabel: t(losesChanges ? 'signOut.confirmUnsynced' : 'signOut.action'),
       isDestructive: losesChanges,
     });

@@ -48,6 +48,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
         hint={t('displayName.hint')}
         autoCapitalize="words"
         autoComplete="name"
+        autoFocus
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
         {...form.bindText('displayName')}

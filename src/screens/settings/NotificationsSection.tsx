@@ -26,7 +26,7 @@ export function NotificationsSection(): ReactElement {
 
   const isEnabled = update.isPending ? update.variables : user.notificationsEnabled;
 
-  function handleChange(isChecked: boolean): void {
+  function setPushEnabled(isChecked: boolean): void {
     update.mutate(isChecked);
     if (isChecked && permission === 'undetermined') requestPermission();
     if (isChecked && permission === 'denied') void links.openSystemSettings();
@@ -41,7 +41,7 @@ export function NotificationsSection(): ReactElement {
           subtitle={t(isOnline ? 'notifications.description' : 'common:offline')}
           isChecked={isEnabled && permission === 'granted'}
           isDisabled={!isOnline || !permission}
-          onChange={handleChange}
+          onChange={setPushEnabled}
         />
       </ListCard>
       {update.error && <Banner tone="danger" message={getErrorMessage(update.error)} />}

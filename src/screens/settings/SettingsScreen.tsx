@@ -1,17 +1,21 @@
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/core/Avatar';
 import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
+import { Text } from '@/components/core/Text';
 import { Logo } from '@/components/covers/Logo';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { useCurrentUser } from '@/state/auth';
+import { spacing } from '@/theme/metrics';
 
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
@@ -27,6 +31,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
+      <SyncBanner />
       <ScrollContent>
         <ListCard>
           <ListRow
@@ -40,7 +45,6 @@ export function SettingsScreen(): ReactElement {
         </ListCard>
         <NotificationsSection />
         <AppearanceSection />
-        <AccountSection />
         <Section title={t('about.title')}>
           <ListCard>
             <ListRow
@@ -49,16 +53,28 @@ export function SettingsScreen(): ReactElement {
               hasChevron
               onPress={() => setOpenSheet('credits')}
             />
-            <ListRow
-              leading={<Logo size={22} />}
-              title={t('about.appName')}
-              value={Constants.expoConfig?.version}
-            />
           </ListCard>
         </Section>
+        <AccountSection />
+        <View style={styles.version}>
+          <Logo size={18} />
+          <Text variant="footnote" color="textMuted">
+            {t('about.version', { version: Constants.expoConfig?.version })}
+          </Text>
+        </View>
       </ScrollContent>
       {openSheet === 'displayName' && <DisplayNameSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'credits' && <DataCreditsSheet onClose={() => setOpenSheet(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  version: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+});

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
-import { Card } from '@/components/core/Card';
 import { Button } from '@/components/core/Button';
+import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
+import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface CardAction {
@@ -36,7 +37,7 @@ export function ReviewCardLayout({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="label" color="textMuted" numberOfLines={1} style={styles.fill}>
+        <Text variant="label" color="textMuted" numberOfLines={1} style={styles.tripTitle}>
           {tripTitle}
         </Text>
         <Badge
@@ -49,10 +50,10 @@ export function ReviewCardLayout({
       <Text variant="footnote" color="textMuted">
         {message}
       </Text>
-      <View style={styles.actions}>
-        <Button {...secondaryAction} variant="outlined" size="medium" style={styles.fill} />
-        {primaryAction && <Button {...primaryAction} size="medium" style={styles.fill} />}
-      </View>
+      <Columns>
+        <Button {...secondaryAction} variant="outlined" size="medium" />
+        {primaryAction && <Button {...primaryAction} size="medium" />}
+      </Columns>
     </Card>
   );
 }
@@ -60,6 +61,5 @@ export function ReviewCardLayout({
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
+  tripTitle: { flex: 1 },
 }));

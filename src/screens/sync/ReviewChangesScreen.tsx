@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/core/Button';
-import { Text } from '@/components/core/Text';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -11,7 +10,7 @@ import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import type { RootScreenProps } from '@/navigation/types';
 import { useFailedUploads, useReviews } from '@/state/reviews';
-import { useTheme } from '@/theme/useTheme';
+import { spacing } from '@/theme/metrics';
 
 import { FailedUploadCard } from './FailedUploadCard';
 import { ReviewCard } from './ReviewCard';
@@ -20,12 +19,15 @@ import { ReviewCard } from './ReviewCard';
 export function ReviewChangesScreen({ navigation }: RootScreenProps<'ReviewChanges'>): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useScrollContentStyles();
-  const paddingBottom = useBottomInset() + useTheme().spacing.xl;
+  const paddingBottom = useBottomInset() + spacing.xl;
   const entries = [...useReviews(), ...useFailedUploads()];
 
   return (
     <Screen>
-      <ScreenHeader title={t('review.title')} />
+      <ScreenHeader
+        title={t('review.title')}
+        subtitle={entries.length > 0 ? t('review.subtitle') : undefined}
+      />
       {entries.length === 0 ? (
         <EmptyState illustration="done" title={t('review.emptyTitle')} message={t('review.emptyMessage')}>
           <Button label={t('common:done')} onPress={navigation.goBack} />
@@ -36,11 +38,6 @@ export function ReviewChangesScreen({ navigation }: RootScreenProps<'ReviewChang
           keyExtractor={(entry) => ('photoId' in entry ? entry.photoId : entry.id)}
           renderItem={({ item }) =>
             'photoId' in item ? <FailedUploadCard upload={item} /> : <ReviewCard review={item} />
-          }
-          ListHeaderComponent={
-            <Text variant="footnote" color="textMuted" align="center">
-              {t('review.intro')}
-            </Text>
           }
           contentContainerStyle={[styles.content, { paddingBottom }]}
         />

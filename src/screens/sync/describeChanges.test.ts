@@ -8,7 +8,14 @@ import type { RecordChange } from '@/domain/changes/types';
 import { getMoneyFormatter } from '@/domain/money/formatMoney';
 import { createTimeFormatter } from '@/domain/time/formatTimes';
 
-import { buildBranch, buildItem, buildOption, buildSnapshot, buildTrip } from '../../../test/factories';
+import {
+  buildAlbumEntry,
+  buildBranch,
+  buildItem,
+  buildOption,
+  buildSnapshot,
+  buildTrip,
+} from '../../../test/factories';
 import { describeChanges } from './describeChanges';
 
 const branch = buildBranch({ label: 'Dinner' });
@@ -55,6 +62,12 @@ it('describes a phrase with its translation', () => {
     'New phrase: Thank you',
     'Translation: Danke',
   ]);
+});
+
+it('names an album photo without a caption by its type', () => {
+  const change = buildDeleteChange('albumEntries', buildAlbumEntry({ type: 'photo' }));
+
+  expect(listLines([change])).toEqual(['Deleted album entry: Photo']);
 });
 
 it('names the chosen option', () => {

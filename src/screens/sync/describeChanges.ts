@@ -43,8 +43,10 @@ function getSeenFields(change: AnyResourceChange): AllFields {
   return (change.action === 'create' ? change.fields : change.previousFields) as AllFields;
 }
 
-function getRecordTitle({ title, label, name, source, placeName, text }: AllFields): string {
-  return title || label || name || source || placeName || text || i18n.t('sync:values.untitled');
+function getRecordTitle(change: AnyResourceChange): string {
+  const { title, label, name, source, text, placeName, type } = getSeenFields(change);
+  if (change.resource === 'albumEntries') return placeName ?? i18n.t(`album:types.${type}`);
+  return title || label || name || source || text || i18n.t('sync:values.untitled');
 }
 
 function describeFields(change: AnyResourceChange, context: FormatContext): FieldDescription[] {
@@ -58,7 +60,7 @@ function describeFields(change: AnyResourceChange, context: FormatContext): Fiel
     const label = i18n.t(`sync:fields.${labelKey}`);
     const value = format({ ...seenFields, ...change.fields } as AllFields, context);
     if (change.action === 'create') {
-      const isShownInHeader = labelKey === 'kind' || value === getRecordTitle(seenFields);
+      const isShownInHeader = labelKey === 'kind' || value === getRecordTitle(change);
       return value && !isShownInHeader ? { label, value } : [];
     }
     const emptyText = i18n.t(`sync:values.${emptyValue ?? 'empty'}`);
@@ -85,7 +87,7 @@ function describeChange(change: RecordChange, context: FormatContext): ChangeDes
   return {
     key: change.id,
     iconStyle: change.resource === 'items' ? kindStyles[seenFields.kind] : getIconStyle(change.resource),
-    title: getRecordTitle(seenFields),
+    title: getRecordTitle(change),
     action: i18n.t(`sync:changes.${isReorder(change) ? 'reorder' : change.action}`, { resource }),
     fields: describeFields(change, context),
   };

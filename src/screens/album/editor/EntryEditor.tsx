@@ -24,6 +24,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { buildEntryValues, EntryForm, toEditedFields } from './entryForm';
 
+const MIN_TEXT_HEIGHT_BY_TYPE = { photo: 76, place: 76, note: 152 };
+
 interface EntryEditorProps {
   title: string;
   trip: Trip;
@@ -85,6 +87,7 @@ export function EntryEditor({ title, trip, subject }: EntryEditorProps): ReactEl
         label={t(`editor.text.${type}`)}
         placeholder={t(`editor.textPlaceholder.${type}`)}
         multiline
+        minInputHeight={MIN_TEXT_HEIGHT_BY_TYPE[type]}
         autoFocus={type !== 'place' && initialFields.text === ''}
         {...form.bindText('text')}
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { TextField } from '@/components/core/TextField';
@@ -8,7 +8,6 @@ import type { Form } from '@/components/fields/useForm';
 import { Footer } from '@/components/layout/Footer';
 import { limits } from '@/domain/limits';
 import { useComments } from '@/state/recordLists';
-import { spacing } from '@/theme/metrics';
 
 import type { CommentForm } from './useCommentForm';
 
@@ -29,33 +28,31 @@ export function CommentComposer({ tripId, form, onSend }: CommentComposerProps):
 
   return (
     <Footer note={isAtLimit ? t('errors:too_many_comments') : undefined}>
-      <View style={styles.row}>
-        <TextField
-          {...form.bindText('text')}
-          // The error shows while typing, because it is the reason that Send is disabled.
-          error={form.errors.text}
-          label={t('comments.label')}
-          isLabelHidden
-          placeholder={t('comments.placeholder')}
-          multiline
-          maxInputHeight={MAX_INPUT_HEIGHT}
-          style={styles.field}
-        />
-        <IconButton
-          icon="arrow-up"
-          label={t('comments.send')}
-          variant="primary"
-          isDisabled={!canSend}
-          onPress={onSend}
-          style={styles.sendButton}
-        />
-      </View>
+      <TextField
+        {...form.bindText('text')}
+        // The error shows while typing, because it is the reason that Send is disabled.
+        error={form.errors.text}
+        label={t('comments.label')}
+        isLabelHidden
+        placeholder={t('comments.placeholder')}
+        multiline
+        maxInputHeight={MAX_INPUT_HEIGHT}
+        trailing={
+          <IconButton
+            icon="arrow-up"
+            label={t('comments.send')}
+            variant="primary"
+            size="small"
+            isDisabled={!canSend}
+            onPress={onSend}
+            style={styles.sendButton}
+          />
+        }
+      />
     </Footer>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
-  sendButton: { marginTop: spacing.xs },
+  sendButton: { alignSelf: 'flex-end', marginBottom: 7, marginRight: -7 },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { TripSnapshot } from '@/api/types';
+import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
@@ -9,6 +11,7 @@ import { SkeletonRows } from '@/components/feedback/Skeleton';
 import { Section } from '@/components/layout/Section';
 import { listEntryComments } from '@/domain/album/albumEntries';
 import { useComments } from '@/state/recordLists';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { CommentRow } from './CommentRow';
 
@@ -36,7 +39,7 @@ export function CommentList({ snapshot, entryId }: CommentListProps): ReactEleme
           action={{ label: t('common:retry'), onPress: refresh }}
         />
       )}
-      {status === 'ready' && count === 0 && <Text color="textMuted">{t('comments.empty')}</Text>}
+      {status === 'ready' && count === 0 && <EmptyComments />}
       {count > 0 && (
         <ListCard>
           {comments.map((comment) => (
@@ -47,3 +50,31 @@ export function CommentList({ snapshot, entryId }: CommentListProps): ReactEleme
     </Section>
   );
 }
+
+function EmptyComments(): ReactElement {
+  const { t } = useTranslation('album');
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      <Icon name="comment-text-outline" size={28} color="outline" />
+      <Text weight="semibold" align="center">
+        {t('comments.emptyTitle')}
+      </Text>
+      <Text variant="footnote" color="textMuted" align="center">
+        {t('comments.emptyMessage')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  empty: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radii.card,
+  },
+}));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import type { Comment, TripSnapshot } from '@/api/types';
 import { Avatar } from '@/components/core/Avatar';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
-import { useConfirm } from '@/components/feedback/useConfirm';
+import { ActionSheet } from '@/components/feedback/ActionSheet';
 import { canDeleteComment } from '@/domain/album/albumEntries';
 import { buildDeleteChange } from '@/domain/changes/buildChanges';
 import { useCurrentUser } from '@/state/auth';
@@ -23,23 +23,13 @@ interface CommentRowProps {
 }
 
 export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowProps): ReactElement {
-  const { t } = useTranslation(['album', 'common', 'sync']);
-  const confirm = useConfirm();
+  const { t } = useTranslation(['album', 'sync']);
   const editTrip = useEditTrip(trip.id);
   const user = useCurrentUser();
   const isUnsynced = useIsRecordUnsynced(trip.id, comment.id);
   const timestamp = useTimestampLabel(comment.createdAt);
   const author = getAuthor(comment, members);
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('comments.deleteTitle'),
-      message: t('comments.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) editTrip([buildDeleteChange('comments', comment)]);
-  }
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <View style={styles.row}>
@@ -57,11 +47,28 @@ export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowP
       </View>
       {canDeleteComment(comment, trip, user.id) && (
         <IconButton
-          icon="trash-can-outline"
-          label={t('comments.delete', { author: author.displayName })}
+          icon="dots-horizontal"
+          label={t('comments.menu', { author: author.displayName })}
           variant="plain"
           size="small"
-          onPress={confirmDelete}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      {isMenuOpen && (
+        <ActionSheet
+          isVisible
+          title={t('comments.label')}
+          subtitle={`${author.displayName} · ${timestamp}`}
+          actions={[
+            {
+              label: t('comments.delete'),
+              description: t('comments.deleteDescription'),
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: () => editTrip([buildDeleteChange('comments', comment)]),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </View>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AlbumEntry, TripSnapshot } from '@/api/types';
-import { Avatar } from '@/components/core/Avatar';
 import { Badge } from '@/components/core/Badge';
 import { Button } from '@/components/core/Button';
 import { Icon } from '@/components/core/Icon';
@@ -16,6 +15,7 @@ import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { getAuthor } from '../albumLabels';
+import { AuthorByline } from '../AuthorByline';
 import { useEntryStatus } from '../useEntryStatus';
 import { useTimestampLabel } from './useTimestampLabel';
 
@@ -32,7 +32,6 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
   const openInMaps = useOpenInMaps();
   const status = useEntryStatus(entry, snapshot.trip);
   const timestamp = useTimestampLabel(entry.createdAt);
-  const author = getAuthor(entry, snapshot.members);
   const { tripId, type, photoId, placeName, lat, lon, text } = entry;
   const openEditor = (): void => navigation.navigate('AlbumEntryEditor', { tripId, entry });
 
@@ -52,16 +51,18 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
             label={status.label}
             icon={status.icon}
             tone={status.hasFailed ? 'danger' : 'neutral'}
-            style={styles.leading}
+            style={styles.status}
           />
         )}
         {!!placeName && (
-          <>
-            <Icon name="map-marker" size={32} color="primary" />
-            <Text role="heading" variant="title">
+          <View style={styles.placeHeader}>
+            <View style={styles.placeIcon}>
+              <Icon name="map-marker" size={24} color="primary" />
+            </View>
+            <Text role="heading" variant="title" style={styles.placeName}>
               {placeName}
             </Text>
-          </>
+          </View>
         )}
         {text === '' ? (
           <Touchable hitSlop={12} onPress={openEditor}>
@@ -70,28 +71,24 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
             </Text>
           </Touchable>
         ) : (
-          <Text selectable variant="heading" weight={type === 'place' ? 'regular' : 'medium'}>
+          <Text selectable variant="subheading" weight={type === 'photo' ? 'medium' : 'regular'}>
             {text}
           </Text>
         )}
-        <View style={styles.byline}>
-          <Avatar {...author} size={32} />
-          <View style={styles.bylineTexts}>
-            <Text variant="callout" numberOfLines={1}>
-              {author.displayName}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {t('entry.addedAt', { time: timestamp })}
-            </Text>
-          </View>
-          <IconButton
-            icon="pencil-outline"
-            label={t(`entry.edit.${type}`)}
-            variant="plain"
-            size="small"
-            onPress={openEditor}
-          />
-        </View>
+        <AuthorByline
+          author={getAuthor(entry, snapshot.members)}
+          detail={t('entry.addedAt', { time: timestamp })}
+          trailing={
+            <IconButton
+              icon="pencil-outline"
+              label={t(`entry.edit.${type}`)}
+              variant="plain"
+              size="small"
+              onPress={openEditor}
+              style={styles.editButton}
+            />
+          }
+        />
         {!!placeName && (
           <Button
             label={t('map:stop.openInMaps')}
@@ -126,7 +123,9 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.imageScrim,
   },
   body: { gap: spacing.md, padding: spacing.lg },
-  leading: { alignSelf: 'flex-start' },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
-  bylineTexts: { flex: 1 },
+  status: { alignSelf: 'flex-start' },
+  placeHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  placeIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primaryBorder },
+  placeName: { flex: 1, paddingTop: spacing.xxs },
+  editButton: { marginRight: -spacing.sm },
 }));

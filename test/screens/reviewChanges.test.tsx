@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { TRIP_ID, USER_ID } from '../factories';
+import { pressButton } from '../renderApp';
+import {
+  createTitleConflict,
+  expectServerTitle,
+  renameMuseumOffline,
+  renderSharedTrip,
+} from '../renderSharedTrip';
+
+describe('after both members changed the title', () => {
+  async function renderConflictReview() {
+    const app = await renderSharedTrip();
+    await createTitleConflict(app);
+    await pressButton('1 change to review');
+    return app;
+  }
+
+  it('shows both versions with their authors', async () => {
+    await renderConflictReview();
+
+    for (const text of ['Yours', 'Jonas', 'Palace']) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it("restores the other member's title", async () => {
+    const app = await renderConflictReview();
+
+    await pressButton('Restore');
+
+    await expectServerTitle(app, 'Palace');
+  });
+
+  it('empties the list on Dismiss', async () => {
+    await renderConflictReview();
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+  });
+});
+
+describe('after the server refused an edit', () => {
+  async function renderRejectedReview() {
+    const app = await renderSharedTrip();
+    await renameMuseumOffline(app);
+    app.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+    await app.setOffline(false);
+    await pressButton('1 change to review');
+    return app;
+  }
+
+  it('sends it again on Retry', async () => {
+    const app = await renderRejectedReview();
+
+    await pressButton('Retry');
+
+    await expectServerTitle(app, 'Gallery');
+  });
+
+  it('asks before discarding it', async () => {
+    await renderRejectedReview();
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('Discard this change?')).toBeOnTheScreen();
+  });
+});
+
+it('still shows what a removed member typed', async () => {
+  const app = await renderSharedTrip();
+  await renameMuseumOffline(app);
+  app.server.removeMember(TRIP_ID, USER_ID);
+  await app.setOffline(false);
+
+  await pressButton('Review');
+
+  expect(screen.getByText('This trip was deleted, or you’re no longer a member.')).toBeOnTheScreen();
+  expect(screen.getByText('Gallery')).toBeOnTheScreen();
+});
