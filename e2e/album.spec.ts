@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { AlbumEntry } from '@/api/types';
+
 import { buildAlbumEntry } from '../test/factories';
 import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import {
   addAlbumPhotos,
+  fetchAlbumEntries,
   getPhotoTiles,
   getSamplePhotoPath,
   openAlbum,
@@ -20,19 +23,15 @@ import { pinchOutElement, swipeElement } from './support/touch';
 const PHOTO_PATH = getSamplePhotoPath('hills-dusk');
 const MAX_MOUNTED_TILE_COUNT = 60;
 
-async function listEntries(account: Account, tripId: string) {
-  return (await account.api.get(`/trips/${tripId}/album-entries`)).data.data;
-}
-
-async function getPhotoStatus(account: Account, blobUrl: string) {
-  return (await account.api.get(blobUrl, { validateStatus: null })).status;
+async function getPhotoStatus(account: Account, { blobUrl }: AlbumEntry) {
+  return (await account.api.get(blobUrl!, { validateStatus: null })).status;
 }
 
 /** Waits until the server has the album's only entry and its file, and returns the entry. */
 async function waitForUploadedEntry(account: Account, tripId: string) {
-  await expect.poll(() => listEntries(account, tripId)).toHaveLength(1);
-  const [entry] = await listEntries(account, tripId);
-  await expect.poll(() => getPhotoStatus(account, entry.blobUrl)).toBe(200);
+  await expect.poll(() => fetchAlbumEntries(account, tripId)).toHaveLength(1);
+  const entry = (await fetchAlbumEntries(account, tripId))[0]!;
+  await expect.poll(() => getPhotoStatus(account, entry)).toBe(200);
   return entry;
 }
 
@@ -85,7 +84,7 @@ test('acceptance check 12: a denied camera is explained, and notes still work', 
   await getTextbox(page, 'Note').fill('Best currywurst so far');
   await tapButton(page, 'Save');
   await expect
-    .poll(() => listEntries(account, tripId))
+    .poll(() => fetchAlbumEntries(account, tripId))
     .toMatchObject([{ type: 'note', text: 'Best currywurst so far' }]);
 });
 
@@ -149,7 +148,7 @@ test('deleting the cover photo deletes its file and restores the drawn cover', a
 
   await tapButtons(page, 'More actions', 'Delete photo', 'Delete');
 
-  await expect.poll(() => getPhotoStatus(account, entry.blobUrl)).toBe(404);
+  await expect.poll(() => getPhotoStatus(account, entry)).toBe(404);
   expect(await getCoverPhotoId()).toBeNull();
 });
 

@@ -10,6 +10,7 @@ export interface DeviceSettings {
   pendingSession: Session | null;
   isOffline: boolean;
   isCameraDenied: boolean;
+  isPushDenied: boolean;
   showsTestLogins: boolean;
 }
 
@@ -23,6 +24,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   pendingSession: null,
   isOffline: false,
   isCameraDenied: false,
+  isPushDenied: false,
   showsTestLogins: true,
 };
 

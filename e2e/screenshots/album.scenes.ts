@@ -1,32 +1,30 @@
-import type { Page } from '@playwright/test';
-
 import { buildAlbumEntry } from '../../test/factories';
-import { seedTrip, signInAccount } from '../support/account';
+import { seedTrip } from '../support/account';
 import {
   addAlbumPhotos,
   getPhotoTiles,
   getSamplePhotoPath,
   openAlbum,
+  openSampleAlbum,
   seedAlbumEntries,
+  uploadSamplePhoto,
 } from '../support/album';
-import { openApp, openTab, setDeviceOffline, tapButton, tapButtons } from '../support/app';
-import { getButton, getTextbox } from '../support/forms';
+import { setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { getButton } from '../support/forms';
+import { failRequests, stallRequests } from '../support/requests';
+import { createMember, LONG_DISPLAY_NAME, LONG_TRIP_TITLE } from '../support/sharing';
 import { defineScene } from './defineScene';
 
 const ENTRIES_URL = /\/album-entries/;
-const PHOTO_PATHS = ['oldTown-lagoon', 'skyline-moonlight', 'hills-dusk'].map(getSamplePhotoPath);
-
-async function openSampleAlbum(page: Page, title = 'Kyoto in spring') {
-  await openApp(page, await signInAccount('mia@example.com'));
-  await openTab(page, 'All');
-  await page.getByText(title, { exact: true }).tap();
-  await openTab(page, 'Album');
-  for (const index of [0, 1, 2]) await getPhotoTiles(page).nth(index).locator('img').last().waitFor();
-}
 
 defineScene('album', ({ page }) => openSampleAlbum(page));
 
-defineScene('album-past-trip', ({ page }) => openSampleAlbum(page, 'Atlas road trip'));
+defineScene('album-scrolled', async ({ page }) => {
+  await openSampleAlbum(page, 'Atlas road trip');
+  await getPhotoTiles(page)
+    .last()
+    .evaluate((tile) => tile.scrollIntoView());
+});
 
 defineScene('album-add-menu', async ({ page }) => {
   await openSampleAlbum(page);
@@ -34,41 +32,34 @@ defineScene('album-add-menu', async ({ page }) => {
   await page.getByRole('dialog').waitFor();
 });
 
-defineScene('album-viewer', async ({ page }) => {
+defineScene('album-preparing-photos', async ({ page }) => {
   await openSampleAlbum(page);
-  await tapButton(page, /Tenryū-ji from the pond/);
-  await page.getByRole('dialog').locator('img').first().waitFor();
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButtons(page, 'Add to album', 'Choose from library');
+  await fileChooser;
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 });
 
-defineScene('album-entry-photo', async ({ page }) => {
-  await openSampleAlbum(page);
-  await tapButtons(page, /Hills behind the bamboo grove/, '3 comments');
-  await getButton(page, 'View full screen').locator('img').last().waitFor();
-});
-
-defineScene('album-entry-place', async ({ page }) => {
-  await openSampleAlbum(page);
-  await tapButton(page, /Tea house by the bridge/);
-  await getButton(page, 'Open in Maps').waitFor();
-});
-
-defineScene('album-entry-note-long-comment', async ({ page }) => {
-  await openSampleAlbum(page);
-  await tapButton(page, /The grove was empty/);
-  await getTextbox(page, 'Comment').fill('Worth every minute of lost sleep. '.repeat(15));
-  await page.getByText(/at most 500 characters/).waitFor();
-});
-
-defineScene('album-editor-photo', async ({ page }) => {
-  await openSampleAlbum(page);
-  await tapButtons(page, /Dusk over Arashiyama/, 'More actions', 'Edit caption or day');
-  await getTextbox(page, 'Caption').waitFor();
-});
-
-defineScene('album-editor-place', async ({ page }) => {
-  await openSampleAlbum(page);
-  await tapButtons(page, 'Add to album', 'Save a place', 'Save');
-  await page.getByText('Choose a place or type its name.').waitFor();
+defineScene('album-long-content', async ({ page, account }) => {
+  const tripId = await seedTrip(account, { trip: { title: LONG_TRIP_TITLE, endDate: '2027-06-03' } });
+  const member = await createMember(account, tripId, LONG_DISPLAY_NAME);
+  const photo = buildAlbumEntry({ type: 'photo' });
+  await uploadSamplePhoto(member, tripId, photo.photoId!);
+  const entries = [
+    buildAlbumEntry({ text: '朝六時の竹林は誰もいなくて、風の音だけが聞こえた。'.repeat(8) }),
+    buildAlbumEntry({ type: 'place', placeName: 'Kaiser-Wilhelm-Gedächtniskirche am Breitscheidplatz' }),
+    buildAlbumEntry({
+      type: 'place',
+      placeName: '伏見稲荷大社 千本鳥居',
+      text: 'Go before seven, and keep climbing past the first viewpoint.',
+    }),
+    photo,
+    buildAlbumEntry({ day: '2027-06-03', text: 'Sixty days, and nobody wants to go home. '.repeat(10) }),
+  ];
+  // The entries of one batch share a `createdAt`, which would leave their order undefined.
+  for (const entry of entries) await seedAlbumEntries(member, tripId, [entry]);
+  await openAlbum(page, account, LONG_TRIP_TITLE);
+  await getPhotoTiles(page).locator('img').last().waitFor();
 });
 
 defineScene('album-empty', async ({ page, account }) => {
@@ -79,30 +70,38 @@ defineScene('album-empty', async ({ page, account }) => {
 
 defineScene('album-loading', async ({ page, account }) => {
   await seedTrip(account);
-  await page.route(ENTRIES_URL, () => {});
+  await stallRequests(page, ENTRIES_URL);
   await openAlbum(page, account);
   await getButton(page, 'Add to album').waitFor();
 });
 
 defineScene('album-failed', async ({ page, account }) => {
   await seedTrip(account);
-  await page.route(ENTRIES_URL, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await failRequests(page, ENTRIES_URL);
   await openAlbum(page, account);
   await getButton(page, 'Retry').waitFor();
 });
 
+defineScene('album-offline-not-stored', async ({ page, account }) => {
+  await seedTrip(account);
+  await stallRequests(page, ENTRIES_URL);
+  await openAlbum(page, account);
+  await getButton(page, 'Add to album').waitFor();
+  await setDeviceOffline(page, true);
+  await getButton(page, 'Retry').waitFor();
+});
+
 defineScene('album-offline-uploads', async ({ page, account }) => {
-  const note = buildAlbumEntry({ day: null, text: 'Put your best three photos of each day here.' });
   await seedAlbumEntries(account, await seedTrip(account), [
     buildAlbumEntry({ type: 'photo', day: '2027-04-04' }),
-    note,
+    buildAlbumEntry({ day: null, text: 'Put your best three photos of each day here.' }),
   ]);
-  await page.route(/\/photos$/, (route) => route.fulfill({ status: 413, json: { code: 'photo_too_large' } }));
+  await failRequests(page, /\/photos$/, 413, 'photo_too_large');
   await openAlbum(page, account);
   await addAlbumPhotos(page, getSamplePhotoPath('coast-lagoon'));
   await getButton(page, /Upload failed/).waitFor();
   await setDeviceOffline(page, true);
-  await addAlbumPhotos(page, PHOTO_PATHS);
+  await addAlbumPhotos(page, ['oldTown-lagoon', 'skyline-moonlight', 'hills-dusk'].map(getSamplePhotoPath));
   await getButton(page, /Waiting to upload/)
     .nth(2)
     .waitFor();

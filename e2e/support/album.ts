@@ -5,8 +5,8 @@ import type { FileChooser, Page } from '@playwright/test';
 import type { AlbumEntry } from '@/api/types';
 import { getRecordFields } from '@/domain/changes/buildChanges';
 
-import type { Account } from './account';
-import { openTab, openTrip, tapButtons } from './app';
+import { signInAccount, type Account } from './account';
+import { openApp, openTab, openTrip, tapButtons } from './app';
 
 export function getSamplePhotoPath(name: string) {
   return `server/dev/samplePhotos/${name}.jpg`;
@@ -22,6 +22,16 @@ export async function seedAlbumEntries(account: Account, tripId: string, entries
   await account.api.post(`/trips/${tripId}/batch`, { changes });
 }
 
+export async function fetchAlbumEntries(account: Account, tripId: string): Promise<AlbumEntry[]> {
+  return (await account.api.get(`/trips/${tripId}/album-entries`)).data.data;
+}
+
+export async function deleteAlbumEntries(account: Account, tripId: string) {
+  for (const { id, updatedAt } of await fetchAlbumEntries(account, tripId)) {
+    await account.api.delete(`/trips/${tripId}/album-entries/${id}`, { params: { updatedAt } });
+  }
+}
+
 export async function uploadSamplePhoto(account: Account, tripId: string, photoId: string) {
   const form = new FormData();
   form.append('id', photoId);
@@ -32,6 +42,15 @@ export async function uploadSamplePhoto(account: Account, tripId: string, photoI
 export async function openAlbum(page: Page, account: Account, title?: string) {
   await openTrip(page, account, title);
   await openTab(page, 'Album');
+}
+
+/** Opens the album of one of Mia's sample trips, which the caller must not edit. */
+export async function openSampleAlbum(page: Page, title = 'Kyoto in spring') {
+  await openApp(page, await signInAccount('mia@example.com'));
+  await openTab(page, 'All');
+  await page.getByText(title, { exact: true }).tap();
+  await openTab(page, 'Album');
+  for (const index of [0, 1, 2]) await getPhotoTiles(page).nth(index).locator('img').last().waitFor();
 }
 
 export async function addAlbumPhotos(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
