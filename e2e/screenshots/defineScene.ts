@@ -45,8 +45,8 @@ export function defineScene(
     const darkImage = await captureSettledImage(page, 'dark', name);
 
     await page.emulateMedia({ colorScheme: 'light' });
-    await page.setViewportSize(SMALL_VIEWPORT);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SMALL_INSETS });
+    await page.setViewportSize(SMALL_VIEWPORT);
     const smallImage = await captureSettledImage(page, 'small', name);
 
     const join = { across: 3, shim: GAP_PX, background: '#808080' };
