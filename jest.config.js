@@ -11,6 +11,8 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['**/*.test.tsx'],
+    // Time passes only while a test waits, so no timer updates a component outside act().
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation))',

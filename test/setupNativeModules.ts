@@ -27,16 +27,6 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
 }));
-// An animation ends on a timer, and the callback that it schedules updates state.
-jest.mock('react-native-worklets', () => {
-  const { act } = jest.requireActual('@testing-library/react-native');
-  return {
-    __esModule: true,
-    ...jest.requireActual('react-native-worklets'),
-    scheduleOnRN: (callback: (...args: unknown[]) => void, ...args: unknown[]) =>
-      queueMicrotask(() => act(() => void callback(...args))),
-  };
-});
 // Reanimated subscribes to scroll events by view tag, which React Native's mock does not supply.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
