@@ -14,6 +14,7 @@ it.each([
   ['são', ['Sao Paulo']],
   ['united DIEGO', ['Los Angeles']],
   ['America/Los_Angeles', ['Los Angeles']],
+  ['“São Paulo”', ['Sao Paulo']],
   ['geles', []],
 ])('matches %j against the start of any word', (query, expected) => {
   expect(searchChoices(query).map(({ title }) => title)).toEqual(expected);

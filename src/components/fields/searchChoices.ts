@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 
-import { normalizeSearchText } from '@/domain/search/textSearch';
+import { splitSearchWords } from '@/domain/search/textSearch';
 
 export interface Choice {
   /** Not searched, because it can be a record ID. */
@@ -12,7 +12,7 @@ export interface Choice {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[^\s,()/_·-]+/g) ?? [];
+  return splitSearchWords(text.replace(/[,()/_·-]/g, ' '));
 }
 
 /** Returns how many of `queryWords` begin one of `words`. */

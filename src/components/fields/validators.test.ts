@@ -15,8 +15,8 @@ it('returns no errors for valid values', () => {
   expect(validateForm(PriceForm, VALID_VALUES)).toEqual({});
 });
 
-it('treats whitespace as missing text', () => {
-  expect(validateForm(PriceForm, { ...VALID_VALUES, name: '  ' })).toEqual({ name: 'Enter a name.' });
+it.each(['  ', '\u200B'])('treats %j as missing text', (name) => {
+  expect(validateForm(PriceForm, { ...VALID_VALUES, name })).toEqual({ name: 'Enter a name.' });
 });
 
 it('names the limit and the excess of long text', () => {

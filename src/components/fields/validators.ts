@@ -14,6 +14,8 @@ import { getMoneyFormatter } from '@/domain/money/formatMoney';
 import { parseAmount } from '@/domain/money/parseAmount';
 import { i18n } from '@/i18n/i18n';
 
+import { sanitizeText } from './sanitizeText';
+
 const EXAMPLE_AMOUNT_MINOR = 1250;
 
 /** Declares a rule as a function that returns the message for an invalid value. */
@@ -33,10 +35,10 @@ export function findLengthError(text: string, maxLength: number): string | undef
   return excessLength > 0 ? i18n.t('fields:errors.tooLong', { maxLength, excessLength }) : undefined;
 }
 
-/** Trims the text and limits its length. With `getRequiredMessage` it must also not be blank. */
+/** Sanitizes the text and limits its length. With `getRequiredMessage` it must also not be blank. */
 export function IsText(maxLength: number, getRequiredMessage?: () => string): PropertyDecorator {
   return (target, propertyName) => {
-    Transform(({ value }: { value: string }) => value.trim())(target, propertyName);
+    Transform(({ value }: { value: string }) => sanitizeText(value))(target, propertyName);
     Satisfies((text: string) => (text === '' ? getRequiredMessage?.() : findLengthError(text, maxLength)))(
       target,
       propertyName,

@@ -14,6 +14,8 @@ it.each([
   ['会計', 'お会計お願いします'],
   ['l’addition', "L'addition"],
   ['  table   book ', 'Book the table'],
+  ['\u202Atable\u202C', 'Book the table'],
+  ['“the table”.', 'Book the table'],
   ['(2)', 'Tickets (2)'],
   ['', 'Anything'],
 ])('finds %j in %j', (query, text) => {

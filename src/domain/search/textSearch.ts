@@ -1,11 +1,26 @@
-import { compact, deburr } from 'es-toolkit';
+import { compact, deburr, trim } from 'es-toolkit';
 
 export type SearchedText = string | null | undefined;
 
-/** Removes differences of case, character width, accents and apostrophe style. */
+const SENTENCE_PUNCTUATION = [...'"“”.,;!?。、'];
+
+/** Removes invisible characters and differences of case, character width, accents and apostrophe style. */
 export function normalizeSearchText(text: string): string {
   // NFC recomposes kana and Hangul. Upper case has one form of sigma, where lower case has two.
-  return deburr(text.normalize('NFKD')).normalize('NFC').toUpperCase().replace(/[‘’]/g, "'");
+  return deburr(text.normalize('NFKD'))
+    .normalize('NFC')
+    .toUpperCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Cf}/gu, '');
+}
+
+/** Returns the normalized words of `text`, without the punctuation around them. */
+export function splitSearchWords(text: string): string[] {
+  return compact(
+    normalizeSearchText(text)
+      .split(/\s+/)
+      .map((word) => trim(word, SENTENCE_PUNCTUATION)),
+  );
 }
 
 /**
@@ -24,8 +39,8 @@ export function createTextSearch<Entry extends object>(
   }
 
   return function searchEntries(entries, query) {
-    const words = normalizeSearchText(query).match(/\S+/g);
-    if (!words) return entries;
+    const words = splitSearchWords(query);
+    if (words.length === 0) return entries;
     return entries.filter((entry) => {
       const text = getSearchText(entry);
       return words.every((word) => text.includes(word));
