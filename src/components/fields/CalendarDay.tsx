@@ -5,7 +5,13 @@ import type { DateData } from 'react-native-calendars';
 
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
-import { isDateInRange, type DateRange } from '@/domain/time/calendarDates';
+import {
+  addDays,
+  getMonthStart,
+  getWeekday,
+  isDateInRange,
+  type DateRange,
+} from '@/domain/time/calendarDates';
 import { formatDate } from '@/domain/time/formatDates';
 import type { ColorName } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -18,6 +24,8 @@ export interface CalendarState {
   /** Dates that get a dot, such as the days of the trip. */
   markedRange?: DateRange;
   today: string;
+  /** 0 for Sunday, 1 for Monday. */
+  firstWeekday: number;
   onDatePress: (date: string) => void;
 }
 
@@ -25,12 +33,17 @@ export interface CalendarState {
 export const CalendarStateContext = createContext<CalendarState>({
   selectedRange: null,
   today: '',
+  firstWeekday: 0,
   onDatePress: noop,
 });
 
+function isRowStart(date: string, firstWeekday: number): boolean {
+  return getWeekday(date) === firstWeekday || date === getMonthStart(date);
+}
+
 export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
   const styles = useStyles();
-  const { selectedRange, markedRange, today, onDatePress } = useContext(CalendarStateContext);
+  const { selectedRange, markedRange, today, firstWeekday, onDatePress } = useContext(CalendarStateContext);
   if (!dateData) return null;
 
   const date = dateData.dateString;
@@ -38,7 +51,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
   const isStart = date === selectedRange?.startDate;
   const isEnd = date === selectedRange?.endDate;
   const isEndpoint = isStart || isEnd;
-  const restingColor: ColorName = date < today ? 'textMuted' : 'text';
+  const textColor: ColorName = date < today && !isSelected ? 'textMuted' : 'text';
 
   return (
     <Touchable
@@ -47,7 +60,15 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       onPress={() => onDatePress(date)}
       style={styles.cell}
     >
-      {isSelected && <View style={[styles.band, isStart && styles.bandStart, isEnd && styles.bandEnd]} />}
+      {isSelected && (
+        <>
+          <View style={[styles.circle, styles.band]} />
+          {!isStart && !isRowStart(date, firstWeekday) && <View style={[styles.band, styles.leftHalf]} />}
+          {!isEnd && !isRowStart(addDays(date, 1), firstWeekday) && (
+            <View style={[styles.band, styles.rightHalf]} />
+          )}
+        </>
+      )}
       <View
         // Android loses the radius of a flattened view that gets its background later.
         collapsable={false}
@@ -55,7 +76,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       >
         <Text
           weight={isSelected ? 'semibold' : 'medium'}
-          color={isEndpoint ? 'onPrimary' : restingColor}
+          color={isEndpoint ? 'onPrimary' : textColor}
           maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           isTabular
         >
@@ -69,15 +90,9 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   cell: { alignSelf: 'stretch', height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  band: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: CIRCLE_SIZE,
-    backgroundColor: colors.primaryBorder,
-  },
-  bandStart: { left: '50%' },
-  bandEnd: { right: '50%' },
+  band: { position: 'absolute', height: CIRCLE_SIZE, backgroundColor: colors.primaryBorder },
+  leftHalf: { left: 0, right: '50%' },
+  rightHalf: { left: '50%', right: 0 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

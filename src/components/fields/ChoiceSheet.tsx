@@ -1,9 +1,11 @@
+import { partition, sortBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { RadioRow } from '@/components/core/RadioRow';
 import { SearchField } from '@/components/core/SearchField';
+import { Text } from '@/components/core/Text';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Sheet } from '@/components/feedback/Sheet';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -13,6 +15,8 @@ import { createChoiceSearch, type Choice } from './searchChoices';
 interface ChoiceListProps {
   searchLabel: string;
   choices: Choice[];
+  /** The values that are listed first, in this order, under a heading of their own. */
+  suggestedValues?: string[];
   value: string;
   /** Returns the text at the end of a row. It is called only for rendered rows. */
   getDetail?: (value: string) => string;
@@ -39,12 +43,30 @@ export function ChoiceSheet({ title, onChange, onClose, ...listProps }: ChoiceSh
   );
 }
 
-function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: ChoiceListProps): ReactElement {
+function ChoiceList({
+  searchLabel,
+  choices,
+  suggestedValues = [],
+  value,
+  getDetail,
+  onChange,
+}: ChoiceListProps): ReactElement {
   const { t } = useTranslation('fields');
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const searchChoices = useMemo(() => createChoiceSearch(choices), [choices]);
   const matches = searchChoices(query);
+  const [suggestions, otherMatches] = partition(matches, (choice) => suggestedValues.includes(choice.value));
+  const sections =
+    query === '' && suggestions.length > 0
+      ? [
+          {
+            title: t('choices.suggested'),
+            data: sortBy(suggestions, [(choice) => suggestedValues.indexOf(choice.value)]),
+          },
+          { title: t('choices.others'), data: otherMatches },
+        ]
+      : [{ title: '', data: matches }];
 
   return (
     <>
@@ -56,13 +78,21 @@ function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: Choice
           message={t('choices.emptyMessage')}
         />
       ) : (
-        <FlatList
+        <SectionList
           role="radiogroup"
-          data={matches}
+          sections={sections}
           keyExtractor={(choice) => choice.value}
-          initialNumToRender={12}
+          initialNumToRender={14}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) =>
+            section.title ? (
+              <Text role="heading" variant="label" color="textMuted" style={styles.heading}>
+                {section.title}
+              </Text>
+            ) : null
+          }
           renderItem={({ item: choice }) => (
             <RadioRow
               title={choice.title}
@@ -80,4 +110,5 @@ function ChoiceList({ searchLabel, choices, value, getDetail, onChange }: Choice
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

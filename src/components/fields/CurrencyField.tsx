@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { FieldButton } from '@/components/core/FieldButton';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { getNarrowSymbol } from '@/domain/money/currencies';
 
 import { CurrencySheet } from './CurrencySheet';
 
@@ -15,7 +15,7 @@ interface CurrencyFieldProps {
 }
 
 export function CurrencyField({ value, onChange, ...fieldProps }: CurrencyFieldProps): ReactElement {
-  const { symbol } = useMoneyFormatter(value);
+  const symbol = getNarrowSymbol(value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -1,9 +1,8 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { currencies, findCurrency } from '@/domain/money/currencies';
-import { getMoneyFormatter } from '@/domain/money/formatMoney';
+import { currencies, getNarrowSymbol } from '@/domain/money/currencies';
 import { useServices } from '@/services/ServicesContext';
 
 import { ChoiceSheet } from './ChoiceSheet';
@@ -18,23 +17,32 @@ interface CurrencySheetProps {
   onClose: () => void;
 }
 
-function listChoices(firstCodes: string[]): Choice[] {
-  return uniq([...compact(firstCodes.map(findCurrency)), ...sortBy(currencies, ['code'])]).map(
-    ({ code, name, countries }) => ({ value: code, title: code, subtitle: name, keywords: countries }),
-  );
+function listChoices(): Choice[] {
+  return sortBy(currencies, ['code']).map(({ code, name, countries }) => ({
+    value: code,
+    title: code,
+    subtitle: name,
+    keywords: [getNarrowSymbol(code), ...countries],
+  }));
+}
+
+/** Returns an empty string for a currency whose symbol is its code. */
+function getDistinctSymbol(currency: string): string {
+  const symbol = getNarrowSymbol(currency);
+  return symbol === currency ? '' : symbol;
 }
 
 export function CurrencySheet(props: CurrencySheetProps): ReactElement {
   const { t } = useTranslation('fields');
-  const { currencyCode, languageTag } = useServices().locale;
-  const [choices] = useState(() => listChoices(compact([props.value, currencyCode, ...COMMON_CURRENCIES])));
-
-  function getSymbol(currency: string): string {
-    const { symbol } = getMoneyFormatter(currency, languageTag);
-    return symbol === currency ? '' : symbol;
-  }
-
+  const { currencyCode } = useServices().locale;
+  const [choices] = useState(listChoices);
   return (
-    <ChoiceSheet searchLabel={t('currency.search')} choices={choices} getDetail={getSymbol} {...props} />
+    <ChoiceSheet
+      searchLabel={t('currency.search')}
+      choices={choices}
+      suggestedValues={compact([props.value, currencyCode, ...COMMON_CURRENCIES])}
+      getDetail={getDistinctSymbol}
+      {...props}
+    />
   );
 }

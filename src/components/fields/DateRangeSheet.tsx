@@ -8,21 +8,14 @@ import { ChipRow } from '@/components/core/ChipRow';
 import { Text } from '@/components/core/Text';
 import { Sheet } from '@/components/feedback/Sheet';
 import { limits } from '@/domain/limits';
-import {
-  addDays,
-  countDays,
-  getMonthStart,
-  getNextWeekend,
-  type DateRange,
-} from '@/domain/time/calendarDates';
-import { formatDateRange } from '@/domain/time/formatDates';
+import { countDays, getMonthStart, type DateRange } from '@/domain/time/calendarDates';
+import { formatDateRangeFrom } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+import { listDatePresets } from './datePresets';
 import { MonthCalendar } from './MonthCalendar';
-
-const PRESET_DAY_COUNTS = [3, 7, 10, 14];
 
 interface DateRangeSheetProps {
   title: string;
@@ -37,17 +30,11 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
   const today = useToday();
   const [range, setRange] = useState(value);
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
+  const [month, setMonth] = useState(getMonthStart(value?.startDate ?? today));
 
   const dayCount = range ? countDays(range) : 0;
   const isTooLong = dayCount > limits.tripDays;
-  const startDate = range?.startDate ?? today;
-  const presets = [
-    { label: t('dates.weekend'), range: getNextWeekend(startDate) },
-    ...PRESET_DAY_COUNTS.map((count) => ({
-      label: t('dates.dayCount', { count }),
-      range: { startDate, endDate: addDays(startDate, count - 1) },
-    })),
-  ];
+  const startDate = range?.startDate ?? (month === getMonthStart(today) ? today : month);
 
   function selectDate(date: string): void {
     const isEnd = isSelectingEnd && date >= startDate;
@@ -57,6 +44,7 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
 
   function selectPreset(presetRange: DateRange): void {
     setRange(presetRange);
+    setMonth(getMonthStart(presetRange.startDate));
     setIsSelectingEnd(false);
   }
 
@@ -65,10 +53,15 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
     onClose();
   }
 
+  function getInstruction(): string {
+    if (!range) return t('dates.selectStart');
+    return t(isSelectingEnd ? 'dates.selectEnd' : 'dates.selectAgain');
+  }
+
   function getSummary(): string {
     if (!range) return t('dates.noneSelected');
     if (isTooLong) return t('dates.tooLong', { dayCount, maxDayCount: limits.tripDays });
-    return `${formatDateRange(range)} · ${t('dates.dayCount', { count: dayCount })}`;
+    return `${formatDateRangeFrom(range, today)} · ${t('dates.dayCount', { count: dayCount })}`;
   }
 
   const summary = getSummary();
@@ -78,11 +71,11 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
     <Sheet
       isVisible
       title={title}
-      subtitle={t(isSelectingEnd ? 'dates.selectEnd' : 'dates.selectStart')}
+      subtitle={getInstruction()}
       onClose={onClose}
       footer={
         <>
-          <Text variant="label" color={isTooLong ? 'danger' : 'textMuted'} align="center">
+          <Text variant="callout" color={isTooLong ? 'danger' : 'text'} align="center">
             {summary}
           </Text>
           <Button label={t('common:done')} isDisabled={!range || isTooLong} onPress={confirmRange} />
@@ -90,7 +83,7 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
       }
     >
       <ChipRow isScrollable style={styles.presets}>
-        {presets.map((preset) => (
+        {listDatePresets(startDate).map((preset) => (
           <Chip
             key={preset.label}
             label={preset.label}
@@ -99,8 +92,7 @@ export function DateRangeSheet({ title, value, onChange, onClose }: DateRangeShe
           />
         ))}
       </ChipRow>
-      {/* The key brings the month of a preset into view. */}
-      <MonthCalendar key={getMonthStart(startDate)} selectedRange={range} onDatePress={selectDate} />
+      <MonthCalendar month={month} selectedRange={range} onMonthChange={setMonth} onDatePress={selectDate} />
     </Sheet>
   );
 }

@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/feedback/Sheet';
-import type { DateRange } from '@/domain/time/calendarDates';
+import { getMonthStart, type DateRange } from '@/domain/time/calendarDates';
 
 import { MonthCalendar } from './MonthCalendar';
 
 interface DateSheetProps {
   title: string;
   subtitle?: string;
-  value: string | null;
+  value: string;
   /** Dates that get a dot. Any other date can be selected too. */
   markedRange?: DateRange;
   onChange: (date: string) => void;
@@ -16,11 +16,14 @@ interface DateSheetProps {
 }
 
 export function DateSheet({ value, markedRange, onChange, ...sheetProps }: DateSheetProps): ReactElement {
+  const [month, setMonth] = useState(getMonthStart(value));
   return (
     <Sheet isVisible {...sheetProps}>
       <MonthCalendar
-        selectedRange={value ? { startDate: value, endDate: value } : null}
+        month={month}
+        selectedRange={{ startDate: value, endDate: value }}
         markedRange={markedRange}
+        onMonthChange={setMonth}
         onDatePress={(date) => {
           onChange(date);
           sheetProps.onClose();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TextField, type TextFieldProps } from '@/components/core/TextField';
-import { getMinorUnitDigits } from '@/domain/money/currencies';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { getMinorUnitDigits, getNarrowSymbol } from '@/domain/money/currencies';
 
 interface MoneyFieldProps extends TextFieldProps {
   currency: string;
@@ -10,10 +9,9 @@ interface MoneyFieldProps extends TextFieldProps {
 
 /** Holds the text as typed. `IsAmount` validates it and `readAmountMinor` converts it. */
 export function MoneyField({ currency, ...textFieldProps }: MoneyFieldProps): ReactElement {
-  const { symbol } = useMoneyFormatter(currency);
   return (
     <TextField
-      prefix={symbol}
+      prefix={getNarrowSymbol(currency)}
       inputMode={getMinorUnitDigits(currency) > 0 ? 'decimal' : 'numeric'}
       autoCorrect={false}
       {...textFieldProps}

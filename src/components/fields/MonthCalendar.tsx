@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -18,14 +18,18 @@ const SUNDAY_FIRST_REGIONS = ['BR', 'CA', 'HK', 'IL', 'IN', 'JP', 'KR', 'MX', 'P
 const REFERENCE_SUNDAY = '2023-01-01';
 const MAX_WEEKS_PER_MONTH = 6;
 
-export function MonthCalendar(props: Omit<CalendarState, 'today'>): ReactElement {
+interface MonthCalendarProps extends Pick<CalendarState, 'selectedRange' | 'markedRange' | 'onDatePress'> {
+  /** The first date of the visible month. */
+  month: string;
+  onMonthChange: (month: string) => void;
+}
+
+export function MonthCalendar({ month, onMonthChange, ...dayProps }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation('fields');
   const { regionCode } = useServices().locale;
   const styles = useStyles();
   const today = useToday();
-  const [month, setMonth] = useState(
-    getMonthStart((props.selectedRange ?? props.markedRange)?.startDate ?? today),
-  );
+  const firstWeekday = SUNDAY_FIRST_REGIONS.includes(regionCode ?? '') ? 0 : 1;
 
   return (
     <View>
@@ -38,20 +42,20 @@ export function MonthCalendar(props: Omit<CalendarState, 'today'>): ReactElement
           label={t('calendar.previousMonth')}
           variant="plain"
           color="primary"
-          onPress={() => setMonth(getMonthStart(month, -1))}
+          onPress={() => onMonthChange(getMonthStart(month, -1))}
         />
         <IconButton
           icon="chevron-right"
           label={t('calendar.nextMonth')}
           variant="plain"
           color="primary"
-          onPress={() => setMonth(getMonthStart(month, 1))}
+          onPress={() => onMonthChange(getMonthStart(month, 1))}
         />
       </View>
-      <CalendarStateContext value={{ ...props, today }}>
+      <CalendarStateContext value={{ ...dayProps, today, firstWeekday }}>
         <Calendar
           initialDate={month}
-          firstDay={SUNDAY_FIRST_REGIONS.includes(regionCode ?? '') ? 0 : 1}
+          firstDay={firstWeekday}
           hideExtraDays
           customHeader={WeekdayHeader}
           dayComponent={CalendarDay}

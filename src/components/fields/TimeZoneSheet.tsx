@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy, union } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,20 +27,26 @@ interface TimeZoneSheetProps {
 }
 
 function toChoice(timeZone: string): Choice {
+  const title = getZoneCity(timeZone);
   const record = findTimeZoneRecord(timeZone);
+  if (!record) return { value: timeZone, title, subtitle: '', keywords: [timeZone] };
+
+  const { countryName, alternativeName, mainCities, group, abbreviation, dstAbbreviation } = record;
   return {
     value: timeZone,
-    title: getZoneCity(timeZone),
-    subtitle: record ? `${record.countryName} · ${record.alternativeName}` : '',
-    keywords: record
-      ? [timeZone, ...record.mainCities, ...record.group, record.abbreviation, record.dstAbbreviation ?? '']
-      : [timeZone],
+    title,
+    subtitle: alternativeName.includes(countryName) ? countryName : `${countryName} · ${alternativeName}`,
+    keywords: compact([timeZone, alternativeName, ...mainCities, ...group, abbreviation, dstAbbreviation]),
   };
 }
 
-function listChoices(firstTimeZones: string[]): Choice[] {
-  const allTimeZones = sortBy(timeZoneRecords, [({ name }) => getZoneCity(name)]).map(({ name }) => name);
-  return uniq([...firstTimeZones.map(getCanonicalTimeZone), ...allTimeZones]).map(toChoice);
+/** `extraTimeZones` can hold a zone that tzdb does not list, such as a device's UTC. */
+function listChoices(extraTimeZones: string[]): Choice[] {
+  const timeZones = union(
+    timeZoneRecords.map(({ name }) => name),
+    extraTimeZones,
+  );
+  return sortBy(timeZones.map(toChoice), ['title']);
 }
 
 export function TimeZoneSheet({
@@ -51,11 +57,13 @@ export function TimeZoneSheet({
 }: TimeZoneSheetProps): ReactElement {
   const { t } = useTranslation('fields');
   const { locale } = useServices();
-  const [choices] = useState(() => listChoices([value, ...suggestedTimeZones, locale.timeZone]));
+  const suggestedValues = [value, ...suggestedTimeZones, locale.timeZone].map(getCanonicalTimeZone);
+  const [choices] = useState(() => listChoices(suggestedValues));
   return (
     <ChoiceSheet
       searchLabel={t('timeZone.search')}
       choices={choices}
+      suggestedValues={suggestedValues}
       value={getCanonicalTimeZone(value)}
       getDetail={(timeZone) => formatUtcOffset(getOffsetMinutes(Date.parse(instant), timeZone))}
       {...sheetProps}

@@ -47,8 +47,13 @@ export function getMonthStart(date: string, monthOffset = 0): string {
   return toCalendarDate(Date.UTC(utcDate.getUTCFullYear(), utcDate.getUTCMonth() + monthOffset));
 }
 
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
 /** Returns Friday to Sunday, from the first Friday on or after `date`. */
 export function getNextWeekend(date: string): DateRange {
-  const startDate = addDays(date, (FRIDAY - new Date(date).getUTCDay() + 7) % 7);
+  const startDate = addDays(date, (FRIDAY - getWeekday(date) + 7) % 7);
   return { startDate, endDate: addDays(startDate, 2) };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { Field } from '@/components/core/Field';
+import { listDatePresets } from '@/components/fields/datePresets';
 import { DateRangeField } from '@/components/fields/DateRangeField';
 import type { Form } from '@/components/fields/useForm';
 import { hasCoordinates } from '@/domain/places/coordinates';
@@ -14,7 +15,7 @@ import { PlaceField } from '@/screens/places/PlaceField';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { setDestination, type DraftForm } from './draftForm';
-import { DESTINATION_PRESETS, listDatePresets } from './presets';
+import { DESTINATION_PRESETS } from './presets';
 
 export function DestinationAndDates({ form }: { form: Form<DraftForm> }): ReactElement {
   const { t } = useTranslation(['ai', 'trips']);

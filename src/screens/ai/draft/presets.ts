@@ -1,6 +1,4 @@
 import type { Place } from '@/api/types';
-import { addDays, getNextWeekend, type DateRange } from '@/domain/time/calendarDates';
-import { i18n } from '@/i18n/i18n';
 import type { IconName } from '@/theme/icons';
 
 export const DESTINATION_PRESETS: Pick<Place, 'name' | 'label' | 'lat' | 'lon' | 'timeZone' | 'currency'>[] =
@@ -57,16 +55,3 @@ export const INTERESTS = [
 ] as const satisfies { name: string; icon: IconName }[];
 
 export const PACES = ['relaxed', 'normal', 'packed'] as const;
-
-export function listDatePresets(startDate: string): { label: string; range: DateRange }[] {
-  const getRange = (dayCount: number): DateRange => ({
-    startDate,
-    endDate: addDays(startDate, dayCount - 1),
-  });
-  return [
-    { label: i18n.t('fields:dates.weekend'), range: getNextWeekend(startDate) },
-    { label: i18n.t('fields:dates.dayCount', { count: 3 }), range: getRange(3) },
-    { label: i18n.t('ai:form.weekCount', { count: 1 }), range: getRange(7) },
-    { label: i18n.t('ai:form.weekCount', { count: 2 }), range: getRange(14) },
-  ];
-}
