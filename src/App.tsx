@@ -1,16 +1,16 @@
 import { useFonts } from 'expo-font';
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
 import { i18n } from '@/i18n/i18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { ServicesContext } from '@/services/ServicesContext';
+import { ServicesContext, useServices } from '@/services/ServicesContext';
 import type { DeviceServices } from '@/services/types';
 import { useAuthState } from '@/state/auth';
 import { usePreference } from '@/state/preferences';
@@ -48,6 +48,12 @@ function ThemedApp(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [appearance] = usePreference('appearance');
   const { status } = useAuthState();
+  const { setColorScheme } = useServices();
+
+  useEffect(
+    () => setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance, setColorScheme],
+  );
 
   if (status === 'restoring' || (!areFontsLoaded && !fontError)) return null;
 

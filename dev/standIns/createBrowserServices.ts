@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { clipboard } from '@/services/expo/clipboard';
 import type { DeviceServices } from '@/services/types';
 
@@ -25,6 +27,7 @@ export function createBrowserServices(deviceId: string): DeviceServices {
     locale: readBrowserLocale(),
     getNowMs: Date.now,
     createId: () => crypto.randomUUID(),
+    setColorScheme: noop,
     tokenStore: createTokenStore(deviceId),
     keyValueStore: createKeyValueStore(deviceId),
     network: createNetworkMonitor(deviceId),

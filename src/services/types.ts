@@ -73,6 +73,8 @@ export interface DeviceServices {
   getNowMs: () => number;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Sets the appearance of the keyboard and the native pickers. */
+  setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void;
   tokenStore: TokenStore;
   keyValueStore: KeyValueStore;
   network: NetworkMonitor;

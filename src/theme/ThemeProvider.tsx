@@ -1,5 +1,5 @@
-import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Appearance as SystemAppearance, useColorScheme } from 'react-native';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './themes';
 
@@ -15,11 +15,6 @@ interface ThemeProviderProps {
 export function ThemeProvider({ appearance = 'system', children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
-
-  useEffect(() => {
-    // Applies the override to the keyboard and native pickers. react-native-web lacks this method.
-    SystemAppearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
-  }, [appearance]);
 
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }

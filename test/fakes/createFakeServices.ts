@@ -32,6 +32,7 @@ export function createFakeServices(adapter: AxiosAdapter) {
     },
     getNowMs: () => NOW_MS,
     createId: () => randomUUID(),
+    setColorScheme: jest.fn(),
     tokenStore: createFakeTokenStore(),
     keyValueStore: createFakeKeyValueStore(),
     network: createFakeNetwork(),

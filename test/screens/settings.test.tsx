@@ -68,6 +68,14 @@ it('keeps the appearance after a restart', async () => {
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
+it('applies the appearance to the keyboard and the native pickers', async () => {
+  const { services } = await renderSettings();
+
+  await pressByRole('radio', 'Dark');
+
+  expect(services.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
 it('links to a credited data source', async () => {
   const { services } = await renderSettings();
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { DeviceServices } from '../types';
 import { appLinks } from './appLinks';
@@ -38,6 +38,7 @@ export function createDeviceServices(): Omit<DeviceServices, 'locale'> {
     api: { baseUrl, adapter: 'xhr' },
     getNowMs: Date.now,
     createId: randomUUID,
+    setColorScheme: Appearance.setColorScheme,
     tokenStore,
     keyValueStore: AsyncStorage,
     network,
