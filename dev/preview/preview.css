@@ -7,6 +7,26 @@ textarea {
   outline: none;
 }
 
+/* A phone's switch has a white thumb inside its track. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: white !important;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    left: 20px;
+  }
+}
+
 /* A list corrects its own offset when rows above it resize. A browser would correct it a second time. */
 * {
   overflow-anchor: none;

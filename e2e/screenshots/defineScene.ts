@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { Account } from '../support/account';
@@ -13,6 +13,21 @@ const GAP_PX = 24;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const REGULAR_INSETS = { top: 47, bottom: 34 };
 const SMALL_INSETS = { top: 20, bottom: 0 };
+
+/** The app reads its insets and its frame at the end of a CSS transition that a change of the insets starts. */
+async function setInsets(page: Page, session: CDPSession, insets: typeof REGULAR_INSETS) {
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.waitForFunction(
+    () => !document.getAnimations().some((animation) => animation instanceof CSSTransition),
+  );
+}
+
+async function switchToSmallPhone(page: Page, session: CDPSession) {
+  // A browser reports no layout event for new padding, so the bottom inset changes before the size does.
+  await setInsets(page, session, { ...REGULAR_INSETS, bottom: SMALL_INSETS.bottom });
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await setInsets(page, session, SMALL_INSETS);
+}
 
 /** Captures until two images in a row are equal. A spinner never settles, so the attempts are bounded. */
 async function captureSettledImage(page: Page, variant: string, name: string) {
@@ -37,7 +52,7 @@ export function defineScene(
 ) {
   test(name, async ({ page, account }) => {
     const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: REGULAR_INSETS });
+    await setInsets(page, session, REGULAR_INSETS);
     await arrangeScene({ page, account });
     const lightImage = await captureSettledImage(page, 'light', name);
 
@@ -45,8 +60,7 @@ export function defineScene(
     const darkImage = await captureSettledImage(page, 'dark', name);
 
     await page.emulateMedia({ colorScheme: 'light' });
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SMALL_INSETS });
-    await page.setViewportSize(SMALL_VIEWPORT);
+    await switchToSmallPhone(page, session);
     const smallImage = await captureSettledImage(page, 'small', name);
 
     const join = { across: 3, shim: GAP_PX, background: '#808080' };
