@@ -1,12 +1,14 @@
 import { run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { AppDependencies } from '../app.js';
 import { createJobHandlers } from './handlers.js';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 import { createWorkerLogger } from './workerLogger.js';
 
 const CONCURRENT_DRAFTS = 10;
 const CONCURRENT_OTHER_JOBS = 4;
 // Daily at 03:00 UTC, in one process. `fill` makes up for a run that was missed while all were stopped.
 const CRONTAB = '0 3 * * * deleteExpiredData ?fill=1d&max=3';
+const UNLOCK_INTERVAL_MS = 60_000;
 
 export interface Worker {
   stop(): Promise<void>;
@@ -24,6 +26,7 @@ export function createWorkerOptions(dependencies: AppDependencies): RunnerOption
 
 /** Runs jobs in this process until `stop` is called. Any number of processes can share the queue. */
 export async function startWorker(dependencies: AppDependencies): Promise<Worker> {
+  const { database, logger } = dependencies;
   const { taskList = {}, ...options } = createWorkerOptions(dependencies);
   const { runQualityDraft, ...otherTasks } = taskList;
 
@@ -37,8 +40,15 @@ export async function startWorker(dependencies: AppDependencies): Promise<Worker
     }),
     await run({ ...options, taskList: otherTasks, concurrency: CONCURRENT_OTHER_JOBS, crontab: CRONTAB }),
   ];
+
+  // Not a cron job, because its own lock would make its worker look busy.
+  const unlockTimer = setInterval(() => {
+    unlockAbandonedJobs(database).catch((error) => logger.warn({ err: error }, 'Jobs were not unlocked'));
+  }, UNLOCK_INTERVAL_MS);
+
   return {
     async stop() {
+      clearInterval(unlockTimer);
       await Promise.all(runners.map((runner) => runner.stop()));
     },
   };
