@@ -37,6 +37,9 @@ import { requestLogPlugin } from './plugins/requestLog.js';
 import { swaggerPlugin } from './plugins/swagger.js';
 import { zodPlugin } from './plugins/zod.js';
 
+/** How long a client may take to send a request. It ends a stalled upload, which holds memory. */
+const REQUEST_TIMEOUT_MS = 180_000;
+
 /** What the entry point constructs and owns. */
 export interface AppDependencies {
   config: Pick<Config, 'publicUrl' | 'appLinks' | 'rateLimitPerMinute' | 'trustedProxies'>;
@@ -58,6 +61,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: limits.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
     frameworkErrors: sendError,
   });

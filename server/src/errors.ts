@@ -43,6 +43,8 @@ export const statusByErrorCode = {
   photo_too_large: 413,
   invalid_photo: 422,
   too_many_pixels: 422,
+  too_many_photos: 422,
+  too_many_uploads: 503,
   storage_unavailable: 503,
 
   // Invites

@@ -5,6 +5,8 @@ export const limits = {
   jsonBodyBytes: 5 * MEGABYTE,
   photoBytes: 15 * MEGABYTE,
   photoPixels: 100_000_000,
+  /** All photo uploads that one process holds in memory. */
+  concurrentUploadBytes: 120 * MEGABYTE,
   changesPerBatch: 2_500,
   pageSize: 500,
 
@@ -20,6 +22,7 @@ export const limits = {
   phrasesPerTrip: 2_000,
   albumEntriesPerTrip: 10_000,
   commentsPerTrip: 50_000,
+  photosPerTrip: 20_000,
   /** All notes and links together. It bounds the memory that one snapshot takes. */
   textBytesPerTrip: 20 * MEGABYTE,
   membersPerTrip: 50,

@@ -10,7 +10,7 @@ import {
   createRecord,
   createTrip,
 } from '../support/factories.js';
-import { createImage, uploadPhoto } from '../support/photos.js';
+import { createImage, createPhoto, uploadPhoto } from '../support/photos.js';
 import { createDeployment } from './deployment.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -59,6 +59,15 @@ describe('counts', () => {
     );
 
     expect(countStatuses(responses)).toEqual({ 201: 10, 422: 2 });
+  });
+
+  it('photos stop at 20,000 per trip, also when they are uploaded at once', async () => {
+    const trip = await createTrip(client);
+    await copyRow('photos', (await createPhoto(client, trip.id)).id, 19_998);
+
+    const responses = await sendConcurrently(3, () => uploadPhoto(client, trip.id));
+
+    expect(countStatuses(responses)).toEqual({ 201: 1, 422: 2 });
   });
 
   it('trips stop at 1,000 per owner', async () => {

@@ -14,9 +14,13 @@ import {
   uploadPhotoSchema,
 } from './schemas.js';
 import { downloadPhoto, uploadPhoto } from './service.js';
+import { createUploadLimiter } from './uploadLimiter.js';
 
 /** Replaces the plugin's `attachFieldsToBody`, which answers 500 for a malformed form. */
 async function parseMultipartBody(request: FastifyRequest): Promise<void> {
+  // The parser would wait for ever on a connection that closed during an earlier hook.
+  if (request.raw.destroyed) throw new ApiError('bad_request', 'The client closed the connection');
+
   const body: Record<string, unknown> = {};
   try {
     for await (const part of request.parts()) {
@@ -35,11 +39,14 @@ export const photoRoutes: FastifyPluginAsyncZod<PhotoDependencies> = async (app,
   await app.register(multipart, {
     limits: { fileSize: limits.photoBytes, files: 1, fields: 4, fieldSize: 100 },
   });
+  const { reserveMemory, releaseMemory } = createUploadLimiter();
 
   app.post(
     '/trips/:tripId/photos',
     {
-      preValidation: parseMultipartBody,
+      preValidation: [reserveMemory, parseMultipartBody],
+      // Unlike onResponse, this hook also runs if the client has disconnected.
+      onSend: releaseMemory,
       schema: {
         operationId: 'uploadPhoto',
         consumes: ['multipart/form-data'],

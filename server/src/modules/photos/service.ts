@@ -4,6 +4,7 @@ import type { QueryExecutor, Transaction } from '../../db/database.js';
 import { photos } from '../../db/schema/photos.js';
 import { ApiError } from '../../errors.js';
 import { enqueueJob } from '../../jobs/queue.js';
+import { limits } from '../../limits.js';
 import { requireMembership } from '../trips/membership.js';
 import { runTripWrite } from '../writes/service.js';
 import type { WriteOutcome } from '../writes/types.js';
@@ -28,10 +29,19 @@ async function findPhoto(
   return photo?.tripId === tripId ? photo : undefined;
 }
 
+async function assertPhotoCapacity(executor: QueryExecutor, tripId: string): Promise<void> {
+  if ((await executor.$count(photos, eq(photos.tripId, tripId))) >= limits.photosPerTrip) {
+    throw new ApiError('too_many_photos', `Trip ${tripId} must not exceed ${limits.photosPerTrip} photos`);
+  }
+}
+
 /** If a concurrent upload has stored the same photo first, returns that one. */
 async function insertPhoto(transaction: Transaction, values: typeof photos.$inferInsert): Promise<Photo> {
-  await transaction.insert(photos).values(values).onConflictDoNothing();
-  const photo = await findPhoto(transaction, values);
+  const storedPhoto = await findPhoto(transaction, values);
+  if (storedPhoto) return storedPhoto;
+
+  await assertPhotoCapacity(transaction, values.tripId);
+  const [photo] = await transaction.insert(photos).values(values).onConflictDoNothing().returning();
   if (!photo) throw new ApiError('id_in_use', `id (${values.id}) already names a photo of another trip`);
   return photo;
 }
@@ -47,6 +57,8 @@ export async function uploadPhoto(
     return { result: storedPhoto, tripId, revision: tripRevision };
   }
 
+  // Refuses before the work of encoding. insertPhoto checks again, under the trip's lock.
+  await assertPhotoCapacity(database, tripId);
   const { width, height, contentBySize } = await encodePhoto(file);
   const reference = { tripId, id, uploadId: randomUUID() };
   // Removes the files if the row is never inserted, even after a crash.
