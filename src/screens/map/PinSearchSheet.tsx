@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item, Trip } from '@/api/types';
-import { useToast } from '@/components/feedback/useToast';
 import { EMPTY_PLACE } from '@/components/fields/placeValue';
 import { hasCoordinates, type Coordinates } from '@/domain/places/coordinates';
 import { PlaceSearchSheet } from '@/screens/places/PlaceSearchSheet';
@@ -17,15 +16,14 @@ interface PinSearchSheetProps {
 /** Finds coordinates for `item` from a search result, pasted coordinates or a map link. */
 export function PinSearchSheet({ trip, item, onFind, onClose }: PinSearchSheetProps): ReactElement {
   const { t } = useTranslation('map');
-  const showToast = useToast();
   return (
     <PlaceSearchSheet
       title={t('placement.title', { name: item.placeName })}
       trip={trip}
       value={EMPTY_PLACE}
+      isPinRequired
       onChange={(place) => {
         if (hasCoordinates(place)) onFind(place);
-        else showToast({ icon: 'map-marker-question-outline', message: t('placement.noPosition') });
       }}
       onClose={onClose}
     />

@@ -23,6 +23,8 @@ export interface PlaceSearchProps {
 
 interface PlaceSearchSheetProps extends PlaceSearchProps {
   title: string;
+  /** Whether only a place with coordinates can be selected, and no free text. */
+  isPinRequired?: boolean;
   onClose: () => void;
 }
 
@@ -45,7 +47,12 @@ export function PlaceSearchSheet({
   );
 }
 
-function PlaceSearch({ value, trip, onChange }: PlaceSearchProps): ReactElement {
+function PlaceSearch({
+  value,
+  trip,
+  isPinRequired = false,
+  onChange,
+}: Omit<PlaceSearchSheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation('fields');
   const styles = useStyles();
   const [rawText, setRawText] = useState(value.name);
@@ -72,6 +79,7 @@ function PlaceSearch({ value, trip, onChange }: PlaceSearchProps): ReactElement 
           value={value}
           search={search}
           isDestination={!trip}
+          isPinRequired={isPinRequired}
           onChange={onChange}
         />
       </ScrollView>

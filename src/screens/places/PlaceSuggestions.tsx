@@ -11,6 +11,7 @@ import { findLengthError } from '@/components/fields/validators';
 import { limits } from '@/domain/limits';
 import { formatCoordinates, hasCoordinates } from '@/domain/places/coordinates';
 import { parsePlaceText } from '@/domain/places/parsePlaceText';
+import type { LoadStatus } from '@/state/loadStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
 import { useTheme } from '@/theme/useTheme';
@@ -26,12 +27,13 @@ const PLACE_ICONS: Record<Place['kind'], IconName> = {
 interface PlaceSuggestionsProps {
   text: string;
   value: PlaceValue;
-  search: { places: Place[]; status: 'ready' | 'loading' | 'offline' | 'error' };
+  search: { places: Place[]; status: LoadStatus };
   /**
    * A destination is usually a search result, so results come first and keep their full label.
    * A place within a trip, such as a restaurant, is usually free text.
    */
   isDestination: boolean;
+  isPinRequired: boolean;
   onChange: PlaceChangeHandler;
 }
 
@@ -46,9 +48,10 @@ export function PlaceSuggestions({
   value,
   search,
   isDestination,
+  isPinRequired,
   onChange,
 }: PlaceSuggestionsProps): ReactElement {
-  const { t } = useTranslation('fields');
+  const { t } = useTranslation(['fields', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
   const parsedText = parsePlaceText(text);
@@ -92,12 +95,11 @@ export function PlaceSuggestions({
   return (
     <>
       {isDestination && resultRows}
-      {isNewName && (
+      {isNewName && !isPinRequired && (
         <SuggestionRow
           icon="form-textbox"
           title={t('place.useText', { name })}
           subtitle={t('place.withoutPin')}
-          trailing={search.status === 'loading' && <ActivityIndicator aria-hidden color={colors.textMuted} />}
           onPress={() => onChange({ ...EMPTY_PLACE, name })}
         />
       )}
@@ -118,15 +120,26 @@ export function PlaceSuggestions({
         />
       )}
       {!isDestination && resultRows}
+      {search.status === 'loading' && resultRows.length === 0 && (
+        <ActivityIndicator aria-label={t('common:loading')} color={colors.textMuted} style={styles.spinner} />
+      )}
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
           tone="neutral"
           icon="cloud-off-outline"
-          message={t(`place.${search.status}`)}
+          title={t(`place.${search.status}`)}
+          message={t(isPinRequired ? 'place.pasteHint' : 'place.typeHint')}
           style={styles.banner}
         />
       )}
-      {!isNewName && <Banner icon="content-paste" message={t('place.pasteHint')} style={styles.banner} />}
+      {search.status === 'ready' && (!isNewName || resultRows.length === 0) && (
+        <Banner
+          icon="content-paste"
+          title={isNewName ? t('place.noMatch') : undefined}
+          message={t('place.pasteHint')}
+          style={styles.banner}
+        />
+      )}
     </>
   );
 }
@@ -156,5 +169,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceSunken,
   },
+  spinner: { marginTop: spacing.lg },
   banner: { marginTop: spacing.sm },
 }));
