@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { buildPlanSnapshot } from '../../test/planFactories';
 import { seedTrip, type Account } from '../support/account';
-import { openSampleTrip, openTab, openTrip, setDeviceOffline } from '../support/app';
+import { openSampleTrip, openTab, openTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { failRequests, stallRequests } from '../support/requests';
 import { defineScene } from './defineScene';
 
 async function openSampleMap(page: Page) {
@@ -27,23 +28,67 @@ async function openJapanMap(page: Page, account: Account) {
   await page.locator('.leaflet-tile-loaded').first().waitFor();
 }
 
+async function dropPin(page: Page) {
+  await tapButtons(page, '2 without a pin', /Kakiya/);
+  await page.locator('.leaflet-container').tap({ position: { x: 150, y: 470 } });
+  await page.getByRole('img', { name: 'New pin' }).waitFor();
+}
+
 defineScene('map-all-days', ({ page }) => openSampleMap(page));
 
 defineScene('map-day', async ({ page }) => {
   await openSampleMap(page);
   await page.getByRole('radio', { name: 'Day 2' }).tap();
-  await page.getByRole('button', { name: 'Next place' }).tap();
+  await tapButton(page, 'Next place');
+  await page.getByRole('heading', { name: 'Bamboo grove' }).waitFor();
 });
 
 defineScene('map-unchosen-option', async ({ page }) => {
-  await openSampleTrip(page, 'Lisbon weekend');
+  await openSampleMap(page);
+  await page.getByRole('radio', { name: 'Day 2' }).tap();
+  await tapButton(page, 'Previous place');
+  await page.getByText(/ · Not chosen$/).waitFor();
+});
+
+defineScene('map-zoomed-in', async ({ page }) => {
+  await openSampleMap(page);
+  await tapButton(page, /^Pin 2, Haruka express/);
+  await page.getByRole('button', { name: 'Show all pins' }).waitFor();
+});
+
+defineScene('map-long-content', async ({ page, account }) => {
+  const title = 'Dawn walk through the ten thousand gates to the summit, before the crowds arrive';
+  const snapshot = buildPlanSnapshot([
+    {
+      options: [
+        {
+          name: 'If everyone is awake early and the weather holds',
+          items: [{ title, lat: 34.9671, lon: 135.7727 }],
+        },
+      ],
+    },
+    { title: '清水寺と三年坂・二年坂の散策', lat: 34.9949, lon: 135.785 },
+    { title: '西本願寺', lat: 34.9922, lon: 135.7516 },
+    { title: '錦市場で食べ歩き', kind: 'meal', lat: 35.005, lon: 135.7649 },
+  ]);
+  await seedTrip(account, { ...snapshot, trip: { title } });
+  await openTrip(page, account, title);
   await openTab(page, 'Map');
-  await page.getByRole('button', { name: 'Previous place' }).tap();
+  await tapButton(page, 'Previous place');
+  await page.getByText(/ · Undecided$/).waitFor();
 });
 
 defineScene('map-list', async ({ page }) => {
   await openSampleMap(page);
-  await page.getByRole('button', { name: 'Show as a list' }).tap();
+  await page.getByRole('radio', { name: 'Day 2' }).tap();
+  await tapButton(page, 'Show as a list');
+  await page.getByRole('button', { name: 'Show the map' }).waitFor();
+});
+
+defineScene('map-list-menu', async ({ page, account }) => {
+  await openJapanMap(page, account);
+  await tapButtons(page, 'Show as a list', /^Oysters/);
+  await page.getByRole('button', { name: 'Add a pin' }).waitFor();
 });
 
 defineScene('map-tiles-offline', async ({ page, account }) => {
@@ -59,10 +104,21 @@ defineScene('map-unpinned-places', async ({ page, account }) => {
 
 defineScene('map-new-pin', async ({ page, account }) => {
   await openJapanMap(page, account);
-  await page.getByRole('button', { name: '2 without a pin' }).tap();
-  await page.getByRole('button', { name: /Kakiya/ }).tap();
-  await page.locator('.leaflet-container').tap({ position: { x: 140, y: 520 } });
-  await page.getByRole('img', { name: 'New pin' }).waitFor();
+  await dropPin(page);
+});
+
+defineScene('map-pin-saved', async ({ page, account }) => {
+  await openJapanMap(page, account);
+  await dropPin(page);
+  await tapButton(page, 'Save pin');
+  await page.getByText('Pin added').waitFor();
+});
+
+defineScene('map-pin-search', async ({ page, account }) => {
+  await openJapanMap(page, account);
+  await tapButtons(page, '2 without a pin', /Kakiya/, 'Search');
+  await page.getByRole('searchbox').fill('Kakiya oyster bar');
+  await page.getByText('Not in our list of places').waitFor();
 });
 
 defineScene('map-empty', async ({ page, account }) => {
@@ -73,8 +129,15 @@ defineScene('map-empty', async ({ page, account }) => {
 });
 
 defineScene('map-loading', async ({ page, account }) => {
-  const tripId = await seedTrip(account);
-  await page.route(`**/trips/${tripId}`, () => {});
+  await stallRequests(page, `**/trips/${await seedTrip(account)}`);
   await openTrip(page, account);
   await openTab(page, 'Map');
+  await page.getByRole('heading', { name: 'Map' }).waitFor();
+});
+
+defineScene('map-error', async ({ page, account }) => {
+  await failRequests(page, `**/trips/${await seedTrip(account)}`);
+  await openTrip(page, account);
+  await openTab(page, 'Map');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
 });

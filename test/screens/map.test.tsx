@@ -26,6 +26,14 @@ function buildMappedTrip() {
   ]);
 }
 
+function buildCrossCountryTrip() {
+  return buildPlanSnapshot([
+    { title: 'Gate', lat: 52.5163, lon: 13.3777 },
+    { title: 'Park', lat: 52.5145, lon: 13.3501 },
+    { title: 'Munich', lat: 48.14, lon: 11.58 },
+  ]);
+}
+
 async function openMap(snapshot: TripSnapshot = buildMappedTrip(), overrides: Partial<DeviceServices> = {}) {
   const app = await createTestApp({ trips: [snapshot] });
   Object.assign(app.services, overrides);
@@ -96,16 +104,20 @@ describe('the Map tab', () => {
   });
 
   it('separates merged pins when they are pressed', async () => {
-    const snapshot = buildPlanSnapshot([
-      { title: 'Gate', lat: 52.5163, lon: 13.3777 },
-      { title: 'Park', lat: 52.5145, lon: 13.3501 },
-      { title: 'Munich', lat: 48.14, lon: 11.58 },
-    ]);
-    await openMap(snapshot);
+    await openMap(buildCrossCountryTrip());
 
     await pressButton('Pin 1, Gate, and 1 more nearby');
 
     expect(listPinNames()).toEqual(['Pin 1, Gate', 'Pin 2, Park']);
+  });
+
+  it('returns to the overview after zooming in', async () => {
+    await openMap(buildCrossCountryTrip());
+    await pressButton('Pin 1, Gate, and 1 more nearby');
+
+    await pressButton('Show all pins');
+
+    expect(listPinNames()).toContain('Pin 3, Munich');
   });
 
   it("opens the selected place in the phone's maps app", async () => {
@@ -178,6 +190,17 @@ describe('giving a place a pin', () => {
     await pressButton('Cancel');
 
     expect(screen.getByRole('button', { name: '1 without a pin' })).toBeVisible();
+  });
+
+  it('offers no free text in its search, which has no position', async () => {
+    await openMap();
+    await startPinningLunch();
+    await pressButton('Search');
+
+    await typeText('Search or type a place', 'Curry 36');
+
+    expect(await screen.findByText('Not in our list of places')).toBeOnTheScreen();
+    expect(screen.queryByText('Use “Curry 36”')).toBeNull();
   });
 
   it('works offline', async () => {

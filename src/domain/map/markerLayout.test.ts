@@ -1,5 +1,6 @@
+import { buildItem } from '../../../test/factories';
 import { buildPlan, getItemByTitle } from '../../../test/planFactories';
-import { layOutMarkers } from './markerLayout';
+import { getPinLabel, layOutMarkers } from './markerLayout';
 import { projectToPoint, unprojectPoint } from './projection';
 import { listDayRoutes } from './routes';
 
@@ -33,9 +34,27 @@ describe('layOutMarkers', () => {
   });
 
   it('puts each label on a free side, or omits it', () => {
-    const { pins } = layOutStops({ Hotel: [0, -40], Cafe: [0, 0], Park: [0, 40] });
+    const { pins } = layOutStops({ Hotel: [0, -50], Cafe: [0, 0], Park: [0, 50] });
 
     expect(pins.map((pin) => pin.labelSide)).toEqual(['above', null, 'below']);
+  });
+
+  it('keeps a gap between labels', () => {
+    const { pins } = layOutStops({ Hotel: [0, 0], Tower: [50, 0] });
+
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'above']);
+  });
+
+  it('allows for the width of Japanese labels', () => {
+    const { pins } = layOutStops({ 伏見稲荷大社: [0, 0], 東福寺通天橋: [80, 0] });
+
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'above']);
+  });
+
+  it('ends the lines to a covered stop at the pin that covers it', () => {
+    const { pins, getPinPosition } = layOutStops({ Hotel: [0, 0], Cafe: [30, 0] });
+
+    expect(getPinPosition(pins[0]!.coveredStops[0]!.item)).toMatchObject({ title: 'Hotel' });
   });
 
   it('omits a pin far outside the screen', () => {
@@ -49,4 +68,11 @@ describe('layOutMarkers', () => {
 
     expect(distanceLabels.map((label) => Math.round(label.distanceMeters))).toEqual([7635]);
   });
+});
+
+it.each([
+  ['Haruka express', 'Haruka express'],
+  ['Haruka express to Kyoto', 'Kyoto Station'],
+])('labels "%s" at Kyoto Station as "%s"', (title, expected) => {
+  expect(getPinLabel(buildItem({ title, placeName: 'Kyoto Station' }))).toBe(expected);
 });

@@ -1,5 +1,6 @@
-import { partition, windowed } from 'es-toolkit';
+import { compact, partition, sumBy } from 'es-toolkit';
 
+import type { Item } from '@/api/types';
 import { getDistanceMeters, type Coordinates } from '@/domain/places/coordinates';
 
 import { projectToPoint, unprojectPoint, unwrapLongitude, type Point } from './projection';
@@ -13,6 +14,7 @@ export interface PinLayout {
   stop: RouteStop;
   /** The stops that have no pin of their own, because this one would cover it. */
   coveredStops: RouteStop[];
+  label: string;
   /** Null if the label fits on neither side. */
   labelSide: LabelSide | null;
 }
@@ -27,21 +29,28 @@ export interface DistanceLabelLayout {
 interface MarkerLayout {
   pins: PinLayout[];
   distanceLabels: DistanceLabelLayout[];
+  /** Returns the position of the pin that shows or covers `item`, where the lines to `item` end. */
+  getPinPosition: (item: PinnedItem) => Coordinates;
 }
 
 /** A rectangle around its centre. */
 type Box = Point & Size;
 
-type Cluster = Omit<PinLayout, 'labelSide'> & { box: Box };
+type Cluster = Pick<PinLayout, 'stop' | 'coveredStops'> & { box: Box };
 
 export const PIN_DIAMETER = 34;
-/** Pins whose centres are closer than this merge. */
-const MIN_PIN_DISTANCE = 32;
-export const PIN_LABEL_SIZE: Size = { width: 124, height: 20 };
+/** The size of a pin with its selection ring, which is also its touch target. Pins that are closer merge. */
+export const PIN_HEAD_SIZE = 44;
+export const PIN_LABEL_SIZE: Size = { width: 140, height: 20 };
 /** From the centre of a pin to the centre of its label. */
-const PIN_LABEL_OFFSET = 32;
-const LABEL_CHARACTER_WIDTH = 6.5;
+const PIN_LABEL_OFFSET = (PIN_HEAD_SIZE + PIN_LABEL_SIZE.height) / 2;
+/** The minimum gap between a label and any other marker. */
+const LABEL_MARGIN = 4;
 const LABEL_PADDING = 14;
+const CHARACTER_WIDTH = 6.5;
+const FULL_WIDTH_CHARACTER_WIDTH = 12;
+/** Chinese, Japanese and Korean characters, and emoji. */
+const FULL_WIDTH_CHARACTER = /[\u{2E80}-\u{1FFFF}]/u;
 const DISTANCE_LABEL_SIZE: Size = { width: 72, height: 36 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
@@ -53,17 +62,33 @@ function hasOverlap(first: Box, second: Box): boolean {
   );
 }
 
+function estimateLabelWidth(text: string): number {
+  const getCharacterWidth = (character: string): number =>
+    FULL_WIDTH_CHARACTER.test(character) ? FULL_WIDTH_CHARACTER_WIDTH : CHARACTER_WIDTH;
+  return sumBy([...text], getCharacterWidth) + LABEL_PADDING;
+}
+
+/** Returns the item's title, or its place name if only that fits a label. */
+export function getPinLabel({ title, placeName }: Item): string {
+  return (
+    compact([title, placeName]).find((text) => estimateLabelWidth(text) <= PIN_LABEL_SIZE.width) ?? title
+  );
+}
+
+function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
+  return {
+    x: pinCenter.x,
+    y: pinCenter.y + (side === 'below' ? PIN_LABEL_OFFSET : -PIN_LABEL_OFFSET),
+    width: Math.min(estimateLabelWidth(label), PIN_LABEL_SIZE.width) + 2 * LABEL_MARGIN,
+    height: PIN_LABEL_SIZE.height + 2 * LABEL_MARGIN,
+  };
+}
+
 /** Adds `box` to `occupiedBoxes` unless it overlaps one of them. Returns whether it was added. */
 function reserveBox(occupiedBoxes: Box[], box: Box): boolean {
   if (occupiedBoxes.some((occupiedBox) => hasOverlap(occupiedBox, box))) return false;
   occupiedBoxes.push(box);
   return true;
-}
-
-function getLabelBox(pinCenter: Point, title: string, side: LabelSide): Box {
-  const width = Math.min(title.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING, PIN_LABEL_SIZE.width);
-  const y = pinCenter.y + (side === 'below' ? PIN_LABEL_OFFSET : -PIN_LABEL_OFFSET);
-  return { x: pinCenter.x, y, width, height: PIN_LABEL_SIZE.height };
 }
 
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
@@ -77,7 +102,7 @@ function clusterStops(stops: RouteStop[], viewport: Viewport): Cluster[] {
   const clusters: Cluster[] = [];
   for (const stop of stops.filter(({ item }) => isInViewport(item, viewport, MOUNTED_AREA_SIZE))) {
     const { x, y } = getViewportOffset(stop.item, viewport);
-    const cluster = clusters.find(({ box }) => Math.hypot(box.x - x, box.y - y) < MIN_PIN_DISTANCE);
+    const cluster = clusters.find(({ box }) => Math.hypot(box.x - x, box.y - y) < PIN_HEAD_SIZE);
     if (cluster) cluster.coveredStops.push(stop);
     else clusters.push({ stop, coveredStops: [], box: { x, y, width: PIN_DIAMETER, height: PIN_DIAMETER } });
   }
@@ -104,21 +129,28 @@ export function layOutMarkers({
   const clusters = clusterStops(partition(stops, isSelected).flat(), viewport);
   const occupiedBoxes = clusters.map(({ box }) => box);
 
-  const pins = clusters.map(({ stop, coveredStops, box }) => ({
-    stop,
-    coveredStops,
-    labelSide:
-      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, stop.item.title, side))) ?? null,
-  }));
-  const distanceLabels = (windowed(measuredPath, 2) as [PinnedItem, PinnedItem][])
-    .map(([from, to]) => ({
-      id: to.id,
-      position: getLegMidpoint(from, to),
-      distanceMeters: getDistanceMeters(from, to),
-    }))
+  const pins = clusters.map(({ stop, coveredStops, box }) => {
+    const label = getPinLabel(stop.item);
+    const labelSide =
+      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, label, side))) ?? null;
+    return { stop, coveredStops, label, labelSide };
+  });
+
+  const coveringItemById = new Map(
+    pins.flatMap(({ stop, coveredStops }) => coveredStops.map(({ item }) => [item.id, stop.item])),
+  );
+  const getPinPosition = (item: PinnedItem): Coordinates => coveringItemById.get(item.id) ?? item;
+
+  const distanceLabels = measuredPath
+    .flatMap((to, index) => {
+      const from = measuredPath[index - 1];
+      if (!from) return [];
+      const position = getLegMidpoint(getPinPosition(from), getPinPosition(to));
+      return { id: to.id, position, distanceMeters: getDistanceMeters(from, to) };
+    })
     .filter(({ position }) => isInViewport(position, viewport, MOUNTED_AREA_SIZE))
     .filter(({ position }) =>
       reserveBox(occupiedBoxes, { ...getViewportOffset(position, viewport), ...DISTANCE_LABEL_SIZE }),
     );
-  return { pins, distanceLabels };
+  return { pins, distanceLabels, getPinPosition };
 }

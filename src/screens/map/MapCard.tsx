@@ -35,16 +35,16 @@ export function MapCard({
 }: MapCardProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const hasIcons = !useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   useChangeAnnouncement([title, ...details].join(', '));
 
   function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {
     return (
       <Button
         {...action}
-        icon={hasIcons ? icon : undefined}
+        icon={isNarrowScreen ? undefined : icon}
         variant={variant}
-        size="medium"
+        size={isNarrowScreen ? 'small' : 'medium'}
         style={styles.action}
       />
     );
@@ -54,7 +54,7 @@ export function MapCard({
     <Card role="group" aria-label={t('card')} style={styles.card}>
       {!!badge && <View style={styles.badge}>{badge}</View>}
       <View style={styles.summary}>
-        {hasIcons && <KindIcon kind={kind} />}
+        {!isNarrowScreen && <KindIcon kind={kind} size={40} />}
         <View style={styles.texts}>
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
@@ -80,8 +80,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   badge: { alignItems: 'flex-start' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  // Aligned to the bottom, so that a control stays under the thumb when the height of the text changes.
-  controls: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm },
+  controls: { flexDirection: 'row', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

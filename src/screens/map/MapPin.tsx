@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
-import { PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
+import { PIN_HEAD_SIZE, PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
 import type { MapMarker } from '@/services/map';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { sizes } from '@/theme/metrics';
 
 import { PinSymbol } from './PinSymbol';
 
@@ -13,8 +12,8 @@ const MAX_SHOWN_COUNT = 99;
 
 export function getPinGeometry({ labelSide }: PinLayout): Pick<MapMarker, 'height' | 'anchorY'> {
   return {
-    height: sizes.touchTarget + (labelSide ? PIN_LABEL_SIZE.height : 0),
-    anchorY: sizes.touchTarget / 2 + (labelSide === 'above' ? PIN_LABEL_SIZE.height : 0),
+    height: PIN_HEAD_SIZE + (labelSide ? PIN_LABEL_SIZE.height : 0),
+    anchorY: PIN_HEAD_SIZE / 2 + (labelSide === 'above' ? PIN_LABEL_SIZE.height : 0),
   };
 }
 
@@ -22,6 +21,7 @@ export function getPinGeometry({ labelSide }: PinLayout): Pick<MapMarker, 'heigh
 export function MapPin({
   stop,
   coveredStops,
+  label,
   labelSide,
   isSelected,
 }: PinLayout & { isSelected: boolean }): ReactElement {
@@ -30,7 +30,7 @@ export function MapPin({
   return (
     <View collapsable={false} style={[styles.marker, labelSide === 'above' && styles.reversed]}>
       <View style={[styles.head, isCluster && styles.clusterHead]}>
-        <View style={[styles.halo, isSelected && styles.selectedHalo]}>
+        <View style={[styles.ring, isSelected && styles.selectedRing]}>
           <PinSymbol stop={stop} style={styles.symbol} />
         </View>
         {isCluster && (
@@ -50,7 +50,7 @@ export function MapPin({
             numberOfLines={1}
             allowFontScaling={false}
           >
-            {stop.item.title}
+            {label}
           </Text>
         </View>
       )}
@@ -63,14 +63,14 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   reversed: { flexDirection: 'column-reverse' },
   head: { alignItems: 'center' },
   clusterHead: { paddingHorizontal: spacing.md },
-  halo: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+  ring: {
+    width: PIN_HEAD_SIZE,
+    height: PIN_HEAD_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  selectedHalo: { borderWidth: 3, borderColor: colors.primary, backgroundColor: colors.onImage },
+  selectedRing: { borderWidth: 3, borderColor: colors.primary, backgroundColor: colors.onImage },
   symbol: { borderWidth: 2.5, borderColor: colors.onImage, boxShadow: shadows.marker },
   count: {
     position: 'absolute',

@@ -61,7 +61,9 @@ function MapOrList({ trip, allRoutes }: { trip: Trip; allRoutes: DayRoute[] }): 
         }
       />
       <SyncBanner />
-      <DayFilter routes={allRoutes} value={selection.date} onChange={selection.selectDate} />
+      {allRoutes.length > 1 && (
+        <DayFilter routes={allRoutes} value={selection.date} onChange={selection.selectDate} />
+      )}
     </>
   );
 

@@ -1,7 +1,10 @@
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import type { Item, Trip } from '@/api/types';
+import { IconButton } from '@/components/core/IconButton';
+import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { Screen } from '@/components/layout/Screen';
 import { layOutMarkers, type PinLayout } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
@@ -12,10 +15,10 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
 import { HeaderScrim } from './HeaderScrim';
-import { MapControls } from './MapControls';
 import { buildDistanceMarker, buildDraftMarker, buildPinMarker, buildRouteLines } from './mapOverlays';
 import { PinDraftCard, type PinDraft } from './PinDraftCard';
 import { StopCard } from './StopCard';
+import { UnpinnedPlacesChip } from './UnpinnedPlacesChip';
 import { useMapCamera } from './useMapCamera';
 import type { MapSelection } from './useMapSelection';
 
@@ -28,14 +31,18 @@ interface RouteMapProps {
 
 export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): ReactElement {
   const { routes, stops, selectedStop, selectItem } = selection;
+  const { t } = useTranslation('map');
   const { colors, isDark } = useTheme();
   const { locale } = useServices();
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
   const camera = useMapCamera(trip, selection);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerLayout, setFooterLayout] = useState<LayoutRectangle | null>(null);
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
+  const unpinnedItems = routes.flatMap((route) => route.unpinnedItems);
+  useToastClearance(footerLayout ? windowHeight - footerLayout.y : 0);
 
   function startDraft(item: Item): void {
     setDraft({ item, position: null });
@@ -60,7 +67,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   }
 
   const activeRoute = routes.find((route) => selectedStop && route.stops.includes(selectedStop));
-  const { pins, distanceLabels } = layOutMarkers({
+  const { pins, distanceLabels, getPinPosition } = layOutMarkers({
     stops,
     selectedItemId: selectedStop?.item.id ?? null,
     measuredPath: activeRoute?.plannedPath ?? [],
@@ -84,17 +91,26 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
         appearance={appearance}
         targetViewport={camera.targetViewport}
         markers={markers}
-        lines={buildRouteLines(routes, activeRoute, colors)}
+        lines={buildRouteLines(routes, activeRoute, getPinPosition, colors)}
         tilePositions={positions}
-        insets={{ top: headerHeight, bottom: footerHeight }}
+        insets={{ top: headerHeight, bottom: footerLayout?.height ?? 0 }}
         onViewportChange={camera.handleViewportChange}
         onPress={moveDraft}
       />
       <HeaderScrim onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
         {header}
       </HeaderScrim>
-      <View style={styles.frame} onLayout={camera.handleFrameLayout} />
-      <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      <View style={styles.frame} onLayout={camera.handleFrameLayout}>
+        {!draft && !camera.isShowingAllStops && (
+          <IconButton
+            icon="fit-to-screen-outline"
+            label={t('showAllPins')}
+            onPress={camera.fitAllStops}
+            style={styles.fitButton}
+          />
+        )}
+      </View>
+      <View style={styles.footer} onLayout={(event) => setFooterLayout(event.nativeEvent.layout)}>
         {draft ? (
           <PinDraftCard
             trip={trip}
@@ -107,7 +123,9 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
           />
         ) : (
           <>
-            <MapControls trip={trip} routes={routes} onAddPin={startDraft} onFitAll={camera.fitAllStops} />
+            {unpinnedItems.length > 0 && (
+              <UnpinnedPlacesChip trip={trip} items={unpinnedItems} onSelect={startDraft} />
+            )}
             {selectedStop && (
               <StopCard trip={trip} stop={selectedStop} stops={stops} onStopChange={showStop} />
             )}
@@ -118,11 +136,13 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  frame: { flex: 1, pointerEvents: 'none' },
+const useStyles = createThemedStyles(({ shadows, spacing }) => ({
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  fitButton: { position: 'absolute', top: spacing.xs, right: spacing.gutter, boxShadow: shadows.card },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },

@@ -35,7 +35,12 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
     getDayTitle({ date: item.day, dayNumber: getDayNumber(item.day, trip) }),
     item.startAt && formatZonedTime(item.startAt, item.timeZone),
   ]);
-  const distance = distanceMeters && formatDistance(distanceMeters, locale);
+
+  function describeDistance(): string {
+    if (distanceMeters === null) return t('stop.first');
+    if (distanceMeters === 0) return t('stop.samePlace');
+    return t('stop.distance', { distance: formatDistance(distanceMeters, locale) });
+  }
 
   function moveSelection(offset: number): void {
     onStopChange(stops.at((stops.indexOf(stop) + offset) % stops.length) ?? stop);
@@ -64,7 +69,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
     <MapCard
       kind={item.kind}
       title={item.title}
-      details={compact([schedule.join(' · '), distance && t('stop.distance', { distance })])}
+      details={[schedule.join(' · '), describeDistance()]}
       badge={
         unchosenOption && (
           <Badge tone="warning" icon="source-branch" label={describeUnchosenOption(unchosenOption)} />

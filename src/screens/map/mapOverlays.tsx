@@ -1,5 +1,5 @@
 import type { Item } from '@/api/types';
-import type { DistanceLabelLayout, PinLayout } from '@/domain/map/markerLayout';
+import { getPinLabel, type DistanceLabelLayout, type PinLayout } from '@/domain/map/markerLayout';
 import type { DayRoute, PinnedItem } from '@/domain/map/routes';
 import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
 import { i18n } from '@/i18n/i18n';
@@ -16,7 +16,7 @@ export function buildPinMarker(pin: PinLayout, isSelected: boolean): MapMarker {
   const { item, symbol } = pin.stop;
   const count = pin.coveredStops.length;
   return {
-    key: [item.id, item.kind, item.title, symbol, count, pin.labelSide, isSelected].join(),
+    key: [item.id, item.kind, pin.label, symbol, count, pin.labelSide, isSelected].join(),
     position: item,
     content: <MapPin {...pin} isSelected={isSelected} />,
     ...getPinGeometry(pin),
@@ -38,7 +38,7 @@ export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
     distanceMeters: null,
   };
   return {
-    ...buildPinMarker({ stop, coveredStops: [], labelSide: 'below' }, true),
+    ...buildPinMarker({ stop, coveredStops: [], label: getPinLabel(item), labelSide: 'below' }, true),
     accessibilityLabel: i18n.t('map:placement.newPin'),
   };
 }
@@ -63,12 +63,17 @@ export function buildDistanceMarker(
 export function buildRouteLines(
   routes: DayRoute[],
   activeRoute: DayRoute | undefined,
+  getPinPosition: (item: PinnedItem) => Coordinates,
   colors: Colors,
 ): MapLine[] {
   const buildLines = (paths: PinnedItem[][], style: Omit<MapLine, 'key' | 'path'>): MapLine[] =>
     paths
       .filter((path) => path.length > 1)
-      .map((path) => ({ key: [style.color, ...path.map((item) => item.id)].join(), path, ...style }));
+      .map((path) => ({
+        key: [style.color, ...path.map((item) => item.id)].join(),
+        path: path.map(getPinPosition),
+        ...style,
+      }));
   const otherPaths = routes.filter((route) => route !== activeRoute).map((route) => route.plannedPath);
 
   return [

@@ -11,9 +11,12 @@ import type { MapSelection } from './useMapSelection';
 const DESTINATION_ZOOM = 11;
 
 interface MapCamera {
-  /** Where the map was last sent, and where it is after the user's gestures. */
+  /** Where the map was last sent. */
   targetViewport: Viewport;
+  /** Where the map is after the user's gestures. */
   viewport: Viewport;
+  /** False once a stop is outside the frame, or the map is zoomed far out. */
+  isShowingAllStops: boolean;
   handleViewportChange: (viewport: Viewport) => void;
   /** For the view that spans the part of the map that no control covers. */
   handleFrameLayout: (event: LayoutChangeEvent) => void;
@@ -57,6 +60,9 @@ export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCame
   return {
     targetViewport,
     viewport,
+    isShowingAllStops:
+      viewport.zoom > getOverviewViewport().zoom - 1 &&
+      stops.every(({ item }) => isInViewport(item, viewport, frameSize)),
     handleViewportChange: setViewport,
     handleFrameLayout: (event) => setMeasuredFrameSize(event.nativeEvent.layout),
     fitAllStops: () => moveCamera(getOverviewViewport()),
