@@ -23,8 +23,8 @@ export async function startDraft(account: Account, overrides: Partial<DraftReque
   return response.data;
 }
 
-export async function seedAiTrip(account: Account) {
-  const { id } = await startDraft(account);
+export async function seedAiTrip(account: Account, overrides?: Partial<DraftRequest>) {
+  const { id } = await startDraft(account, overrides);
   return (await account.api.post<TripSnapshot>(`/ai/jobs/${id}/accept`, {})).data;
 }
 
@@ -49,4 +49,8 @@ export async function suggestAlternative(page: Page, typeName: string, targetNam
   if (targetName) await page.getByRole('radio', { name: targetName }).tap();
   await tapButton(page, /^Suggest a/);
   await tapButton(page, 'Continue');
+}
+
+export function waitForPreview(page: Page) {
+  return page.getByRole('button', { name: 'Accept' }).waitFor();
 }

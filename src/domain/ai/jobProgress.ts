@@ -27,6 +27,9 @@ const weightByStep: Record<StepName, number> = {
   alternatives: 3,
 };
 
+/** The request reports no progress. It counts as half done, so that the bar is never empty. */
+const REQUEST_STEP_RATIO = 0.5;
+
 export function isJobRunning({ status }: Pick<AiJobSummary, 'status'>): boolean {
   return status === 'queued' || status === 'running';
 }
@@ -48,7 +51,7 @@ export function getProgressRatio(mode: AiJobSummary['mode'], progress: Progress)
   const steps = listJobSteps(mode, progress);
   const ratioByState = {
     done: 1,
-    active: progress ? progress.completedCount / progress.totalCount : 0,
+    active: progress ? progress.completedCount / progress.totalCount : REQUEST_STEP_RATIO,
     pending: 0,
   };
   const completedWeight = sumBy(steps, ({ name, state }) => weightByStep[name] * ratioByState[state]);

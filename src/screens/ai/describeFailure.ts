@@ -1,3 +1,4 @@
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { getErrorCodeMessage } from '@/api/errorMessage';
 import type { IllustrationName } from '@/components/feedback/Illustration';
 import { i18n } from '@/i18n/i18n';
@@ -9,6 +10,7 @@ const illustrationByPermanentCode = {
   ai_daily_limit: 'ai',
   ai_job_not_found: 'search',
   ai_target_changed: 'decisions',
+  ai_no_target: 'timeline',
   ai_target_free: 'budget',
   ai_target_unpriced: 'budget',
   ai_target_too_short: 'timeline',
@@ -39,7 +41,7 @@ export function describeFailure(code: string): FailureDescription {
       isRetryable: false,
     };
   }
-  if (code === 'network_error') {
+  if (code === NETWORK_ERROR_CODE) {
     return {
       title: i18n.t('common:offline'),
       message: i18n.t('ai:needsConnection'),

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { AlternativeRequest, AlternativeType } from '@/api/ai';
 import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/feedback/Sheet';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import {
   findDefaultTarget,
   findTargetErrorCode,
@@ -18,6 +21,7 @@ import type { Timeline } from '@/domain/timeline/types';
 import { DayChip } from '@/screens/branches/DayChip';
 import { useServices } from '@/services/ServicesContext';
 import { useAiAvailability } from '@/state/aiStatus';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { FailureBanner } from '../FailureBanner';
 import { useAiNotice } from '../useAiNotice';
@@ -40,6 +44,8 @@ export function AddAlternativesSheet({
   onClose,
 }: AddAlternativesSheetProps): ReactElement {
   const { t } = useTranslation('ai');
+  const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const navigation = useNavigation();
   const { createId } = useServices();
   const availability = useAiAvailability();
@@ -69,12 +75,14 @@ export function AddAlternativesSheet({
     navigation.navigate('AiAlternative', { jobId: createId(), request });
   }
 
+  const dayChip = <DayChip trip={trip} value={date} onChange={setDate} />;
+
   return (
     <>
       <Sheet
         isVisible
         title={t('alternatives.title')}
-        headerAccessory={<DayChip trip={trip} value={date} onChange={setDate} />}
+        headerAccessory={!isNarrowScreen && dayChip}
         onClose={onClose}
         footer={
           <>
@@ -89,22 +97,36 @@ export function AddAlternativesSheet({
         }
       >
         <TypeTiles value={type} onChange={setType} />
-        {target ? (
-          <TargetList
-            targets={targets}
-            fixedItems={listFixedItems(nodes)}
-            value={isWholeDay ? WHOLE_DAY_ID : target.id}
-            onChange={setPreferredTargetId}
-          />
-        ) : (
-          <Banner
-            tone="neutral"
-            title={t('alternatives.noTargetTitle')}
-            message={t('alternatives.noTargetMessage')}
-          />
-        )}
+        <View>
+          <View style={styles.targetsHeader}>
+            <Text variant="label" color="textMuted">
+              {t('alternatives.insteadOf')}
+            </Text>
+            {isNarrowScreen && dayChip}
+          </View>
+          {target ? (
+            <TargetList
+              targets={targets}
+              fixedItems={listFixedItems(nodes)}
+              value={isWholeDay ? WHOLE_DAY_ID : target.id}
+              onChange={setPreferredTargetId}
+            />
+          ) : (
+            <Banner
+              tone="neutral"
+              title={t('alternatives.noTargetTitle')}
+              message={t('alternatives.noTargetMessage')}
+              style={styles.noTargetBanner}
+            />
+          )}
+        </View>
       </Sheet>
       {noticeSheet}
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  targetsHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  noTargetBanner: { marginTop: spacing.sm },
+}));

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { AlternativeType } from '@/api/ai';
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import type { AiJob } from '@/api/types';
 import { Button } from '@/components/core/Button';
-import { IconTile } from '@/components/core/IconTile';
-import { Text } from '@/components/core/Text';
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useIsOnline } from '@/state/connectivity';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { tagStyles } from '@/theme/icons';
 
 import { FailureBanner } from '../FailureBanner';
 import { JobSteps } from '../JobSteps';
+import { PlanSkeleton } from '../PlanSkeleton';
+import { TypeBanner } from './TypeBanner';
 
 interface AlternativeProgressProps {
   type: AlternativeType;
@@ -24,25 +22,15 @@ interface AlternativeProgressProps {
 
 export function AlternativeProgress({ type, progress, onCancel }: AlternativeProgressProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
-  const styles = useStyles();
   const isOnline = useIsOnline();
 
   return (
     <>
       <ScrollContent>
-        <View style={styles.heading}>
-          <View style={styles.halo}>
-            <IconTile {...tagStyles[type]} size={72} />
-          </View>
-          <Text role="heading" variant="title" align="center">
-            {t(`types.${type}.running`)}
-          </Text>
-          <Text color="textMuted" align="center">
-            {t('alternatives.waitHint')}
-          </Text>
-        </View>
+        <TypeBanner type={type} title={t(`types.${type}.running`)} message={t('alternatives.waitHint')} />
+        {!isOnline && <FailureBanner code={NETWORK_ERROR_CODE} />}
         <JobSteps mode="alternative" progress={progress} />
-        {!isOnline && <FailureBanner code="network_error" />}
+        <PlanSkeleton />
       </ScrollContent>
       <Footer>
         <Button label={t('common:cancel')} variant="outlined" onPress={onCancel} />
@@ -50,13 +38,3 @@ export function AlternativeProgress({ type, progress, onCancel }: AlternativePro
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  heading: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  halo: {
-    padding: spacing.xxl,
-    marginBottom: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryTint,
-  },
-}));

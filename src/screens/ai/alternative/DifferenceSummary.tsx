@@ -1,10 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AlternativeType } from '@/api/ai';
 import { Icon } from '@/components/core/Icon';
-import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { getPlanDifference, type ResolvedProposal } from '@/domain/ai/proposals';
 import { toCostRange } from '@/domain/budget/costRange';
@@ -13,7 +13,9 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { i18n } from '@/i18n/i18n';
 import { describeDifference } from '@/screens/branches/describeDifference';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { tagStyles, type IconName } from '@/theme/icons';
+import type { IconName } from '@/theme/icons';
+
+import { TypeBanner } from './TypeBanner';
 
 interface DifferenceSummaryProps {
   type: AlternativeType;
@@ -36,65 +38,57 @@ export function DifferenceSummary({ type, proposals, currency }: DifferenceSumma
     proposals.flatMap(({ items }) => items),
     proposals.flatMap(({ currentItems }) => currentItems),
   );
-  const isCheaper = type === 'cheaper';
 
-  function getHeadline(): string {
-    if (type === 'slower' && stopCount < 0) return t('difference.fewerStops', { count: -stopCount });
-    return t(`types.${type}.headline`, { amount: moneyFormatter.formatAmount(Math.abs(costMinor)) });
-  }
+  const title =
+    type === 'slower' && stopCount < 0
+      ? t('difference.fewerStops', { count: -stopCount })
+      : t(`types.${type}.headline`, { amount: moneyFormatter.formatAmount(Math.abs(costMinor)) });
+  const [firstProposal, secondProposal] = proposals;
+  const message =
+    firstProposal && !secondProposal
+      ? firstProposal.option.notes
+      : t('difference.partCount', { count: proposals.length });
+  const differences = compact<{ icon: IconName; text: string } | false>([
+    type !== 'cheaper' && {
+      icon: 'wallet-outline',
+      text: describeDifference(toCostRange(costMinor), moneyFormatter),
+    },
+    durationMinutes !== null && { icon: 'clock-outline', text: describeDurationDifference(durationMinutes) },
+    missingAmountCount > 0 && {
+      icon: 'alert-circle-outline',
+      text: t('difference.missingAmounts', { count: missingAmountCount }),
+    },
+  ]);
 
   return (
-    <View accessible style={[styles.summary, isCheaper && styles.saving]}>
-      <IconTile {...tagStyles[type]} size={44} />
-      <View style={styles.texts}>
-        <Text variant="heading" color={isCheaper ? 'success' : 'primary'}>
-          {getHeadline()}
-        </Text>
-        <Text variant="footnote">
-          {proposals.length === 1
-            ? proposals[0]?.option.notes
-            : t('difference.partCount', { count: proposals.length })}
-        </Text>
-        <View style={styles.facts}>
-          {!isCheaper && (
-            <Fact icon="wallet-outline" text={describeDifference(toCostRange(costMinor), moneyFormatter)} />
-          )}
-          {durationMinutes !== null && (
-            <Fact icon="clock-outline" text={describeDurationDifference(durationMinutes)} />
-          )}
-          {missingAmountCount > 0 && (
-            <Fact
-              icon="alert-circle-outline"
-              text={t('difference.missingAmounts', { count: missingAmountCount })}
-            />
-          )}
+    <TypeBanner type={type} title={title} message={message}>
+      {differences.length > 0 && (
+        <View style={styles.differences}>
+          {differences.map(({ icon, text }) => (
+            <View key={icon} style={styles.difference}>
+              <Icon name={icon} size={14} />
+              <Text variant="caption" weight="semibold" style={styles.differenceText}>
+                {text}
+              </Text>
+            </View>
+          ))}
         </View>
-      </View>
-    </View>
-  );
-}
-
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={16} />
-      <Text variant="label">{text}</Text>
-    </View>
+      )}
+    </TypeBanner>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  summary: {
+  differences: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  difference: {
     flexDirection: 'row',
+    flexShrink: 1,
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.primaryTint,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
   },
-  saving: { backgroundColor: colors.successTint },
-  texts: { flex: 1, gap: spacing.xxs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  differenceText: { flexShrink: 1 },
 }));

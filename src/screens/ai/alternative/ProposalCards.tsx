@@ -6,7 +6,7 @@ import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
 import { OptionLetter } from '@/components/core/OptionLetter';
 import { Text } from '@/components/core/Text';
-import { type ResolvedProposal } from '@/domain/ai/proposals';
+import type { ResolvedProposal } from '@/domain/ai/proposals';
 import { sumCostsMinor } from '@/domain/budget/costRange';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
@@ -48,7 +48,7 @@ export function NewOptionCard({
       </View>
       {items.map((item) => (
         <View key={item.id} accessible>
-          <OptionItemRow item={item} trip={trip} />
+          <OptionItemRow item={item} trip={trip} isCompact />
           <Text variant="footnote" color="textMuted" style={styles.reason}>
             {item.notes}
           </Text>
@@ -89,7 +89,7 @@ export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactEle
         </Text>
       </View>
       {currentItems.map((item) => (
-        <OptionItemRow key={item.id} item={item} trip={trip} />
+        <OptionItemRow key={item.id} item={item} trip={trip} isCompact />
       ))}
     </Card>
   );

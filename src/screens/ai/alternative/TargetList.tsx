@@ -51,9 +51,6 @@ export function TargetList({ targets, fixedItems, value, onChange }: TargetListP
 
   return (
     <View>
-      <Text variant="label" color="textMuted">
-        {t('alternatives.insteadOf')}
-      </Text>
       <View role="radiogroup" aria-label={t('alternatives.insteadOf')}>
         {rows.map(({ id, ...texts }) => (
           <RadioRow
@@ -67,7 +64,9 @@ export function TargetList({ targets, fixedItems, value, onChange }: TargetListP
       </View>
       {fixedItems.length > 0 && (
         <View style={styles.note}>
-          <Icon name="lock-outline" size={18} color="textMuted" />
+          <View style={styles.noteIcon}>
+            <Icon name="lock-outline" size={18} color="textMuted" />
+          </View>
           <Text variant="footnote" color="textMuted" numberOfLines={3} style={styles.noteText}>
             {t('alternatives.fixedItems', { count: fixedItems.length, titles: joinTitles(fixedItems) })}
           </Text>
@@ -78,6 +77,8 @@ export function TargetList({ targets, fixedItems, value, onChange }: TargetListP
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  note: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs, paddingLeft: spacing.xxs },
+  note: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
+  // As wide as a radio button, so that the note lines up with the rows' text.
+  noteIcon: { width: 24, alignItems: 'center' },
   noteText: { flex: 1 },
 }));

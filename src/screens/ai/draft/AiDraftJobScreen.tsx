@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
@@ -69,6 +71,9 @@ export function AiDraftJobScreen({
   }
 
   function renderContent(): ReactElement {
+    const isLoadFailure = !request && errorCode !== null && errorCode !== 'ai_job_not_found';
+    if (isLoadFailure)
+      return <ErrorState isOffline={errorCode === NETWORK_ERROR_CODE} onRetry={retryRequest} />;
     if (errorCode) {
       return (
         <JobFailure

@@ -28,7 +28,7 @@ export function DraftDayTheme({ day, currency }: DraftDayThemeProps): ReactEleme
         <Badge
           tone="warning"
           icon="wallet-outline"
-          label={t('draft.dayOverBudget', { amount: formatAmount(day.overBudgetMinor) })}
+          label={t('draft.overBudget', { amount: formatAmount(day.overBudgetMinor) })}
         />
       )}
     </View>

@@ -72,10 +72,10 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
         <Banner
           tone="warning"
           icon="wallet-outline"
-          message={t('draft.overBudget', {
-            count: overBudgetDays.length,
+          title={t('draft.overBudget', {
             amount: formatAmount(sumBy(overBudgetDays, ({ overBudgetMinor }) => overBudgetMinor)),
           })}
+          message={t('draft.overBudgetDays', { count: overBudgetDays.length })}
         />
       )}
     </View>

@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useIsOnline } from '@/state/connectivity';
 
 import { JobSteps } from '../JobSteps';
+import { PlanSkeleton } from '../PlanSkeleton';
 import { DraftCover } from './DraftCover';
 
 interface DraftProgressProps {
@@ -35,7 +36,6 @@ export function DraftProgress({
     <>
       <ScrollContent>
         <DraftCover jobId={jobId} input={request} title={t('draft.running')} />
-        <JobSteps mode={request.mode} progress={progress} />
         {isOnline ? (
           <Banner
             icon={isQuality ? 'bell-outline' : 'lightning-bolt'}
@@ -49,6 +49,8 @@ export function DraftProgress({
             message={t('draft.continuesOffline')}
           />
         )}
+        <JobSteps mode={request.mode} progress={progress} />
+        <PlanSkeleton />
       </ScrollContent>
       <Footer>
         <Columns>

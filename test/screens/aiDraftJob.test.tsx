@@ -2,24 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import type { DraftJob } from '@/api/ai';
 
+import { openFilledDraftForm, submitDraftForm } from '../aiActions';
 import { buildDraftInput, buildDraftJob } from '../aiFactories';
 import { HttpError } from '../apiServer/HttpError';
-import { createTestApp, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
+import { createTestApp, pressButton, typeText } from '../renderApp';
 
 const DRAFTS_ROUTE = { method: 'POST', path: '/ai/drafts' };
-
-async function openFilledForm() {
-  const app = await renderApp();
-  await pressButton('Draft with AI');
-  await pressButton('Lisbon');
-  await pressButton('3 days');
-  return app;
-}
-
-async function submitForm(buttonName = 'Generate now') {
-  await pressButton(buttonName);
-  await pressButton('Continue');
-}
 
 async function renderWithJob(job: DraftJob) {
   const app = await createTestApp();
@@ -35,9 +23,9 @@ async function openJob(job: DraftJob) {
 }
 
 it('acceptance check 7: a fast draft previews three days, and Accept creates an AI trip', async () => {
-  const { server } = await openFilledForm();
+  const { server } = await openFilledDraftForm();
 
-  await submitForm();
+  await submitDraftForm();
   expect(await screen.findAllByText(/^Sight \d$/)).toHaveLength(3);
   expect(screen.getAllByRole('heading', { name: /^Day \d$/ })).toHaveLength(3);
   expect(server.database.trips).toEqual([]);
@@ -47,98 +35,22 @@ it('acceptance check 7: a fast draft previews three days, and Accept creates an 
   expect(server.database.trips).toMatchObject([{ createdByAi: true }]);
 });
 
-describe('the form', () => {
-  it("sends every input, in the destination's currency and time zone", async () => {
-    const { server } = await openFilledForm();
-    await pressButton(/^Increase/);
-    await typeText('Daily budget', '120.50');
-    await pressByRole('checkbox', 'Food');
-    await pressByRole('checkbox', 'Art');
-    await pressByRole('radio', 'Packed');
-    await typeText('Anything else?', ' Vegetarian ');
-
-    await submitForm();
-
-    expect(server.database.aiJobs[0]?.input).toMatchObject({
-      destination: 'Lisbon, Portugal',
-      timeZone: 'Europe/Lisbon',
-      currency: 'EUR',
-      partySize: 3,
-      dailyBudgetMinor: 12_050,
-      interests: ['food', 'art'],
-      pace: 'packed',
-      notes: 'Vegetarian',
-    });
-  });
-
-  it('keeps the currency in which a budget was typed', async () => {
-    await openFilledForm();
-    await typeText('Daily budget', '120');
-
-    await pressButton('Kyoto');
-
-    expect(screen.getByRole('button', { name: /^Currency, .*EUR/ })).toBeOnTheScreen();
-  });
-
-  it('asks for a destination', async () => {
-    await renderApp();
-    await pressButton('Draft with AI');
-
-    await pressButton('Generate now');
-
-    expect(await screen.findByText('Choose where you’re going.')).toBeOnTheScreen();
-  });
-
-  it('sends nothing if the data notice is declined', async () => {
-    const { server } = await openFilledForm();
-
-    await pressButton('Generate now');
-    await pressButton('Not now');
-
-    expect(server.database.aiJobs).toEqual([]);
-  });
-
-  it('shows "Offline" and disables both modes without a connection', async () => {
-    const { setOffline } = await openFilledForm();
-
-    await setOffline(true);
-
-    expect(screen.getByText('Offline')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Generate now' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'High quality' })).toBeDisabled();
-  });
-
-  it.each([
-    ['AI isn’t set up', { hasModel: false }],
-    ['Daily limit reached', { remainingRequestCount: 0 }],
-    ['Web search isn’t set up', { hasWebSearch: false }],
-  ])('explains "%s" before anything is typed', async (explanation, status) => {
-    const { server } = await renderApp();
-    Object.assign(server.database.aiStatus, status);
-
-    await pressButton('Draft with AI');
-
-    expect(await screen.findByText(explanation)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'High quality' })).toBeDisabled();
-  });
-});
-
 describe('a failed draft', () => {
   it('says that it failed', async () => {
-    const { server } = await openFilledForm();
+    const { server } = await openFilledDraftForm();
     server.database.aiJobError = 'timeout';
 
-    await submitForm();
+    await submitDraftForm();
 
     expect(await screen.findByText('Draft failed – try again')).toBeOnTheScreen();
   });
 
   it('keeps the input', async () => {
-    const { server } = await openFilledForm();
+    const { server } = await openFilledDraftForm();
     server.database.aiJobError = 'timeout';
     await typeText('Anything else?', 'Vegetarian');
 
-    await submitForm();
+    await submitDraftForm();
     await pressButton('Change details');
 
     expect(await screen.findByDisplayValue('Vegetarian')).toBeOnTheScreen();
@@ -168,12 +80,35 @@ describe('a failed draft', () => {
   });
 
   it('explains the limit on running jobs', async () => {
-    const { server } = await openFilledForm();
+    const { server } = await openFilledDraftForm();
     server.failNextRequest(DRAFTS_ROUTE, new HttpError(429, 'too_many_ai_jobs'));
 
-    await submitForm();
+    await submitDraftForm();
 
     expect(await screen.findByText(/Three AI requests are already running/)).toBeOnTheScreen();
+  });
+});
+
+describe('a draft that cannot be loaded', () => {
+  it('opens on Retry', async () => {
+    const job = buildDraftJob();
+    const { server } = await renderWithJob(job);
+    server.failNextRequest({ method: 'GET', path: `/ai/jobs/${job.id}` }, new HttpError(429, 'rate_limited'));
+    await pressButton(/Lisbon, Portugal/);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Sight 1')).toBeOnTheScreen();
+  });
+
+  it('says so if it was discarded on another phone', async () => {
+    const { server } = await renderWithJob(buildDraftJob());
+    await screen.findByText('Ready to review');
+    server.database.aiJobs = [];
+
+    await pressButton(/Lisbon, Portugal/);
+
+    expect(await screen.findByText('This draft is gone')).toBeOnTheScreen();
   });
 });
 
@@ -198,8 +133,8 @@ describe('a running draft', () => {
   });
 
   it('is deleted by Cancel, which returns to the form', async () => {
-    const { server } = await openFilledForm();
-    await submitForm('High quality');
+    const { server } = await openFilledDraftForm();
+    await submitDraftForm('High quality');
 
     await pressButton('Cancel');
 
@@ -208,17 +143,17 @@ describe('a running draft', () => {
   });
 
   it('is shown even if the response to its request is lost', async () => {
-    const { server } = await openFilledForm();
+    const { server } = await openFilledDraftForm();
     server.dropNextResponse(DRAFTS_ROUTE);
 
-    await submitForm();
+    await submitDraftForm();
 
     expect(await screen.findByText('Sight 1')).toBeOnTheScreen();
   });
 
   it('keeps its card on Trips after a restart with no connection', async () => {
-    const { restartApp, setOffline } = await openFilledForm();
-    await submitForm('High quality');
+    const { restartApp, setOffline } = await openFilledDraftForm();
+    await submitDraftForm('High quality');
     await pressButton('Back to trips');
     await screen.findByText(/^AI draft ·/);
 
@@ -238,9 +173,11 @@ describe('the preview', () => {
   });
 
   it('says by how much the draft is over budget', async () => {
-    await openJob(buildDraftJob({ input: buildDraftInput({ dailyBudgetMinor: 600 }) }));
+    await openJob(
+      buildDraftJob({ input: buildDraftInput({ endDate: '2027-04-06', dailyBudgetMinor: 600 }) }),
+    );
 
-    expect(await screen.findByText('One day is €4.00 over your daily budget.')).toBeOnTheScreen();
+    expect(await screen.findByText('€8.00 over budget')).toBeOnTheScreen();
   });
 
   it('labels a sample', async () => {

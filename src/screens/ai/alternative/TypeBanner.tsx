@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { AlternativeType } from '@/api/ai';
+import { IconTile } from '@/components/core/IconTile';
+import { Text } from '@/components/core/Text';
+import { toneColors } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { tagStyles } from '@/theme/icons';
+import { useTheme } from '@/theme/useTheme';
+
+interface TypeBannerProps {
+  type: AlternativeType;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+/** Heads both an alternative's progress and its preview. */
+export function TypeBanner({ type, title, message, children }: TypeBannerProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = toneColors[type === 'cheaper' ? 'success' : 'primary'];
+
+  return (
+    <View accessible style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <View style={styles.summary}>
+        <IconTile {...tagStyles[type]} size={44} />
+        <View style={styles.texts}>
+          <Text variant="heading" color={foreground}>
+            {title}
+          </Text>
+          <Text variant="footnote">{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+}));
