@@ -1,56 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
+import type { Item } from '@/api/types';
+
 import { buildItem } from '../../test/factories';
-import { seedTrip, type Account } from '../support/account';
-import { openApp, setDeviceOffline, tapButton } from '../support/app';
-import {
-  addLibraryPhotos,
-  getButton,
-  getTextbox,
-  openField,
-  searchField,
-  selectTime,
-} from '../support/forms';
+import { fetchSnapshot, seedTrip, type Account } from '../support/account';
+import { getSamplePhotoPath } from '../support/album';
+import { openApp, openSampleTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { addLibraryPhotos, getButton, getTextbox, openField, selectTime } from '../support/forms';
+import { failRequests } from '../support/requests';
+import { getSyncStatus } from '../support/sync';
 import { defineScene } from './defineScene';
 
-const PHOTO_PATHS = ['temple-sunset', 'forest-mint'].map((name) => `server/dev/samplePhotos/${name}.jpg`);
+const PHOTO_PATHS = ['temple-sunset', 'forest-mint', 'hills-dusk'].map(getSamplePhotoPath);
 
-async function openOsakaTrip(page: Page, account: Account) {
-  const flight = buildItem({
-    kind: 'transport',
-    title: 'Flight to Osaka',
-    startAt: '2027-04-05T00:25:00.000Z',
-    timeZone: 'Asia/Singapore',
-    endAt: '2027-04-05T06:35:00.000Z',
-    endTimeZone: 'Asia/Tokyo',
-    placeName: 'Kansai Airport (KIX)',
-    costMinor: 38400,
-    reservationCode: 'QX7L2P',
-    notes: 'Seats 41 A–C',
-    links: ['https://www.example.com/check-in'],
-  });
-  await seedTrip(account, {
+const FLIGHT: Partial<Item> = {
+  kind: 'transport',
+  title: 'Flight to Osaka',
+  startAt: '2027-04-05T00:25:00.000Z',
+  timeZone: 'Asia/Singapore',
+  endAt: '2027-04-05T06:35:00.000Z',
+  endTimeZone: 'Asia/Tokyo',
+  placeName: 'Kansai Airport (KIX)',
+  costMinor: 38400,
+  reservationCode: 'QX7L2P',
+  notes: 'Seats 41 A–C',
+  links: ['https://www.example.com/check-in'],
+};
+
+const LONG_CONTENT: Partial<Item> = {
+  title: 'Flight to Osaka by way of Bangkok and Taipei, with a night in the transit hotel',
+  timeZone: 'Asia/Kathmandu',
+  endAt: '2027-04-06T06:35:00.000Z',
+  placeName: '関西国際空港 第1ターミナル 国際線到着ロビー 南出口',
+  costMinor: 12_384_000,
+  reservationCode: 'QX7L2P-88410-KIX',
+  notes: 'Seats 41 A–C.\n到着後、1階のカウンターで切符を受け取る。\nThe lounge is beside gate 12.',
+  links: [
+    'https://www.example.com/check-in',
+    'https://www.example.com/baggage/allowance-for-connecting-international-flights',
+    'https://lounge.example.org/',
+  ],
+};
+
+async function openOsakaTrip(page: Page, account: Account, overrides: Partial<Item> = {}) {
+  const tripId = await seedTrip(account, {
     trip: { title: 'Osaka', timeZone: 'Asia/Tokyo', currency: 'JPY' },
-    items: [flight],
+    items: [buildItem({ ...FLIGHT, ...overrides })],
   });
   await openApp(page, account, { isCameraDenied: true });
   await page.getByText('Osaka').tap();
+  return tripId;
 }
 
-async function openFlight(page: Page, account: Account) {
-  await openOsakaTrip(page, account);
-  await page.getByText('Flight to Osaka').last().tap();
+async function openFlight(page: Page, account: Account, overrides?: Partial<Item>) {
+  const tripId = await openOsakaTrip(page, account, overrides);
+  await page.getByText('Flight to Osaka').first().tap();
   await expect(getTextbox(page, 'Title')).toBeVisible();
+  return tripId;
 }
 
 async function openNewItem(page: Page, account: Account) {
   await openOsakaTrip(page, account);
-  await tapButton(page, 'Add to trip');
-  await tapButton(page, 'Add plan');
+  await tapButtons(page, 'Add to trip', 'Add plan');
   await expect(getTextbox(page, 'Title')).toBeVisible();
 }
 
-defineScene('item-editor-flight', ({ page, account }) => openFlight(page, account));
+defineScene('item-editor-flight', async ({ page, account }) => {
+  await openFlight(page, account);
+});
+
+defineScene('item-editor-long-content', async ({ page, account }) => {
+  await openFlight(page, account, LONG_CONTENT);
+});
+
+defineScene('item-editor-long-content-scrolled', async ({ page, account }) => {
+  await openFlight(page, account, LONG_CONTENT);
+  await addLibraryPhotos(page, [...PHOTO_PATHS, ...PHOTO_PATHS]);
+  await expect(getButton(page, 'Photo 6 of 6')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Photo 6 of 6')).toHaveAttribute('aria-busy', 'false');
+});
+
+defineScene('item-editor-deleted', async ({ page, account }) => {
+  const tripId = await openFlight(page, account);
+  const { id, updatedAt } = (await fetchSnapshot(account, tripId)).items[0]!;
+  await account.api.delete(`/trips/${tripId}/items/${id}`, { params: { updatedAt } });
+  await expect(page.getByText('This plan was deleted')).toBeVisible();
+});
+
+defineScene('item-editor-trip-deleted', async ({ page, account }) => {
+  const tripId = await openFlight(page, account);
+  await account.api.delete(`/trips/${tripId}`);
+  await expect(getButton(page, 'Save')).toBeHidden();
+});
+
+defineScene('item-editor-leaves-branch', async ({ page }) => {
+  await openSampleTrip(page);
+  await tapButtons(page, 'Trip menu', 'Decisions', /^Morning/, /Bamboo grove/);
+  await openField(page, 'Start date');
+  await getButton(page, /^Wednesday/)
+    .first()
+    .tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
 
 defineScene('item-editor-new', ({ page, account }) => openNewItem(page, account));
 
@@ -82,37 +135,59 @@ defineScene('item-editor-date', async ({ page, account }) => {
   await expect(getButton(page, 'Next month')).toBeInViewport();
 });
 
-defineScene('item-editor-place-offline', async ({ page, account }) => {
+defineScene('item-editor-link', async ({ page, account }) => {
   await openFlight(page, account);
-  await setDeviceOffline(page, true);
-  await searchField(page, 'Place', 'Gate 12');
+  await tapButton(page, 'Add link');
+  await expect(getButton(page, 'Add')).toBeInViewport();
 });
 
-defineScene('item-editor-photos', async ({ page, account }) => {
+defineScene('item-editor-link-invalid', async ({ page, account }) => {
   await openFlight(page, account);
-  await page.route(
-    '**/photos',
-    (route) => route.fulfill({ status: 413, json: { code: 'photo_too_large', message: '' } }),
-    { times: 1 },
-  );
+  await tapButton(page, 'Add link');
+  await getTextbox(page, 'Web address').fill('the airline’s site');
+  await tapButton(page, 'Add');
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+defineScene('item-editor-photo-source', async ({ page, account }) => {
+  await openFlight(page, account);
+  await tapButton(page, 'Add photo');
+  await expect(getButton(page, 'Choose from library')).toBeInViewport();
+});
+
+defineScene('item-editor-photos-offline', async ({ page, account }) => {
+  await openFlight(page, account);
+  await setDeviceOffline(page, true);
+  await expect(getSyncStatus(page, 'Offline')).toBeVisible();
   await addLibraryPhotos(page, PHOTO_PATHS);
-  await page
-    .getByRole('alert')
-    .filter({ hasText: /^This photo is too large/ })
-    .scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Photo 3 of 3')).toBeInViewport({ ratio: 1 });
+});
+
+defineScene('item-editor-photo-refused', async ({ page, account }) => {
+  await openFlight(page, account);
+  await failRequests(page, '**/photos', 413, 'photo_too_large');
+  await addLibraryPhotos(page, PHOTO_PATHS.slice(0, 1));
+  await expect(getButton(page, 'Photo 1 of 1, not uploaded')).toBeInViewport();
+  await expect(getButton(page, 'Review')).toBeHidden();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
 });
 
 defineScene('item-editor-photo-viewer', async ({ page, account }) => {
   await openFlight(page, account);
   await addLibraryPhotos(page, PHOTO_PATHS);
-  await tapButton(page, 'Photo 2 of 2');
+  await tapButton(page, 'Photo 2 of 3');
   await expect(getButton(page, 'Remove photo')).toBeVisible();
+});
+
+defineScene('item-editor-photo-unavailable', async ({ page, account }) => {
+  await openFlight(page, account, { photoIds: [randomUUID()] });
+  await tapButton(page, 'Photo 1 of 1');
+  await expect(page.getByText('This photo isn’t available right now')).toBeVisible();
 });
 
 defineScene('item-editor-permission', async ({ page, account }) => {
   await openFlight(page, account);
-  await tapButton(page, 'Add photo');
-  await tapButton(page, 'Take a photo');
+  await tapButtons(page, 'Add photo', 'Take a photo');
   await expect(page.getByRole('link', { name: 'Open Settings' })).toBeInViewport();
 });
 

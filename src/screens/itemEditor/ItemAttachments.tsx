@@ -1,9 +1,10 @@
-import { union } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
+import { Field } from '@/components/core/Field';
 import type { Form } from '@/components/fields/useForm';
 import { limits } from '@/domain/limits';
 import { PhotoPermissionSheet } from '@/screens/photos/PhotoPermissionSheet';
@@ -11,7 +12,7 @@ import { PhotoSourceSheet } from '@/screens/photos/PhotoSourceSheet';
 import type { PhotoPickerState } from '@/screens/photos/usePhotoPicker';
 
 import type { ItemForm } from './itemForm';
-import { LinkList } from './LinkList';
+import { LinkChip } from './LinkChip';
 import { LinkSheet } from './LinkSheet';
 import { PhotoGrid } from './PhotoGrid';
 
@@ -33,12 +34,43 @@ export function ItemAttachments({ tripId, form, picker }: ItemAttachmentsProps):
 
   return (
     <>
-      {links.value.length > 0 && (
-        <LinkList
-          hint={canAddLink ? undefined : t('links.limit', { count: limits.linksPerItem })}
-          {...links}
-        />
-      )}
+      <Field
+        error={links.error}
+        hint={canAddLink ? undefined : t('links.limit', { count: limits.linksPerItem })}
+      >
+        <ChipRow>
+          {links.value.map((url) => {
+            const otherUrls = without(links.value, url);
+            return (
+              <LinkChip
+                key={url}
+                url={url}
+                otherUrls={otherUrls}
+                onRemove={() => links.onChange(otherUrls)}
+              />
+            );
+          })}
+          <ChipRow>
+            <Chip
+              label={t('links.addShort')}
+              aria-label={t('links.add')}
+              icon="plus"
+              isAction
+              isDisabled={!canAddLink}
+              onPress={() => setOpenSheet('link')}
+            />
+            <Chip
+              label={t(picker.isPicking ? 'photos.adding' : 'photos.addShort')}
+              aria-label={t('photos.add')}
+              aria-busy={picker.isPicking}
+              icon="camera-plus-outline"
+              isAction
+              isDisabled={!canAddPhoto || picker.isPicking}
+              onPress={() => setOpenSheet('photoSource')}
+            />
+          </ChipRow>
+        </ChipRow>
+      </Field>
       {photos.value.length > 0 && (
         <PhotoGrid
           tripId={tripId}
@@ -46,22 +78,6 @@ export function ItemAttachments({ tripId, form, picker }: ItemAttachmentsProps):
           {...photos}
         />
       )}
-      <ChipRow>
-        <Chip
-          label={t('links.add')}
-          icon="link-variant-plus"
-          isAction
-          isDisabled={!canAddLink}
-          onPress={() => setOpenSheet('link')}
-        />
-        <Chip
-          label={t(picker.isPicking ? 'photos.adding' : 'photos.add')}
-          icon="camera-plus-outline"
-          isAction
-          isDisabled={!canAddPhoto || picker.isPicking}
-          onPress={() => setOpenSheet('photoSource')}
-        />
-      </ChipRow>
       {openSheet === 'link' && (
         <LinkSheet onAdd={(url) => links.onChange(union(links.value, [url]))} onClose={closeSheet} />
       )}

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { Item } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
+import { Banner } from '@/components/feedback/Banner';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
@@ -15,7 +16,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import type { RootStackParamList } from '@/navigation/types';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { buildNewItem } from './buildNewItem';
 import { ItemAttachments } from './ItemAttachments';
@@ -29,25 +31,25 @@ interface ItemEditorProps extends SequenceKey {
   timeline: Timeline;
   /** The item as it was when the editor opened, or null for a new one. */
   openedItem: Item | null;
-  params: RootStackParamList['ItemEditor'];
 }
 
 function countAttachments({ links, photoIds }: ItemForm): number {
   return links.length + photoIds.length;
 }
 
-export function ItemEditor({ timeline, openedItem, day, optionId, params }: ItemEditorProps): ReactElement {
+export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
+  const styles = useStyles();
   const { trip } = timeline.snapshot;
   const money = useMoneyFormatter(trip.currency);
-  const { saveItem, deleteItem } = useItemEdits(timeline, openedItem, optionId);
+  const { isDeleted, saveItem, deleteItem } = useItemEdits(timeline, openedItem, optionId);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [initialValues] = useState(() =>
     buildItemValues(openedItem ?? buildNewItem(timeline, { day, optionId }), money),
   );
   const form = useForm({ formClass: ItemForm, initialValues, onSubmit: saveAndClose });
-  const picker = useItemPhotoPicker(form, params);
+  const picker = useItemPhotoPicker(form);
   const disableGuard = useUnsavedChangesGuard(form.dirty);
   const returnToOpener = useReturnToOpener(trip.id);
 
@@ -85,21 +87,34 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
     <FormScreen
       scrollViewRef={scrollViewRef}
       header={
-        <ScreenHeader
-          title={t(openedItem ? 'editPlan' : 'newPlan')}
-          subtitle={letter ? t('optionSubtitle', { day: dayText, letter }) : dayText}
-          leading="close"
-          actions={
-            openedItem && (
-              <IconButton
-                icon="trash-can-outline"
-                label={t('deletePlan')}
-                color="danger"
-                onPress={deleteAndClose}
-              />
-            )
-          }
-        />
+        <>
+          <ScreenHeader
+            title={t(openedItem ? 'editPlan' : 'newPlan')}
+            subtitle={letter ? t('optionSubtitle', { day: dayText, letter }) : dayText}
+            leading="close"
+            actions={
+              openedItem &&
+              !isDeleted && (
+                <IconButton
+                  icon="trash-can-outline"
+                  label={t('deletePlan')}
+                  color="danger"
+                  onPress={deleteAndClose}
+                />
+              )
+            }
+          />
+          <SyncBanner />
+          {isDeleted && (
+            <Banner
+              tone="warning"
+              isAnnounced
+              title={t('deleted.title')}
+              message={t('deleted.saveHint')}
+              style={styles.deletedBanner}
+            />
+          )}
+        </>
       }
       footer={
         <Footer note={form.errorSummary}>
@@ -112,3 +127,7 @@ export function ItemEditor({ timeline, openedItem, day, optionId, params }: Item
     </FormScreen>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  deletedBanner: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
+}));

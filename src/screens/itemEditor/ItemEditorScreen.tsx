@@ -8,7 +8,7 @@ import { FormSkeleton } from '@/components/fields/FormSkeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { Timeline } from '@/domain/timeline/types';
-import type { RootScreenProps, RootStackParamList } from '@/navigation/types';
+import type { RootScreenProps } from '@/navigation/types';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { ItemEditor } from './ItemEditor';
@@ -20,11 +20,10 @@ export function ItemEditorScreen({ route: { params } }: RootScreenProps<'ItemEdi
     <TripPlanBoundary tripId={params.tripId} header={header} skeleton={<FormSkeleton />}>
       {({ timeline }) =>
         'itemId' in params ? (
-          <ExistingItemEditor timeline={timeline} params={params} header={header} />
+          <ExistingItemEditor timeline={timeline} itemId={params.itemId} />
         ) : (
           <ItemEditor
             timeline={timeline}
-            params={params}
             openedItem={null}
             day={params.day}
             optionId={params.optionId ?? null}
@@ -35,32 +34,19 @@ export function ItemEditorScreen({ route: { params } }: RootScreenProps<'ItemEdi
   );
 }
 
-interface ExistingItemEditorProps {
-  timeline: Timeline;
-  params: RootStackParamList['ItemEditor'] & { itemId: string };
-  header: ReactElement;
-}
-
-function ExistingItemEditor({ timeline, params, header }: ExistingItemEditorProps): ReactElement {
-  const { t } = useTranslation(['items', 'common']);
+function ExistingItemEditor({ timeline, itemId }: { timeline: Timeline; itemId: string }): ReactElement {
+  const { t } = useTranslation('items');
   const navigation = useNavigation();
-  const [item] = useState(() => timeline.snapshot.items.find(({ id }) => id === params.itemId));
+  const [item] = useState(() => timeline.snapshot.items.find(({ id }) => id === itemId));
 
-  if (item)
-    return (
-      <ItemEditor
-        timeline={timeline}
-        params={params}
-        openedItem={item}
-        day={item.day}
-        optionId={item.optionId}
-      />
-    );
+  if (item) {
+    return <ItemEditor timeline={timeline} openedItem={item} day={item.day} optionId={item.optionId} />;
+  }
   return (
     <Screen>
-      {header}
-      <EmptyState illustration="timeline" title={t('missing.title')} message={t('missing.message')}>
-        <Button label={t('common:back')} onPress={navigation.goBack} />
+      <ScreenHeader title={t('editPlan')} leading="close" />
+      <EmptyState illustration="timeline" title={t('deleted.title')} message={t('deleted.message')}>
+        <Button label={t('deleted.back')} onPress={navigation.goBack} />
       </EmptyState>
     </Screen>
   );

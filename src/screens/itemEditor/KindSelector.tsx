@@ -6,6 +6,7 @@ import type { ItemKind } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { kindStyles } from '@/theme/icons';
 
@@ -19,9 +20,12 @@ interface KindSelectorProps {
 export function KindSelector({ value, onChange }: KindSelectorProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const styles = useStyles();
+  // On a narrow screen the longest label needs more than a fifth of the row.
+  const hasEqualWidths = !useIsNarrowScreen();
   return (
     <View role="radiogroup" aria-label={t('kind')} style={styles.row}>
       {ITEM_KINDS.map((kind) => {
+        const { icon, color } = kindStyles[kind];
         const isSelected = kind === value;
         const contentColor = isSelected ? 'onImage' : 'textMuted';
         return (
@@ -31,9 +35,13 @@ export function KindSelector({ value, onChange }: KindSelectorProps): ReactEleme
             aria-label={t(`common:kinds.${kind}`)}
             aria-checked={isSelected}
             onPress={() => onChange(kind)}
-            style={[styles.tile, isSelected && { backgroundColor: kindStyles[kind].color }]}
+            style={[
+              styles.tile,
+              hasEqualWidths && styles.equalTile,
+              isSelected && { backgroundColor: color, borderColor: color },
+            ]}
           >
-            <Icon name={kindStyles[kind].icon} color={contentColor} />
+            <Icon name={icon} color={contentColor} />
             <Text variant="caption" weight="semibold" color={contentColor}>
               {t(`common:kinds.${kind}`)}
             </Text>
@@ -44,7 +52,7 @@ export function KindSelector({ value, onChange }: KindSelectorProps): ReactEleme
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
@@ -55,7 +63,9 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     gap: spacing.xxs,
     padding: spacing.xs,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
   },
+  equalTile: { flexBasis: 0, paddingHorizontal: 0 },
 }));

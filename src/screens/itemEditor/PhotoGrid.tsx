@@ -40,14 +40,15 @@ export function PhotoGrid({ tripId, value: photoIds, error, hint, onChange }: Ph
     >
       <View style={styles.grid}>
         {photoIds.map((photoId, index) => (
-          <PhotoTile
-            key={photoId}
-            tripId={tripId}
-            photoId={photoId}
-            label={t('photos:position', { number: index + 1, total: photoIds.length })}
-            hasFailed={failedUploads.some((upload) => upload.photoId === photoId)}
-            onPress={() => setViewedIndex(index)}
-          />
+          <View key={photoId} style={styles.cell}>
+            <PhotoTile
+              tripId={tripId}
+              photoId={photoId}
+              label={t('photos:position', { number: index + 1, total: photoIds.length })}
+              hasFailed={failedUploads.some((upload) => upload.photoId === photoId)}
+              onPress={() => setViewedIndex(index)}
+            />
+          </View>
         ))}
       </View>
       {viewedIndex !== null && (
@@ -71,5 +72,6 @@ export function PhotoGrid({ tripId, value: photoIds, error, hint, onChange }: Ph
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
 }));

@@ -8,8 +8,6 @@ import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { useUploadProgress } from '@/state/photos';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-const TILE_SIZE = 83;
-
 interface PhotoTileProps {
   tripId: string;
   photoId: string;
@@ -46,8 +44,7 @@ export function PhotoTile({ tripId, photoId, label, hasFailed, onPress }: PhotoT
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    aspectRatio: 1,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceSunken,
     overflow: 'hidden',

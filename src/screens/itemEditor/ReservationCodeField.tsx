@@ -4,19 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { TextField, type TextFieldProps } from '@/components/core/TextField';
-import { useToast } from '@/components/feedback/useToast';
-import { useServices } from '@/services/ServicesContext';
+import { useCopyReservationCode } from '@/screens/timeline/useCopyReservationCode';
 
 export function ReservationCodeField(props: Omit<TextFieldProps, 'label'> & { value: string }): ReactElement {
   const { t } = useTranslation('items');
-  const { clipboard } = useServices();
-  const showToast = useToast();
+  const copyReservationCode = useCopyReservationCode();
   const code = props.value.trim();
-
-  async function copyCode(): Promise<void> {
-    await clipboard.copyText(code);
-    showToast({ icon: 'content-copy', message: t('reservationCode.copied') });
-  }
 
   return (
     <TextField
@@ -31,7 +24,7 @@ export function ReservationCodeField(props: Omit<TextFieldProps, 'label'> & { va
             label={t('reservationCode.copy')}
             variant="plain"
             size="small"
-            onPress={copyCode}
+            onPress={() => copyReservationCode(code)}
             style={styles.copyButton}
           />
         )

@@ -12,6 +12,7 @@ import { formatDate } from '@/domain/time/formatDates';
 import { NOON, toInstant } from '@/domain/time/localTimes';
 import { getZoneAbbreviation, getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { ScheduleRowLayout } from './ScheduleRowLayout';
 
@@ -48,6 +49,7 @@ export function ScheduleRow({
   onTimeZoneChange,
 }: ScheduleRowProps): ReactElement {
   const { t } = useTranslation('items');
+  const styles = useStyles();
   const { formatClockTime } = useTimeFormatter();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | 'timeZone' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
@@ -77,6 +79,7 @@ export function ScheduleRow({
           label={formatDate(date)}
           aria-label={`${dateTitle}, ${formatDate(date)}`}
           onPress={() => setOpenPicker('date')}
+          style={styles.chip}
         />
       )}
       <Chip
@@ -84,6 +87,7 @@ export function ScheduleRow({
         aria-label={time ? `${timeTitle}, ${formatClockTime(time)}` : timeTitle}
         isAction={!time}
         onPress={() => setOpenPicker('time')}
+        style={styles.chip}
       />
       {openPicker === 'date' && (
         <DateSheet
@@ -119,3 +123,8 @@ export function ScheduleRow({
     </ScheduleRowLayout>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  // The minimum width aligns the chips of the start row with those of the end row.
+  chip: { minWidth: 64, justifyContent: 'center', paddingHorizontal: spacing.sm },
+}));

@@ -11,6 +11,8 @@ import { useServices } from '@/services/ServicesContext';
 import { toItemFields, type ItemForm } from './itemForm';
 
 interface ItemEdits {
+  /** True if the item has been deleted since the form opened. `saveItem` then creates a new one. */
+  isDeleted: boolean;
   /** Returns the item's ID, or null if a limit of the trip prevents the edit. */
   saveItem: (initialValues: ItemForm, values: ItemForm) => string | null;
   deleteItem: () => void;
@@ -29,10 +31,10 @@ export function useItemEdits(
   const currentItem = items.find(({ id }) => id === openedItem?.id);
 
   return {
+    isDeleted: openedItem !== null && !currentItem,
     saveItem(initialValues, values) {
       const fields = toItemFields(values, trip.currency);
       const dayText = formatTripDay(fields.day, trip);
-      // If another member deleted the item meanwhile, the user's input is kept as a new item.
       if (!openedItem || !currentItem) {
         const itemId = createId();
         const changes = createItem(timeline, { ...fields, optionId }, () => itemId);
@@ -43,8 +45,8 @@ export function useItemEdits(
       return applyEdit(changes, t('toasts.saved'), dayText) ? openedItem.id : null;
     },
     deleteItem() {
-      if (currentItem)
-        applyEdit(deleteItems(timeline, [currentItem]), t('toasts.deleted', { title: currentItem.title }));
+      if (!currentItem) return;
+      applyEdit(deleteItems(timeline, [currentItem]), t('toasts.deleted', { title: currentItem.title }));
     },
   };
 }

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type AccessibilityActionEvent } from 'react-native';
 
+import { Text } from '@/components/core/Text';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 
 import { TripPhoto } from './TripPhoto';
@@ -69,7 +70,17 @@ export function PhotoPager({
         }
         renderItem={({ item: photoId }) => (
           <ZoomableView width={width} height={height} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-            <TripPhoto tripId={tripId} photoId={photoId} size="full" contentFit="contain" />
+            <TripPhoto
+              tripId={tripId}
+              photoId={photoId}
+              size="full"
+              contentFit="contain"
+              errorCaption={
+                <Text color="onImage" align="center">
+                  {t('unavailable')}
+                </Text>
+              }
+            />
           </ZoomableView>
         )}
       />

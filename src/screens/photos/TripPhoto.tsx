@@ -1,22 +1,25 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PhotoSize } from '@/api/photos';
 import { Icon } from '@/components/core/Icon';
 import { usePhotoRetryKey, usePhotoUri } from '@/state/photos';
-import { durationsMs } from '@/theme/metrics';
+import { durationsMs, spacing } from '@/theme/metrics';
 
 interface TripPhotoProps {
   tripId: string;
   photoId: string;
   size: PhotoSize;
   contentFit?: ImageContentFit;
+  /** Shown below the icon of a photo that cannot be loaded. */
+  errorCaption?: ReactNode;
 }
 
 /** Fills its parent with a photo, or else with its thumbnail, or with an icon if neither can be loaded. */
-export function TripPhoto({ tripId, photoId, size, contentFit = 'cover' }: TripPhotoProps): ReactElement {
+export function TripPhoto(props: TripPhotoProps): ReactElement {
+  const { tripId, photoId, size, contentFit = 'cover', errorCaption } = props;
   const { t } = useTranslation('photos');
   const source = usePhotoUri(tripId, photoId, size);
   const thumbnailSource = usePhotoUri(tripId, photoId, 'thumbnail');
@@ -24,13 +27,12 @@ export function TripPhoto({ tripId, photoId, size, contentFit = 'cover' }: TripP
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   const hasFailed = failedAttemptKey === attemptKey;
 
-  if (hasFailed && size === 'full') {
-    return <TripPhoto tripId={tripId} photoId={photoId} size="thumbnail" contentFit={contentFit} />;
-  }
+  if (hasFailed && size === 'full') return <TripPhoto {...props} size="thumbnail" />;
   if (hasFailed) {
     return (
       <View accessible role="img" aria-label={t('unavailable')} style={styles.placeholder}>
         <Icon name="image-off-outline" size={28} color="outline" />
+        {errorCaption}
       </View>
     );
   }
@@ -50,5 +52,11 @@ export function TripPhoto({ tripId, photoId, size, contentFit = 'cover' }: TripP
 }
 
 const styles = StyleSheet.create({
-  placeholder: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
 });
