@@ -9,6 +9,7 @@ import { buildTrip } from '../test/factories';
 import {
   buildPlanSnapshot,
   buildPricedOption,
+  listChosenNames,
   listDayTitles,
   listOptionTitles,
   type NodeSpec,
@@ -20,6 +21,7 @@ import { dragElement, swipeElement } from './support/touch';
 
 const GARDEN = buildPricedOption('Garden', 1000, { isChosen: true });
 const GALLERY = buildPricedOption('Gallery', 2500, { tag: 'rain' });
+const FOUR_IDEAS = range(1, 5).map((number) => ({ name: `Idea ${number}` }));
 
 /** Returns a function that reads the plan from the server. */
 async function openPlan(page: Page, account: Account, nodes: NodeSpec[], trip = buildTrip()) {
@@ -28,7 +30,7 @@ async function openPlan(page: Page, account: Account, nodes: NodeSpec[], trip = 
   return async () => buildTimeline(await fetchSnapshot(account, tripId));
 }
 
-test('a decision between three restaurants is added, compared and settled', async ({ page, account }) => {
+test('a decision between three restaurants is added, compared and decided', async ({ page, account }) => {
   const readPlan = await openPlan(page, account, [{ title: 'Museum', costMinor: 10000 }]);
 
   await tapButtons(page, 'Add to trip', 'Add decision');
@@ -51,14 +53,11 @@ test("three taps switch today's plan on a rainy morning", async ({ page, account
 
   await tapButtons(page, 'Trip menu', 'Switch plan', 'Switch to the rainy-day plan');
 
-  await expect
-    .poll(async () => (await readPlan()).branches.map((node) => node.chosenOption?.option.name))
-    .toEqual(['Garden', 'Gallery', 'Garden']);
+  await expect.poll(async () => listChosenNames(await readPlan())).toEqual(['Garden', 'Gallery', 'Garden']);
 });
 
 test('swiping in Compare shows further options', async ({ page, account }) => {
-  const options = range(1, 5).map((number) => ({ name: `Idea ${number}` }));
-  await openPlan(page, account, [{ label: 'Dinner', options }]);
+  await openPlan(page, account, [{ label: 'Dinner', options: FOUR_IDEAS }]);
   await tapButtons(page, 'Compare Dinner');
   const thirdHeading = page.getByRole('heading', { name: 'Idea 3' });
   await expect(thirdHeading).not.toBeInViewport({ ratio: 1 });
@@ -66,6 +65,33 @@ test('swiping in Compare shows further options', async ({ page, account }) => {
   await swipeElement(page.getByRole('heading', { name: 'Idea 2' }), { offsetX: -200 });
 
   await expect(thirdHeading).toBeInViewport({ ratio: 1 });
+});
+
+test('Compare opens with the chosen option in view', async ({ page, account }) => {
+  await openPlan(page, account, [{ label: 'Dinner', options: [...FOUR_IDEAS, GARDEN] }]);
+
+  await tapButtons(page, 'Compare Dinner');
+
+  await expect(page.getByRole('heading', { name: 'Garden' })).toBeInViewport({ ratio: 1 });
+});
+
+test('Compare scrolls to an option that the user adds', async ({ page, account }) => {
+  await openPlan(page, account, [{ label: 'Dinner', options: FOUR_IDEAS }]);
+
+  await tapButtons(page, 'Compare Dinner', 'Add option', 'Add');
+
+  await expect(page.getByRole('heading', { name: 'Option E' })).toBeInViewport({ ratio: 1 });
+});
+
+test('Compare shows a scroll hint until its last row is in view', async ({ page, account }) => {
+  const notes = 'Closed on Mondays. '.repeat(40);
+  await openPlan(page, account, [{ label: 'Morning', options: [GARDEN, { ...GALLERY, notes }] }]);
+  await tapButtons(page, 'Compare Morning');
+  await expect(page.getByTestId('scroll-hint')).toBeVisible();
+
+  await page.getByText(notes).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+  await expect(page.getByTestId('scroll-hint')).toBeHidden();
 });
 
 test("dragging in the branch editor reorders an option's items", async ({ page, account }) => {

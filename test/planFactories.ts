@@ -96,3 +96,11 @@ export function listDayTitles(timeline: Timeline, date = FIRST_DAY) {
 export function listOptionTitles(timeline: Timeline, optionName: string) {
   return getOptionByName(timeline, optionName).option.items.map((item) => item.title);
 }
+
+export function listChosenNames(timeline: Timeline) {
+  return timeline.branches.map((node) => node.chosenOption?.option.name ?? null);
+}
+
+export function listOptionNames(timeline: Timeline) {
+  return timeline.branches.flatMap((node) => node.options).map(({ option }) => option.name);
+}

@@ -6,10 +6,9 @@ import {
   buildPricedOption,
   buildTimes,
   getOptionByName,
+  listOptionNames,
 } from '../../../test/planFactories';
 import { addOption, addPricedOption, deleteOption, duplicateOption, moveOption } from './editOptions';
-
-const listNames = (timeline) => timeline.branches[0].options.map(({ option }) => option.name);
 
 describe('addOption', () => {
   it('names the option after the first unused letter', () => {
@@ -17,7 +16,7 @@ describe('addOption', () => {
 
     const { changes } = addOption(timeline.branches[0], {}, randomUUID);
 
-    expect(listNames(applyEdit(timeline, changes))).toEqual(['Ramen', 'C', 'B']);
+    expect(listOptionNames(applyEdit(timeline, changes))).toEqual(['Ramen', 'C', 'B']);
   });
 });
 
@@ -51,7 +50,7 @@ describe('duplicateOption', () => {
   const edited = applyEdit(timeline, duplicateOption(getOptionByName(timeline, 'Walk'), 'Copy', randomUUID));
 
   it('inserts the copy after the original', () => {
-    expect(listNames(edited)).toEqual(['Walk', 'Copy', 'Rest']);
+    expect(listOptionNames(edited)).toEqual(['Walk', 'Copy', 'Rest']);
   });
 
   it('copies the items with their photos, links and reservation codes', () => {
@@ -64,7 +63,7 @@ describe('moveOption', () => {
   const edited = applyEdit(timeline, moveOption(getOptionByName(timeline, 'B'), 0));
 
   it('reorders the options', () => {
-    expect(listNames(edited)).toEqual(['B', 'Ramen', 'Sushi']);
+    expect(listOptionNames(edited)).toEqual(['B', 'Ramen', 'Sushi']);
   });
 
   it('leaves an unnamed option its letter', () => {

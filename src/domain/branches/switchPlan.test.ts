@@ -1,10 +1,9 @@
 import { buildMember, FIRST_DAY } from '../../../test/factories';
-import { applyEdit, buildPlan, buildPricedOption } from '../../../test/planFactories';
+import { applyEdit, buildPlan, buildPricedOption, listChosenNames } from '../../../test/planFactories';
 import { selectOptionsByTag } from './switchPlan';
 
 const switchPlan = (timeline, planName, date = null) =>
   applyEdit(timeline, selectOptionsByTag(timeline, planName, date).changes);
-const listChosenNames = (timeline) => timeline.branches.map((node) => node.chosenOption?.option.name ?? null);
 
 describe('selectOptionsByTag', () => {
   const timeline = buildPlan([

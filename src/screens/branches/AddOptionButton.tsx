@@ -9,27 +9,17 @@ import {
   getNextOptionLetter,
   type OptionDetails,
 } from '@/domain/branches/editOptions';
-import { limits } from '@/domain/limits';
-import type { BranchNode } from '@/domain/timeline/types';
-import { i18n } from '@/i18n/i18n';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
 import type { BranchProps } from './BranchBoundary';
 import { OptionFormSheet } from './OptionFormSheet';
 
-/** Returns the reason that `AddOptionButton` is disabled, if it is. */
-export function getOptionLimitNote(node: BranchNode): string | undefined {
-  return canAddOption(node)
-    ? undefined
-    : i18n.t('branches:optionLimit', { maxCount: limits.optionsPerBranch });
+interface AddOptionButtonProps extends BranchProps {
+  onAdded: (optionId: string) => void;
 }
 
-export function AddOptionButton({
-  timeline,
-  node,
-  onAdded,
-}: BranchProps & { onAdded: () => void }): ReactElement {
+export function AddOptionButton({ timeline, node, onAdded }: AddOptionButtonProps): ReactElement {
   const { t } = useTranslation('branches');
   const { trip } = timeline.snapshot;
   const { createId } = useServices();
@@ -37,13 +27,13 @@ export function AddOptionButton({
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSubmit(details: OptionDetails, costMinor: number | null): void {
-    const { changes } =
+    const { changes, optionId } =
       costMinor === null
         ? addOption(node, details, createId)
         : addPricedOption(timeline, node, { ...details, costMinor }, createId);
     if (!applyEdit(changes, t('toasts.optionAdded'))) return;
     setIsOpen(false);
-    onAdded();
+    onAdded(optionId);
   }
 
   return (

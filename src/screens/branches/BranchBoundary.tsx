@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,8 @@ import { Screen } from '@/components/layout/Screen';
 import { findBranch } from '@/domain/timeline/nodes';
 import type { BranchNode, Timeline } from '@/domain/timeline/types';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
+
+import { useCloseBranchScreens } from './useCloseBranchScreens';
 
 export interface BranchProps {
   timeline: Timeline;
@@ -26,7 +27,7 @@ interface BranchBoundaryProps {
 /** Extends `TripPlanBoundary` with the state in which the branch has been deleted. */
 export function BranchBoundary({ branchId, children, ...boundaryProps }: BranchBoundaryProps): ReactElement {
   const { t } = useTranslation('branches');
-  const navigation = useNavigation();
+  const closeBranchScreens = useCloseBranchScreens();
   return (
     <TripPlanBoundary {...boundaryProps}>
       {({ timeline }) => {
@@ -35,8 +36,8 @@ export function BranchBoundary({ branchId, children, ...boundaryProps }: BranchB
         return (
           <Screen>
             {boundaryProps.header}
-            <EmptyState illustration="decisions" title={t('gone.title')} message={t('gone.message')}>
-              <Button label={t('gone.back')} onPress={navigation.goBack} />
+            <EmptyState illustration="decisions" title={t('deleted.title')} message={t('deleted.message')}>
+              <Button label={t('deleted.back')} onPress={closeBranchScreens} />
             </EmptyState>
           </Screen>
         );

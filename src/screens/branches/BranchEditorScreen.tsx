@@ -1,11 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/core/Button';
-import { Chip } from '@/components/core/Chip';
+import { FieldButton } from '@/components/core/FieldButton';
 import { IconButton } from '@/components/core/IconButton';
 import { TextField } from '@/components/core/TextField';
 import { formatTripDay } from '@/components/fields/formatTripDay';
@@ -20,6 +20,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
 import { renameBranch } from '@/domain/branches/editBranches';
 import { limits } from '@/domain/limits';
+import { formatDate } from '@/domain/time/formatDates';
 import { i18n } from '@/i18n/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
@@ -27,11 +28,14 @@ import { MoveToDaySheet } from '@/screens/timeline/sheets/MoveToDaySheet';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { AddOptionButton, getOptionLimitNote } from './AddOptionButton';
+import { AddOptionButton } from './AddOptionButton';
 import { BranchBoundary, type BranchProps } from './BranchBoundary';
 import { DeleteBranchSheet } from './editor/DeleteBranchSheet';
 import { OptionEditorCard } from './editor/OptionEditorCard';
-import { useScrollToEnd } from './useScrollToEnd';
+import { useScrollToEnd } from './editor/useScrollToEnd';
+import { FieldPair } from './FieldPair';
+import { getOptionLimitNote } from './optionLimitNote';
+import { useCloseBranchScreens } from './useCloseBranchScreens';
 
 class BranchForm {
   @IsText(limits.titleLength, () => i18n.t('branches:form.labelRequired'))
@@ -56,13 +60,13 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   const { t } = useTranslation(['branches', 'common', 'timeline']);
   const { trip } = timeline.snapshot;
   const navigation = useNavigation();
+  const closeBranchScreens = useCloseBranchScreens();
   const styles = useStyles();
   const applyEdit = useUndoableEdit(trip.id);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
   const [openedBranch] = useState(node.branch);
   const [sheet, setSheet] = useState<'day' | 'delete' | null>(null);
-  const dayLabel = formatTripDay(node.branch.day, trip);
 
   const form = useForm({
     formClass: BranchForm,
@@ -75,10 +79,9 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   });
   const disableGuard = useUnsavedChangesGuard(form.dirty);
 
-  function closeBranchScreens(): void {
-    const isOpenedFromCompare = navigation.getState()?.routes.at(-2)?.name === 'Compare';
+  function closeWithoutSaving(): void {
     disableGuard();
-    navigation.dispatch(StackActions.pop(isOpenedFromCompare ? 2 : 1));
+    closeBranchScreens();
   }
 
   return (
@@ -88,6 +91,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         <>
           <ScreenHeader
             title={t('editor.title')}
+            subtitle={formatTripDay(node.branch.day, trip)}
             actions={
               <IconButton
                 icon="trash-can-outline"
@@ -109,25 +113,16 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         </Footer>
       }
     >
-      <TextField
-        label={t('editor.label')}
-        placeholder={t('editor.labelPlaceholder')}
-        returnKeyType="done"
-        {...form.bindText('label')}
-      />
-      <Section
-        title={t('timeline:branch.options', { count: node.options.length })}
-        trailing={
-          <Chip
-            label={dayLabel}
-            aria-label={t('changeDay', { day: dayLabel })}
-            icon="calendar"
-            trailingIcon="chevron-down"
-            onPress={() => setSheet('day')}
-            style={styles.dayChip}
-          />
-        }
-      >
+      <FieldPair>
+        <TextField
+          label={t('editor.label')}
+          placeholder={t('editor.labelPlaceholder')}
+          returnKeyType="done"
+          {...form.bindText('label')}
+        />
+        <FieldButton label={t('day')} value={formatDate(node.branch.day)} onPress={() => setSheet('day')} />
+      </FieldPair>
+      <Section title={t('timeline:branch.options', { count: node.options.length })}>
         <View style={styles.options} onLayout={handleLayout}>
           {node.options.map((option) => (
             <OptionEditorCard key={option.id} timeline={timeline} node={node} option={option} />
@@ -139,7 +134,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         <DeleteBranchSheet
           timeline={timeline}
           node={node}
-          onDelete={closeBranchScreens}
+          onDelete={closeWithoutSaving}
           onClose={() => setSheet(null)}
         />
       )}
@@ -148,6 +143,5 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  dayChip: { maxWidth: '75%' },
   options: { gap: spacing.md },
 }));

@@ -68,14 +68,14 @@ export function OptionFormSheet({
       onClose={requestClose}
     >
       <TextField
-        label={t('optionSheet.name')}
+        label={t('form.name')}
         placeholder={t('unnamedOption', { letter })}
         {...form.bindText('name')}
       />
       {!details && (
         <MoneyField
           currency={currency}
-          label={t('optionSheet.price')}
+          label={t('form.price')}
           hint={t('optionSheet.priceHint')}
           {...form.bindText('price')}
         />

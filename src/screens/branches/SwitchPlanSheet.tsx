@@ -1,22 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { playLightHaptic } from '@/components/core/haptics';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/feedback/Sheet';
 import type { PlanName } from '@/domain/branches/switchPlan';
-import { formatDate } from '@/domain/time/formatDates';
 import type { Timeline } from '@/domain/timeline/types';
 import { useToday } from '@/hooks/useClock';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { getBookedReminder } from './bookedReminder';
 import { DayChip } from './DayChip';
+import { PlanGrid } from './switchPlan/PlanGrid';
 import { findSelectedOffer, listPlanOffers, type PlanOffer } from './switchPlan/planOffers';
-import { PlanTile } from './switchPlan/PlanTile';
 import { SwitchFooter } from './switchPlan/SwitchFooter';
 import { SwitchPreview } from './switchPlan/SwitchPreview';
 
@@ -29,15 +26,18 @@ interface SwitchPlanSheetProps {
   onClose: () => void;
 }
 
+function hasBranchOnDate(timeline: Timeline, date: string): boolean {
+  return timeline.branches.some(({ branch }) => branch.day === date);
+}
+
 export function SwitchPlanSheet({
   timeline,
   day,
-  initialScope = timeline.branches.some(({ branch }) => branch.day === day) ? 'day' : 'trip',
+  initialScope = hasBranchOnDate(timeline, day) ? 'day' : 'trip',
   onClose,
 }: SwitchPlanSheetProps): ReactElement {
   const { t } = useTranslation('branches');
   const { trip } = timeline.snapshot;
-  const styles = useStyles();
   const today = useToday(trip.timeZone);
   const applyEdit = useUndoableEdit(trip.id);
   const [date, setDate] = useState(day);
@@ -45,14 +45,10 @@ export function SwitchPlanSheet({
   // Rain is the urgent case, so it needs no tap of its own.
   const [preferredName, setPreferredName] = useState<PlanName>('rain');
 
+  const hasBranches = scope === 'day' ? hasBranchOnDate(timeline, date) : timeline.branches.length > 0;
   const offers = listPlanOffers(timeline, scope === 'day' ? date : null);
   const selectedOffer = findSelectedOffer(offers, preferredName);
   const bookedReminder = getBookedReminder(selectedOffer?.choices.map(({ node }) => node) ?? []);
-
-  function selectDate(nextDate: string): void {
-    setDate(nextDate);
-    setScope('day');
-  }
 
   function applyOffer({ name, changes }: PlanOffer): void {
     playLightHaptic();
@@ -64,7 +60,7 @@ export function SwitchPlanSheet({
     <Sheet
       isVisible
       title={t('switchPlan.title')}
-      headerAccessory={<DayChip trip={trip} value={date} onChange={selectDate} />}
+      headerAccessory={scope === 'day' && <DayChip trip={trip} value={date} onChange={setDate} />}
       footer={
         selectedOffer && (
           <SwitchFooter
@@ -79,34 +75,24 @@ export function SwitchPlanSheet({
       <SegmentedControl
         label={t('switchPlan.scope')}
         segments={[
-          { value: 'day', label: date === today ? t('switchPlan.today') : formatDate(date, 'withWeekday') },
+          { value: 'day', label: t(date === today ? 'switchPlan.today' : 'switchPlan.oneDay') },
           { value: 'trip', label: t('switchPlan.wholeTrip') },
         ]}
         value={scope}
         onChange={setScope}
       />
-      <View role="radiogroup" aria-label={t('switchPlan.plan')} style={styles.tiles}>
-        {offers.map((offer) => (
-          <PlanTile
-            key={offer.name}
-            offer={offer}
-            isSelected={offer === selectedOffer}
-            onPress={() => setPreferredName(offer.name)}
-          />
-        ))}
-      </View>
+      {hasBranches && <PlanGrid offers={offers} value={selectedOffer?.name} onChange={setPreferredName} />}
       {!!bookedReminder && (
         <Banner tone="warning" icon="ticket-confirmation-outline" message={bookedReminder} />
       )}
       {selectedOffer ? (
         <SwitchPreview choices={selectedOffer.choices} trip={trip} />
       ) : (
-        <Banner title={t('switchPlan.nothingTitle')} message={t('switchPlan.nothingMessage')} />
+        <Banner
+          title={t('switchPlan.emptyTitle')}
+          message={t(hasBranches ? 'switchPlan.noTags' : `switchPlan.noBranches.${scope}`)}
+        />
       )}
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-}));

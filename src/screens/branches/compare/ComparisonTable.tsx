@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
-import type { OptionComparison } from '@/domain/branches/optionSummary';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -10,18 +9,15 @@ import type { BranchProps } from '../BranchBoundary';
 import { ChooseButton } from '../ChooseButton';
 import { OptionTagBadge } from '../OptionTagBadge';
 import { CostCell, getAmountVariant } from './CostCell';
+import { EmptyColumn } from './EmptyColumn';
 import { FactCell } from './FactCell';
 import { ItemsCell } from './ItemsCell';
-import { TableRow } from './TableRow';
+import { TableBody } from './TableBody';
+import { TableRow, type TableColumns } from './TableRow';
 import { TitleCell } from './TitleCell';
-import { CELL_PADDING, COLUMN_GAP } from './useColumnWidth';
+import { CELL_PADDING, COLUMN_GAP } from './useColumnLayout';
 import { useFactRows } from './useFactRows';
 import { VotesCell } from './VotesCell';
-
-interface ComparisonTableProps extends BranchProps {
-  options: OptionComparison[];
-  columnWidth: number;
-}
 
 /**
  * Lays out rows, so that the cells of all options align, in front of one card per column. The names and the
@@ -32,26 +28,31 @@ export function ComparisonTable({
   node,
   options,
   columnWidth,
-}: ComparisonTableProps): ReactElement {
+}: BranchProps & TableColumns): ReactElement {
   const { trip, members } = timeline.snapshot;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const money = useMoneyFormatter(trip.currency);
   const factRows = useFactRows(options, trip.currency);
   const amountVariant = getAmountVariant(options, money, (columnWidth - 2 * CELL_PADDING) / fontScale);
-  const rowProps = { options, columnWidth };
+  const columns = { options, columnWidth };
 
   return (
-    <View role="table" aria-label={node.branch.label} style={styles.table}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.cards]}>
+    <View
+      role="table"
+      aria-label={node.branch.label}
+      style={[styles.table, { minWidth: 2 * columnWidth + COLUMN_GAP }]}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.cards]}>
         {options.map(({ id, isChosen }) => (
           <Card key={id} isSelected={isChosen} style={{ width: columnWidth }} />
         ))}
+        {options.length === 1 && <EmptyColumn width={columnWidth} />}
       </View>
-      <TableRow {...rowProps} renderCell={(option) => <TitleCell option={option} />} />
-      <ScrollView alwaysBounceVertical={false} showsVerticalScrollIndicator={false}>
+      <TableRow {...columns} renderCell={(option) => <TitleCell option={option} />} />
+      <TableBody {...columns}>
         <TableRow
-          {...rowProps}
+          {...columns}
           renderCell={(option) => (
             <View style={styles.tag}>
               <OptionTagBadge option={option} />
@@ -59,33 +60,33 @@ export function ComparisonTable({
           )}
         />
         <TableRow
-          {...rowProps}
+          {...columns}
           renderCell={(option) => <CostCell option={option} money={money} amountVariant={amountVariant} />}
         />
         <TableRow
-          {...rowProps}
-          hasDivider
+          {...columns}
+          variant="divided"
           renderCell={(option) => <ItemsCell node={node} option={option} />}
         />
         {members.length > 1 && (
           <TableRow
-            {...rowProps}
-            hasDivider
+            {...columns}
+            variant="divided"
             renderCell={(option) => <VotesCell node={node} option={option} />}
           />
         )}
         {factRows.map((row) => (
           <TableRow
             key={row.label}
-            {...rowProps}
-            hasDivider
+            {...columns}
+            variant="divided"
             renderCell={(option) => <FactCell row={row} option={option} />}
           />
         ))}
-      </ScrollView>
+      </TableBody>
       <TableRow
-        {...rowProps}
-        hasDivider
+        {...columns}
+        variant="unpadded"
         renderCell={(option) => <ChooseButton node={node} option={option} size="medium" />}
       />
     </View>
@@ -93,7 +94,7 @@ export function ComparisonTable({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  table: { flexShrink: 1, paddingTop: spacing.md, paddingBottom: 6 },
+  table: { flexShrink: 1, paddingVertical: spacing.md },
   cards: { flexDirection: 'row', gap: COLUMN_GAP },
   tag: { flexDirection: 'row' },
 }));

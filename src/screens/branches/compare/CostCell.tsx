@@ -54,7 +54,7 @@ export function CostCell({ option, money, amountVariant }: CostCellProps): React
           {describeDifference(toCostRange(differenceMinor), money)}
         </Text>
       )}
-      {option.isCheapest && (
+      {option.isCheapest && !option.isChosen && differenceMinor === null && (
         <Text variant="label" color="success">
           {t('timeline:option.cheapest')}
         </Text>

@@ -34,14 +34,16 @@ export function ItemsCell({ node, option }: BranchOption): ReactElement {
     );
   }
   return (
-    <>
+    <View style={styles.list}>
       {option.items.map((item) => (
         <Touchable
           key={item.id}
           onPress={() => navigation.navigate('ItemEditor', { tripId, itemId: item.id })}
           style={styles.item}
         >
-          <KindIcon kind={item.kind} size={24} />
+          <View style={item.startAt !== null && styles.timedIcon}>
+            <KindIcon kind={item.kind} size={24} />
+          </View>
           <View style={styles.texts}>
             {item.startAt !== null && (
               <Text variant="caption" color="textMuted" isTabular>
@@ -54,11 +56,12 @@ export function ItemsCell({ node, option }: BranchOption): ReactElement {
           </View>
         </Touchable>
       ))}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  list: { marginVertical: -spacing.xs },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,6 +69,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  timedIcon: { alignSelf: 'flex-start', marginTop: spacing.xs },
   texts: { flex: 1 },
   addButton: { paddingHorizontal: spacing.xs },
 }));

@@ -4,27 +4,30 @@ import { View } from 'react-native';
 import type { OptionComparison } from '@/domain/branches/optionSummary';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { CELL_PADDING, COLUMN_GAP } from './useColumnWidth';
+import { CELL_PADDING, COLUMN_GAP } from './useColumnLayout';
 
-interface TableRowProps {
+export interface TableColumns {
   options: OptionComparison[];
   columnWidth: number;
-  hasDivider?: boolean;
+}
+
+interface TableRowProps extends TableColumns {
+  variant?: 'plain' | 'divided' | 'unpadded';
   renderCell: (option: OptionComparison) => ReactNode;
 }
 
 export function TableRow({
   options,
   columnWidth,
-  hasDivider = false,
+  variant = 'plain',
   renderCell,
 }: TableRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="row" style={styles.row}>
       {options.map((option) => (
-        <View key={option.id} role="cell" style={{ width: columnWidth }}>
-          <View style={[styles.cell, hasDivider && styles.dividedCell]}>{renderCell(option)}</View>
+        <View key={option.id} role="cell" style={[styles.cell, { width: columnWidth }]}>
+          <View style={styles[variant]}>{renderCell(option)}</View>
         </View>
       ))}
     </View>
@@ -33,6 +36,8 @@ export function TableRow({
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row', gap: COLUMN_GAP },
-  cell: { marginHorizontal: CELL_PADDING, paddingBottom: spacing.sm },
-  dividedCell: { paddingTop: 6, paddingBottom: 6, borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { paddingHorizontal: CELL_PADDING },
+  plain: { paddingBottom: spacing.sm },
+  divided: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  unpadded: {},
 }));

@@ -1,36 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AvatarStack } from '@/components/core/AvatarStack';
 import { Text } from '@/components/core/Text';
 import type { OptionSummary } from '@/domain/branches/optionSummary';
 import type { BranchNode } from '@/domain/timeline/types';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { VoteControl } from '../VoteControl';
+import { VoteButton } from '../VoteButton';
 
 export function VotesCell({ node, option }: { node: BranchNode; option: OptionSummary }): ReactElement {
   const { t } = useTranslation('branches');
+  const styles = useStyles();
   const { isMostVoted, voters } = option;
   return (
     <View style={styles.cell}>
-      <Text
-        variant="caption"
-        color={isMostVoted ? 'text' : 'textMuted'}
-        weight={isMostVoted ? 'semibold' : 'regular'}
-      >
-        {t('votes', { count: voters.length })}
-      </Text>
-      <VoteControl node={node} option={option} />
+      <View style={styles.voters}>
+        <Text
+          variant="caption"
+          color={isMostVoted ? 'text' : 'textMuted'}
+          weight={isMostVoted ? 'semibold' : 'regular'}
+        >
+          {t(isMostVoted ? 'compare.mostVotes' : 'compare.votes')}
+        </Text>
+        {voters.length > 0 ? (
+          <AvatarStack members={voters} />
+        ) : (
+          <Text variant="label" color="textMuted" aria-label={t('compare.none')}>
+            –
+          </Text>
+        )}
+      </View>
+      <VoteButton node={node} option={option} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  cell: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginRight: -6,
-  },
-});
+const useStyles = createThemedStyles(({ spacing }) => ({
+  cell: { flexDirection: 'row', marginRight: -spacing.sm, marginBottom: -spacing.xxs },
+  voters: { flex: 1, gap: spacing.xxs },
+}));

@@ -10,9 +10,11 @@ import type { ColorName } from '@/theme/colors';
 export interface FactRow {
   label: string;
   isProse?: boolean;
+  color?: ColorName;
   /** Returns null if the option has no value in this row. */
   getText: (option: OptionComparison) => string | null;
-  getColor?: (option: OptionComparison) => ColorName;
+  /** Returns a word such as "Shortest" if the option has the best value in this row. */
+  getBestLabel?: (option: OptionComparison) => string | null;
 }
 
 function hasShortestDistance({ distanceMeters }: OptionComparison, options: OptionComparison[]): boolean {
@@ -33,13 +35,17 @@ export function useFactRows(options: OptionComparison[], currency: string): Fact
       label: t('compare.distance'),
       getText: ({ distanceMeters }) =>
         distanceMeters === null ? null : formatDistance(distanceMeters, locale),
-      getColor: (option) => (hasShortestDistance(option, options) ? 'success' : 'text'),
+      getBestLabel: (option) => (hasShortestDistance(option, options) ? t('compare.shortest') : null),
     },
-    { label: t('compare.dayTotal'), getText: ({ dayCostRange }) => formatCostRange(dayCostRange) },
     {
-      label: t('compare.clashes'),
+      label: t('compare.dayTotal'),
+      getText: ({ dayCostRange }) => formatCostRange(dayCostRange),
+      getBestLabel: ({ isCheapest }) => (isCheapest ? t('compare.lowest') : null),
+    },
+    {
+      label: t('compare.overlaps'),
+      color: 'warning',
       getText: ({ overlappingItems }) => overlappingItems.map(({ title }) => title).join(', ') || null,
-      getColor: ({ overlappingItems }) => (overlappingItems.length > 0 ? 'warning' : 'text'),
     },
     { label: t('compare.notes'), isProse: true, getText: ({ option }) => option.notes || null },
   ];

@@ -8,15 +8,13 @@ import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
 import { Divider } from '@/components/core/Divider';
 import { Icon } from '@/components/core/Icon';
-import { OptionLetter } from '@/components/core/OptionLetter';
 import { Text } from '@/components/core/Text';
 import type { Decision } from '@/domain/branches/decisions';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { OptionCost } from '../OptionCost';
-import { describeOption } from '../optionNames';
+import { OptionRow } from '../OptionRow';
 
 const MAX_LISTED_OPTIONS = 4;
 
@@ -52,25 +50,21 @@ export function DecisionCard({ decision, currency, onPress }: DecisionCardProps)
               {details.join(' · ')}
             </Text>
           </View>
-          {costSpreadMinor > 0 && (
-            <Badge
-              tone={chosenOption ? 'neutral' : 'warning'}
-              label={t('decisions.atStake', { amount: formatAmount(costSpreadMinor) })}
-            />
+          {!chosenOption && costSpreadMinor > 0 && (
+            <Badge tone="warning" label={t('decisions.atStake', { amount: formatAmount(costSpreadMinor) })} />
           )}
         </View>
         <Icon name="chevron-right" color="textMuted" />
       </View>
       <Divider />
       {listedOptions.map((option) => (
-        <View key={option.id} style={styles.row}>
-          <OptionLetter letter={option.letter} isChosen={option === chosenOption} />
-          <Text weight="medium" numberOfLines={2} style={styles.name}>
-            {describeOption(option)}
-          </Text>
-          <AvatarStack members={option.voters} size={24} />
-          <OptionCost option={option} currency={currency} />
-        </View>
+        <OptionRow
+          key={option.id}
+          option={option}
+          currency={currency}
+          isChosen={option === chosenOption}
+          titleAccessory={<AvatarStack members={option.voters} size={24} />}
+        />
       ))}
       {!chosenOption && options.length > MAX_LISTED_OPTIONS && (
         <Text variant="label" color="primary">
@@ -86,5 +80,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   titles: { flexGrow: 1, flexShrink: 1 },
-  name: { flex: 1 },
 }));

@@ -1,19 +1,21 @@
+import { without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
-import { ListRow } from '@/components/core/ListRow';
-import { OptionLetter } from '@/components/core/OptionLetter';
+import { Icon } from '@/components/core/Icon';
+import { Touchable } from '@/components/core/Touchable';
 import { Sheet } from '@/components/feedback/Sheet';
 import { deleteBranch, flattenBranch } from '@/domain/branches/editBranches';
+import type { RecordChange } from '@/domain/changes/types';
 import type { TimelineOption } from '@/domain/timeline/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { getBookedReminder } from '../bookedReminder';
+import { describeBookings } from '../bookedReminder';
 import type { BranchProps } from '../BranchBoundary';
-import { OptionCost } from '../OptionCost';
 import { getOptionName } from '../optionNames';
+import { OptionRow } from '../OptionRow';
 
 interface DeleteBranchSheetProps extends BranchProps {
   /** Called just before the branch is deleted. */
@@ -27,65 +29,74 @@ export function DeleteBranchSheet({
   onDelete,
   onClose,
 }: DeleteBranchSheetProps): ReactElement {
-  const { t } = useTranslation('branches');
+  const { t } = useTranslation(['branches', 'common']);
   const { trip } = timeline.snapshot;
+  const styles = useStyles();
   const applyEdit = useUndoableEdit(trip.id);
   const filledOptions = node.options.filter(({ items }) => items.length > 0);
+  const hasItems = filledOptions.length > 0;
 
-  function keepOption(option: TimelineOption): void {
-    const reminder = option === node.chosenOption ? undefined : getBookedReminder([node]);
+  function applyDeletion(changes: RecordChange[], message: string, deletedOptions: TimelineOption[]): void {
     onClose();
     onDelete();
-    applyEdit(
-      flattenBranch(timeline, { node, option }),
-      t('toasts.kept', { name: getOptionName(option) }),
-      reminder,
-    );
+    applyEdit(changes, message, describeBookings(deletedOptions.flatMap(({ items }) => items)));
   }
 
-  function deleteAll(): void {
-    onClose();
-    onDelete();
-    applyEdit(
-      deleteBranch(timeline, node),
-      t('toasts.deleted', { name: node.branch.label }),
-      getBookedReminder([node]),
-    );
+  function keepOption(option: TimelineOption): void {
+    const message = t('toasts.kept', { name: getOptionName(option) });
+    applyDeletion(flattenBranch(timeline, { node, option }), message, without(node.options, option));
+  }
+
+  function deleteAllOptions(): void {
+    const message = t('toasts.deleted', { name: node.branch.label });
+    applyDeletion(deleteBranch(timeline, node), message, node.options);
   }
 
   return (
     <Sheet
       isVisible
       title={t('editor.delete')}
-      subtitle={filledOptions.length > 0 ? t('deleteBranch.subtitle') : undefined}
+      subtitle={t(hasItems ? 'deleteBranch.subtitle' : 'deleteBranch.emptySubtitle')}
       footer={
         <Button
           variant="danger"
           icon="trash-can-outline"
-          label={t('deleteBranch.deleteAll')}
-          onPress={deleteAll}
+          label={t(hasItems ? 'deleteBranch.deleteAll' : 'common:delete')}
+          onPress={deleteAllOptions}
         />
       }
       onClose={onClose}
     >
-      <View>
-        {filledOptions.map((option) => {
-          const title = t('deleteBranch.keep', { name: getOptionName(option) });
-          return (
-            <ListRow
-              key={option.id}
-              aria-label={title}
+      {filledOptions.map((option) => {
+        const title = t('deleteBranch.keep', { name: getOptionName(option) });
+        return (
+          <Touchable
+            key={option.id}
+            aria-label={title}
+            onPress={() => keepOption(option)}
+            style={styles.option}
+          >
+            <OptionRow
+              option={option}
+              currency={trip.currency}
               title={title}
               subtitle={option.items.map((item) => item.title).join(' · ')}
-              leading={<OptionLetter letter={option.letter} isChosen={option === node.chosenOption} />}
-              trailing={<OptionCost option={option} currency={trip.currency} />}
-              hasChevron
-              isPadded={false}
-              onPress={() => keepOption(option)}
+              isChosen={option === node.chosenOption}
+              trailing={<Icon name="chevron-right" color="textMuted" />}
             />
-          );
-        })}
-      </View>
+          </Touchable>
+        );
+      })}
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  option: {
+    padding: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+}));

@@ -51,5 +51,5 @@ export function OptionItemList({ timeline, node, option }: BranchProps & BranchO
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   list: { paddingTop: spacing.xs },
   /** Opaque, so that a dragged row covers the rows below it. */
-  row: { borderRadius: radii.small, backgroundColor: colors.surface },
+  row: { paddingVertical: spacing.xxs, borderRadius: radii.small, backgroundColor: colors.surface },
 }));

@@ -16,9 +16,9 @@ import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 import { kindStyles } from '@/theme/icons';
 
-import { getOptionLimitNote } from '../AddOptionButton';
-import { getBookedReminder } from '../bookedReminder';
+import { describeBookings } from '../bookedReminder';
 import type { BranchProps } from '../BranchBoundary';
+import { getOptionLimitNote } from '../optionLimitNote';
 import { getOptionName } from '../optionNames';
 
 interface OptionMenuSheetProps extends BranchProps, BranchOption {
@@ -58,8 +58,7 @@ export function OptionMenuSheet({
   }
 
   function handleDelete(): void {
-    const reminder = option === node.chosenOption ? getBookedReminder([node]) : undefined;
-    applyEdit(deleteOption(timeline, target), t('toasts.deleted', { name }), reminder);
+    applyEdit(deleteOption(timeline, target), t('toasts.deleted', { name }), describeBookings(option.items));
   }
 
   const optionActions: SheetAction[] = [

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
-import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { i18n } from '@/i18n/i18n';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { planStyles } from '@/theme/icons';
@@ -28,7 +27,6 @@ function getStatusText({ name, choices, matchCount }: PlanOffer): string {
 export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   const title = t(`switchPlan.plans.${offer.name}`);
   const statusText = getStatusText(offer);
   const isDisabled = offer.choices.length === 0;
@@ -42,7 +40,7 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactEl
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, hasLargeText && styles.wideTile, isSelected && styles.selected]}
+      style={[styles.tile, isSelected && styles.selected]}
     >
       <View style={isUnavailable && styles.unavailable}>
         <IconTile {...planStyles[offer.name]} size={32} />
@@ -66,18 +64,21 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactEl
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingLeft: 10,
+    paddingVertical: 9,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
-    borderWidth: 2,
-    borderColor: colors.border,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
   },
-  wideTile: { flexBasis: '100%' },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
   unavailable: { opacity: 0.35 },
   texts: { flex: 1 },
 }));

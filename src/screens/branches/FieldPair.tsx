@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+interface FieldPairProps {
+  children: [wideField: ReactElement, narrowField: ReactElement];
+}
+
+/** Lays out a wide field beside a narrow one, or one below the other with large text. */
+export function FieldPair({ children }: FieldPairProps): ReactElement {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const [wideField, narrowField] = children;
+
+  if (hasLargeText) return <View style={styles.stack}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <View style={styles.wide}>{wideField}</View>
+      <View style={styles.narrow}>{narrowField}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  wide: { flex: 1 },
+  narrow: { width: '38%' },
+}));

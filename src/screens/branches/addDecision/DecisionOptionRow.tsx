@@ -1,0 +1,76 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+
+import { Field } from '@/components/core/Field';
+import { OptionLetter } from '@/components/core/OptionLetter';
+import { TextField } from '@/components/core/TextField';
+import { MoneyField } from '@/components/fields/MoneyField';
+import type { Form } from '@/components/fields/useForm';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { FieldPair } from '../FieldPair';
+import type { DecisionForm } from './DecisionForm';
+
+interface DecisionOptionRowProps {
+  form: Form<DecisionForm>;
+  index: number;
+  letter: string;
+  currency: string;
+  nameInputRef: Ref<TextInput>;
+  onSubmitName: () => void;
+}
+
+/** The name and price of one option, with one line below them for the error of either. */
+export function DecisionOptionRow({
+  form,
+  index,
+  letter,
+  currency,
+  nameInputRef,
+  onSubmitName,
+}: DecisionOptionRowProps): ReactElement {
+  const { t } = useTranslation('branches');
+  const styles = useStyles();
+  const nameBinding = form.bindText(`options.${index}.name`);
+  const priceBinding = form.bindText(`options.${index}.price`);
+  const isLast = index === form.values.options.length - 1;
+  const isAddedByUser = index >= form.initialValues.options.length;
+
+  return (
+    <Field error={nameBinding.error ?? priceBinding.error} style={styles.row}>
+      <FieldPair>
+        <View style={styles.letteredName}>
+          <OptionLetter letter={letter} />
+          <TextField
+            ref={nameInputRef}
+            label={t('addDecision.optionName', { letter })}
+            isLabelHidden
+            isErrorHidden
+            placeholder={t('form.name')}
+            autoFocus={isAddedByUser}
+            returnKeyType={isLast ? 'done' : 'next'}
+            submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+            onSubmitEditing={onSubmitName}
+            style={styles.name}
+            {...nameBinding}
+          />
+        </View>
+        <MoneyField
+          currency={currency}
+          label={t('addDecision.optionPrice', { letter })}
+          isLabelHidden
+          isErrorHidden
+          placeholder={t('form.price')}
+          {...priceBinding}
+        />
+      </FieldPair>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { marginBottom: spacing.xxs },
+  letteredName: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+}));
