@@ -1,106 +1,135 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import { buildTrip } from '../../test/factories';
-import { buildPlanSnapshot, buildPricedOption, buildTimes, type OptionSpec } from '../../test/planFactories';
-import { seedTrip, type Account } from '../support/account';
-import { openSampleTrip, openTrip, setDeviceOffline, tapButtons } from '../support/app';
+import { fetchSnapshot, type Account } from '../support/account';
+import { setDeviceOffline, tapButton, tapButtons } from '../support/app';
 import { expect } from '../support/fixtures';
+import { getButton, getTextbox } from '../support/forms';
+import { getSyncStatus } from '../support/sync';
+import { tripOpeners } from './branchTrips';
 import { defineScene } from './defineScene';
 
-const LONG_LABEL = 'The long afternoon between the rice terraces and the fire dance at the clifftop';
-
-const TWELVE_OPTIONS: OptionSpec[] = [
-  {
-    name: 'Private driver to the water palace, with a stop for lunch on the way back',
-    tag: 'rain',
-    source: 'ai_rain',
-    isChosen: true,
-    notes: 'Covered all the way, and the driver waits while we eat.',
-    items: [
-      {
-        title: 'Tirta Gangga water palace and gardens',
-        costMinor: 1_250_000_000,
-        ...buildTimes('13:00', '16:00'),
-      },
-      { title: '浅草寺と仲見世通りの散策', reservationCode: 'K7Q2', ...buildTimes('16:30', '18:30') },
-    ],
-  },
-  { name: 'B', tag: 'backup' },
-  ...range(3, 13).map((number) => buildPricedOption(`Warung ${number}`, number * 15_000_000)),
-];
-
-async function openTripWithOptions(page: Page, account: Account, options: OptionSpec[]) {
-  const nodes = [
-    { label: LONG_LABEL, options },
-    { title: 'Fire dance', ...buildTimes('18:00', '19:00') },
-  ];
-  await seedTrip(account, buildPlanSnapshot(nodes, { trip: buildTrip({ currency: 'IDR' }) }));
-  await openTrip(page, account);
-}
-
-const TRIP_OPENERS = {
-  kyoto: (page: Page) => openSampleTrip(page),
-  ongoing: (page: Page) => openSampleTrip(page, 'Lisbon weekend'),
-  oneOption: (page: Page, account: Account) => openTripWithOptions(page, account, [{ name: 'A' }]),
-  twelveOptions: (page: Page, account: Account) => openTripWithOptions(page, account, TWELVE_OPTIONS),
-  twelveUndecided: (page: Page, account: Account) =>
-    openTripWithOptions(
-      page,
-      account,
-      TWELVE_OPTIONS.map((option) => ({ ...option, isChosen: false })),
-    ),
-  empty: async (page: Page, account: Account) => {
-    await seedTrip(account);
-    await openTrip(page, account);
-  },
-};
+const COMPARE_MORNING = ['Decisions', /^Morning/];
+const COMPARE_AFTERNOON = ['Decisions', /^The long afternoon/];
+const EDIT_MORNING = [...COMPARE_MORNING, 'Edit branch'];
+const EDIT_AFTERNOON = [...COMPARE_AFTERNOON, 'Edit branch'];
+const ADD_DECISION = ['Decisions', 'Add decision'];
 
 /** Declares the scene that tapping `buttonNames` leads to, starting from the trip menu. */
 function defineMenuScene(
   name: string,
-  tripName: keyof typeof TRIP_OPENERS,
+  tripName: keyof typeof tripOpeners,
   buttonNames: (string | RegExp)[],
-  arrangeRest?: (page: Page) => Promise<void>,
+  arrangeRest?: (page: Page, account: Account) => Promise<void>,
 ) {
   defineScene(`branches-${name}`, async ({ page, account }) => {
-    await TRIP_OPENERS[tripName](page, account);
+    await tripOpeners[tripName](page, account);
     await tapButtons(page, 'Trip menu', ...buttonNames);
-    await arrangeRest?.(page);
+    await arrangeRest?.(page, account);
     await expect(page.getByRole('dialog', { name: /in spring|weekend/ })).toBeHidden();
   });
 }
 
-const MORNING_EDITOR = ['Decisions', /^Morning/, 'Edit branch'];
+async function disconnectDevice(page: Page) {
+  await setDeviceOffline(page, true);
+  await expect(getSyncStatus(page, 'Offline')).toBeVisible();
+}
+
+/** Deletes the only branch of the account's only trip. Its options must be empty. */
+async function deleteBranchOnServer(page: Page, account: Account) {
+  const { data: tripPage } = await account.api.get('/trips');
+  const { trip, branches } = await fetchSnapshot(account, tripPage.data[0].id);
+  const { id, updatedAt } = branches[0]!;
+  await account.api.delete(`/trips/${trip.id}/branches/${id}`, { params: { updatedAt } });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+}
 
 defineMenuScene('decisions', 'kyoto', ['Decisions']);
 defineMenuScene('decisions-empty', 'empty', ['Decisions']);
 defineMenuScene('decisions-twelve-options', 'twelveUndecided', ['Decisions']);
-defineMenuScene('decisions-offline', 'ongoing', ['Decisions'], (page) => setDeviceOffline(page, true));
+defineMenuScene('decisions-offline', 'ongoing', ['Decisions'], disconnectDevice);
 
-defineMenuScene('compare', 'kyoto', ['Decisions', /^Morning/]);
+defineMenuScene('compare', 'kyoto', COMPARE_MORNING);
 defineMenuScene('compare-undecided', 'kyoto', ['Decisions', /^Dinner/]);
-defineMenuScene('compare-one-option', 'oneOption', ['Decisions', /^The long/]);
-defineMenuScene('compare-twelve-options', 'twelveOptions', ['Decisions', /^The long/]);
+defineMenuScene('compare-offline', 'kyoto', COMPARE_MORNING, disconnectDevice);
+defineMenuScene('compare-one-option', 'oneOption', COMPARE_AFTERNOON);
+defineMenuScene('compare-unpriced', 'unpriced', COMPARE_AFTERNOON);
+defineMenuScene('compare-deleted', 'oneOption', COMPARE_AFTERNOON, deleteBranchOnServer);
+defineMenuScene('compare-twelve-options', 'twelveOptions', COMPARE_AFTERNOON);
+defineMenuScene('compare-scrolled', 'twelveOptions', COMPARE_AFTERNOON, (page) =>
+  page
+    .getByRole('table')
+    .getByText(/^Covered all the way/)
+    .scrollIntoViewIfNeeded(),
+);
+defineMenuScene('compare-last-chosen', 'lastOptionChosen', COMPARE_AFTERNOON, (page) =>
+  expect(getButton(page, 'Decide later')).toBeInViewport({ ratio: 1 }),
+);
+defineMenuScene('compare-booked-reminder', 'twelveOptions', [
+  ...COMPARE_AFTERNOON,
+  'Show Warung 3',
+  'Choose Warung 3',
+]);
 
-defineMenuScene('editor', 'kyoto', MORNING_EDITOR);
-defineMenuScene('editor-one-option', 'oneOption', ['Decisions', /^The long/, 'Edit branch']);
-defineMenuScene('editor-twelve-options', 'twelveOptions', ['Decisions', /^The long/, 'Edit branch']);
-defineMenuScene('editor-option-menu', 'kyoto', [...MORNING_EDITOR, 'Actions for option If it rains']);
-defineMenuScene('editor-edit-option', 'kyoto', [...MORNING_EDITOR, 'Edit If it rains']);
-defineMenuScene('editor-add-option', 'kyoto', [...MORNING_EDITOR, 'Add option']);
-defineMenuScene('editor-delete', 'kyoto', [...MORNING_EDITOR, 'Delete branch']);
+defineMenuScene('editor', 'kyoto', EDIT_MORNING);
+defineMenuScene('editor-scrolled-offline', 'kyoto', EDIT_MORNING, async (page) => {
+  await disconnectDevice(page);
+  await getButton(page, 'Choose Slow start').scrollIntoViewIfNeeded();
+});
+defineMenuScene('editor-blank-label', 'oneOption', EDIT_AFTERNOON, async (page) => {
+  await getTextbox(page, 'Label').clear();
+  await tapButton(page, 'Done');
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+defineMenuScene('editor-twelve-options', 'twelveOptions', EDIT_AFTERNOON);
+defineMenuScene('editor-deleted', 'oneOption', EDIT_AFTERNOON, deleteBranchOnServer);
+defineMenuScene('editor-day', 'kyoto', [...EDIT_MORNING, /^Day,/]);
+defineMenuScene('editor-option-menu', 'kyoto', [...EDIT_MORNING, 'Actions for option If it rains']);
+defineMenuScene('editor-only-option-menu', 'oneOption', [...EDIT_AFTERNOON, 'Actions for option Option A']);
+defineMenuScene('editor-move-item', 'kyoto', [
+  ...EDIT_MORNING,
+  'Actions for option Gardens',
+  'Move a plan here',
+]);
+defineMenuScene('editor-edit-option', 'kyoto', [...EDIT_MORNING, 'Edit If it rains']);
+defineMenuScene('editor-add-option', 'kyoto', [...EDIT_MORNING, 'Add option']);
+defineMenuScene('editor-add-option-invalid', 'kyoto', [...EDIT_MORNING, 'Add option'], async (page) => {
+  await getTextbox(page, 'Price').fill('1,2,3');
+  await tapButton(page, 'Add');
+  await expect(page.getByRole('alert')).toHaveCount(2);
+});
+defineMenuScene('editor-delete', 'kyoto', [...EDIT_MORNING, 'Delete branch']);
+defineMenuScene('editor-delete-empty', 'oneOption', [...EDIT_AFTERNOON, 'Delete branch']);
+defineMenuScene('editor-delete-twelve-options', 'twelveOptions', [...EDIT_AFTERNOON, 'Delete branch']);
 
 defineMenuScene('switch-plan', 'ongoing', ['Switch plan']);
 defineMenuScene('switch-plan-whole-trip', 'kyoto', ['Switch plan']);
+defineMenuScene('switch-plan-cheapest', 'kyoto', ['Switch plan'], (page) =>
+  page.getByRole('radio', { name: /^Cheapest/ }).tap(),
+);
 defineMenuScene('switch-plan-booked', 'twelveOptions', ['Switch plan']);
-defineMenuScene('switch-plan-empty', 'oneOption', ['Switch plan']);
+defineMenuScene('switch-plan-no-tags', 'oneOption', ['Switch plan']);
+defineMenuScene('switch-plan-no-branches', 'kyoto', ['Switch plan'], (page) =>
+  page.getByRole('radio', { name: 'One day' }).tap(),
+);
 
-defineMenuScene('add-decision', 'kyoto', ['Decisions', 'Add decision']);
-defineMenuScene('add-decision-invalid', 'empty', ['Decisions', 'Add decision'], async (page) => {
-  await page.getByLabel('Option A name').fill('Mustafa’s Gemüse Kebap');
-  await page.getByLabel('Option A price').fill('1,2,3');
-  await page.getByLabel('Option B price').fill('42');
-  await tapButtons(page, 'Add decision');
-  await expect(page.getByText('Give this option a name.')).toBeVisible();
+defineMenuScene('add-decision', 'kyoto', ADD_DECISION);
+defineMenuScene('add-decision-time', 'kyoto', [...ADD_DECISION, 'Start time']);
+defineMenuScene('add-decision-too-few', 'empty', ADD_DECISION, async (page) => {
+  await getTextbox(page, 'Option A name').fill('Curry 36');
+  await tapButton(page, 'Add decision');
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+defineMenuScene('add-decision-invalid', 'empty', ADD_DECISION, async (page) => {
+  await getTextbox(page, 'Option A name').fill('Markthalle Neun');
+  await getTextbox(page, 'Option A price').fill('1,2,3');
+  await getTextbox(page, 'Option B price').fill('42');
+  await tapButton(page, 'Add decision');
+  await expect(page.getByRole('alert')).toHaveCount(2);
+});
+defineMenuScene('add-decision-twelve-options', 'oneOption', ADD_DECISION, async (page) => {
+  await tapButtons(page, ...range(9).map(() => 'Add option'));
+  await getTextbox(page, 'Option L price').fill('1,250,000');
+  await getTextbox(page, 'Option L name').fill('祇園の懐石');
+  await page.getByText('A branch holds up to 12 options.').scrollIntoViewIfNeeded();
 });

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import { buildTrip } from '../../test/factories';
+import { buildPlanSnapshot, buildPricedOption, buildTimes, type OptionSpec } from '../../test/planFactories';
+import { seedTrip, type Account } from '../support/account';
+import { openSampleTrip, openTrip } from '../support/app';
+import { createMember } from '../support/sharing';
+
+const LONG_LABEL = 'The long afternoon between the rice terraces and the fire dance at the clifftop';
+const VOTER_NAMES = ['Jonas', 'Sora', 'Ketut', 'Wilhelmina', 'Omar', '美咲'];
+
+const TWELVE_OPTIONS: OptionSpec[] = [
+  {
+    name: 'Private driver to the water palace, with a stop for lunch on the way back',
+    tag: 'rain',
+    source: 'ai_rain',
+    notes:
+      'Covered all the way, and the driver waits while we eat. Ask for the larger car, and bring sarongs for the temple on the way.',
+    items: [
+      {
+        title: 'Tirta Gangga water palace and gardens',
+        costMinor: 1_250_000_000,
+        ...buildTimes('13:00', '16:00'),
+      },
+      { title: '浅草寺と仲見世通りの散策', reservationCode: 'K7Q2', ...buildTimes('16:30', '18:30') },
+    ],
+  },
+  { name: 'B', tag: 'backup' },
+  buildPricedOption('Warung 3', 45_000_000, { tag: 'cheaper' }),
+  ...range(4, 13).map((number) => buildPricedOption(`Warung ${number}`, number * 15_000_000)),
+];
+
+function buildTwelveOptions(chosenIndex: number): OptionSpec[] {
+  return TWELVE_OPTIONS.map((option, index) => ({ ...option, isChosen: index === chosenIndex }));
+}
+
+/** Each of `voterNames` joins the trip and votes for the first option. */
+async function openBranchTrip(
+  page: Page,
+  account: Account,
+  options: OptionSpec[],
+  voterNames: string[] = [],
+) {
+  const nodes = [
+    { label: LONG_LABEL, options },
+    { title: 'Fire dance', ...buildTimes('18:00', '19:00') },
+  ];
+  const snapshot = buildPlanSnapshot(nodes, { trip: buildTrip({ currency: 'IDR' }) });
+  const tripId = await seedTrip(account, snapshot);
+  const { id: optionId, branchId } = snapshot.options[0]!;
+  for (const name of voterNames) {
+    const member = await createMember(account, tripId, name);
+    await member.api.put(`/trips/${tripId}/branches/${branchId}/vote`, { optionId });
+  }
+  await openTrip(page, account);
+}
+
+/** The functions that open each trip of the branch scenes. */
+export const tripOpeners = {
+  kyoto: (page) => openSampleTrip(page),
+  ongoing: (page) => openSampleTrip(page, 'Lisbon weekend'),
+  oneOption: (page, account) => openBranchTrip(page, account, [{ name: 'A' }]),
+  unpriced: (page, account) =>
+    openBranchTrip(page, account, [
+      buildPricedOption('Night market', null),
+      buildPricedOption('Beach grill', null),
+    ]),
+  twelveOptions: (page, account) => openBranchTrip(page, account, buildTwelveOptions(0), VOTER_NAMES),
+  lastOptionChosen: (page, account) => openBranchTrip(page, account, buildTwelveOptions(11)),
+  twelveUndecided: (page, account) => openBranchTrip(page, account, TWELVE_OPTIONS, VOTER_NAMES),
+  async empty(page, account) {
+    await seedTrip(account);
+    await openTrip(page, account);
+  },
+} satisfies Record<string, (page: Page, account: Account) => Promise<void>>;
