@@ -1,17 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSnapshot, buildTrip } from '../factories';
-import { renderApp } from '../renderApp';
+import { buildItem, buildSnapshot } from '../factories';
+import { pressButton, renderTrip } from '../renderApp';
 
-it('reports a render error and shows the crash screen', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-
+function renderCrashingTimeline() {
+  // React logs the error that it passes to a boundary.
+  jest.spyOn(console, 'error').mockImplementation();
   // React cannot render an object as text.
-  const { services } = await renderApp({
-    trips: [buildSnapshot({ trip: buildTrip({ title: {} as string }) })],
+  return renderTrip(buildSnapshot({ items: [buildItem({ title: {} as string })] }));
+}
+
+describe('a render error', () => {
+  it('shows the crash screen', async () => {
+    await renderCrashingTimeline();
+
+    expect(await screen.findByText('We hit a bump')).toBeVisible();
   });
 
-  expect(await screen.findByText('We hit a bump')).toBeVisible();
-  expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(Error));
-  consoleError.mockRestore();
+  it('is reported', async () => {
+    const { services } = await renderCrashingTimeline();
+    await screen.findByText('We hit a bump');
+
+    expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(Error));
+  });
+
+  it('leaves a way back to the previous screen', async () => {
+    await renderCrashingTimeline();
+    await screen.findByText('We hit a bump');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Trips' })).toBeVisible();
+  });
 });

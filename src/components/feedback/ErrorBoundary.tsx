@@ -6,7 +6,9 @@ import { Screen } from '@/components/layout/Screen';
 import { ErrorState } from './ErrorState';
 
 interface ErrorBoundaryProps {
-  onError?: (error: Error) => void;
+  onError: (error: Error) => void;
+  /** Shown only above the error. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,20 +25,21 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   override componentDidCatch(error: Error): void {
-    this.props.onError?.(error);
+    this.props.onError(error);
   }
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+    return (
+      <Screen>
+        {this.props.header}
+        <CrashState onRetry={() => this.setState({ hasError: false })} />
+      </Screen>
+    );
   }
 }
 
-function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+function CrashState({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Screen>
-      <ErrorState title={t('states.crash.title')} message={t('states.crash.message')} onRetry={onRetry} />
-    </Screen>
-  );
+  return <ErrorState title={t('states.crash.title')} message={t('states.crash.message')} onRetry={onRetry} />;
 }
