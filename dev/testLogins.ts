@@ -6,7 +6,7 @@ import type { DeviceServices } from '@/services/types';
 /** The accounts that server/dev creates. */
 export const TEST_LOGINS = [
   { email: 'mia@example.com', name: 'Mia', description: 'Owns the sample trips' },
-  { email: 'jonas@example.com', name: 'Jonas', description: "A member of Mia's Kyoto trip" },
+  { email: 'jonas@example.com', name: 'Jonas', description: 'Shares Mia’s Kyoto trip' },
   { email: 'new@example.com', name: 'Empty account', description: 'No trips yet' },
 ];
 

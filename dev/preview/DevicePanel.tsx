@@ -4,6 +4,17 @@ import { updateDeviceSettings, type DeviceSettings } from '../standIns/deviceSet
 import { TestLoginButtons } from './TestLoginButtons';
 import { useDeviceSettings } from './useDeviceSettings';
 
+const PLATFORMS = [
+  { platform: 'ios', label: 'iPhone' },
+  { platform: 'android', label: 'Android' },
+] as const;
+
+const SWITCHES = [
+  { setting: 'isOffline', label: 'Offline' },
+  { setting: 'isCameraDenied', label: 'Camera denied' },
+  { setting: 'isPushDenied', label: 'Notifications denied' },
+] as const;
+
 interface DevicePanelProps {
   deviceId: string;
   title: string;
@@ -19,6 +30,7 @@ export function DevicePanel({ deviceId, title }: DevicePanelProps): ReactElement
   }
 
   function changePlatform(platform: DeviceSettings['platform']): void {
+    if (platform === settings.platform) return;
     // The server records the platform at sign-in.
     updateDeviceSettings(deviceId, { platform, token: null });
     restartApp();
@@ -26,42 +38,47 @@ export function DevicePanel({ deviceId, title }: DevicePanelProps): ReactElement
 
   return (
     <section className="device" aria-label={title}>
-      <iframe
-        ref={frameRef}
-        name={deviceId}
-        title={title}
-        src={window.location.href}
-        allow="clipboard-write"
-      />
+      <div className={`bezel ${settings.platform}`}>
+        <iframe
+          ref={frameRef}
+          name={deviceId}
+          title={title}
+          src={window.location.href}
+          allow="clipboard-write"
+        />
+      </div>
       <div className="controls">
-        <h2>Sign in as</h2>
-        <TestLoginButtons deviceId={deviceId} onSignedIn={restartApp} />
-        <h2>{title}</h2>
-        <select
-          aria-label="Platform"
-          value={settings.platform}
-          onChange={(event) => changePlatform(event.target.value as DeviceSettings['platform'])}
-        >
-          <option value="ios">iPhone</option>
-          <option value="android">Android</option>
-        </select>
-        <label>
-          <input
-            type="checkbox"
-            checked={settings.isOffline}
-            onChange={(event) => updateDeviceSettings(deviceId, { isOffline: event.target.checked })}
-          />
-          Offline
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={settings.isCameraDenied}
-            onChange={(event) => updateDeviceSettings(deviceId, { isCameraDenied: event.target.checked })}
-          />
-          Camera denied
-        </label>
-        <button onClick={restartApp}>Restart app</button>
+        <div className="control-group">
+          <h2>Sign in as</h2>
+          <TestLoginButtons deviceId={deviceId} onSignedIn={restartApp} />
+          <small>Or enter any email in the app. The terminal prints its code.</small>
+        </div>
+        <div className="control-group">
+          <h2>{title}</h2>
+          <div className="platforms" role="group" aria-label="Platform">
+            {PLATFORMS.map(({ platform, label }) => (
+              <button
+                key={platform}
+                aria-pressed={platform === settings.platform}
+                onClick={() => changePlatform(platform)}
+              >
+                {label}
+              </button>
+            ))}
+          </div>
+          {SWITCHES.map(({ setting, label }) => (
+            <label key={setting}>
+              {label}
+              <input
+                type="checkbox"
+                role="switch"
+                checked={settings[setting]}
+                onChange={(event) => updateDeviceSettings(deviceId, { [setting]: event.target.checked })}
+              />
+            </label>
+          ))}
+          <button onClick={restartApp}>Restart app</button>
+        </div>
       </div>
     </section>
   );

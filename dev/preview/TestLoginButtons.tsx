@@ -11,7 +11,7 @@ interface TestLoginButtonsProps {
 export function TestLoginButtons({ deviceId, onSignedIn }: TestLoginButtonsProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function handleClick(email: string): void {
+  function signInAs(email: string): void {
     setErrorMessage(null);
     createPendingSession(deviceId, email).then(onSignedIn, (error: Error) => setErrorMessage(error.message));
   }
@@ -19,7 +19,7 @@ export function TestLoginButtons({ deviceId, onSignedIn }: TestLoginButtonsProps
   return (
     <>
       {TEST_LOGINS.map(({ email, name, description }) => (
-        <button key={email} className="test-login" onClick={() => handleClick(email)}>
+        <button key={email} className="test-login" onClick={() => signInAs(email)}>
           <strong>{name}</strong> <small>{description}</small>
         </button>
       ))}

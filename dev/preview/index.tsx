@@ -6,6 +6,7 @@ import { createBrowserServices } from '../standIns/createBrowserServices';
 import { FIRST_DEVICE_ID } from '../standIns/deviceSettings';
 import { DesktopPreview } from './DesktopPreview';
 import { applyPendingSession } from './pendingSession';
+import './phoneBehavior.css';
 import './preview.css';
 import { TestLoginBar } from './TestLoginBar';
 
@@ -23,6 +24,8 @@ async function startPhone(deviceId: string): Promise<void> {
     </>
   ));
 }
+
+document.body.classList.toggle('framed', isFramed);
 
 // DevicePanel names each frame after the device that it shows.
 if (isFramed) void startPhone(window.name);

@@ -1,0 +1,56 @@
+/* A phone draws no scroll bar gutter, and no outline around a focused text field. */
+* {
+  scrollbar-width: none;
+}
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}
+
+/* A phone's switch has a white thumb inside its track. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: white !important;
+  }
+  &:has(:checked) > div:nth-child(2) {
+    left: 20px;
+  }
+}
+
+/* A list corrects its own offset when rows above it resize. A browser would correct it a second time. */
+* {
+  overflow-anchor: none;
+}
+
+/* On a phone a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A browser scrolls even hidden overflow to a focused field, which displaces a sheet that is sliding in. */
+div:has([role='dialog']) {
+  overflow: clip !important;
+}
+
+/* On a phone a covered screen keeps its layout. At zero size a virtualized list would mount all its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}
+
+/* A page cannot set env(safe-area-inset-*) for its frames. These keep the app clear of the bezel's cutout and home bar. */
+.framed [style*='safe-area-inset-top'] {
+  padding-top: 44px !important;
+  padding-bottom: 20px !important;
+}
