@@ -61,7 +61,7 @@ describe('formatItemTimes', () => {
       endTimeZone: 'Asia/Tokyo',
     });
 
-    expect(formatItemTimes(flight)).toBe('11:00 CET – 10:30 JST +1');
+    expect(formatItemTimes(flight)).toBe('11:00\u00A0CET – 10:30\u00A0JST\u00A0+1');
   });
 
   it('marks an arrival on the previous date with −1', () => {
@@ -73,6 +73,6 @@ describe('formatItemTimes', () => {
       endTimeZone: 'America/Los_Angeles',
     });
 
-    expect(formatItemTimes(flight)).toBe('00:30 JST – 18:30 PDT −1');
+    expect(formatItemTimes(flight)).toBe('00:30\u00A0JST – 18:30\u00A0PDT\u00A0−1');
   });
 });

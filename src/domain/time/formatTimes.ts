@@ -28,6 +28,10 @@ function toTwelveHourTime(time: string): { digits: string; period: 'AM' | 'PM' }
   return { digits: `${hour % 12 || 12}:${time.slice(3)}`, period: hour < 12 ? 'AM' : 'PM' };
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export interface TimeFormatter {
   /** Formats `HH:mm` as "18:30" or "6:30 PM". */
   formatClockTime(time: string): string;
@@ -69,9 +73,11 @@ export function createTimeFormatter(uses24HourClock: boolean): TimeFormatter {
       `${formatZonedTime(endAt, endTimeZone)} ${formatDayOffset(getEndDayOffset(item))}`.trimEnd();
     if (!startAt) return `– ${endText}`;
     const hasOneZone = getZoneAbbreviation(startAt, timeZone) === getZoneAbbreviation(endAt, endTimeZone);
-    const startText = hasOneZone
-      ? formatRangeStart(toLocalDateTime(startAt, timeZone), toLocalDateTime(endAt, endTimeZone))
-      : formatZonedTime(startAt, timeZone);
+    if (!hasOneZone) return [formatZonedTime(startAt, timeZone), endText].map(preventLineBreaks).join(' – ');
+    const startText = formatRangeStart(
+      toLocalDateTime(startAt, timeZone),
+      toLocalDateTime(endAt, endTimeZone),
+    );
     return `${startText} – ${endText}`;
   }
 
