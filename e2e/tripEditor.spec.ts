@@ -1,16 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { buildBranch, buildItem, buildOption } from '../test/factories';
 import { seedTrip, type Account } from './support/account';
-import { openApp, openTrip, tapButton } from './support/app';
+import { tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox, selectChoice, selectDateRange, selectPlace } from './support/forms';
-
-async function openEditTrip(page: Page, account: Account) {
-  await openTrip(page, account);
-  await tapButton(page, 'Trip menu');
-  await tapButton(page, 'Edit trip');
-}
+import { openEditTrip, openNewTrip } from './support/trips';
 
 function pollResponse(account: Account, path: string) {
   return expect.poll(async () => (await account.api.get(path)).data);
@@ -24,9 +17,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
       page,
       account,
     }) => {
-      await openApp(page, account);
-      await expect(page.getByText('No trips yet')).toBeVisible();
-      await tapButton(page, 'New trip');
+      await openNewTrip(page, account);
 
       await selectPlace(page, 'Destination', '京都', 'Kyoto, Japan');
       await selectDateRange(page, '2027-01-19', '2027-02-01');

@@ -26,7 +26,7 @@ it('refuses a malformed email inline', async () => {
 
   await submitEmail('ada@example');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^Enter an email address/);
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter an email like you@example.com.');
 });
 
 it('shows a wrong code as an inline error and clears the boxes', async () => {

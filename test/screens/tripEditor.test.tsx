@@ -151,7 +151,7 @@ describe('edit trip', () => {
 
     await saveDates('2027-04-12', '2027-04-14');
 
-    expect(await screen.findByText('From Apr 5 to Apr 12')).toBeOnTheScreen();
+    expect(await screen.findByText('Booked for Apr 5 · Moves to Apr 12')).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,25 +1,34 @@
-import type { ReactElement } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
 import { CoverScene } from './CoverScene';
-import { PALETTES } from './palettes';
+import { applyOpacity, PALETTES } from './palettes';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './paths';
 
-/** Fills its parent with the uncropped hills at the bottom and plain sky above them. */
-export function SignInScene(): ReactElement {
+/** How far `children` may reach into the empty sky of the scene. */
+const SKY_OVERLAP = 48;
+
+/** Grows to fill its parent, with the uncropped hills at the bottom and `children` in the sky above them. */
+export function SignInScene({ children }: { children: ReactNode }): ReactElement {
   const paletteName = useTheme().isDark ? 'moonlight' : 'ocean';
+  const { skyTop } = PALETTES[paletteName];
   return (
-    <View style={[styles.sky, { backgroundColor: PALETTES[paletteName].skyTop }]}>
+    <View style={[styles.sky, { backgroundColor: skyTop }]}>
+      <View style={styles.content}>{children}</View>
       <View style={styles.scene}>
         <CoverScene sceneName="hills" paletteName={paletteName} />
+        <LinearGradient colors={[skyTop, applyOpacity(skyTop, 0)]} style={styles.topFade} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
-  scene: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
+  sky: { flexGrow: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', zIndex: 1 },
+  scene: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT, marginTop: -SKY_OVERLAP },
+  topFade: { height: '30%' },
 });

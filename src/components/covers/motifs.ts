@@ -1,4 +1,4 @@
-import { placeMotif } from './paths';
+import { drawMotifs } from './paths';
 
 // Shapes that several scenes share. The origin of each is the centre of its base.
 
@@ -22,12 +22,12 @@ const LEFT_FROND = 'M0 0L-14 -3L-19 0L-22 -4L-29 1L-31 -3L-38 3L-39 0L-48 6C-36 
 
 export const PALM = [
   PALM_TRUNK,
-  ...placeMotif(RIGHT_FROND, [
+  ...drawMotifs(RIGHT_FROND, [
     [-21, -90, 0.75, -52],
     [-21, -90, 0.95, -10],
     [-21, -91, 0.85, 34],
   ]),
-  ...placeMotif(LEFT_FROND, [
+  ...drawMotifs(LEFT_FROND, [
     [-20, -90, 0.75, 44],
     [-20, -90, 0.95, 0],
     [-20, -91, 0.8, -46],

@@ -183,3 +183,15 @@ export const NIGHT_VARIANTS: Record<DayPaletteName, PaletteName> = {
 export function isNightPalette(paletteName: PaletteName): boolean {
   return paletteName in NIGHT_PALETTES;
 }
+
+/** @param color a palette colour as `#RRGGBB` */
+export function applyOpacity(color: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return color + alpha.toString(16).padStart(2, '0');
+}
+
+/** Returns the stops, from the top, of the gradient behind a caption. A neutral one would turn a warm sky grey. */
+export function getScrimColors(paletteName: PaletteName): [string, string, string] {
+  const { middle, near, front } = PALETTES[paletteName];
+  return [applyOpacity(middle, 0), applyOpacity(near, 0.8), applyOpacity(front, 0.92)];
+}

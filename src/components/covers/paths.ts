@@ -50,7 +50,7 @@ export function drawReflection(x: number, y: number): string[] {
 }
 
 /** Copies `motif` to each placement. `motif` may use only absolute commands that take coordinate pairs. */
-export function placeMotif(motif: string, placements: Placement[]): string[] {
+export function drawMotifs(motif: string, placements: Placement[]): string[] {
   return placements.map(([originX, originY, scale, rotationDegrees = 0]) => {
     const cosine = scale * Math.cos((rotationDegrees * Math.PI) / 180);
     const sine = scale * Math.sin((rotationDegrees * Math.PI) / 180);

@@ -1,12 +1,12 @@
 import type { Palette } from './palettes';
 
-export type ColorName = keyof Palette;
+export type PaletteColorName = keyof Palette;
 
 export interface SceneLayer {
   /** Drawn as one SVG path, so shapes that overlap must all run clockwise. */
   paths: string[];
   /** One colour, or the top and bottom colours of a vertical gradient. */
-  fill: ColorName | [top: ColorName, bottom: ColorName];
+  fill: PaletteColorName | [top: PaletteColorName, bottom: PaletteColorName];
   opacity?: number;
 }
 

@@ -3,16 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/core/Text';
 import { Logo } from '@/components/covers/Logo';
 import { SignInScene } from '@/components/covers/SignInScene';
 import { Screen } from '@/components/layout/Screen';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-const HERO_HEIGHT_RATIO = 0.52;
-const CARD_OVERLAP = 48;
 /** Room below the focused input for its error and the submit button. */
 const KEYBOARD_CLEARANCE = 132;
 
@@ -25,8 +24,8 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, message, children }: AuthLayoutProps): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
-  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <Screen>
@@ -35,12 +34,11 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
         bounces={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        <View style={{ minHeight: frame.height * HERO_HEIGHT_RATIO, paddingTop: insets.top }}>
-          <SignInScene />
-          <View style={styles.brand}>
-            <Logo size={56} color="onImage" />
+        <SignInScene>
+          <View style={[styles.brand, { marginTop: insets.top }]}>
+            <Logo size={isNarrowScreen ? 40 : 64} color="onImage" />
             <Text variant="display" color="onImage">
               {t('appName')}
             </Text>
@@ -48,7 +46,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
               {t('tagline')}
             </Text>
           </View>
-        </View>
+        </SignInScene>
         <View style={styles.card}>
           <View style={styles.heading}>
             <Text role="heading" variant="title">
@@ -63,17 +61,21 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  brand: { alignItems: 'center', gap: spacing.xxs, padding: spacing.xl, paddingBottom: 3 * CARD_OVERLAP },
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  content: { flexGrow: 1, backgroundColor: colors.surface },
+  brand: {
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
   card: {
     gap: spacing.lg,
-    margin: spacing.gutter,
-    marginTop: -CARD_OVERLAP,
-    marginBottom: spacing.xxl,
-    padding: 20,
-    borderRadius: radii.sheet,
+    marginTop: -radii.sheet,
+    padding: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
   },
   heading: { gap: spacing.xs },
 }));

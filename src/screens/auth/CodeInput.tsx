@@ -21,7 +21,8 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  // A wrong code is cleared, so an error beside a whole code concerns the request.
+  const isInvalid = !!error && value.length < CODE_LENGTH;
 
   return (
     <Field error={error}>
@@ -33,8 +34,8 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
               style={[
                 inputStyles.frame,
                 styles.box,
-                !!error && inputStyles.invalid,
-                isFocused && index === activeIndex && inputStyles.focused,
+                isFocused && index === value.length && inputStyles.focused,
+                isInvalid && inputStyles.invalid,
               ]}
             >
               <Text variant="title" isTabular>
@@ -50,7 +51,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
           autoComplete="one-time-code"
           autoFocus
           caretHidden
-          onChangeText={(text) => onChange(normalizeCode(text))}
+          onChangeText={(text) => onChange(normalizeCode(text, value))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}

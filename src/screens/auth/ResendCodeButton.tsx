@@ -21,7 +21,7 @@ export function ResendCodeButton({ email, onSettled }: ResendCodeButtonProps): R
   const showToast = useToast();
   const [sentAtMs, setSentAtMs] = useState(getNowMs);
   const [nowMs, setNowMs] = useState(sentAtMs);
-  const resend = useMutation({
+  const resendMutation = useMutation({
     mutationFn: () => requestCode(email),
     onSuccess() {
       setSentAtMs(getNowMs());
@@ -50,8 +50,8 @@ export function ResendCodeButton({ email, onSettled }: ResendCodeButtonProps): R
       variant="text"
       size="small"
       isDisabled={isWaiting}
-      isLoading={resend.isPending}
-      onPress={resend.mutate}
+      isLoading={resendMutation.isPending}
+      onPress={resendMutation.mutate}
     />
   );
 }

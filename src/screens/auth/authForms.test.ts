@@ -3,6 +3,8 @@ import { normalizeCode, normalizeEmail } from './authForms';
 it.each([
   ' Mia@Example.com\n',
   'Mia <mia@example.com>',
+  '“mia@example.com”',
+  'mia@example.com. ',
   'mailto:mia@example.com',
   'ｍｉａ＠example.com\u200b',
 ])('reads %j as an email address', (text) => {
@@ -17,4 +19,8 @@ it.each([
   ['4812079', '481207'],
 ])('reads %j as the code %s', (text, expected) => {
   expect(normalizeCode(text)).toBe(expected);
+});
+
+it('replaces the digits typed so far with a pasted code', () => {
+  expect(normalizeCode('48481207', '48')).toBe('481207');
 });

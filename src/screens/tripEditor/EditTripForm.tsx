@@ -34,7 +34,8 @@ export function EditTripForm({ snapshot, header }: EditTripFormProps): ReactElem
   const isOnline = useIsOnline();
   const { trip } = snapshot;
   const [valuesAwaitingShift, setValuesAwaitingShift] = useState<TripForm | null>(null);
-  const save = useMutation({ mutationFn: useSaveTrip(snapshot) });
+  const saveTrip = useSaveTrip(snapshot);
+  const saveMutation = useMutation({ mutationFn: saveTrip });
   const form = useForm({
     formClass: TripForm,
     initialValues: buildTripValues(trip, locale.languageTag),
@@ -53,7 +54,7 @@ export function EditTripForm({ snapshot, header }: EditTripFormProps): ReactElem
 
   function saveAndClose(values: TripForm, shiftsPlans: boolean): void {
     setValuesAwaitingShift(null);
-    save.mutate({ values, shiftsPlans }, { onSuccess: (isSaved) => isSaved && closeEditor() });
+    saveMutation.mutate({ values, shiftsPlans }, { onSuccess: (isSaved) => isSaved && closeEditor() });
   }
 
   function closeEditor(): void {
@@ -66,8 +67,8 @@ export function EditTripForm({ snapshot, header }: EditTripFormProps): ReactElem
       header={header}
       footer={
         <Footer note={form.errorSummary}>
-          {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
-          <Button label={t('common:save')} isLoading={save.isPending} onPress={form.submitForm} />
+          {saveMutation.error && <Banner tone="danger" message={getErrorMessage(saveMutation.error)} />}
+          <Button label={t('common:save')} isLoading={saveMutation.isPending} onPress={form.submitForm} />
         </Footer>
       }
     >

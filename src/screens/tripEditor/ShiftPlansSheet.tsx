@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { TripSnapshot } from '@/api/types';
 import { Button } from '@/components/core/Button';
+import { Icon } from '@/components/core/Icon';
 import { KindIcon } from '@/components/core/KindIcon';
 import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
@@ -13,6 +14,7 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { addDays, getDayDifference, type DateRange } from '@/domain/time/calendarDates';
 import { formatDate, formatDateRange } from '@/domain/time/formatDates';
 import { useIsOnline } from '@/state/connectivity';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface ShiftPlansSheetProps {
   snapshot: TripSnapshot;
@@ -23,6 +25,7 @@ interface ShiftPlansSheetProps {
 
 export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPlansSheetProps): ReactElement {
   const { t } = useTranslation('trips');
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const dayOffset = getDayDifference(snapshot.trip.startDate, dates.startDate);
   const bookedItems = sortBy(
@@ -34,7 +37,6 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
     <Sheet
       isVisible
       title={t('shift.title')}
-      subtitle={t('shift.fromTo', { from: formatDateRange(snapshot.trip), to: formatDateRange(dates) })}
       onClose={onClose}
       footer={
         <>
@@ -47,8 +49,24 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
         </>
       }
     >
-      <Text>{t(dayOffset > 0 ? 'shift.later' : 'shift.earlier', { count: Math.abs(dayOffset) })}</Text>
-      <Text color="textMuted">{t('shift.nothingDeleted')}</Text>
+      <View style={styles.comparison}>
+        <View style={styles.column}>
+          <Text variant="footnote" color="textMuted">
+            {t('shift.previousDates')}
+          </Text>
+          <Text variant="subheading">{formatDateRange(snapshot.trip)}</Text>
+        </View>
+        <Icon name="arrow-right" color="textMuted" />
+        <View style={styles.column}>
+          <Text variant="footnote" color="textMuted" align="right">
+            {t(dayOffset > 0 ? 'shift.later' : 'shift.earlier', { count: Math.abs(dayOffset) })}
+          </Text>
+          <Text variant="subheading" color="primary" align="right">
+            {formatDateRange(dates)}
+          </Text>
+        </View>
+      </View>
+      <Text color="textMuted">{t('shift.explanation')}</Text>
       {bookedItems.length > 0 && (
         <View>
           <Banner
@@ -61,7 +79,10 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
               key={id}
               leading={<KindIcon kind={kind} />}
               title={title}
-              subtitle={t('shift.fromTo', { from: formatDate(day), to: formatDate(addDays(day, dayOffset)) })}
+              subtitle={t('shift.bookedDates', {
+                from: formatDate(day),
+                to: formatDate(addDays(day, dayOffset)),
+              })}
               isPadded={false}
             />
           ))}
@@ -70,3 +91,16 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  comparison: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryTint,
+  },
+  column: { flex: 1 },
+}));

@@ -8,10 +8,10 @@ import { DateRangeField } from '@/components/fields/DateRangeField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import { TimeZoneField } from '@/components/fields/TimeZoneField';
 import type { Form } from '@/components/fields/useForm';
-import { Columns } from '@/components/layout/Columns';
 import { limits } from '@/domain/limits';
 import { PlaceField } from '@/screens/places/PlaceField';
 
+import { FieldPair } from './FieldPair';
 import { applyCurrency, applyDestination, type TripForm } from './tripForm';
 
 interface TripFormFieldsProps {
@@ -43,34 +43,42 @@ export function TripFormFields({
         {...form.bindText('title')}
       />
       <DateRangeField label={t('editor.dates')} hint={datesHint} {...form.bindValue('dates')} />
-      <Columns>
-        <Stepper
-          label={t('editor.partySize')}
-          min={1}
-          max={limits.partySize}
-          {...form.bindValue('partySize')}
-        />
-        <MoneyField
-          label={t('editor.budget')}
-          currency={values.currency}
-          placeholder={t('editor.optional')}
-          {...form.bindText('budget')}
-        />
-      </Columns>
-      <Columns>
-        <TimeZoneField
-          label={t('editor.timeZone')}
-          date={values.dates?.startDate}
-          {...form.bindValue('timeZone')}
-        />
-        <CurrencyField
-          label={t('editor.currency')}
-          value={values.currency}
-          hint={currencyDisabledReason}
-          isDisabled={currencyDisabledReason !== undefined}
-          onChange={(currency) => form.setValues(applyCurrency(values, currency))}
-        />
-      </Columns>
+      <FieldPair
+        wideField={
+          <MoneyField
+            label={t('editor.budget')}
+            currency={values.currency}
+            placeholder={t('editor.optional')}
+            {...form.bindText('budget')}
+          />
+        }
+        narrowField={
+          <CurrencyField
+            label={t('editor.currency')}
+            value={values.currency}
+            hint={currencyDisabledReason}
+            isDisabled={currencyDisabledReason !== undefined}
+            onChange={(currency) => form.setValues(applyCurrency(values, currency))}
+          />
+        }
+      />
+      <FieldPair
+        wideField={
+          <TimeZoneField
+            label={t('editor.timeZone')}
+            date={values.dates?.startDate}
+            {...form.bindValue('timeZone')}
+          />
+        }
+        narrowField={
+          <Stepper
+            label={t('editor.partySize')}
+            min={1}
+            max={limits.partySize}
+            {...form.bindValue('partySize')}
+          />
+        }
+      />
     </>
   );
 }

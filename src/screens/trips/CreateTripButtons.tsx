@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsOnline } from '@/state/connectivity';
 import { spacing } from '@/theme/metrics';
 
 export function NewTripButton(): ReactElement {
   const { t } = useTranslation('trips');
   const navigation = useNavigation();
-  return (
-    <Button
-      label={t('newTrip')}
-      icon="plus"
-      onPress={() => navigation.navigate('TripEditor')}
-      style={styles.button}
-    />
-  );
+  return <Button label={t('newTrip')} icon="plus" onPress={() => navigation.navigate('TripEditor')} />;
 }
 
 export function DraftWithAiButton(): ReactElement {
@@ -32,22 +26,27 @@ export function DraftWithAiButton(): ReactElement {
       variant="tinted"
       isDisabled={!isOnline}
       onPress={() => navigation.navigate('AiDraft')}
-      style={styles.button}
     />
   );
 }
 
-/** The buttons take widths that suit their labels, so that neither wraps on a narrow screen. */
 export function CreateTripButtonRow(): ReactElement {
+  // At equal widths the longer label would wrap on a narrow screen.
+  const columnStyle = useIsNarrowScreen() ? styles.fittedColumn : styles.equalColumn;
   return (
     <View style={styles.row}>
-      <DraftWithAiButton />
-      <NewTripButton />
+      <View style={columnStyle}>
+        <DraftWithAiButton />
+      </View>
+      <View style={columnStyle}>
+        <NewTripButton />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  equalColumn: { flex: 1 },
+  fittedColumn: { flexGrow: 1 },
 });

@@ -6,8 +6,6 @@ import { View } from 'react-native';
 import type { TripSummary } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
-import { formatDateRangeFrom } from '@/domain/time/formatDates';
-import { getToday } from '@/domain/time/localTimes';
 import { getTripCountdown } from '@/domain/trips/tripList';
 import { TripCover } from '@/screens/trip/TripCover';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -35,11 +33,7 @@ export const TripCard = memo(function TripCard({ trip, nowMs }: TripCardProps): 
     >
       <View style={styles.cover}>
         <TripCover trip={trip} />
-        <TripCoverCaption
-          title={trip.title}
-          dateText={formatDateRangeFrom(trip, getToday(nowMs, trip.timeZone))}
-          destination={trip.destination}
-        />
+        <TripCoverCaption trip={trip} title={trip.title} dates={trip} />
         <View style={styles.badges}>
           <CountdownBadge trip={trip} nowMs={nowMs} />
           {trip.memberCount > 1 && <Badge label={t('card.shared')} icon="account-multiple" tone="onImage" />}
@@ -68,7 +62,8 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { borderRadius: radii.cover },
   cover: {
     minHeight: COVER_HEIGHT,
-    paddingTop: spacing.lg,
+    // A caption of several lines makes the cover taller instead of hiding the picture.
+    paddingTop: 80,
     borderTopLeftRadius: radii.cover,
     borderTopRightRadius: radii.cover,
     overflow: 'hidden',

@@ -7,6 +7,7 @@ import { Button } from '@/components/core/Button';
 import { CoverScene } from '@/components/covers/CoverScene';
 import { Logo } from '@/components/covers/Logo';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { DraftWithAiButton, NewTripButton } from './CreateTripButtons';
@@ -30,13 +31,14 @@ export function TripsEmptyState(): ReactElement {
 
 function Postcards(): ReactElement {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View aria-hidden style={styles.postcards}>
+    <View aria-hidden style={[styles.postcards, isNarrowScreen && styles.narrow]}>
       <View style={[styles.postcard, styles.left]}>
         <CoverScene sceneName="alpine" paletteName="mint" />
       </View>
       <View style={[styles.postcard, styles.right]}>
-        <CoverScene sceneName="desert" paletteName="sunset" />
+        <CoverScene sceneName="skyline" paletteName="sunset" />
       </View>
       <View style={styles.postcard}>
         <CoverScene sceneName="hills" paletteName="ocean" />
@@ -50,6 +52,7 @@ function Postcards(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   postcards: { width: 272, height: 204, alignItems: 'center', justifyContent: 'flex-end' },
+  narrow: { transform: [{ scale: 0.86 }] },
   postcard: {
     position: 'absolute',
     top: 0,

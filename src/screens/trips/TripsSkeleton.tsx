@@ -31,6 +31,6 @@ export function TripsSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  skeleton: { flex: 1, paddingTop: spacing.sm },
-  card: { borderRadius: radii.cover, overflow: 'hidden' },
+  skeleton: { flex: 1 },
+  card: { borderRadius: radii.cover, overflow: 'hidden', marginBottom: spacing.xs },
 }));

@@ -1,12 +1,12 @@
 import { CLOUD, PINE } from '../motifs';
-import { drawRectangle, drawRidge, placeMotif, scatterPlacements } from '../paths';
+import { drawMotifs, drawRectangle, drawRidge, scatterPlacements } from '../paths';
 import type { Scene } from '../types';
 
 export const alpine: Scene = {
   sun: { x: 160, y: 88, radius: 22 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [48, 80, 0.7],
         [330, 70, 0.75],
       ]),
@@ -43,7 +43,7 @@ export const alpine: Scene = {
     {
       paths: [
         drawRidge([166, 176, 184, 174, 170]),
-        ...placeMotif(PINE, [
+        ...drawMotifs(PINE, [
           ...scatterPlacements([0, 170, 0.24], [190, 186, 0.14], 20),
           ...scatterPlacements([300, 176, 0.2], [400, 172, 0.28], 10),
         ]),
@@ -56,7 +56,7 @@ export const alpine: Scene = {
     {
       paths: [
         drawRidge([196, 204, 214, 200]),
-        ...placeMotif(PINE, [
+        ...drawMotifs(PINE, [
           [322, 212, 0.46],
           [348, 208, 0.7],
           [378, 206, 0.88],

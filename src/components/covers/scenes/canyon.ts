@@ -1,5 +1,5 @@
 import { BIRD, CLOUD } from '../motifs';
-import { drawRidge, placeMotif } from '../paths';
+import { drawMotifs, drawRidge } from '../paths';
 import type { Scene } from '../types';
 
 const SHRUB = 'M-4 2L-18 -10L-6 -5L-12 -22L-2 -8L0 -28L3 -8L13 -21L7 -5L19 -10L5 2Z';
@@ -8,7 +8,7 @@ export const canyon: Scene = {
   sun: { x: 180, y: 112, radius: 28 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [84, 76, 0.75],
         [352, 78, 0.6],
       ]),
@@ -49,7 +49,7 @@ export const canyon: Scene = {
       paths: [
         'M0 204Q110 200 200 240H0Z',
         'M310 240Q340 204 400 198V240Z',
-        ...placeMotif(SHRUB, [
+        ...drawMotifs(SHRUB, [
           [362, 208, 1.2],
           [316, 198, 0.6],
           [150, 190, 0.45],
@@ -57,6 +57,6 @@ export const canyon: Scene = {
       ],
       fill: 'front',
     },
-    { paths: placeMotif(BIRD, [[212, 66, 0.7]]), fill: 'near' },
+    { paths: drawMotifs(BIRD, [[212, 66, 0.7]]), fill: 'near' },
   ],
 };

@@ -1,11 +1,11 @@
 import { BIRD, CLOUD, CYPRESS, HULL, SAILS } from '../motifs';
 import {
   drawArch,
+  drawMotifs,
   drawPill,
   drawRectangle,
   drawReflection,
   drawRidge,
-  placeMotif,
   type Placement,
 } from '../paths';
 import type { Scene } from '../types';
@@ -19,7 +19,7 @@ export const coast: Scene = {
   sun: { x: 168, y: 108, radius: 25 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [66, 96, 0.9],
         [346, 72, 0.7],
       ]),
@@ -59,20 +59,20 @@ export const coast: Scene = {
         drawRectangle([266, 76, 18, 3]),
         drawArch([297, 114, 4, 6]),
         drawArch([309, 114, 5, 10]),
-        ...placeMotif(CYPRESS, [
+        ...drawMotifs(CYPRESS, [
           [334, 122, 0.3],
           [343, 121, 0.22],
         ]),
-        ...placeMotif(HULL, BOATS),
+        ...drawMotifs(HULL, BOATS),
       ],
       fill: 'front',
     },
-    { paths: [...placeMotif(SAILS, BOATS), drawPill([214, 183, 46, 2])], fill: 'highlight' },
+    { paths: [...drawMotifs(SAILS, BOATS), drawPill([214, 183, 46, 2])], fill: 'highlight' },
     { paths: [drawRidge([184, 178, 188, 181, 188, 182, 190, 184])], fill: ['middle', 'near'] },
     { paths: [drawRidge([196, 203, 195, 206, 198, 207, 199])], fill: ['near', 'front'] },
     { paths: [drawRidge([222, 214, 224, 216, 226, 218])], fill: 'front' },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [222, 96, 0.55],
         [236, 104, 0.4],
       ]),

@@ -1,5 +1,5 @@
 import { PALM } from '../motifs';
-import { drawArch, drawRidge, placeMotif } from '../paths';
+import { drawArch, drawMotifs, drawRidge } from '../paths';
 import type { Scene } from '../types';
 
 const CAMEL =
@@ -12,7 +12,7 @@ export const desert: Scene = {
       paths: [
         drawRidge([142, 138, 146, 138, 126]),
         'M66 144V122H70V125H74V122H78V128H88C84 112 100 110 101 104C102 110 118 112 114 128H122V100H124V94L127 88L130 94V100H132V130H146V146Z',
-        ...placeMotif(PALM, [
+        ...drawMotifs(PALM, [
           [52, 142, 0.3, 8],
           [158, 146, 0.26, 22],
         ]),
@@ -31,7 +31,7 @@ export const desert: Scene = {
       fill: ['far', 'middle'],
     },
     {
-      paths: placeMotif(CAMEL, [
+      paths: drawMotifs(CAMEL, [
         [208, 155, 0.74, -6],
         [250, 153, 0.68],
         [289, 155, 0.6, 6],

@@ -1,5 +1,5 @@
 import { BIRD, PINE } from '../motifs';
-import { drawReflection, drawRidge, placeMotif, scatterPlacements } from '../paths';
+import { drawMotifs, drawReflection, drawRidge, scatterPlacements } from '../paths';
 import type { Scene } from '../types';
 
 export const forest: Scene = {
@@ -9,7 +9,7 @@ export const forest: Scene = {
     {
       paths: [
         drawRidge([146, 148]),
-        ...placeMotif(PINE, scatterPlacements([0, 149, 0.24], [400, 149, 0.24], 44)),
+        ...drawMotifs(PINE, scatterPlacements([0, 149, 0.24], [400, 149, 0.24], 44)),
       ],
       fill: 'middle',
       opacity: 0.6,
@@ -20,7 +20,7 @@ export const forest: Scene = {
       paths: [
         'M0 146Q100 148 158 164Q80 170 0 168Z',
         'M244 163Q320 148 400 146V170Q310 170 244 163Z',
-        ...placeMotif(PINE, [
+        ...drawMotifs(PINE, [
           ...scatterPlacements([0, 152, 0.6], [134, 161, 0.26], 11),
           ...scatterPlacements([264, 161, 0.28], [400, 152, 0.62], 10),
         ]),
@@ -29,8 +29,8 @@ export const forest: Scene = {
     },
     {
       paths: [
-        'M216 198Q290 176 400 174V240H260Z',
-        ...placeMotif(PINE, [
+        'M216 198Q290 164 400 164V240H260Z',
+        ...drawMotifs(PINE, [
           [312, 186, 0.8],
           [338, 184, 1.05],
           [52, 196, 0.85],
@@ -44,7 +44,7 @@ export const forest: Scene = {
     {
       paths: [
         drawRidge([188, 198, 204, 196, 194]),
-        ...placeMotif(PINE, [
+        ...drawMotifs(PINE, [
           [18, 196, 1.25],
           [372, 202, 1.4],
           [402, 200, 1],
@@ -53,7 +53,7 @@ export const forest: Scene = {
       fill: 'front',
     },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [246, 74, 0.55],
         [260, 82, 0.4],
         [142, 70, 0.4],

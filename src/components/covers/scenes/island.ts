@@ -1,12 +1,12 @@
 import { BIRD, CLOUD, PALM } from '../motifs';
-import { drawArch, drawRectangle, drawReflection, drawRidge, placeMotif } from '../paths';
+import { drawArch, drawMotifs, drawRectangle, drawReflection, drawRidge } from '../paths';
 import type { Scene } from '../types';
 
 export const island: Scene = {
   sun: { x: 156, y: 112, radius: 27 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [70, 84, 0.8],
         [356, 116, 0.75],
       ]),
@@ -31,12 +31,12 @@ export const island: Scene = {
     { paths: [drawRectangle([308, 152, 26, 17])], fill: 'accent' },
     { paths: [drawArch([317, 157, 8, 12])], fill: 'window' },
     {
-      paths: ['M300 155Q314 146 321 134Q328 146 342 155Z', ...placeMotif(PALM, [[252, 169, 0.6, -12]])],
+      paths: ['M300 155Q314 146 321 134Q328 146 342 155Z', ...drawMotifs(PALM, [[252, 169, 0.6, -12]])],
       fill: 'near',
     },
     {
       paths: [
-        ...placeMotif(PALM, [
+        ...drawMotifs(PALM, [
           [268, 170, 0.98, 4],
           [282, 170, 0.74, 36],
         ]),
@@ -47,7 +47,7 @@ export const island: Scene = {
     { paths: [drawRidge([190, 184, 196, 192, 202, 196])], fill: ['middle', 'near'], opacity: 0.8 },
     { paths: [drawRidge([204, 212, 204, 216, 210, 218, 212])], fill: ['near', 'front'] },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [122, 72, 0.55],
         [138, 64, 0.4],
       ]),

@@ -4,30 +4,30 @@ import { BIRD, CLOUD, CYPRESS } from '../motifs';
 import {
   drawArch,
   drawCircle,
+  drawMotifs,
   drawRectangle,
   drawRidge,
-  placeMotif,
   scatterPlacements,
   type Placement,
 } from '../paths';
-import type { ColorName, Scene, SceneLayer } from '../types';
+import type { PaletteColorName, Scene, SceneLayer } from '../types';
 
 const WALL = 'M-15 -26L15 -26L15 22L-15 22Z';
 const SIDE_WALL = 'M8 -26L15 -26L15 22L8 22Z';
 const ROOF = 'M-17 -25L-10 -35L10 -35L17 -25ZM4 -39L8 -39L8 -34L4 -34Z';
-const WINDOWS = placeMotif('M0 0L3.5 0L3.5 6L0 6Z', [
+const WINDOWS = drawMotifs('M0 0L3.5 0L3.5 6L0 6Z', [
   [-10, -21, 1],
   [-1, -21, 1],
   [-10, -10, 1],
   [-1, -10, 1],
 ]).join('');
 
-function drawHouses(placements: Placement[], wallColor: ColorName): SceneLayer[] {
+function createHouseLayers(placements: Placement[], wallColor: PaletteColorName): SceneLayer[] {
   return [
-    { paths: placeMotif(WALL, placements), fill: wallColor },
-    { paths: placeMotif(SIDE_WALL, placements), fill: 'near', opacity: 0.22 },
-    { paths: placeMotif(ROOF, placements), fill: 'accent' },
-    { paths: placeMotif(WINDOWS, placements), fill: 'near' },
+    { paths: drawMotifs(WALL, placements), fill: wallColor },
+    { paths: drawMotifs(SIDE_WALL, placements), fill: 'near', opacity: 0.22 },
+    { paths: drawMotifs(ROOF, placements), fill: 'accent' },
+    { paths: drawMotifs(WINDOWS, placements), fill: 'near' },
   ];
 }
 
@@ -35,7 +35,7 @@ export const oldTown: Scene = {
   sun: { x: 146, y: 100, radius: 25 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [56, 92, 0.75],
         [350, 76, 0.7],
       ]),
@@ -46,7 +46,7 @@ export const oldTown: Scene = {
     {
       paths: [
         drawRidge([170, 164, 150, 140]),
-        ...placeMotif(WALL + ROOF, scatterPlacements([4, 168, 0.55], [396, 140, 0.7], 20)),
+        ...drawMotifs(WALL + ROOF, scatterPlacements([4, 168, 0.55], [396, 140, 0.7], 20)),
       ],
       fill: 'middle',
     },
@@ -80,7 +80,7 @@ export const oldTown: Scene = {
       ],
       fill: 'near',
     },
-    ...drawHouses(
+    ...createHouseLayers(
       [
         [194, 160, 0.85],
         [246, 156, 0.8],
@@ -90,7 +90,7 @@ export const oldTown: Scene = {
       'accentLight',
     ),
     {
-      paths: placeMotif(CYPRESS, [
+      paths: drawMotifs(CYPRESS, [
         [344, 160, 0.52],
         [353, 160, 0.4],
         [108, 190, 0.4],
@@ -98,7 +98,7 @@ export const oldTown: Scene = {
       ]),
       fill: 'near',
     },
-    ...drawHouses(
+    ...createHouseLayers(
       [
         [282, 172, 1],
         [344, 180, 0.95],
@@ -106,7 +106,7 @@ export const oldTown: Scene = {
       ],
       'highlight',
     ),
-    ...drawHouses(
+    ...createHouseLayers(
       [
         [250, 190, 0.95],
         [312, 192, 0.9],
@@ -114,7 +114,7 @@ export const oldTown: Scene = {
       ],
       'far',
     ),
-    ...drawHouses(
+    ...createHouseLayers(
       [
         [132, 178, 0.75],
         [162, 180, 0.9],
@@ -131,7 +131,7 @@ export const oldTown: Scene = {
       opacity: 0.7,
     },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [186, 72, 0.55],
         [174, 62, 0.4],
       ]),

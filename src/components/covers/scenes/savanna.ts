@@ -1,5 +1,5 @@
 import { BIRD } from '../motifs';
-import { drawPill, drawRidge, placeMotif } from '../paths';
+import { drawMotifs, drawPill, drawRidge } from '../paths';
 import type { Scene } from '../types';
 
 const ACACIA = [
@@ -28,7 +28,7 @@ export const savanna: Scene = {
     {
       paths: [
         drawRidge([160, 156, 164, 156]),
-        ...placeMotif(ACACIA, [
+        ...drawMotifs(ACACIA, [
           [50, 159, 0.24],
           [112, 157, 0.16],
           [372, 158, 0.26],
@@ -39,8 +39,8 @@ export const savanna: Scene = {
     { paths: [drawRidge([182, 176, 174, 180])], fill: ['near', 'front'] },
     {
       paths: [
-        ...placeMotif(ACACIA, [[292, 180, 1.08]]),
-        ...placeMotif(GIRAFFE, [
+        ...drawMotifs(ACACIA, [[292, 180, 1.08]]),
+        ...drawMotifs(GIRAFFE, [
           [204, 177, 0.9],
           [168, 177, 0.55],
         ]),
@@ -49,7 +49,7 @@ export const savanna: Scene = {
       fill: 'front',
     },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [152, 74, 0.55],
         [166, 66, 0.4],
         [140, 64, 0.35],

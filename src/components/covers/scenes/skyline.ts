@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 
 import { CLOUD } from '../motifs';
 import {
+  drawMotifs,
   drawPill,
   drawRectangle,
   drawReflection,
   drawRidge,
   getNoise,
-  placeMotif,
   type Rectangle,
 } from '../paths';
 import type { Scene } from '../types';
@@ -47,7 +47,7 @@ export const skyline: Scene = {
   sun: { x: 160, y: 104, radius: 27 },
   layers: [
     {
-      paths: placeMotif(CLOUD, [
+      paths: drawMotifs(CLOUD, [
         [66, 84, 0.85],
         [338, 74, 0.7],
       ]),

@@ -1,5 +1,5 @@
 import { BIRD } from '../motifs';
-import { drawPill, drawRidge, placeMotif, type Placement } from '../paths';
+import { drawMotifs, drawPill, drawRidge, type Placement } from '../paths';
 import type { Scene } from '../types';
 
 const ROOF = 'M-37 -8Q-20 -5 -11 -13L11 -13Q20 -5 37 -8Q32 0 22 0L-22 0Q-32 0 -37 -8Z';
@@ -48,7 +48,7 @@ export const temple: Scene = {
     { paths: [drawRidge([146, 160, 152, 164, 148, 134])], fill: ['middle', 'far'] },
     { paths: [drawRidge([180, 170, 182, 176, 166])], fill: 'near' },
     {
-      paths: placeMotif(BLOSSOM, [
+      paths: drawMotifs(BLOSSOM, [
         [316, 172, 0.85],
         [232, 180, 0.75],
         [398, 164, 0.8],
@@ -56,20 +56,20 @@ export const temple: Scene = {
       fill: ['accentLight', 'middle'],
     },
     {
-      paths: [...placeMotif(STOREY, [...STOREYS, [274, 184, 1.14]]), ...placeMotif(HALL_WALL, HALLS)],
+      paths: [...drawMotifs(STOREY, [...STOREYS, [274, 184, 1.14]]), ...drawMotifs(HALL_WALL, HALLS)],
       fill: 'accent',
     },
-    { paths: placeMotif(WINDOWS, [...STOREYS, [356, 174, 1.5]]), fill: 'window' },
+    { paths: drawMotifs(WINDOWS, [...STOREYS, [356, 174, 1.5]]), fill: 'window' },
     {
       paths: [
-        ...placeMotif(ROOF, STOREYS),
-        ...placeMotif(SPIRE, [[274, 79.5, 0.9]]),
-        ...placeMotif(HALL_ROOF, HALLS),
+        ...drawMotifs(ROOF, STOREYS),
+        ...drawMotifs(SPIRE, [[274, 79.5, 0.9]]),
+        ...drawMotifs(HALL_ROOF, HALLS),
       ],
       fill: 'front',
     },
     {
-      paths: placeMotif(BLOSSOM, [
+      paths: drawMotifs(BLOSSOM, [
         [308, 195, 0.7],
         [246, 198, 0.62],
         [208, 198, 0.5],
@@ -79,7 +79,7 @@ export const temple: Scene = {
     },
     { paths: [drawRidge([196, 206, 200, 197, 194])], fill: 'front' },
     {
-      paths: placeMotif(BIRD, [
+      paths: drawMotifs(BIRD, [
         [216, 66, 0.55],
         [230, 74, 0.4],
       ]),

@@ -6,8 +6,6 @@ import type { DraftInput } from '@/api/ai';
 import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { TripCoverScene } from '@/components/covers/TripCoverScene';
-import { formatDateRangeFrom } from '@/domain/time/formatDates';
-import { useToday } from '@/hooks/useClock';
 import { TripCoverCaption } from '@/screens/trips/TripCoverCaption';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -24,11 +22,11 @@ interface DraftCoverProps {
 export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps): ReactElement {
   const { t } = useTranslation('ai');
   const styles = useStyles();
-  const today = useToday();
+  const trip = { ...input, id: jobId };
 
   return (
     <View style={styles.cover}>
-      <TripCoverScene trip={{ ...input, id: jobId }} />
+      <TripCoverScene trip={trip} />
       <View style={styles.topRow}>
         <View style={styles.badges}>
           <Badge
@@ -47,11 +45,7 @@ export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps
           />
         )}
       </View>
-      <TripCoverCaption
-        title={title}
-        dateText={formatDateRangeFrom(input, today)}
-        destination={input.destination}
-      />
+      <TripCoverCaption trip={trip} title={title} dates={input} />
     </View>
   );
 }
