@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -47,7 +48,7 @@ export function FieldButton({
         ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
-        <Text variant="input" color={value ? 'text' : 'textMuted'} numberOfLines={1} style={styles.value}>
+        <Text variant="input" color={value ? 'text' : 'textMuted'} numberOfLines={2} style={styles.value}>
           {value || placeholder}
         </Text>
         {trailing}
@@ -56,4 +57,4 @@ export function FieldButton({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.xs } });
