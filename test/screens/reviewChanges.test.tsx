@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { TRIP_ID, USER_ID } from '../factories';
 import { pressButton } from '../renderApp';
 import {
   createTitleConflict,
   expectServerTitle,
+  museum,
   renameMuseumOffline,
   renderSharedTrip,
 } from '../renderSharedTrip';
@@ -77,4 +78,18 @@ it('still shows what a removed member typed', async () => {
 
   expect(screen.getByText('This trip was deleted, or you’re no longer a member.')).toBeOnTheScreen();
   expect(screen.getByText('Gallery')).toBeOnTheScreen();
+});
+
+it('deletes a plan that changed meanwhile on "Delete anyway"', async () => {
+  const { server, setOffline } = await renderSharedTrip();
+  await setOffline(true);
+  await pressButton('Actions for Museum');
+  await pressButton('Delete plan');
+  server.updateRecord('items', museum.id, { title: 'Palace' });
+  await setOffline(false);
+  await pressButton('1 change to review');
+
+  await pressButton('Delete anyway');
+
+  await waitFor(() => expect(server.database.items).toEqual([]));
 });

@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
-import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { ChangeDescription, FieldDescription } from './describeChanges';
 
 interface ChangeDetailsProps {
   change: ChangeDescription;
-  /** If set, the change holds this person's replaced values, which are shown beside the user's own. */
+  /** If set, the change holds this person's replaced values, which are shown below the user's own. */
   otherAuthor?: string;
 }
 
@@ -24,8 +23,8 @@ export function ChangeDetails({ change, otherAuthor }: ChangeDetailsProps): Reac
   return (
     <View style={styles.details}>
       <View style={styles.header}>
-        <IconTile {...change.iconStyle} size={36} />
-        <View style={styles.titles}>
+        <IconTile {...change.iconStyle} size={40} />
+        <View style={styles.fill}>
           <Text variant="subheading" selectable>
             {change.title}
           </Text>
@@ -35,10 +34,10 @@ export function ChangeDetails({ change, otherAuthor }: ChangeDetailsProps): Reac
         </View>
       </View>
       {change.fields.length > 0 && (
-        <Columns>
+        <View style={styles.versions}>
           {otherAuthor !== undefined && <Version author={t('review.yours')} fields={ownFields} isCurrent />}
           <Version author={otherAuthor} fields={change.fields} />
-        </Columns>
+        </View>
       )}
     </View>
   );
@@ -57,12 +56,7 @@ function Version({ author, fields, isCurrent = false }: VersionProps): ReactElem
       {author !== undefined && (
         <View style={styles.author}>
           {isCurrent && <Icon name="check-circle" size={16} color="primary" />}
-          <Text
-            variant="label"
-            color={isCurrent ? 'primary' : 'text'}
-            numberOfLines={1}
-            style={styles.titles}
-          >
+          <Text variant="label" color={isCurrent ? 'primary' : 'text'} numberOfLines={1} style={styles.fill}>
             {author}
           </Text>
         </View>
@@ -81,10 +75,10 @@ function Version({ author, fields, isCurrent = false }: VersionProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   details: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+  versions: { gap: spacing.sm },
   version: {
-    flexGrow: 1,
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCodeMessage } from '@/api/errorMessage';
-import { useConfirm } from '@/components/feedback/useConfirm';
 import { usePhotoUri } from '@/state/photos';
 import type { FailedUpload } from '@/state/reviews';
 import { useTrips } from '@/state/trips';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { ReviewCardLayout } from './ReviewCardLayout';
+import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 /** Sending the same file again gets the same answer. */
 const FILE_ERROR_CODES = new Set(['photo_too_large', 'too_many_pixels', 'invalid_photo']);
@@ -17,21 +17,11 @@ const FILE_ERROR_CODES = new Set(['photo_too_large', 'too_many_pixels', 'invalid
 export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmedDiscard(t('review.discardPhotoTitle'), upload.discard);
   const source = usePhotoUri(upload.tripId, upload.photoId, 'thumbnail');
   const trip = useTrips().trips?.find(({ id }) => id === upload.tripId);
   const errorCode = upload.errorCode ?? 'unknown';
   const canRetry = trip !== undefined && !FILE_ERROR_CODES.has(errorCode);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('review.discardPhotoTitle'),
-      message: t('review.discardMessage'),
-      confirmLabel: t('review.actions.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) upload.discard();
-  }
 
   return (
     <ReviewCardLayout

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/components/feedback/useConfirm';
 import { useToast } from '@/components/feedback/useToast';
 import { applyChanges } from '@/domain/changes/applyChanges';
 import { getMoneyFormatter } from '@/domain/money/formatMoney';
@@ -14,6 +13,7 @@ import { ChangeDetails } from './ChangeDetails';
 import { describeChanges, type ChangeDescription } from './describeChanges';
 import { describeReason } from './describeReason';
 import { ReviewCardLayout } from './ReviewCardLayout';
+import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 function useChangeDescriptions({ changes, trip, snapshot }: Review): ChangeDescription[] {
   const { languageTag } = useServices().locale;
@@ -30,7 +30,7 @@ function useChangeDescriptions({ changes, trip, snapshot }: Review): ChangeDescr
 
 export function ReviewCard({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation('sync');
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmedDiscard(t('review.discardTitle'), review.discard);
   const showToast = useToast();
   const userId = useCurrentUser().id;
   const changes = useChangeDescriptions(review);
@@ -45,16 +45,6 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
     showToast({ icon: 'check', message: t('review.applied') });
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('review.discardTitle'),
-      message: t('review.discardMessage'),
-      confirmLabel: t('review.actions.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) review.discard();
-  }
-
   return (
     <ReviewCardLayout
       tripTitle={review.trip?.title ?? t('review.privatePhrases')}
@@ -66,7 +56,13 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
           ? { label: t('review.actions.discard'), onPress: confirmDiscard }
           : { label: t('review.actions.dismiss'), onPress: review.discard }
       }
-      primaryAction={review.apply && { label: t(`review.actions.${applyAction}`), onPress: applyReview }}
+      primaryAction={
+        review.apply && {
+          label: t(`review.actions.${applyAction}`),
+          variant: applyAction === 'deleteAnyway' ? 'danger' : 'primary',
+          onPress: applyReview,
+        }
+      }
     >
       {changes.map((change) => (
         <ChangeDetails key={change.key} change={change} otherAuthor={otherAuthor} />

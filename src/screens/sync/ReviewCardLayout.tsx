@@ -2,16 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
-import { Button } from '@/components/core/Button';
+import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
 import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-interface CardAction {
-  label: string;
-  onPress: () => void;
-}
+type CardAction = Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
 
 interface ReviewCardLayoutProps {
   tripTitle: string;

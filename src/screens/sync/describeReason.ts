@@ -27,6 +27,8 @@ export function describeReason({ reason, trip }: Review, memberName: string | un
         message: i18n.t('sync:review.reasons.notDeleted'),
         applyAction: 'deleteAnyway',
       };
+    case 'option_not_empty':
+      return { badge: 'notDeleted', message: getErrorCodeMessage(reason), applyAction: 'deleteAnyway' };
     case 'currency_changed': {
       const message = i18n.t('sync:review.reasons.currencyChanged', { currency: trip?.currency });
       return { badge: 'notSaved', message, applyAction: 'saveWithoutAmounts' };
