@@ -26,7 +26,8 @@ defineScene('settings-long-name-push-blocked', async ({ page }) => {
 defineScene('settings-push-failed', async ({ page, account }) => {
   await openSettings(page, account);
   await failRequests(page, '**/me');
-  await page.getByRole('switch', { name: 'Push notifications' }).tap();
+  await page.getByRole('switch', { name: 'Push notifications', checked: false }).tap();
+  await page.getByRole('switch', { name: 'Push notifications', checked: true }).tap();
   await page.getByRole('alert').waitFor();
 });
 

@@ -29,6 +29,16 @@ it('saves a new display name', async () => {
   expect(await screen.findByText('Mia Weber')).toBeVisible();
 });
 
+it('asks before discarding a typed name', async () => {
+  await renderSettings();
+  await pressButton(/Change your name/);
+  await typeText('Your name', 'Mia W');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 it('turns notifications off for the account', async () => {
   const { server } = await renderSettings();
 
@@ -46,6 +56,27 @@ it('registers the device after the user turns notifications on', async () => {
     expect(server.requests).toContainEqual(
       expect.objectContaining({ path: '/me/push-token', body: { token: 'device-token' } }),
     ),
+  );
+});
+
+it('switches back on if turning notifications off fails', async () => {
+  const { server } = await renderSettings();
+  server.failNextRequest({ method: 'PATCH' }, 'internal_error');
+
+  await setPushSwitch(false);
+
+  await screen.findByText('That didn’t save. Please try again.');
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+it('does not update the account if only the system permission was missing', async () => {
+  const { server } = await renderSettings('undetermined');
+
+  await setPushSwitch(true);
+
+  await screen.findByRole('switch', { checked: true });
+  expect(server.requests).not.toContainEqual(
+    expect.objectContaining({ body: { notificationsEnabled: true } }),
   );
 });
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { DisplayNameForm } from '@/screens/auth/authForms';
 import { useAuth, useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
@@ -28,6 +29,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
       }
     },
   });
+  const requestClose = useGuardedClose(form.dirty, onClose);
 
   return (
     <Sheet
@@ -41,7 +43,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
           onPress={form.submitForm}
         />
       }
-      onClose={onClose}
+      onClose={requestClose}
     >
       <TextField
         label={t('displayName.label')}

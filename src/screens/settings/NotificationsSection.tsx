@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { ListCard } from '@/components/core/ListCard';
 import { SwitchRow } from '@/components/core/SwitchRow';
 import { Banner } from '@/components/feedback/Banner';
@@ -14,7 +13,7 @@ import { usePushPermission } from '@/state/push';
 
 /** The switch is on only if both the account and the system allow notifications. */
 export function NotificationsSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { links } = useServices();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -27,7 +26,7 @@ export function NotificationsSection(): ReactElement {
   const isEnabled = update.isPending ? update.variables : user.notificationsEnabled;
 
   function setPushEnabled(isChecked: boolean): void {
-    update.mutate(isChecked);
+    if (isChecked !== isEnabled) update.mutate(isChecked);
     if (isChecked && permission === 'undetermined') requestPermission();
     if (isChecked && permission === 'denied') void links.openSystemSettings();
   }
@@ -38,13 +37,13 @@ export function NotificationsSection(): ReactElement {
         <SwitchRow
           icon="bell-outline"
           title={t('notifications.label')}
-          subtitle={t(isOnline ? 'notifications.description' : 'common:offline')}
+          subtitle={t(isOnline ? 'notifications.description' : 'notifications.offline')}
           isChecked={isEnabled && permission === 'granted'}
           isDisabled={!isOnline || !permission}
           onChange={setPushEnabled}
         />
       </ListCard>
-      {update.error && <Banner tone="danger" message={getErrorMessage(update.error)} />}
+      {update.error && <Banner tone="danger" message={t('notifications.failed')} />}
       {isEnabled && permission === 'denied' && (
         <Banner
           tone="warning"

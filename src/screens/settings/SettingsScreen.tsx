@@ -3,8 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/core/Avatar';
-import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
@@ -14,7 +12,6 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
-import { useCurrentUser } from '@/state/auth';
 import { spacing } from '@/theme/metrics';
 
 import { AccountSection } from './AccountSection';
@@ -22,10 +19,10 @@ import { AppearanceSection } from './AppearanceSection';
 import { DataCreditsSheet } from './DataCreditsSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';
 import { NotificationsSection } from './NotificationsSection';
+import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const user = useCurrentUser();
   const [openSheet, setOpenSheet] = useState<'displayName' | 'credits' | null>(null);
 
   return (
@@ -33,16 +30,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title={t('title')} />
       <SyncBanner />
       <ScrollContent>
-        <ListCard>
-          <ListRow
-            aria-label={t('displayName.edit', { name: user.displayName, email: user.email })}
-            leading={<Avatar userId={user.id} displayName={user.displayName} size={52} />}
-            title={user.displayName}
-            subtitle={user.email}
-            trailing={<Icon name="pencil-outline" color="primary" />}
-            onPress={() => setOpenSheet('displayName')}
-          />
-        </ListCard>
+        <ProfileCard onPress={() => setOpenSheet('displayName')} />
         <NotificationsSection />
         <AppearanceSection />
         <Section title={t('about.title')}>
