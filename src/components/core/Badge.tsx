@@ -7,23 +7,38 @@ import type { IconName } from '@/theme/icons';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Limits the label's growth where the badge has a fixed amount of space. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="caption" weight="semibold" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

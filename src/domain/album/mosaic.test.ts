@@ -37,6 +37,10 @@ describe('buildMosaicRows', () => {
     expect(describeLayout(['place', 'photo', 'photo'])).toEqual(['1x1 1x1 1x1']);
   });
 
+  it('gives a spare column to the photo rather than the place', () => {
+    expect(describeLayout(['place', 'photo'])).toEqual(['1x1 2x1']);
+  });
+
   it('gives a note two columns', () => {
     expect(describeLayout(['photo', 'note'])).toEqual(['1x1 2x1']);
   });

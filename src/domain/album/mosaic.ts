@@ -36,13 +36,17 @@ function buildFeaturedRow(entries: AlbumEntry[], isMirrored: boolean): MosaicRow
   return { rowSpan: 2, columns: isMirrored ? [stackedColumn, largeColumn] : [largeColumn, stackedColumn] };
 }
 
-/** The first entry takes the spare columns. A single photo gets double height, so that it is not a strip. */
+/**
+ * The first photo, or else the first entry, takes the spare columns. A single photo gets double height, so
+ * that it is not a strip.
+ */
 function buildPlainRow(entries: AlbumEntry[]): MosaicRow {
   const spareColumnCount = COLUMN_COUNT - sumBy(entries, getMinColumnSpan);
+  const widenedEntry = entries.find(({ type }) => type === 'photo') ?? entries[0];
   return {
     rowSpan: entries.length === 1 && entries[0]?.type === 'photo' ? 2 : 1,
-    columns: entries.map((entry, index) => ({
-      columnSpan: getMinColumnSpan(entry) + (index === 0 ? spareColumnCount : 0),
+    columns: entries.map((entry) => ({
+      columnSpan: getMinColumnSpan(entry) + (entry === widenedEntry ? spareColumnCount : 0),
       entries: [entry],
     })),
   };

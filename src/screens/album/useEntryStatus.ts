@@ -40,7 +40,7 @@ export function useEntryStatus(entry: AlbumEntry, trip: Trip): EntryStatus | nul
     };
   }
   if (isUnsynced) {
-    return { icon: 'cloud-sync-outline', label: t('sync:waitingToSync'), shortLabel: t('upload.waiting') };
+    return { icon: 'cloud-upload-outline', label: t('sync:waitingToSync'), shortLabel: t('upload.waiting') };
   }
   if (isCoverEntry(entry, trip)) {
     return { icon: 'star', label: t('cover.badge'), shortLabel: t('cover.badge') };

@@ -19,7 +19,7 @@ export function CoverCard({ title, cover, children }: CoverCardProps): ReactElem
     <Card isPadded={false}>
       <View style={styles.header}>
         {cover}
-        <LinearGradient colors={gradients.imageScrim} style={styles.scrim}>
+        <LinearGradient colors={gradients.imageScrim} locations={[0, 0.75]} style={styles.scrim}>
           <Text role="heading" variant="title" color="onImage">
             {title}
           </Text>

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
-import { Text } from '@/components/core/Text';
 import { TextField } from '@/components/core/TextField';
 import { CoverScene } from '@/components/covers/CoverScene';
 import { Banner } from '@/components/feedback/Banner';
@@ -38,6 +38,8 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
   function joinTrip(codeText: string): void {
     const code = parseInviteCode(codeText);
     if (!code || !isOnline) return;
+    // On a small phone the keyboard would cover the error banner.
+    Keyboard.dismiss();
     acceptInvite(code, {
       onSuccess({ trip }) {
         navigation.replace('Trip', { tripId: trip.id });
@@ -86,9 +88,9 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
         title={t('join.heading')}
         cover={<CoverScene sceneName="hills" paletteName={isDark ? 'moonlight' : 'ocean'} />}
       >
-        <Text>{t('join.introduction')}</Text>
         <TextField
           label={t('join.label')}
+          hint={error ? undefined : t('join.hint')}
           icon="ticket-confirmation-outline"
           placeholder={t('join.placeholder')}
           autoCapitalize="characters"

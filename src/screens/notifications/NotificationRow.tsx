@@ -8,7 +8,9 @@ import { Avatar } from '@/components/core/Avatar';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { useTimestampFormatter } from '@/hooks/useTimestampFormatter';
+import { useReadTripSnapshot } from '@/state/tripSnapshot';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { notificationStyles } from '@/theme/icons';
 
@@ -24,8 +26,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const styles = useStyles();
   const { formatLocalTime } = useTimestampFormatter();
 
-  const { text, read, type, actorId, actorName, tripTitle, createdAt } = notification;
-  const details = compact([tripTitle, formatLocalTime(createdAt)]);
+  const { text, read, type, actorId, actorName, tripId, tripTitle, createdAt } = notification;
+  const details = compact([formatLocalTime(createdAt), tripTitle]);
 
   return (
     <Touchable
@@ -33,9 +35,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      {actorId ? (
+      {actorId && tripId ? (
         <View>
-          <Avatar userId={actorId} displayName={actorName ?? ''} size={AVATAR_SIZE} />
+          <ActorAvatar tripId={tripId} userId={actorId} displayName={actorName ?? ''} />
           <View style={styles.typeBadge}>
             <IconTile {...notificationStyles[type]} shape="circle" size={20} />
           </View>
@@ -44,15 +46,29 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <IconTile {...notificationStyles[type]} shape="circle" size={AVATAR_SIZE} />
       )}
       <View style={styles.texts}>
-        <Text weight={read ? 'regular' : 'semibold'} numberOfLines={3}>
-          {text}
-        </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={2}>
+        <Text weight={read ? 'regular' : 'semibold'}>{text}</Text>
+        <Text variant="footnote" color="textMuted" numberOfLines={1}>
           {details.join(' · ')}
         </Text>
       </View>
       {!read && <View style={styles.unreadDot} />}
     </Touchable>
+  );
+}
+
+interface ActorAvatarProps {
+  tripId: string;
+  userId: string;
+  displayName: string;
+}
+
+/** Has the colour that the actor has inside the trip, if that is stored on the phone. */
+function ActorAvatar({ tripId, ...actor }: ActorAvatarProps): ReactElement {
+  const readSnapshot = useReadTripSnapshot(tripId);
+  return (
+    <TripMembersContext value={readSnapshot()?.members ?? []}>
+      <Avatar {...actor} size={AVATAR_SIZE} />
+    </TripMembersContext>
   );
 }
 

@@ -7,7 +7,7 @@ import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
-import { SkeletonRows } from '@/components/feedback/Skeleton';
+import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Section } from '@/components/layout/Section';
 import { listEntryComments } from '@/domain/album/albumEntries';
 import { useComments } from '@/state/recordLists';
@@ -22,13 +22,18 @@ interface CommentListProps {
 
 export function CommentList({ snapshot, entryId }: CommentListProps): ReactElement {
   const { t } = useTranslation(['album', 'common']);
+  const styles = useStyles();
   const { records = [], status, refresh } = useComments(snapshot.trip.id);
   const comments = listEntryComments(records, entryId);
   const count = comments.length;
 
   return (
     <Section title={count > 0 ? t('comments.count', { count }) : t('comments.title')}>
-      {status === 'loading' && <SkeletonRows rowCount={2} />}
+      {status === 'loading' && (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonRows rowCount={2} />
+        </Skeleton>
+      )}
       {status === 'offline' && (
         <Banner tone="neutral" icon="cloud-off-outline" message={t('comments.offline')} />
       )}
@@ -68,6 +73,7 @@ function EmptyComments(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  skeleton: { paddingHorizontal: 0, paddingVertical: 0 },
   empty: {
     alignItems: 'center',
     gap: spacing.xs,

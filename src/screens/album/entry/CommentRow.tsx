@@ -35,25 +35,28 @@ export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowP
     <View style={styles.row}>
       <Avatar {...author} size={32} />
       <View style={styles.texts}>
-        <View style={styles.byline}>
-          <Text variant="callout" numberOfLines={1}>
-            {author.displayName}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {isUnsynced ? t('sync:waitingToSync') : timestamp}
-          </Text>
+        <View style={styles.header}>
+          <View style={styles.byline}>
+            <Text variant="callout" numberOfLines={1}>
+              {author.displayName}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {isUnsynced ? t('sync:waitingToSync') : timestamp}
+            </Text>
+          </View>
+          {canDeleteComment(comment, trip, user.id) && (
+            <IconButton
+              icon="dots-horizontal"
+              label={t('comments.menu', { author: author.displayName })}
+              variant="plain"
+              size="small"
+              onPress={() => setIsMenuOpen(true)}
+              style={styles.menuButton}
+            />
+          )}
         </View>
         <Text selectable>{comment.text}</Text>
       </View>
-      {canDeleteComment(comment, trip, user.id) && (
-        <IconButton
-          icon="dots-horizontal"
-          label={t('comments.menu', { author: author.displayName })}
-          variant="plain"
-          size="small"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      )}
       {isMenuOpen && (
         <ActionSheet
           isVisible
@@ -76,13 +79,9 @@ export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowP
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-  },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   texts: { flex: 1, gap: spacing.xxs },
-  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  header: { flexDirection: 'row' },
+  menuButton: { margin: -spacing.sm, marginLeft: 0 },
+  byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -51,7 +51,7 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
             label={status.label}
             icon={status.icon}
             tone={status.hasFailed ? 'danger' : 'neutral'}
-            style={styles.status}
+            style={[styles.status, type !== 'photo' && styles.statusOnTint]}
           />
         )}
         {!!placeName && (
@@ -124,6 +124,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   },
   body: { gap: spacing.md, padding: spacing.lg },
   status: { alignSelf: 'flex-start' },
+  statusOnTint: { backgroundColor: colors.surface },
   placeHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   placeIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primaryBorder },
   placeName: { flex: 1, paddingTop: spacing.xxs },

@@ -5,7 +5,7 @@ import type { AlbumEntry } from '@/api/types';
 import { Avatar } from '@/components/core/Avatar';
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
-import { MAX_FONT_SCALE, Text } from '@/components/core/Text';
+import { Text, type TextProps } from '@/components/core/Text';
 import type { PhotoEntry } from '@/domain/album/albumEntries';
 import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -16,6 +16,8 @@ import type { Author } from '../albumLabels';
 import type { EntryStatus } from '../useEntryStatus';
 
 const DETAIL_ROW_HEIGHT = 24;
+/** A tile has a fixed size. The entry's screen shows its text at the full scale. */
+const MAX_TILE_FONT_SCALE = 1.4;
 
 interface TileContentProps<Entry = AlbumEntry> {
   entry: Entry;
@@ -44,13 +46,20 @@ export function PhotoTileContent({
             label={status.shortLabel}
             icon={status.icon}
             tone={status.hasFailed ? 'danger' : 'onImage'}
+            maxFontScale={MAX_TILE_FONT_SCALE}
           />
         )}
       </View>
       <View style={styles.row}>
         {author && <Avatar {...author} size={DETAIL_ROW_HEIGHT} style={styles.photoAvatar} />}
         {commentCount > 0 && (
-          <Badge label={String(commentCount)} icon="comment-outline" tone="onImage" style={styles.trailing} />
+          <Badge
+            label={String(commentCount)}
+            icon="comment-outline"
+            tone="onImage"
+            maxFontScale={MAX_TILE_FONT_SCALE}
+            style={styles.trailing}
+          />
         )}
       </View>
     </View>
@@ -73,9 +82,9 @@ export function PlaceTileContent({
         <Icon name="map-marker" size={22} color="primary" />
         <TileIndicators status={status} commentCount={commentCount} />
       </View>
-      <Text variant={variant} numberOfLines={lineCount}>
+      <TileText variant={variant} numberOfLines={lineCount}>
         {entry.placeName}
-      </Text>
+      </TileText>
     </View>
   );
 }
@@ -91,18 +100,18 @@ export function NoteTileContent({
   const lineCount = useLineCount('body', height);
   return (
     <View style={styles.content}>
-      <Text weight="medium" numberOfLines={lineCount}>
+      <TileText weight="medium" numberOfLines={lineCount}>
         {entry.text}
-      </Text>
+      </TileText>
       <View style={styles.row}>
         {author ? (
           <Avatar {...author} size={DETAIL_ROW_HEIGHT} />
         ) : (
           <Icon name="note-text-outline" color="warning" />
         )}
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.authorName}>
+        <TileText variant="caption" color="textMuted" numberOfLines={1} style={styles.authorName}>
           {author?.displayName}
-        </Text>
+        </TileText>
         <TileIndicators status={status} commentCount={commentCount} />
       </View>
     </View>
@@ -120,18 +129,22 @@ function TileIndicators({
       {commentCount > 0 && (
         <>
           <Icon name="comment-outline" size={14} color="textMuted" />
-          <Text variant="caption" weight="semibold" color="textMuted">
+          <TileText variant="caption" weight="semibold" color="textMuted">
             {commentCount}
-          </Text>
+          </TileText>
         </>
       )}
     </View>
   );
 }
 
+function TileText(props: TextProps): ReactElement {
+  return <Text maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} {...props} />;
+}
+
 /** Returns how many lines fit above or below a tile's detail row, at the user's text size. */
 function useLineCount(variant: 'body' | 'label' | 'subheading', tileHeight: number): number {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE);
   const textHeight = tileHeight - 2 * spacing.md - DETAIL_ROW_HEIGHT;
   return Math.max(1, Math.floor(textHeight / (typography[variant].lineHeight * fontScale)));
 }
