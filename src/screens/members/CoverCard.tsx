@@ -1,29 +1,31 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
-import { gradients } from '@/theme/colors';
+import { CaptionScrim } from '@/components/covers/CaptionScrim';
+import type { PaletteName } from '@/components/covers/palettes';
 import { radii, spacing } from '@/theme/metrics';
 
 interface CoverCardProps {
   title: string;
   /** An image that fills its parent. */
   cover: ReactElement;
+  /** The palette of `cover`, or null if that is a photo. */
+  paletteName: PaletteName | null;
   children: ReactNode;
 }
 
-export function CoverCard({ title, cover, children }: CoverCardProps): ReactElement {
+export function CoverCard({ title, cover, paletteName, children }: CoverCardProps): ReactElement {
   return (
     <Card isPadded={false}>
       <View style={styles.header}>
         {cover}
-        <LinearGradient colors={gradients.imageScrim} locations={[0, 0.75]} style={styles.scrim}>
+        <CaptionScrim paletteName={paletteName}>
           <Text role="heading" variant="title" color="onImage">
             {title}
           </Text>
-        </LinearGradient>
+        </CaptionScrim>
       </View>
       <View style={styles.body}>{children}</View>
     </Card>
@@ -32,12 +34,11 @@ export function CoverCard({ title, cover, children }: CoverCardProps): ReactElem
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 140,
+    minHeight: 152,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  scrim: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
   body: { gap: spacing.md, padding: spacing.lg },
 });

@@ -45,10 +45,16 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
   return (
     <>
       <InviteCodeBox invite={invite} isOffline={status === 'offline'} onCopy={copyInvite} />
-      <Text variant="footnote" color="textMuted">
-        {t(isSent ? 'invite.sent' : `invite.audience.${platform}`)}{' '}
-        {invite && t('invite.expiry', { date: formatLocalDate(invite.expiresAt) })}
-      </Text>
+      <View style={styles.terms}>
+        <Text variant="footnote" color="textMuted">
+          {t(isSent ? 'invite.sent' : `invite.audience.${platform}`)}
+        </Text>
+        {invite && (
+          <Text variant="footnote" color="textMuted">
+            {t('invite.expiry', { date: formatLocalDate(invite.expiresAt) })}
+          </Text>
+        )}
+      </View>
       <View style={styles.actions}>
         <Button
           variant="outlined"
@@ -70,6 +76,7 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   secondaryAction: { flexGrow: 1 },
   primaryAction: { flexGrow: 6 },

@@ -30,7 +30,7 @@ class JoinForm {
 
 export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'>): ReactElement {
   const { t } = useTranslation(['members', 'common']);
-  const { isDark } = useTheme();
+  const paletteName = useTheme().isDark ? 'moonlight' : 'ocean';
   const isOnline = useIsOnline();
   const { shouldRequestPermission, requestPermission } = usePushPermission();
   const { mutate: acceptInvite, reset: clearError, error, isPending } = useJoinTrip();
@@ -86,7 +86,8 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
     >
       <CoverCard
         title={t('join.heading')}
-        cover={<CoverScene sceneName="hills" paletteName={isDark ? 'moonlight' : 'ocean'} />}
+        cover={<CoverScene sceneName="hills" paletteName={paletteName} />}
+        paletteName={paletteName}
       >
         <TextField
           label={t('join.label')}

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,16 +23,13 @@ export function MemberRow({ trip, member }: MemberRowProps): ReactElement {
   const { t } = useTranslation('members');
   const user = useCurrentUser();
   const { formatLocalDate } = useTimestampFormatter();
-  const details = compact([
-    member.userId === user.id && t('list.you'),
-    t('list.joined', { date: formatLocalDate(member.joinedAt) }),
-  ]);
+  const isCurrentUser = member.userId === user.id;
 
   return (
     <ListRow
       leading={<Avatar userId={member.userId} displayName={member.displayName} />}
       title={member.displayName}
-      subtitle={details.join(' · ')}
+      subtitle={isCurrentUser ? t('list.you') : t('list.joined', { date: formatLocalDate(member.joinedAt) })}
       trailing={
         member.role === 'owner' ? (
           <Badge label={t('list.owner')} tone="primary" />

@@ -6,7 +6,6 @@ import type { TripSnapshot } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
@@ -15,10 +14,10 @@ import type { RootScreenProps } from '@/navigation/types';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
-import { radii } from '@/theme/metrics';
 
 import { InviteCard } from './InviteCard';
 import { MemberRow } from './MemberRow';
+import { MembersSkeleton } from './MembersSkeleton';
 import { useMembershipCommands } from './useMembershipCommands';
 
 export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactElement {
@@ -28,13 +27,7 @@ export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactEleme
     <TripPlanBoundary
       tripId={route.params.tripId}
       header={<ScreenHeader title={t('title')} />}
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock height={326} radius={radii.card} />
-          <SkeletonBlock width={80} />
-          <SkeletonRows rowCount={3} />
-        </Skeleton>
-      }
+      skeleton={<MembersSkeleton />}
     >
       {({ snapshot }) => <MembersView snapshot={snapshot} />}
     </TripPlanBoundary>

@@ -47,7 +47,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       )}
       <View style={styles.texts}>
         <Text weight={read ? 'regular' : 'semibold'}>{text}</Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+        <Text variant="footnote" color="textMuted" numberOfLines={2}>
           {details.join(' · ')}
         </Text>
       </View>

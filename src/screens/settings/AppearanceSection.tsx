@@ -8,6 +8,7 @@ import { Touchable } from '@/components/core/Touchable';
 import { CoverScene } from '@/components/covers/CoverScene';
 import { Columns } from '@/components/layout/Columns';
 import { Section } from '@/components/layout/Section';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { usePreference } from '@/state/preferences';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { Appearance } from '@/theme/ThemeProvider';
@@ -17,6 +18,7 @@ const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 export function AppearanceSection(): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [selectedAppearance, setAppearance] = usePreference('appearance');
 
   return (
@@ -31,9 +33,11 @@ export function AppearanceSection(): ReactElement {
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => setAppearance(appearance)}
-                style={styles.choice}
+                style={[styles.choice, hasLargeText && styles.choiceRow]}
               >
-                <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+                <View
+                  style={[styles.frame, hasLargeText && styles.rowFrame, isSelected && styles.selectedFrame]}
+                >
                   <AppearancePreview appearance={appearance} />
                 </View>
                 <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} align="center">
@@ -68,6 +72,8 @@ function AppearancePreview({ appearance }: { appearance: Appearance }): ReactEle
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { padding: spacing.md },
   choice: { gap: spacing.xs },
+  choiceRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowFrame: { width: 104 },
   frame: { padding: spacing.xxs, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.control },
   selectedFrame: { borderColor: colors.primary },
   preview: { height: 60, borderRadius: radii.small, overflow: 'hidden' },

@@ -23,7 +23,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
           <Text variant="heading" color="onImage" numberOfLines={2}>
             {displayName}
           </Text>
-          <Text variant="footnote" color="onImage" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="footnote" color="onImage">
             {email}
           </Text>
         </View>

@@ -5,7 +5,6 @@ import { Badge } from '@/components/core/Badge';
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
-import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 type CardAction = Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
@@ -34,7 +33,7 @@ export function ReviewCardLayout({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="label" color="textMuted" numberOfLines={1} style={styles.tripTitle}>
+        <Text variant="label" color="textMuted" numberOfLines={2} style={styles.tripTitle}>
           {tripTitle}
         </Text>
         <Badge
@@ -47,10 +46,10 @@ export function ReviewCardLayout({
       <Text variant="footnote" color="textMuted">
         {message}
       </Text>
-      <Columns>
-        <Button {...secondaryAction} variant="outlined" size="medium" />
-        {primaryAction && <Button {...primaryAction} size="medium" />}
-      </Columns>
+      <View style={styles.actions}>
+        <Button {...secondaryAction} variant="outlined" size="medium" style={styles.action} />
+        {primaryAction && <Button {...primaryAction} size="medium" style={styles.action} />}
+      </View>
     </Card>
   );
 }
@@ -59,4 +58,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tripTitle: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1 },
 }));

@@ -12,6 +12,9 @@ import { useReviewCount } from '@/state/reviews';
 import { useIsRetrying, usePendingCount } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+/** The bars do not scroll, so they grow no more than a screen's header. */
+const MAX_LABEL_SCALE = 1.4;
+
 /** Shows the connection, the pending count and the link to "Changes to review". Empty while all is synced. */
 export function SyncBanner(): ReactElement {
   return (
@@ -36,7 +39,13 @@ function ConnectionStatus(): ReactElement | null {
   return (
     <View accessible role="status" style={[styles.bar, styles.status]}>
       <Icon name={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} size={16} color="onInverse" />
-      <Text variant="footnote" weight="semibold" color="onInverse" style={styles.label}>
+      <Text
+        variant="footnote"
+        weight="semibold"
+        color="onInverse"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {isOnline ? t('banner.retrying', { count }) : offlineLabel}
       </Text>
     </View>
@@ -58,7 +67,13 @@ function ReviewLink(): ReactElement | null {
       style={[styles.bar, styles.link]}
     >
       <Icon name="alert-circle-outline" size={18} color="warning" />
-      <Text variant="footnote" weight="semibold" color="warning" style={styles.label}>
+      <Text
+        variant="footnote"
+        weight="semibold"
+        color="warning"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       <Icon name="chevron-right" size={18} color="warning" />

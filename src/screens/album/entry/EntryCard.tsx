@@ -10,6 +10,7 @@ import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useOpenInMaps } from '@/screens/map/useOpenInMaps';
 import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -54,16 +55,7 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
             style={[styles.status, type !== 'photo' && styles.statusOnTint]}
           />
         )}
-        {!!placeName && (
-          <View style={styles.placeHeader}>
-            <View style={styles.placeIcon}>
-              <Icon name="map-marker" size={24} color="primary" />
-            </View>
-            <Text role="heading" variant="title" style={styles.placeName}>
-              {placeName}
-            </Text>
-          </View>
-        )}
+        {!!placeName && <PlaceHeading name={placeName} />}
         {text === '' ? (
           <Touchable hitSlop={12} onPress={openEditor}>
             <Text variant="subheading" weight="medium" color="primary">
@@ -102,6 +94,24 @@ export function EntryCard({ snapshot, entry, onPhotoPress }: EntryCardProps): Re
   );
 }
 
+function PlaceHeading({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
+  // With large text, a long word needs the card's whole width.
+  const hasIcon = !useHasLargeText();
+  return (
+    <View style={styles.placeHeader}>
+      {hasIcon && (
+        <View style={styles.placeIcon}>
+          <Icon name="map-marker" size={24} color="primary" />
+        </View>
+      )}
+      <Text role="heading" variant="title" style={styles.placeName}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   card: { borderRadius: radii.cover },
   photo: { backgroundColor: colors.surface, boxShadow: shadows.card },
@@ -127,6 +137,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   statusOnTint: { backgroundColor: colors.surface },
   placeHeader: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   placeIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primaryBorder },
-  placeName: { flex: 1, paddingTop: spacing.xxs },
+  placeName: { flex: 1, minWidth: 0, paddingTop: spacing.xxs },
   editButton: { marginRight: -spacing.sm },
 }));
