@@ -67,9 +67,19 @@ export function TripTabBar({ state, descriptors, navigation, insets }: BottomTab
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  // `minWidth` instead of an equal share lets the longest label widen its tab on a narrow screen.
+  tab: {
+    flexGrow: 1,
+    minWidth: '19%',
+    paddingHorizontal: spacing.xxs,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -2,10 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { PickedPhoto } from '@/services/photos';
-
 import type { AlternativeRequest, DraftInput, DraftRequest } from '@/api/ai';
 import type { AlbumEntry, Phrase } from '@/api/types';
+import type { PickedPhoto } from '@/services/photos';
 
 /** What the timeline scrolls to. An `itemId` or `optionId` inside a branch also brings its option into view. */
 export interface TimelineFocus {
