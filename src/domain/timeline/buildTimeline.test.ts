@@ -107,6 +107,14 @@ describe('buildTimeline', () => {
     expect(edited.days.map((day, index) => day === timeline.days[index])).toEqual([true, false, true]);
   });
 
+  it('keeps the identity of the unchanged nodes of a changed day', () => {
+    const timeline = buildPlan([{ title: 'Museum' }, { options: THREE_OPTIONS }]);
+
+    const edited = applyEdit(timeline, chooseOptions([getOptionByName(timeline, 'Sushi')]));
+
+    expect(edited.days[0]!.nodes[0]).toBe(timeline.days[0]!.nodes[0]);
+  });
+
   it('keeps the identity of a day whose records were fetched again', () => {
     const timeline = buildPlan([{ options: THREE_OPTIONS }]);
 

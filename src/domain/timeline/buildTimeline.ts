@@ -1,4 +1,4 @@
-import { isEqual, sumBy, union } from 'es-toolkit';
+import { isEqual, keyBy, sumBy, union } from 'es-toolkit';
 
 import type { Item, TripSnapshot } from '@/api/types';
 import { sumCostRanges, toCostRange } from '@/domain/budget/costRange';
@@ -44,15 +44,30 @@ function buildDays(snapshot: TripSnapshot): TimelineDay[] {
   });
 }
 
+function reuseIfEqual<Value>(value: Value, previousValue: Value | undefined): Value {
+  return previousValue !== undefined && isEqual(value, previousValue) ? previousValue : value;
+}
+
+/** Returns `previousDay` if it equals `day`, or else `day` with the unchanged parts of `previousDay`. */
+function reuseUnchangedParts(day: TimelineDay, previousDay: TimelineDay): TimelineDay {
+  if (isEqual(day, previousDay)) return previousDay;
+  const previousNodeById = keyBy(previousDay.nodes, ({ id }) => id);
+  return {
+    ...day,
+    nodes: day.nodes.map((node) => reuseIfEqual(node, previousNodeById[node.id])),
+    overlapByItemId: reuseIfEqual(day.overlapByItemId, previousDay.overlapByItemId),
+  };
+}
+
 /**
  * Derives the ordered days and the total from a snapshot's records.
  *
- * @param previousTimeline each of its days that is unchanged keeps its identity, so that it is not rendered again
+ * @param previousTimeline its unchanged days and nodes keep their identity, so that they are not rendered again
  */
 export function buildTimeline(snapshot: TripSnapshot, previousTimeline?: Timeline): Timeline {
   const days = buildDays(snapshot).map((day) => {
     const previousDay = previousTimeline && findDay(previousTimeline, day.date);
-    return previousDay && isEqual(day, previousDay) ? previousDay : day;
+    return previousDay ? reuseUnchangedParts(day, previousDay) : day;
   });
   const costLinesMinor = sumBy(snapshot.costLines, (costLine) => costLine.amountMinor ?? 0);
   return {

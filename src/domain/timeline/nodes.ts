@@ -15,6 +15,11 @@ export function isUndecided(node: TimelineNode): boolean {
   return node.type === 'branch' && node.chosenOption === null;
 }
 
+/** True for an option from "Add decision", until it gets another name or another item. */
+export function isNamedAfterOnlyItem({ option, items }: TimelineOption): boolean {
+  return items.length === 1 && items[0]?.title === option.name;
+}
+
 export function getNodeTitle(node: TimelineNode): string {
   return node.type === 'item' ? node.item.title : node.branch.label;
 }

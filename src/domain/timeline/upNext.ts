@@ -1,8 +1,8 @@
 import { getToday } from '@/domain/time/localTimes';
 
 import { resolveFinalDay } from './finalPlan';
-import { getNodeTimeSpan } from './timeSpans';
 import { findDay } from './nodes';
+import { getNodeTimeSpan } from './timeSpans';
 import type { Timeline, TimelineDay, TimelineNode } from './types';
 
 interface UpNext {
