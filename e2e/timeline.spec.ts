@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import type { TripSnapshot } from '@/api/types';
-
 import { buildPlanSnapshot, buildPricedOption } from '../test/planFactories';
 import {
   buildDinnerTrip,
@@ -10,22 +8,12 @@ import {
   buildThreeItemTrip,
   buildTimedTrip,
 } from '../test/timelineTrips';
-import { fetchSnapshot, seedTrip, type Account } from './support/account';
+import { fetchSnapshot } from './support/account';
 import { getTripTotal, openTab, openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox } from './support/forms';
+import { openSeededTrip, selectItems } from './support/timeline';
 import { dragElement, swipeElement } from './support/touch';
-
-async function openSeededTrip(page: Page, account: Account, snapshot: TripSnapshot) {
-  const tripId = await seedTrip(account, snapshot);
-  await openTrip(page, account);
-  return tripId;
-}
-
-async function selectItems(page: Page, titles: string[]) {
-  await page.getByRole('button', { name: 'Select' }).tap();
-  for (const name of titles) await page.getByRole('checkbox', { name, exact: true }).tap();
-}
 
 /** Compares positions on screen, because a sortable list does not lay out its rows in document order. */
 async function expectRowOrder(page: Page, titles: string[]) {
@@ -151,6 +139,24 @@ test('a vertical swipe on a row scrolls the list under the day strip', async ({ 
   await expect(page.getByRole('tablist', { name: 'Days' })).toBeInViewport();
 });
 
+test('a swipe towards the end of the list hides the floating button', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(14));
+
+  await swipeElement(page.getByText('Stop 1.4', { exact: true }), { offsetY: -200 });
+
+  await expect(getButton(page, 'Add to trip')).toBeHidden();
+});
+
+test('a scroll towards the start of the list shows the floating button again', async ({ page, account }) => {
+  await openSeededTrip(page, account, buildSixtyDayTrip(14));
+  await swipeElement(page.getByText('Stop 1.4', { exact: true }), { offsetY: -200 });
+  await expect(getButton(page, 'Add to trip')).toBeHidden();
+
+  await swipeElement(page.getByText('Stop 1.8', { exact: true }), { offsetY: 100 });
+
+  await expect(getButton(page, 'Add to trip')).toBeVisible();
+});
+
 test('the day strip jumps to Day 45 of 1,500 items and mounts only the days near it', async ({
   page,
   account,
@@ -222,7 +228,7 @@ test('"Show in timeline" on the map scrolls to the item and shows its option', a
 
 test('a swipe with the mouse does not press the item under it', async ({ page, account }) => {
   await openSeededTrip(page, account, buildDinnerTrip());
-  const item = page.getByRole('button', { name: /^Steak €40/ });
+  const item = page.getByRole('button', { name: 'Steak, Any time' });
   await item.hover();
   const { x, y } = (await item.boundingBox())!;
 

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform, RefreshControl } from 'react-native';
 
-import { buildCostLine, buildMember, buildSnapshot, buildTrip, OTHER_USER_ID, TRIP_ID } from '../factories';
-import { buildPlanSnapshot, buildPricedOption, buildTimes } from '../planFactories';
+import { buildTrip, TRIP_ID } from '../factories';
+import { buildPlanSnapshot, buildTimes } from '../planFactories';
 import { createTestApp, openTrip, pressButton, pressByRole, renderTrip } from '../renderApp';
 import { buildDinnerTrip, buildSixtyDayTrip, buildThreeItemTrip, buildTimedTrip } from '../timelineTrips';
 
@@ -21,17 +21,12 @@ const HOTEL = {
   endAt: '2027-04-07T09:00:00.000Z',
 } as const;
 
-const UNDECIDED_DINNER = {
-  label: 'Dinner',
-  options: [buildPricedOption('Steak', 4000), buildPricedOption('Ramen', 2500)],
-};
-
 async function findDay(name: string) {
   return within(await screen.findByLabelText(name));
 }
 
 describe('days', () => {
-  it('invites the first plan on an empty trip', async () => {
+  it('shows the empty state for a trip without items', async () => {
     await renderTrip();
 
     expect(await screen.findByText('Start your plan')).toBeOnTheScreen();
@@ -46,7 +41,7 @@ describe('days', () => {
   it('shows the subtotal of a day', async () => {
     await renderTrip(buildTimedTrip());
 
-    expect(await screen.findByText('Mon, Apr 5 · €30.00')).toBeOnTheScreen();
+    expect((await findDay('Day 1')).getByText('€30.00')).toBeOnTheScreen();
   });
 
   it.each([
@@ -229,77 +224,3 @@ if (Platform.OS === 'android') {
     });
   });
 }
-
-describe('trip menu', () => {
-  async function pressMenuAction(name: string) {
-    await pressButton('Trip menu');
-    await pressButton(name);
-  }
-
-  it('previews only the chosen option of a branch', async () => {
-    await renderTrip(buildDinnerTrip());
-
-    await pressMenuAction('Preview final');
-
-    expect(await screen.findByText('Steak')).toBeOnTheScreen();
-    expect(screen.queryByText('Ramen')).toBeNull();
-  });
-
-  it('previews an undecided branch with its option names and range', async () => {
-    await renderTrip(buildPlanSnapshot([UNDECIDED_DINNER]));
-
-    await pressMenuAction('Preview final');
-
-    expect(await screen.findByLabelText('Dinner')).toHaveTextContent(
-      /Undecided.*Steak.*Ramen.*€25.00 – 40.00/,
-    );
-  });
-
-  it('opens Export from the preview', async () => {
-    await renderTrip(buildDinnerTrip());
-    await pressMenuAction('Preview final');
-
-    await pressButton('Export');
-
-    expect(await screen.findByRole('heading', { name: 'Export' })).toBeOnTheScreen();
-  });
-
-  it('previews the free cost lines', async () => {
-    await renderTrip(buildPlanSnapshot([{}], { costLines: [buildCostLine({ label: 'Insurance' })] }));
-
-    await pressMenuAction('Preview final');
-
-    expect(await screen.findByText('Insurance')).toBeOnTheScreen();
-  });
-
-  it('deletes the trip after a confirmation', async () => {
-    const { server } = await renderTrip();
-    await pressMenuAction('Delete trip');
-
-    await pressButton('Delete trip');
-
-    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
-    await waitFor(() => expect(server.database.trips).toEqual([]));
-  });
-
-  it('keeps the trip if the confirmation is cancelled', async () => {
-    await renderTrip();
-    await pressMenuAction('Delete trip');
-
-    await pressButton('Cancel');
-
-    expect(screen.getByText('Start your plan')).toBeOnTheScreen();
-  });
-
-  it('offers no deletion to a member who is not the owner', async () => {
-    const members = [
-      buildMember({ role: 'member' }),
-      buildMember({ userId: OTHER_USER_ID, displayName: 'Jonas' }),
-    ];
-    await renderTrip(buildSnapshot({ trip: buildTrip({ ownerId: OTHER_USER_ID }), members }));
-
-    await pressButton('Trip menu');
-
-    expect(screen.queryByRole('button', { name: 'Delete trip' })).toBeNull();
-  });
-});

@@ -1,166 +1,18 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
-import { buildTimeline } from '@/domain/timeline/buildTimeline';
+import { limits } from '@/domain/limits';
 
-import type { ApiServer } from '../apiServer/createApiServer';
-import { TRIP_ID } from '../factories';
-import { buildPlanSnapshot, buildPricedOption, listDayTitles, listOptionTitles } from '../planFactories';
+import { buildTrip } from '../factories';
+import { buildPlanSnapshot, listOptionTitles } from '../planFactories';
 import { pressButton, pressByRole, renderTrip } from '../renderApp';
+import {
+  expectStoredDay,
+  getStoredTimeline,
+  performAccessibilityAction,
+  pressMenuAction,
+} from '../timelineActions';
 import { buildDinnerTrip, buildThreeItemTrip, buildTimedTrip } from '../timelineTrips';
-
-function getStoredTimeline(server: ApiServer) {
-  return buildTimeline(server.getSnapshot(TRIP_ID));
-}
-
-function expectStoredDay(server: ApiServer, titles: string[], date?: string) {
-  return waitFor(() => expect(listDayTitles(getStoredTimeline(server), date)).toEqual(titles));
-}
-
-async function selectItems(...titles: string[]) {
-  await pressButton('Select');
-  for (const title of titles) await pressByRole('checkbox', title);
-}
-
-async function pressMenuAction(title: string, actionName: string) {
-  await pressButton(`Actions for ${title}`);
-  await pressButton(actionName);
-}
-
-async function performAccessibilityAction(
-  role: 'button' | 'adjustable',
-  name: string | RegExp,
-  actionName: string,
-) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
-}
-
-describe('making a branch', () => {
-  it('acceptance check 2: adjacent items become the chosen option A, beside an empty option B', async () => {
-    const snapshot = buildThreeItemTrip();
-    const { links, photoIds } = snapshot.items[1]!;
-    const { server } = await renderTrip(snapshot);
-    await selectItems('Museum', 'Park');
-
-    await pressButton('Make branch');
-
-    expect(await screen.findByLabelText('Option A')).toHaveTextContent(/Chosen.*Museum.*Park/);
-    expect(screen.getByLabelText('Option B')).toHaveTextContent(/Empty/);
-    await waitFor(() =>
-      expect(getStoredTimeline(server).branches[0]?.chosenOption?.items).toMatchObject([
-        { title: 'Museum', links, photoIds },
-        { title: 'Park' },
-      ]),
-    );
-  });
-
-  it('acceptance check 3: "Make branch" is disabled, with its reason, for items that are not adjacent', async () => {
-    await renderTrip(buildThreeItemTrip());
-
-    await selectItems('Breakfast', 'Park');
-
-    expect(screen.getByRole('button', { name: 'Make branch' })).toBeDisabled();
-    expect(
-      screen.getByText('Select plans that follow one another, with nothing in between.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('adds a further item from the card of a shorter option', async () => {
-    const options = [{ name: 'A', items: [{}, {}], isChosen: true }, buildPricedOption('Ramen', 2500)];
-    await renderTrip(buildPlanSnapshot([{ options }]));
-
-    await pressButton('Add plan to Ramen');
-
-    expect(await screen.findByText(/^Day 1 .* Option B$/)).toBeOnTheScreen();
-  });
-
-  it('adds a backup in two taps and brings it into view', async () => {
-    await renderTrip(buildThreeItemTrip());
-
-    await pressMenuAction('Museum', 'Add a backup');
-
-    expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({ text: '2 of 2' });
-  });
-
-  it('restores the main line on Undo', async () => {
-    const { server } = await renderTrip(buildThreeItemTrip());
-    await selectItems('Museum', 'Park');
-    await pressButton('Make branch');
-    await expectStoredDay(server, ['Breakfast', 'What to see']);
-
-    await pressButton('Undo');
-
-    await expectStoredDay(server, ['Breakfast', 'Museum', 'Park']);
-  });
-});
-
-describe('choosing', () => {
-  it('acceptance check 4: the total follows the chosen option', async () => {
-    await renderTrip(buildDinnerTrip());
-
-    await pressButton('Choose Ramen');
-
-    expect(await screen.findByText('€125.00')).toBeOnTheScreen();
-  });
-
-  it('shows a range and the undecided count after "Decide later"', async () => {
-    await renderTrip(buildDinnerTrip());
-
-    await pressButton('Decide later');
-
-    expect(screen.getByLabelText('Trip total €125.00 – 140.00')).toBeOnTheScreen();
-    expect(screen.getByText('1 to decide')).toBeOnTheScreen();
-  });
-
-  it('shows the difference from the chosen option', async () => {
-    await renderTrip(buildDinnerTrip());
-
-    expect(within(await screen.findByLabelText('Option B')).getByText('−€15.00')).toBeOnTheScreen();
-  });
-
-  it('counts the missing amounts of an option', async () => {
-    await renderTrip(buildPlanSnapshot([{ options: [buildPricedOption('Ramen', null)] }]));
-
-    expect(await screen.findByText('1 missing')).toBeOnTheScreen();
-  });
-
-  it('keeps the choice when another option is brought into view', async () => {
-    await renderTrip(buildDinnerTrip());
-
-    await performAccessibilityAction('adjustable', 'Option in view', 'increment');
-
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '2 of 2' });
-    expect(screen.getByLabelText('Option A')).toHaveTextContent(/Chosen/);
-  });
-
-  it('reminds of a booking in the option that is left', async () => {
-    const bookedOption = {
-      name: 'Steak',
-      isChosen: true,
-      items: [{ title: 'Grill', reservationCode: 'R1' }],
-    };
-    await renderTrip(buildPlanSnapshot([{ options: [bookedOption, buildPricedOption('Ramen', 2500)] }]));
-
-    await pressButton('Choose Ramen');
-
-    expect(await screen.findByText(/Grill.*booked/)).toBeOnTheScreen();
-  });
-
-  it('renders only the changed day again', async () => {
-    await renderTrip(buildDinnerTrip());
-    await screen.findByText('Boat tour');
-    // A host element gets a new props object each time that its parent renders.
-    const texts = ['Day 1', 'Day 2', 'Boat tour', 'Day 3'];
-    const previousProps = texts.map((text) => screen.getByText(text).props);
-
-    await pressButton('Choose Ramen');
-    await screen.findByText('€125.00');
-
-    expect(texts.filter((text, index) => screen.getByText(text).props !== previousProps[index])).toEqual([
-      'Day 1',
-    ]);
-  });
-});
 
 describe('reordering', () => {
   it('moves an item without a time at once', async () => {
@@ -266,5 +118,33 @@ describe('the Undo toast', () => {
     await pressButton('Compare Dinner');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
+describe('an edit that would exceed a trip limit', () => {
+  /** The branches are on the last day, which the list does not mount. */
+  function buildTripAtBranchLimit() {
+    const trip = buildTrip({ endDate: '2027-05-31' });
+    const branches = range(limits.branchesPerTrip).map(() => ({
+      day: trip.endDate,
+      options: [{ name: 'A' }],
+    }));
+    return buildPlanSnapshot([{ title: 'Museum' }, ...branches], { trip });
+  }
+
+  it('names the limit in a toast', async () => {
+    await renderTrip(buildTripAtBranchLimit());
+
+    await pressMenuAction('Museum', 'Add a backup');
+
+    expect(await screen.findByText('A trip can hold up to 500 branches.')).toBeOnTheScreen();
+  });
+
+  it('is not applied', async () => {
+    await renderTrip(buildTripAtBranchLimit());
+
+    await pressMenuAction('Museum', 'Add a backup');
+
+    expect(screen.queryByLabelText('Option B')).toBeNull();
   });
 });

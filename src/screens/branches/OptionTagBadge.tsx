@@ -1,17 +1,36 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
+import { Icon } from '@/components/core/Icon';
 import type { TimelineOption } from '@/domain/timeline/types';
 import { tagStyles } from '@/theme/icons';
 
+export function hasTagBadge({ option }: TimelineOption): boolean {
+  return option.tag !== null || option.source !== 'manual';
+}
+
+interface OptionTagBadgeProps {
+  option: TimelineOption;
+  isIconOnly?: boolean;
+}
+
 /** Shows "Rain", "AI" or "Rain · AI". Renders nothing for an untagged option that a member added. */
-export function OptionTagBadge({ option }: { option: TimelineOption }): ReactElement | null {
+export function OptionTagBadge({ option, isIconOnly = false }: OptionTagBadgeProps): ReactElement | null {
   const { t } = useTranslation('branches');
   const { tag, source } = option.option;
   const label = compact([tag && t(`tags.${tag}`), source !== 'manual' && t('aiSource')]).join(' · ');
-  if (label === '') return null;
+  if (!hasTagBadge(option)) return null;
+  const icon = tag ? tagStyles[tag].icon : 'creation';
+  if (isIconOnly) {
+    return (
+      <View accessible role="img" aria-label={label}>
+        <Icon name={icon} size={16} color={tag === 'main' ? 'textMuted' : 'primary'} />
+      </View>
+    );
+  }
   if (tag === 'main') return <Badge label={label} />;
-  return <Badge label={label} tone="primary" icon={tag ? tagStyles[tag].icon : 'creation'} />;
+  return <Badge label={label} tone="primary" icon={icon} />;
 }

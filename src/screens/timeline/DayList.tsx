@@ -11,6 +11,7 @@ import { DaySection } from './DaySection';
 import { isFirstOutsideDay } from './displayOrder';
 import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
 import { UpNextCard } from './rows/UpNextCard';
+import { truncateToFirstScreen } from './truncateToFirstScreen';
 import type { DispatchCommand, ItemSelection } from './types';
 import type { DayScroll } from './useDayScroll';
 import { useMoveNode } from './useMoveNode';
@@ -44,13 +45,23 @@ export function DayList({
   dispatch,
   onRefresh,
 }: DayListProps): ReactElement {
-  const { activeDate, focus, scrollViewRef, attachList, markListLoaded, updateActiveDate, revealRow } =
-    dayScroll;
+  const {
+    activeDate,
+    focus,
+    isFirstRender,
+    direction,
+    scrollViewRef,
+    attachList,
+    markListLoaded,
+    handleScroll,
+    revealRow,
+  } = dayScroll;
   const styles = useStyles();
   const trip = useTimelineTrip(timeline.snapshot);
   const moveNode = useMoveNode(timeline);
   const [initialIndex] = useState(() => days.findIndex((day) => day.date === activeDate));
   const [listHeight, setListHeight] = useState(0);
+  const listedDays = isFirstRender ? truncateToFirstScreen(days, initialIndex) : days;
   const refreshProps = usePullToRefresh(onRefresh);
 
   useScrollOffset(scrollViewRef, scrollOffset);
@@ -59,10 +70,15 @@ export function DayList({
 
   function renderDay(day: TimelineDay): ReactElement {
     // The last day fills the list, so that it can scroll to the top like any other.
-    const lastDayStyle = day === days.at(-1) && [styles.lastDay, { minHeight: listHeight }];
+    const lastDayStyle = day === listedDays.at(-1) && [styles.lastDay, { minHeight: listHeight }];
+    const isInert = selection !== null && selection.date !== day.date;
     return (
       // The key prevents recycling, which would carry one day's drag state and measurements to another.
-      <View key={day.date} style={[styles.day, lastDayStyle]}>
+      <View
+        key={day.date}
+        aria-hidden={isInert}
+        style={[styles.day, lastDayStyle, isInert && styles.inertDay]}
+      >
         {isFirstOutsideDay(days, day) && <OutsideDatesBanner />}
         {day.date === today && <UpNextCard timeline={timeline} dispatch={dispatch} />}
         <DaySection
@@ -81,17 +97,21 @@ export function DayList({
   }
 
   return (
-    <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={styles.container}
+      onTouchStart={direction.startTracking}
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+    >
       <FlashList
         ref={attachList}
-        data={days}
+        data={listedDays}
         keyExtractor={(day) => day.date}
         renderItem={({ item: day }) => renderDay(day)}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         overrideProps={FIRST_BATCH_PROPS}
         ListHeaderComponent={<View style={{ height: topInset }} />}
         onLoad={markListLoaded}
-        onScroll={(event) => updateActiveDate(event.nativeEvent.contentOffset.y)}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
         refreshControl={<RefreshControl {...refreshProps} progressViewOffset={topInset} />}
@@ -103,5 +123,6 @@ export function DayList({
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   container: { flex: 1 },
   day: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  inertDay: { opacity: 0.35, pointerEvents: 'none' },
   lastDay: { paddingBottom: sizes.toastClearance },
 }));

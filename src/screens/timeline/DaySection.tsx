@@ -15,7 +15,7 @@ import { AddRow } from './rows/AddRow';
 import { ContinuationRow } from './rows/ContinuationRow';
 import { DayHeader } from './rows/DayHeader';
 import { Rail } from './rows/Rail';
-import { SelectableItemRow } from './rows/SelectableItemRow';
+import { SelectableItemRow } from './selection/SelectableItemRow';
 import { SortableNodeList, type MoveProps } from './SortableNodeList';
 import type { DispatchCommand, FocusTarget, TimelineTrip } from './types';
 import type { MoveNode } from './useMoveNode';
@@ -68,6 +68,7 @@ export const DaySection = memo(function DaySection({
       <SelectableItemRow
         item={node.item}
         trip={trip}
+        overlappedItem={day.overlapByItemId[node.id]}
         isSelected={selectedItemIds.includes(node.id)}
         onToggle={() => dispatch({ type: 'toggleSelected', item: node.item })}
       />
@@ -113,6 +114,7 @@ export const DaySection = memo(function DaySection({
       </Rail>
       <AddRow
         day={day}
+        isDisabled={isSelecting}
         onPress={() => dispatch({ type: 'openSheet', sheet: { type: 'add', date: day.date } })}
       />
     </View>

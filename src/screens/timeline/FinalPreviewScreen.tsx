@@ -10,6 +10,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -23,11 +24,20 @@ import { spacing } from '@/theme/metrics';
 import { TripTotal } from './header/TripTotal';
 import { ReadOnlyTimeline } from './ReadOnlyTimeline';
 import { ItemCost } from './rows/ItemCost';
+import { SkeletonDay } from './TimelineSkeleton';
 
 export function FinalPreviewScreen({ route }: RootScreenProps<'FinalPreview'>): ReactElement {
   const { t } = useTranslation('timeline');
   return (
-    <TripPlanBoundary tripId={route.params.tripId} header={<ScreenHeader title={t('finalPreview.title')} />}>
+    <TripPlanBoundary
+      tripId={route.params.tripId}
+      header={<ScreenHeader title={t('finalPreview.title')} />}
+      skeleton={
+        <Skeleton>
+          <SkeletonDay />
+        </Skeleton>
+      }
+    >
       {({ timeline, snapshot }) => (
         <Screen>
           <ScreenHeader title={t('finalPreview.title')} subtitle={snapshot.trip.title} />
@@ -83,7 +93,6 @@ function FinalPlan({ timeline }: { timeline: Timeline }): ReactElement {
           <TripTotal timeline={timeline} variant="title" color="text" />
         </View>
         <Button
-          variant="tinted"
           icon="file-pdf-box"
           label={t(isOnline ? 'tripMenu.export' : 'finalPreview.exportOffline')}
           isDisabled={!isOnline}

@@ -1,15 +1,17 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Touchable } from '@/components/core/Touchable';
+import { listCountedItems } from '@/domain/timeline/nodes';
 import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
 import { durationsMs } from '@/theme/metrics';
 
 import { BranchCard } from './branch/BranchCard';
 import { BranchHeader } from './branch/BranchHeader';
 import { ItemRow } from './rows/ItemRow';
+import { FoldingRows } from './selection/FoldingRows';
 import type { MoveProps } from './SortableNodeList';
 import type { DispatchCommand, FocusTarget, TimelineTrip } from './types';
 
@@ -24,8 +26,8 @@ interface NodeRowProps {
   revealRow: (row: View) => void;
 }
 
-/** A draggable item or branch. */
-export function NodeRow({
+/** A draggable item or branch. Every prop keeps its identity through an edit of another node. */
+export const NodeRow = memo(function NodeRow({
   node,
   trip,
   overlapByItemId,
@@ -72,6 +74,7 @@ export function NodeRow({
                 onPress={() =>
                   dispatch({ type: 'openSheet', sheet: { type: 'branchMenu', branchId: node.id } })
                 }
+                hitSlop={2}
                 {...moveProps}
               >
                 <BranchHeader node={node} hasMenuIcon />
@@ -80,6 +83,7 @@ export function NodeRow({
           }
         />
       )}
+      {focus?.isNewBranch && <FoldingRows items={listCountedItems(node)} trip={trip} />}
     </View>
   );
-}
+});

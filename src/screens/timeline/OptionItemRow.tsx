@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Item } from '@/api/types';
-import { IconButton } from '@/components/core/IconButton';
 import { KindIcon } from '@/components/core/KindIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
@@ -12,6 +10,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { DoneToggle } from './rows/DoneToggle';
 import { ItemCost } from './rows/ItemCost';
 import { ItemMarks } from './rows/ItemMarks';
+import { ItemMenuButton } from './rows/ItemMenuButton';
+import { ItemTitle } from './rows/ItemTitle';
 import { useItemTimeLabel } from './rows/useItemTimeLabel';
 import type { MoveProps } from './SortableNodeList';
 import type { TripFormat } from './types';
@@ -22,6 +22,8 @@ interface OptionItemRowProps {
   overlappedItem?: Item;
   /** Omits the place and the photo and link counts. */
   isCompact?: boolean;
+  /** Omits the title and cost, for the only item of an option that has the same name and so shows both. */
+  isTitleHidden?: boolean;
   moveProps?: MoveProps;
   onPress?: () => void;
   onToggleDone?: () => void;
@@ -34,53 +36,45 @@ export function OptionItemRow({
   trip,
   overlappedItem,
   isCompact,
+  isTitleHidden = false,
   moveProps,
   onPress,
   onToggleDone,
   onMenuPress,
 }: OptionItemRowProps): ReactElement {
-  const { t } = useTranslation('timeline');
   const styles = useStyles();
   const timeLabel = useItemTimeLabel(item);
   const Container = onPress ? Touchable : View;
-  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
 
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
         {onToggleDone ? <DoneToggle item={item} onToggle={onToggleDone} /> : <KindIcon kind={item.kind} />}
       </View>
-      <Container onPress={onPress} style={styles.content} {...moveProps}>
-        <View style={styles.line}>
-          <Text
-            weight="medium"
-            color={item.done ? 'textMuted' : 'text'}
-            numberOfLines={2}
-            style={[styles.title, item.done && styles.done]}
-          >
-            {item.title}
-          </Text>
-          {timeLabel === null && cost}
-        </View>
-        {timeLabel !== null && (
-          <View style={styles.line}>
-            <Text variant="caption" color="textMuted" isTabular style={styles.time}>
-              {timeLabel}
-            </Text>
-            {cost}
+      <Container
+        aria-label={isTitleHidden ? `${item.title}, ${timeLabel}` : undefined}
+        onPress={onPress}
+        style={styles.content}
+        {...moveProps}
+      >
+        {!isTitleHidden && (
+          <View style={styles.titleLine}>
+            <ItemTitle item={item} weight="medium" style={styles.title} />
+            <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />
           </View>
         )}
-        <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />
+        <View style={onMenuPress && styles.besideMenuButton}>
+          <Text variant={isTitleHidden ? 'footnote' : 'caption'} color="textMuted" isTabular>
+            {timeLabel}
+          </Text>
+          <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />
+        </View>
       </Container>
       {onMenuPress && (
-        <IconButton
-          icon="dots-vertical"
-          label={t('actionsFor', { title: item.title })}
-          variant="plain"
-          size="small"
-          hitSlop={{ left: 8, right: 8 }}
+        <ItemMenuButton
+          item={item}
           onPress={onMenuPress}
-          style={styles.menuButton}
+          style={[styles.menuButton, !isTitleHidden && styles.menuButtonBelowCost]}
         />
       )}
     </View>
@@ -91,9 +85,9 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   icon: { paddingTop: spacing.sm, paddingRight: 10 },
   content: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  time: { flexGrow: 1, flexShrink: 1 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  done: { textDecorationLine: 'line-through' },
-  menuButton: { width: 28, height: sizes.touchTarget, marginRight: -10 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  besideMenuButton: { paddingRight: 20 },
+  menuButton: { right: -10, bottom: spacing.xs },
+  menuButtonBelowCost: { bottom: -6 },
 }));

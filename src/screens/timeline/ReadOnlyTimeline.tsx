@@ -4,8 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import type { TripSnapshot } from '@/api/types';
 import { Card } from '@/components/core/Card';
+import { Icon } from '@/components/core/Icon';
 import { KindIcon } from '@/components/core/KindIcon';
-import { Text } from '@/components/core/Text';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
 import { resolveFinalPlan } from '@/domain/timeline/finalPlan';
 import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
@@ -17,6 +17,7 @@ import { listContinuations } from './continuations';
 import { isFirstOutsideDay, sortDaysForDisplay } from './displayOrder';
 import { ContinuationRow } from './rows/ContinuationRow';
 import { DayHeader } from './rows/DayHeader';
+import { EmptyDayBox } from './rows/EmptyDayBox';
 import { ItemSummary } from './rows/ItemSummary';
 import { OutsideDatesBanner } from './rows/OutsideDatesBanner';
 import { Rail, RAIL_ICON_SIZE, RailRow } from './rows/Rail';
@@ -75,7 +76,11 @@ export function ReadOnlyTimeline({
         <DayHeader day={day} currency={trip.currency} />
         {renderDaySummary?.(day.date)}
         <Rail>{rows.slice(0, -1)}</Rail>
-        {rows.at(-1) ?? <Text color="textMuted">{t('day.free')}</Text>}
+        {rows.at(-1) ?? (
+          <RailRow isSlim icon={<Icon name="white-balance-sunny" size={22} color="accent" />}>
+            <EmptyDayBox message={t('day.free')} />
+          </RailRow>
+        )}
       </View>
     );
   }

@@ -17,7 +17,7 @@ import type { MoveNode, PendingMove } from './useMoveNode';
 
 const LONG_PRESS_DELAY_MS = 350;
 
-/** The screen reader actions that stand in for dragging. Spread them on the row's main control. */
+/** The screen reader actions that replace dragging. Spread them on the row's main control. */
 export type MoveProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 
 interface SortableNodeListProps<Node extends TimelineNode> {
@@ -71,6 +71,9 @@ export function SortableNodeList<Node extends TimelineNode>({
         renderItem={({ item: node, index }) => renderNode(node, { moveProps: getMoveProps(index) })}
         scrollableRef={scrollableRef}
         customHandle
+        // The default scales a row in and out, which would conflict with `FoldingRows`.
+        itemEntering={null}
+        itemExiting={null}
         overDrag="vertical"
         enableActiveItemSnap={false}
         reorderTriggerOrigin="touch"

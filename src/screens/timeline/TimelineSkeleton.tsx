@@ -2,35 +2,61 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/core/Card';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { radii, spacing } from '@/theme/metrics';
 
+import { DAY_TAB_HEIGHT, DAY_TAB_WIDTH } from './header/DayTab';
 import { RAIL_ICON_SIZE, RailRow } from './rows/Rail';
 
-const ROW_HEIGHTS = [60, 200, 78, 60, 78];
+const TITLE_WIDTHS = ['62%', '80%', '48%', '70%', '56%', '74%'] as const;
 
 export function TimelineSkeleton(): ReactElement {
   return (
     <Skeleton>
+      <View style={styles.lines}>
+        <SkeletonBlock width={180} height={24} />
+        <SkeletonBlock width={120} height={12} />
+      </View>
       <View style={styles.dayStrip}>
         {range(8).map((index) => (
-          <SkeletonBlock key={index} width={48} height={54} radius={radii.card} />
+          <SkeletonBlock key={index} width={DAY_TAB_WIDTH} height={DAY_TAB_HEIGHT} radius={radii.card} />
         ))}
       </View>
-      <SkeletonBlock width={72} height={18} />
-      <SkeletonBlock width={148} height={12} />
-      <View>
-        {ROW_HEIGHTS.map((height, index) => (
-          <RailRow
-            key={index}
-            icon={<SkeletonBlock width={RAIL_ICON_SIZE} height={RAIL_ICON_SIZE} radius={radii.pill} />}
-          >
-            <SkeletonBlock height={height} radius={radii.card} />
-          </RailRow>
-        ))}
-      </View>
+      <SkeletonDay />
     </Skeleton>
   );
 }
 
-const styles = StyleSheet.create({ dayStrip: { flexDirection: 'row', gap: spacing.sm } });
+/** The placeholder of a day's header and rows. */
+export function SkeletonDay(): ReactElement {
+  return (
+    <View>
+      <View style={[styles.lines, styles.dayHeader]}>
+        <SkeletonBlock width={56} height={16} />
+        <SkeletonBlock width={128} height={10} />
+      </View>
+      {TITLE_WIDTHS.map((titleWidth) => (
+        <RailRow
+          key={titleWidth}
+          icon={<SkeletonBlock width={RAIL_ICON_SIZE} height={RAIL_ICON_SIZE} radius={radii.pill} />}
+        >
+          <Card style={styles.lines}>
+            <View style={styles.topLine}>
+              <SkeletonBlock width={104} height={10} />
+              <SkeletonBlock width={44} height={10} />
+            </View>
+            <SkeletonBlock width={titleWidth} height={16} />
+          </Card>
+        </RailRow>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: spacing.sm },
+  dayStrip: { flexDirection: 'row', gap: 6, paddingTop: spacing.lg },
+  dayHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  topLine: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -16,7 +16,8 @@ import { EmptyTimeline } from './EmptyTimeline';
 import { DayStrip } from './header/DayStrip';
 import { ESTIMATED_SUMMARY_HEIGHT, TripHero } from './header/TripHero';
 import { resolveFocus } from './resolveFocus';
-import { SelectionFooter } from './SelectionFooter';
+import { SelectionFooter } from './selection/SelectionFooter';
+import { SelectionHeader } from './selection/SelectionHeader';
 import { TimelineSheets } from './sheets/TimelineSheets';
 import { useDayScroll } from './useDayScroll';
 import { useTimelineCommands } from './useTimelineCommands';
@@ -33,7 +34,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
   const today = useToday(trip.timeZone);
   const days = useMemo(() => sortDaysForDisplay(timeline.days), [timeline.days]);
   const dayScroll = useDayScroll(days, isDateInRange(today, trip) ? today : trip.startDate);
-  const { activeDate, isListLoaded, scrollToTarget } = dayScroll;
+  const { activeDate, isFirstRender, scrollToTarget } = dayScroll;
   const { dispatch, sheet, closeSheet, selection, endSelection } = useTimelineCommands(timeline);
   const scrollOffset = useSharedValue(0);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
@@ -41,21 +42,32 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
 
   const applyFocus = useEffectEvent((focus: TimelineFocus) => {
     const target = resolveFocus(timeline, focus);
-    if (target) void scrollToTarget(target);
+    if (target) scrollToTarget(target);
   });
   // A notification can name a record that arrives only with the next snapshot.
   const hasFocusTarget = requestedFocus !== undefined && resolveFocus(timeline, requestedFocus) !== null;
   useEffect(() => {
-    if (hasFocusTarget && isListLoaded) applyFocus(requestedFocus);
-  }, [requestedFocus, hasFocusTarget, isListLoaded]);
+    if (hasFocusTarget) applyFocus(requestedFocus);
+  }, [requestedFocus, hasFocusTarget]);
+
+  const selectionDate = selection?.date;
+  useEffect(() => {
+    if (selectionDate) applyFocus({ day: selectionDate });
+  }, [selectionDate]);
+
+  function handleDayPress(date: string): void {
+    if (selection && selection.date !== date) dispatch({ type: 'startSelection', date });
+    else scrollToTarget({ date });
+  }
 
   return (
     <Screen>
+      {selection && <SelectionHeader selectedCount={selection.itemIds.length} onEnd={endSelection} />}
       <TripHero
         timeline={timeline}
         scrollOffset={scrollOffset}
         collapseDistance={isEmpty ? 0 : summaryHeight}
-        selection={selection && { count: selection.itemIds.length, onEnd: endSelection }}
+        isCovered={selection !== null}
         onSummaryHeightChange={setSummaryHeight}
         onMenuPress={() => dispatch({ type: 'openSheet', sheet: { type: 'tripMenu', date: activeDate } })}
       >
@@ -64,7 +76,8 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           days={days}
           activeDate={activeDate}
           today={today}
-          onDayPress={(date) => void scrollToTarget({ date })}
+          isFirstRender={isFirstRender}
+          onDayPress={handleDayPress}
           onSwitchPlanPress={
             timeline.branches.length > 0 && !selection
               ? () => dispatch({ type: 'openSheet', sheet: { type: 'switchPlan', date: activeDate } })
@@ -93,13 +106,14 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
         <SelectionFooter
           timeline={timeline}
           selectedItemIds={selection.itemIds}
-          onFocus={(target) => void scrollToTarget(target)}
+          onFocus={scrollToTarget}
           onEnd={endSelection}
         />
       )}
       {!selection && !isEmpty && (
         <Fab
           label={t('add.button')}
+          isHidden={dayScroll.direction.isScrollingDown}
           onPress={() => dispatch({ type: 'openSheet', sheet: { type: 'add', date: activeDate } })}
         />
       )}
@@ -109,7 +123,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           sheet={sheet}
           timeline={timeline}
           dispatch={dispatch}
-          onFocus={(target) => void scrollToTarget(target)}
+          onFocus={scrollToTarget}
           onClose={closeSheet}
         />
       )}

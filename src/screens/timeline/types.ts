@@ -14,6 +14,8 @@ export interface FocusTarget {
   date: string;
   nodeId?: string;
   optionId?: string;
+  /** Plays the transition from the selected rows to the branch `nodeId`. */
+  isNewBranch?: boolean;
 }
 
 /** The items that are selected for "Make branch", on the one day that is in selection mode. */

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 
@@ -7,6 +7,7 @@ import type { TimelineDay } from '@/domain/timeline/types';
 import { sizes } from '@/theme/metrics';
 
 import type { FocusTarget } from './types';
+import { useScrollDirection, type ScrollDirection } from './useScrollDirection';
 
 /** A day becomes active once its top is within this distance of the list's top edge. */
 const ACTIVE_DAY_THRESHOLD = 64;
@@ -18,13 +19,15 @@ export interface DayScroll {
   activeDate: string;
   /** The target of a recent `scrollToTarget`, once its day is mounted. */
   focus: FocusTarget | null;
-  /** False until the list has measured its first days, before which it cannot scroll to one. */
-  isListLoaded: boolean;
+  /** While true, only what is on screen is mounted. A background render then mounts the rest. */
+  isFirstRender: boolean;
   markListLoaded: () => void;
+  direction: ScrollDirection;
   scrollViewRef: AnimatedRef<ScrollView>;
   attachList: (list: FlashListRef<TimelineDay> | null) => void;
-  updateActiveDate: (scrollOffset: number) => void;
-  scrollToTarget: (target: FocusTarget) => Promise<void>;
+  handleScroll: (scrollOffset: number) => void;
+  /** A jump to a day is postponed until the list has all days and has measured the first of them. */
+  scrollToTarget: (target: FocusTarget) => void;
   /** Scrolls `row` into the part of the list that a toast leaves visible. */
   revealRow: (row: View) => void;
 }
@@ -35,6 +38,11 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
   const [activeDate, setActiveDate] = useState(initialDate);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [focus, setFocus] = useState<FocusTarget | null>(null);
+  const [postponedTarget, setPostponedTarget] = useState<FocusTarget | null>(null);
+  // A jump does not wait for the background render, which any other update restarts.
+  const isFirstRender = useDeferredValue(false, true) && postponedTarget === null;
+  const canScroll = isListLoaded && !isFirstRender;
+  const direction = useScrollDirection();
 
   useEffect(() => {
     if (!focus) return;
@@ -66,7 +74,8 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
     });
   }, []);
 
-  function updateActiveDate(scrollOffset: number): void {
+  function handleScroll(scrollOffset: number): void {
+    direction.trackOffset(scrollOffset);
     const list = listRef.current;
     if (!list) return;
     const thresholdY = scrollOffset - list.getFirstItemOffset() + ACTIVE_DAY_THRESHOLD;
@@ -78,30 +87,48 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
   }
 
   function isDayVisible(index: number): boolean {
+    // `computeVisibleIndices` throws before the first layout.
+    if (!isListLoaded) return days[index]?.date === activeDate;
     const indices = listRef.current?.computeVisibleIndices();
     return indices !== undefined && index >= indices.startIndex && index <= indices.endIndex;
   }
 
-  async function scrollToTarget(target: FocusTarget): Promise<void> {
+  function jumpToTarget(target: FocusTarget): void {
+    const index = days.findIndex((day) => day.date === target.date);
+    void listRef.current?.scrollToIndex({ index, animated: false }).then(() => {
+      if (target.nodeId) setFocus(target);
+    });
+  }
+
+  function scrollToTarget(target: FocusTarget): void {
     const index = days.findIndex((day) => day.date === target.date);
     if (index < 0) return;
+    direction.stopTracking();
+    if (target.nodeId && !isFirstRender && isDayVisible(index)) return setFocus(target);
+
     // Cancels a pending `revealRow`, which would scroll back to the previous target.
     setFocus(null);
-    if (!target.nodeId || !isDayVisible(index)) {
-      setActiveDate(target.date);
-      await listRef.current?.scrollToIndex({ index, animated: false });
-    }
-    if (target.nodeId) setFocus(target);
+    setActiveDate(target.date);
+    if (canScroll) jumpToTarget(target);
+    else setPostponedTarget(target);
   }
+
+  const applyPostponedTarget = useEffectEvent(() => {
+    if (postponedTarget) jumpToTarget(postponedTarget);
+  });
+  useEffect(() => {
+    if (canScroll) applyPostponedTarget();
+  }, [canScroll]);
 
   return {
     activeDate: days.some((day) => day.date === activeDate) ? activeDate : initialDate,
     focus,
-    isListLoaded,
+    isFirstRender,
     markListLoaded: () => setIsListLoaded(true),
+    direction,
     scrollViewRef,
     attachList,
-    updateActiveDate,
+    handleScroll,
     scrollToTarget,
     revealRow,
   };

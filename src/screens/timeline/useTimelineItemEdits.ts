@@ -12,7 +12,7 @@ import { getOptionName } from '@/screens/branches/optionNames';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
-import { getDefaultBranchLabel } from './nodeLabels';
+import { getDefaultBranchLabel } from './defaultBranchLabel';
 import type { FocusTarget } from './types';
 
 interface ItemEdits {

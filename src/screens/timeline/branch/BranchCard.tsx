@@ -1,9 +1,10 @@
+import { maxBy } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
-import { summarizeOptions } from '@/domain/branches/optionSummary';
+import { summarizeOptions, type OptionSummary } from '@/domain/branches/optionSummary';
 import type { BranchNode, TimelineDay } from '@/domain/timeline/types';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -14,6 +15,9 @@ import { OptionCard } from './OptionCard';
 import { OptionCarousel } from './OptionCarousel';
 import { PageIndicator } from './PageIndicator';
 import { useVisibleOption } from './useVisibleOption';
+
+/** A swipe reveals the adjacent page, and the edge of the one after it. */
+const MAX_MOUNTED_PAGE_DISTANCE = 2;
 
 interface BranchCardProps {
   node: BranchNode;
@@ -38,21 +42,30 @@ export function BranchCard({
   const [pageIndex, setPageIndex] = useVisibleOption(node, focus);
   const { label } = node.branch;
   const hasAlternatives = node.options.length > 1;
+  const options = summarizeOptions(node);
+  const longestOption = maxBy(options, ({ items }) => items.length);
+
+  function renderOption(option: OptionSummary, index: number): ReactElement {
+    // `longestOption` stays mounted because it sets the height.
+    const isMounted = Math.abs(index - pageIndex) <= MAX_MOUNTED_PAGE_DISTANCE || option === longestOption;
+    if (!isMounted) return <View key={option.id} />;
+    return (
+      <OptionCard
+        key={option.id}
+        node={node}
+        option={option}
+        trip={trip}
+        overlapByItemId={overlapByItemId}
+        dispatch={dispatch}
+      />
+    );
+  }
 
   return (
     <BranchFrame label={label}>
       {header}
       <OptionCarousel pageIndex={pageIndex} onPageChange={setPageIndex}>
-        {summarizeOptions(node).map((option) => (
-          <OptionCard
-            key={option.id}
-            node={node}
-            option={option}
-            trip={trip}
-            overlapByItemId={overlapByItemId}
-            dispatch={dispatch}
-          />
-        ))}
+        {options.map(renderOption)}
       </OptionCarousel>
       <View style={styles.footer}>
         <View style={styles.indicator}>

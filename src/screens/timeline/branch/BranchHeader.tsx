@@ -43,14 +43,14 @@ export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): 
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
+    minHeight: 40,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: 10,
     paddingBottom: spacing.xs,
   },
   wrappingHeader: { flexWrap: 'wrap' },

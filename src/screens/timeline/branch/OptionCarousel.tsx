@@ -16,7 +16,8 @@ import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { durationsMs } from '@/theme/metrics';
 
 /** Less than 100, so that the next page shows at the edge. */
-const PAGE_WIDTH_PERCENT = 90;
+const PAGE_WIDTH_PERCENT = 92;
+const PAGE_GAP = 10;
 const PAN_THRESHOLD = 12;
 /** A swipe turns the page if its distance, plus this many seconds of its velocity, exceeds `SWIPE_DISTANCE`. */
 const VELOCITY_PROJECTION_SECONDS = 0.15;
@@ -105,9 +106,9 @@ export function OptionCarousel({ pageIndex, onPageChange, children }: OptionCaro
 }
 
 const styles = StyleSheet.create({
-  viewport: { paddingHorizontal: 6, paddingVertical: 4, overflow: 'hidden' },
+  viewport: { paddingHorizontal: PAGE_GAP / 2, paddingVertical: 4, overflow: 'hidden' },
   track: { flexDirection: 'row' },
-  page: { width: `${PAGE_WIDTH_PERCENT}%`, paddingHorizontal: 4 },
+  page: { width: `${PAGE_WIDTH_PERCENT}%`, paddingHorizontal: PAGE_GAP / 2 },
   onlyPage: { width: '100%' },
   neighborEdge: { position: 'absolute', top: 0, bottom: 0, width: `${100 - PAGE_WIDTH_PERCENT}%` },
   leftEdge: { left: 0 },

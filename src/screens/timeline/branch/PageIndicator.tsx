@@ -16,7 +16,7 @@ interface PageIndicatorProps {
   onPageChange: (pageIndex: number) => void;
 }
 
-/** Shows which option is in view. A press or a screen reader's adjust action stands in for a swipe. */
+/** Shows which option is in view. A press or a screen reader's adjust action replaces a swipe. */
 export function PageIndicator({ pageIndex, pageCount, onPageChange }: PageIndicatorProps): ReactElement {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
@@ -35,6 +35,7 @@ export function PageIndicator({ pageIndex, pageCount, onPageChange }: PageIndica
         onPageChange(clamp(pageIndex + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, pageCount - 1))
       }
       onPress={() => onPageChange((pageIndex + 1) % pageCount)}
+      hitSlop={2}
       style={styles.indicator}
     >
       {pageCount > MAX_DOT_COUNT ? (
@@ -56,7 +57,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     alignItems: 'center',
     gap: 5,
     minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
+    minHeight: 40,
   },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.primary, opacity: 0.3 },
   activeDot: { width: 18, opacity: 1 },

@@ -38,6 +38,7 @@ export function UndecidedBranchRow({ node, currency }: { node: BranchNode; curre
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   options: {
     gap: spacing.sm,
+    marginTop: spacing.xs,
     marginHorizontal: 10,
     padding: 10,
     borderRadius: radii.card,

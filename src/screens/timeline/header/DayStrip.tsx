@@ -11,14 +11,17 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { DAY_TAB_MAX_FONT_SCALE, DAY_TAB_WIDTH, DayTab } from './DayTab';
+import { DAY_TAB_HEIGHT, DAY_TAB_MAX_FONT_SCALE, DAY_TAB_WIDTH, DayTab } from './DayTab';
 
 const TAB_GAP = 6;
+const MAX_VISIBLE_TAB_COUNT = 9;
 
 interface DayStripProps {
   days: TimelineDay[];
   activeDate: string;
   today: string;
+  /** Omits the tabs beyond the right edge of the screen. */
+  isFirstRender: boolean;
   onDayPress: (date: string) => void;
   /** Without it the strip has no "Switch plan" button. */
   onSwitchPlanPress?: () => void;
@@ -28,6 +31,7 @@ export function DayStrip({
   days,
   activeDate,
   today,
+  isFirstRender,
   onDayPress,
   onSwitchPlanPress,
 }: DayStripProps): ReactElement {
@@ -37,6 +41,7 @@ export function DayStrip({
   const [width, setWidth] = useState(0);
   const handleDayPress = useStableCallback(onDayPress);
   const activeIndex = days.findIndex((day) => day.date === activeDate);
+  const listedDays = isFirstRender ? days.slice(0, activeIndex + MAX_VISIBLE_TAB_COUNT) : days;
 
   useEffect(() => {
     if (width === 0) return;
@@ -55,7 +60,7 @@ export function DayStrip({
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         contentContainerStyle={styles.tabs}
       >
-        {days.map((day) => (
+        {listedDays.map((day) => (
           <DayTab
             key={day.date}
             day={day}
@@ -98,7 +103,7 @@ const styles = StyleSheet.create({
   switchButton: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 54,
+    minHeight: DAY_TAB_HEIGHT,
     paddingLeft: spacing.sm,
     paddingRight: spacing.gutter,
   },

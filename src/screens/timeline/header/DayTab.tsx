@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { getDayTitle } from '../dayLabels';
 
 export const DAY_TAB_WIDTH = 48;
+export const DAY_TAB_HEIGHT = 54;
 export const DAY_TAB_MAX_FONT_SCALE = 1.25;
 
 interface DayTabProps {
@@ -62,7 +63,7 @@ export const DayTab = memo(function DayTab({ day, isActive, isToday, onPress }: 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   tab: {
     width: DAY_TAB_WIDTH,
-    height: 54,
+    height: DAY_TAB_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,

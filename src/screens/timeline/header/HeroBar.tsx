@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import type { Timeline } from '@/domain/timeline/types';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
 
 import { TripTotal } from './TripTotal';
 
@@ -19,7 +19,6 @@ interface HeroBarProps {
 export function HeroBar({ timeline, hasTitle, onMenuPress }: HeroBarProps): ReactElement {
   const { t } = useTranslation(['timeline', 'common']);
   const navigation = useNavigation();
-  const styles = useStyles();
   const { trip } = timeline.snapshot;
 
   return (
@@ -53,27 +52,7 @@ export function HeroBar({ timeline, hasTitle, onMenuPress }: HeroBarProps): Reac
   );
 }
 
-export interface SelectionBarProps {
-  count: number;
-  onEnd: () => void;
-}
-
-export function SelectionBar({ count, onEnd }: SelectionBarProps): ReactElement {
-  const { t } = useTranslation('timeline');
-  const styles = useStyles();
-  return (
-    <View style={styles.bar}>
-      <IconButton icon="close" label={t('selection.cancel')} onPress={onEnd} />
-      <View style={styles.selectionCount}>
-        <Text role="heading" variant="heading" allowFontScaling={false}>
-          {t('selection.count', { count })}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,11 +61,4 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   titles: { flex: 1, paddingLeft: spacing.xs },
-  selectionCount: {
-    height: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-}));
+});

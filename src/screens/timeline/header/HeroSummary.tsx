@@ -21,14 +21,16 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
 
   return (
     <View style={styles.summary}>
-      <Text role="heading" variant="title" color="onImage" numberOfLines={2}>
-        {trip.title}
-      </Text>
-      <Text variant="footnote" color="onImage" numberOfLines={1}>
-        {`${formatDateRange(trip)} · ${t('hero.days', { count: countDays(trip) })}`}
-      </Text>
-      <View style={styles.totals}>
-        <TripTotal timeline={timeline} variant="subheading" style={styles.total} />
+      <View style={styles.titleLine}>
+        <Text role="heading" variant="title" color="onImage" numberOfLines={2} style={styles.leadingText}>
+          {trip.title}
+        </Text>
+        <TripTotal timeline={timeline} weight="semibold" />
+      </View>
+      <View style={styles.datesLine}>
+        <Text variant="footnote" weight="medium" color="onImage" style={styles.leadingText}>
+          {`${formatDateRange(trip)} · ${t('hero.days', { count: countDays(trip) })}`}
+        </Text>
         {timeline.undecidedCount > 0 && (
           <Touchable hitSlop={10} onPress={() => navigation.navigate('Decisions', { tripId: trip.id })}>
             <Badge
@@ -44,14 +46,14 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  summary: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  totals: {
+  summary: { gap: spacing.xxs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: 10 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  datesLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    alignContent: 'center',
     minHeight: 24,
-    marginTop: 6,
   },
-  total: { flexGrow: 1, flexShrink: 1 },
+  leadingText: { flexGrow: 1, flexShrink: 1 },
 }));

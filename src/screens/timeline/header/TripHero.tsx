@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -15,21 +14,22 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Timeline } from '@/domain/timeline/types';
 import { TripCover } from '@/screens/trip/TripCover';
-import { gradients } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { HeroBar, SelectionBar, type SelectionBarProps } from './HeroBar';
+import { HeroBar } from './HeroBar';
+import { HeroScrim } from './HeroScrim';
 import { HeroSummary } from './HeroSummary';
 
-export const ESTIMATED_SUMMARY_HEIGHT = 88;
+export const ESTIMATED_SUMMARY_HEIGHT = 72;
+const COLLAPSED_SCRIM_OPACITY = 0.5;
 
 interface TripHeroProps {
   timeline: Timeline;
   scrollOffset: SharedValue<number>;
   /** How far the hero slides up. It overlaps the list below it by this distance. */
   collapseDistance: number;
-  /** Null outside selection mode. */
-  selection: SelectionBarProps | null;
+  /** True while the selection header is drawn over the bar. */
+  isCovered: boolean;
   onSummaryHeightChange: (height: number) => void;
   onMenuPress: () => void;
   /** Stays in view below the hero. */
@@ -41,7 +41,7 @@ export function TripHero({
   timeline,
   scrollOffset,
   collapseDistance,
-  selection,
+  isCovered,
   onSummaryHeightChange,
   onMenuPress,
   children,
@@ -63,7 +63,7 @@ export function TripHero({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -shift.get() }] }));
   const pinStyle = useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
   const fadeOutStyle = useAnimatedStyle(() => ({ opacity: Math.max(1 - progress.get() * 2, 0) }));
-  const fadeInStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const fadeInStyle = useAnimatedStyle(() => ({ opacity: progress.get() * COLLAPSED_SCRIM_OPACITY }));
 
   function reportSummaryHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can be laid out at zero size.
@@ -72,21 +72,13 @@ export function TripHero({
 
   return (
     <Animated.View style={[styles.container, { marginBottom: -collapseDistance }, slideStyle]}>
-      {isScreenFocused && <StatusBar style="light" />}
-      <View style={[styles.cover, { paddingTop: insets.top }]}>
+      {isScreenFocused && !isCovered && <StatusBar style="light" />}
+      <View aria-hidden={isCovered} style={[styles.cover, { paddingTop: insets.top }]}>
         <TripCover trip={timeline.snapshot.trip} />
-        <LinearGradient
-          colors={gradients.heroScrim}
-
-          style={StyleSheet.absoluteFill}
-        />
+        <HeroScrim trip={timeline.snapshot.trip} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.collapsedScrim, fadeInStyle]} />
         <Animated.View style={[styles.bar, pinStyle]}>
-          {selection ? (
-            <SelectionBar {...selection} />
-          ) : (
-            <HeroBar timeline={timeline} hasTitle={isCollapsed} onMenuPress={onMenuPress} />
-          )}
+          <HeroBar timeline={timeline} hasTitle={isCollapsed} onMenuPress={onMenuPress} />
         </Animated.View>
         <Animated.View
           aria-hidden={isCollapsed}

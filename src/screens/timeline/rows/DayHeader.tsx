@@ -22,37 +22,43 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
   const { t } = useTranslation('timeline');
   const { formatCostRange } = useMoneyFormatter(currency);
   const styles = useStyles();
-  const date = formatDate(day.date, 'withWeekday');
+  const { minMinor, maxMinor } = day.costRange;
+  // Beside the buttons, a cost range needs the width of the weekday, which the day strip also shows.
+  const dateStyle = children && minMinor !== maxMinor ? 'short' : 'withWeekday';
 
   return (
     <View style={styles.header}>
-      <View style={styles.titleLine}>
+      <View style={styles.titles}>
         <Text role="heading" variant="heading">
           {getDayTitle(day)}
-          {isToday && (
-            <Text variant="heading" color="primary">
-              {` · ${t('day.today')}`}
+          {isToday && <Text variant="heading" color="primary">{` · ${t('day.today')}`}</Text>}
+        </Text>
+        <View style={styles.details}>
+          <Text variant="footnote" color="textMuted">
+            {formatDate(day.date, day.dayNumber === null ? 'weekday' : dateStyle)}
+          </Text>
+          {maxMinor > 0 && (
+            <Text variant="footnote" weight="medium">
+              {formatCostRange(day.costRange)}
             </Text>
           )}
-        </Text>
-        <View style={styles.actions}>{children}</View>
+        </View>
       </View>
-      <Text variant="footnote" color="textMuted">
-        {day.nodes.length > 0 ? `${date} · ${formatCostRange(day.costRange)}` : date}
-      </Text>
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { paddingTop: spacing.xxs, paddingBottom: 10 },
-  titleLine: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: -spacing.xxs,
+    gap: spacing.xs,
+    paddingTop: spacing.xxs,
+    paddingBottom: 10,
   },
-  // The fixed height keeps the rows in place when selection mode hides the buttons.
-  actions: { flexDirection: 'row', gap: 6, minHeight: 36 },
+  titles: { flexGrow: 1, flexBasis: '40%' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  actions: { flexDirection: 'row', gap: 6 },
 }));

@@ -42,7 +42,7 @@ export function ItemMarks({
     nightCount === 0 &&
     formatDuration(getDurationMinutes(startAt, endAt));
 
-  const marks = compact<MarkProps | false>([
+  const scheduleMarks = compact<MarkProps | false>([
     !!overlappedItem && {
       icon: 'alert-outline',
       text: t('item.overlaps', { title: overlappedItem.title }),
@@ -56,6 +56,8 @@ export function ItemMarks({
     !!duration && { icon: 'timer-outline', text: duration },
     nightCount > 0 && { icon: 'weather-night', text: t('stay.nights', { count: nightCount }) },
     !isCompact && !!placeName && placeName !== item.title && { icon: 'map-marker-outline', text: placeName },
+  ]);
+  const attachmentMarks = compact<MarkProps | false>([
     !!item.reservationCode && { icon: 'ticket-confirmation-outline', text: t('item.booked') },
     !isCompact &&
       photoIds.length > 0 && {
@@ -69,19 +71,19 @@ export function ItemMarks({
         text: `${links.length}`,
         label: t('item.links', { count: links.length }),
       },
-    isWaitingToSync && { icon: 'cloud-upload-outline', text: t('sync:waitingToSync') },
   ]);
-  if (marks.length === 0) return null;
+  const renderMark = (mark: MarkProps): ReactElement => <Mark key={mark.icon} {...mark} />;
 
   return (
     <View style={styles.marks}>
-      {marks.map((mark) => (
-        <Mark key={mark.icon} {...mark} />
-      ))}
+      {scheduleMarks.map(renderMark)}
+      {/* The short marks wrap together, so that a count is not left alone on a line. */}
+      {attachmentMarks.length > 0 && <View style={styles.marks}>{attachmentMarks.map(renderMark)}</View>}
+      {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('sync:waitingToSync')} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingTop: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, maxWidth: '100%' },
 });

@@ -1,15 +1,14 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { Card } from '@/components/core/Card';
-import { IconButton } from '@/components/core/IconButton';
 import { Touchable } from '@/components/core/Touchable';
 
 import type { MoveProps } from '../SortableNodeList';
 import type { DispatchCommand, TripFormat } from '../types';
 import { DoneToggle } from './DoneToggle';
+import { ItemMenuButton } from './ItemMenuButton';
 import { ItemSummary } from './ItemSummary';
 import { RAIL_ICON_SIZE, RailRow } from './Rail';
 
@@ -22,7 +21,7 @@ interface ItemRowProps {
   dispatch: DispatchCommand;
 }
 
-export const ItemRow = memo(function ItemRow({
+export function ItemRow({
   item,
   trip,
   overlappedItem,
@@ -30,7 +29,6 @@ export const ItemRow = memo(function ItemRow({
   moveProps,
   dispatch,
 }: ItemRowProps): ReactElement {
-  const { t } = useTranslation('timeline');
   return (
     <RailRow
       icon={
@@ -46,17 +44,14 @@ export const ItemRow = memo(function ItemRow({
         <Touchable onPress={() => dispatch({ type: 'editItem', item })} {...moveProps}>
           <ItemSummary item={item} trip={trip} overlappedItem={overlappedItem} hasMenuButton />
         </Touchable>
-        <IconButton
-          icon="dots-horizontal"
-          label={t('actionsFor', { title: item.title })}
-          variant="plain"
-          size="small"
+        <ItemMenuButton
+          item={item}
           onPress={() => dispatch({ type: 'openSheet', sheet: { type: 'itemMenu', itemId: item.id } })}
           style={styles.menuButton}
         />
       </Card>
     </RailRow>
   );
-});
+}
 
-const styles = StyleSheet.create({ menuButton: { position: 'absolute', right: 4, bottom: 1 } });
+const styles = StyleSheet.create({ menuButton: { right: 4, bottom: 1 } });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Item } from '@/api/types';
@@ -9,6 +8,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { TripFormat } from '../types';
 import { ItemCost } from './ItemCost';
 import { ItemMarks } from './ItemMarks';
+import { ItemTitle } from './ItemTitle';
 import { useItemTimeLabel } from './useItemTimeLabel';
 
 interface ItemSummaryProps {
@@ -26,7 +26,6 @@ export function ItemSummary({
   overlappedItem,
   hasMenuButton = false,
 }: ItemSummaryProps): ReactElement {
-  const { t } = useTranslation('timeline');
   const styles = useStyles();
   const timeLabel = useItemTimeLabel(item);
 
@@ -34,19 +33,12 @@ export function ItemSummary({
     <View style={styles.summary}>
       <View style={styles.topLine}>
         <Text variant="label" color="textMuted" isTabular style={styles.time}>
-          {timeLabel ?? t('item.anyTime')}
+          {timeLabel}
         </Text>
         <ItemCost costMinor={item.costMinor} currency={trip.currency} />
       </View>
       <View style={hasMenuButton && styles.besideMenuButton}>
-        <Text
-          variant="subheading"
-          color={item.done ? 'textMuted' : 'text'}
-          numberOfLines={2}
-          style={item.done && styles.done}
-        >
-          {item.title}
-        </Text>
+        <ItemTitle item={item} variant="subheading" />
         <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} />
       </View>
     </View>
@@ -58,5 +50,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   topLine: { flexDirection: 'row', gap: spacing.sm },
   time: { flex: 1 },
   besideMenuButton: { paddingRight: spacing.xl },
-  done: { textDecorationLine: 'line-through' },
 }));

@@ -79,7 +79,8 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
         {item && (
           <Chip
             icon="check"
-            label={t('itemMenu.markDone')}
+            label={t('upNext.done')}
+            aria-label={t('itemMenu.markDone')}
             onPress={() => dispatch({ type: 'toggleDone', item })}
           />
         )}
@@ -104,7 +105,7 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { marginVertical: spacing.xs, paddingTop: spacing.md },
+  card: { marginTop: spacing.xs, marginBottom: spacing.md, paddingTop: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
   actions: { paddingTop: 10 },
 }));

@@ -23,6 +23,7 @@ export function BranchMenuSheet({ timeline, node, dispatch, onClose }: BranchMen
     {
       icon: 'compare-horizontal',
       label: t('branchMenu.compare'),
+      isHidden: node.options.length === 1,
       onPress: () => dispatch({ type: 'compareOptions', node }),
     },
     {
@@ -34,6 +35,7 @@ export function BranchMenuSheet({ timeline, node, dispatch, onClose }: BranchMen
     {
       icon: 'clock-outline',
       label: t('option.decideLater'),
+      description: t('branchMenu.decideLaterDescription'),
       isHidden: node.chosenOption === null,
       onPress: () => dispatch({ type: 'decideLater', node }),
     },

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/feedback/Sheet';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { useScrollContentStyles } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
-import type { BranchOption } from '@/domain/timeline/nodes';
+import { isNamedAfterOnlyItem, type BranchOption } from '@/domain/timeline/nodes';
 import type { BranchNode, Timeline } from '@/domain/timeline/types';
 import { OptionCost } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
@@ -45,7 +45,9 @@ export function MoveIntoOptionSheet({
               key={option.id}
               aria-label={getOptionName(option)}
               title={getOptionName(option)}
-              subtitle={option.items.map(({ title }) => title).join(' · ')}
+              subtitle={
+                isNamedAfterOnlyItem(option) ? undefined : option.items.map(({ title }) => title).join(' · ')
+              }
               leading={<OptionLetter letter={option.letter} isChosen={option === node.chosenOption} />}
               trailing={<OptionCost option={option} currency={trip.currency} />}
               isPadded={false}

@@ -52,24 +52,26 @@ export function TimeConflictSheet({ move, onClose }: TimeConflictSheetProps): Re
         </>
       }
     >
-      <Columns>
+      <View style={styles.times}>
         <View accessible style={styles.timeTile}>
           <Text variant="footnote" color="textMuted">
             {t('timeConflict.currentTime')}
           </Text>
-          <Text weight="semibold">{formatItemTimes(currentTimes)}</Text>
+          <Text weight="semibold" isTabular>
+            {formatItemTimes(currentTimes)}
+          </Text>
         </View>
         {suggestion && (
           <View accessible style={[styles.timeTile, styles.suggestedTile]}>
             <Text variant="footnote" color="textMuted">
               {t('timeConflict.suggestedTime')}
             </Text>
-            <Text weight="semibold" color="primary">
+            <Text weight="semibold" color="primary" isTabular>
               {formatItemTimes(suggestion.times)}
             </Text>
           </View>
         )}
-      </Columns>
+      </View>
       {!suggestion && <Banner tone="warning" message={t('timeConflict.noSuggestion')} />}
       {move.node.type === 'branch' && (
         <Text variant="footnote" color="textMuted">
@@ -81,11 +83,14 @@ export function TimeConflictSheet({ move, onClose }: TimeConflictSheetProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  times: { gap: spacing.sm },
   timeTile: {
-    flexGrow: 1,
-    gap: spacing.xxs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     padding: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.control,
     backgroundColor: colors.surfaceSunken,
   },
   suggestedTile: { backgroundColor: colors.primaryTint },

@@ -6,20 +6,22 @@ import { Card } from '@/components/core/Card';
 import { CheckMark } from '@/components/core/CheckMark';
 import { KindIcon } from '@/components/core/KindIcon';
 
+import { ItemSummary } from '../rows/ItemSummary';
+import { RAIL_ICON_SIZE, RailRow } from '../rows/Rail';
 import type { TripFormat } from '../types';
-import { ItemSummary } from './ItemSummary';
-import { RAIL_ICON_SIZE, RailRow } from './Rail';
 
 interface SelectableItemRowProps {
   item: Item;
   trip: TripFormat;
+  overlappedItem?: Item;
   isSelected: boolean;
-  onToggle: () => void;
+  onToggle?: () => void;
 }
 
 export function SelectableItemRow({
   item,
   trip,
+  overlappedItem,
   isSelected,
   onToggle,
 }: SelectableItemRowProps): ReactElement {
@@ -34,7 +36,7 @@ export function SelectableItemRow({
         onPress={onToggle}
         style={styles.card}
       >
-        <ItemSummary item={item} trip={trip} />
+        <ItemSummary item={item} trip={trip} overlappedItem={overlappedItem} />
         <CheckMark isChecked={isSelected} />
       </Card>
     </RailRow>

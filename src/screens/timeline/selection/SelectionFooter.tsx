@@ -14,8 +14,8 @@ import type { TripTabProps } from '@/navigation/types';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
-import { getDefaultBranchLabel } from './nodeLabels';
-import type { FocusTarget } from './types';
+import { getDefaultBranchLabel } from '../defaultBranchLabel';
+import type { FocusTarget } from '../types';
 
 interface SelectionFooterProps {
   timeline: Timeline;
@@ -25,7 +25,7 @@ interface SelectionFooterProps {
   onEnd: () => void;
 }
 
-/** Takes the place of the tab bar in selection mode. */
+/** Replaces the tab bar in selection mode. */
 export function SelectionFooter({
   timeline,
   selectedItemIds,
@@ -61,7 +61,7 @@ export function SelectionFooter({
     playLightHaptic();
     applyEdit(changes, t('toasts.branchMade'), t('toasts.branchMadeDetail'));
     onEnd();
-    onFocus({ date: firstItem.day, nodeId: branchId });
+    onFocus({ date: firstItem.day, nodeId: branchId, isNewBranch: true });
   }
 
   return (

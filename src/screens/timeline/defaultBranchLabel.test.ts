@@ -1,6 +1,6 @@
 import { buildItem } from '../../../test/factories';
 import { buildTimes } from '../../../test/planFactories';
-import { getDefaultBranchLabel } from './nodeLabels';
+import { getDefaultBranchLabel } from './defaultBranchLabel';
 
 it.each([
   { kind: 'sight', time: '15:00', expected: 'Afternoon' },
