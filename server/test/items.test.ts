@@ -23,6 +23,7 @@ const unusualFields = [
   { costMinor: 100_000_000_000 },
   { lat: -33.856784, lon: 151.215297 },
   { photoIds: [randomUUID()] },
+  { startAt: '1900-01-01T00:00:00.500Z', endAt: '2999-12-31T23:59:59.050Z' },
   {
     startAt: '2027-04-09T15:30:00.000Z',
     timeZone: 'Asia/Tokyo',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBranch, createItem, createTrip, getSnapshot } from './support/factories.js';
+import { createBranch, createItem, createRecord, createTrip, getSnapshot } from './support/factories.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -24,6 +24,21 @@ describe('GET /trips/:tripId', () => {
       todos: [],
       phrases: [],
     });
+  });
+
+  it('holds cost lines, to-dos and phrases as their routes returned them', async () => {
+    const user = await server.createUser();
+    const { id: tripId } = await createTrip(user);
+    const costLine = await createRecord(user, `/trips/${tripId}/cost-lines`, {
+      label: 'Visa',
+      amountMinor: 80,
+    });
+    const todo = await createRecord(user, `/trips/${tripId}/todos`, { text: 'Pack' });
+    const phrase = await createRecord(user, '/phrases', { tripId, source: 'Yes', target: 'Ja', lang: 'de' });
+
+    const { costLines, todos, phrases } = await getSnapshot(user, tripId);
+
+    expect([costLines, todos, phrases]).toEqual([[costLine], [todo], [phrase]]);
   });
 
   it('answers 304 if If-None-Match names the current revision', async () => {

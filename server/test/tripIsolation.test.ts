@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { runTransaction } from '../src/db/database.js';
 import { memberships } from '../src/db/schema/trips.js';
 import { incrementTripRevision } from '../src/modules/writes/revisions.js';
-import { waitForBlockedQuery } from './support/concurrency.js';
+import { sendConcurrently, waitForBlockedQuery } from './support/concurrency.js';
 import {
   buildItemInput,
   createBranch,
@@ -78,6 +78,20 @@ describe('a record', () => {
     const item = await createItem(user, trip.id);
 
     expect((await updateRecord(user, 'items', item, { tripId: otherTrip.id })).body.tripId).toBe(trip.id);
+  });
+});
+
+describe('a burst of writes that wait for one trip', () => {
+  it('does not delay a write to another trip', async () => {
+    const { burst, response } = await runTransaction(server.database, async (transaction) => {
+      await incrementTripRevision(transaction, trip.id);
+      const burst = sendConcurrently(30, () => createItem(user, trip.id));
+      await waitForBlockedQuery(server.database);
+      return { burst, response: await user.post(`/trips/${otherTrip.id}/items`, buildItemInput()) };
+    });
+    await burst;
+
+    expect(response.status).toBe(201);
   });
 });
 

@@ -65,9 +65,16 @@ export function runReadTransaction<Result>(
   return runTransaction(database, callback, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 }
 
+const getLockStatement = memoizeStatement((executor) =>
+  executor
+    .select({ isLocked: sql`true` })
+    .from(sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`)
+    .prepare('acquire_advisory_lock'),
+);
+
 /** Waits for an exclusive lock on `name`, and holds it until the transaction ends. */
 export async function acquireAdvisoryLock(transaction: Transaction, name: string): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  await getLockStatement(transaction).execute({ name });
 }
 
 /** Memoizes a prepared statement per executor. On hot paths, building SQL costs more than running it. */

@@ -1,40 +1,57 @@
-import { and, eq } from 'drizzle-orm';
-import type { Database } from '../../db/database.js';
-import { buildPage, isAfterCursor, orderNewestFirst } from '../../db/pagination.js';
+import { and, eq, sql } from 'drizzle-orm';
+import { memoizeStatement, type Database } from '../../db/database.js';
+import {
+  buildPage,
+  getPageParameters,
+  isAfterCursor,
+  orderNewestFirst,
+  rowLimit,
+} from '../../db/pagination.js';
 import { albumEntries, comments } from '../../db/schema/records.js';
 import type { Page, PageQuery } from '../../schemas/pagination.js';
 import type { AlbumEntry, Comment } from '../records/schemas.js';
 
+const getEntryPageStatement = memoizeStatement((executor) =>
+  executor
+    .select()
+    .from(albumEntries)
+    .where(and(eq(albumEntries.tripId, sql.placeholder('tripId')), isAfterCursor(albumEntries)))
+    .orderBy(...orderNewestFirst(albumEntries))
+    .limit(rowLimit)
+    .prepare('select_album_entry_page'),
+);
+
+const getCommentPageStatement = memoizeStatement((executor) => {
+  const entryId = sql.placeholder('entryId');
+  const matchesEntry = sql`(${entryId}::uuid is null or ${comments.entryId} = ${entryId})`;
+
+  return executor
+    .select()
+    .from(comments)
+    .where(and(eq(comments.tripId, sql.placeholder('tripId')), matchesEntry, isAfterCursor(comments)))
+    .orderBy(...orderNewestFirst(comments))
+    .limit(rowLimit)
+    .prepare('select_comment_page');
+});
+
 export async function listAlbumEntries(
   database: Database,
   tripId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<AlbumEntry>> {
-  const rows = await database
-    .select()
-    .from(albumEntries)
-    .where(and(eq(albumEntries.tripId, tripId), isAfterCursor(albumEntries, cursor)))
-    .orderBy(...orderNewestFirst(albumEntries))
-    .limit(limit + 1);
-  return buildPage(rows, limit);
+  const rows = await getEntryPageStatement(database).execute({ tripId, ...getPageParameters(query) });
+  return buildPage(rows, query.limit);
 }
 
 export async function listComments(
   database: Database,
   tripId: string,
-  { cursor, limit, entryId }: PageQuery & { entryId?: string },
+  { entryId, ...query }: PageQuery & { entryId?: string },
 ): Promise<Page<Comment>> {
-  const rows = await database
-    .select()
-    .from(comments)
-    .where(
-      and(
-        eq(comments.tripId, tripId),
-        entryId ? eq(comments.entryId, entryId) : undefined,
-        isAfterCursor(comments, cursor),
-      ),
-    )
-    .orderBy(...orderNewestFirst(comments))
-    .limit(limit + 1);
-  return buildPage(rows, limit);
+  const rows = await getCommentPageStatement(database).execute({
+    tripId,
+    entryId,
+    ...getPageParameters(query),
+  });
+  return buildPage(rows, query.limit);
 }

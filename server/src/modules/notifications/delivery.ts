@@ -18,8 +18,9 @@ const PUSH_ATTEMPTS = 5;
 // One statement for all recipients, because it runs while the trip's row lock is held. That lock also
 // prevents two writes from starting the same burst.
 const getMergeOrInsertStatement = memoizeStatement((executor) => {
-  const tripId = sql`${sql.placeholder('tripId')}::uuid`;
-  const actorId = sql`${sql.placeholder('actorId')}::uuid`;
+  // As subqueries these values are hidden from the planner, which then reuses one plan.
+  const tripId = sql`(select ${sql.placeholder('tripId')}::uuid)`;
+  const actorId = sql`(select ${sql.placeholder('actorId')}::uuid)`;
   const type = sql`${sql.placeholder('type')}`;
   const targetType = sql`${sql.placeholder('targetType')}`;
   const targetId = sql`${sql.placeholder('targetId')}::uuid`;

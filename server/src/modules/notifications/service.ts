@@ -1,41 +1,63 @@
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/database.js';
-import { buildPage, isAfterCursor, orderNewestFirst } from '../../db/pagination.js';
+import { and, count, eq, getTableColumns, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { getOnlyRow, memoizeStatement, type Database } from '../../db/database.js';
+import {
+  buildPage,
+  getPageParameters,
+  isAfterCursor,
+  orderNewestFirst,
+  rowLimit,
+} from '../../db/pagination.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { trips } from '../../db/schema/trips.js';
 import { users } from '../../db/schema/users.js';
 import type { PageQuery } from '../../schemas/pagination.js';
 import type { Notification, NotificationPage } from './schemas.js';
-import { formatNotificationText } from './text.js';
+import { addNotificationText } from './text.js';
 
-function isUnreadBy(userId: string): SQL | undefined {
+function isUnreadBy(userId: string | Placeholder): SQL | undefined {
   return and(eq(notifications.userId, userId), eq(notifications.read, false));
 }
 
-export async function selectNotifications(
-  database: Database,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Notification[]> {
-  const rows = await database
-    .select({ ...getTableColumns(notifications), tripTitle: trips.title, actorName: users.displayName })
-    .from(notifications)
-    .leftJoin(trips, eq(trips.id, notifications.tripId))
-    .leftJoin(users, eq(users.id, notifications.actorId))
-    .where(condition)
-    .orderBy(...orderNewestFirst(notifications))
-    .limit(limit);
-  return rows.map((row) => ({ ...row, text: formatNotificationText(row) }));
+const getStatements = memoizeStatement((executor) => {
+  const userId = sql.placeholder('userId');
+  const selectNotifications = () =>
+    executor
+      .select({ ...getTableColumns(notifications), tripTitle: trips.title, actorName: users.displayName })
+      .from(notifications)
+      .leftJoin(trips, eq(trips.id, notifications.tripId))
+      .leftJoin(users, eq(users.id, notifications.actorId));
+
+  return {
+    selectOne: selectNotifications()
+      .where(eq(notifications.id, sql.placeholder('id')))
+      .prepare('select_notification'),
+    selectPage: selectNotifications()
+      .where(and(eq(notifications.userId, userId), isAfterCursor(notifications)))
+      .orderBy(...orderNewestFirst(notifications))
+      .limit(rowLimit)
+      .prepare('select_notification_page'),
+    countUnread: executor
+      .select({ unreadCount: count() })
+      .from(notifications)
+      .where(isUnreadBy(userId))
+      .prepare('count_unread_notifications'),
+  };
+});
+
+export async function findNotification(database: Database, id: string): Promise<Notification | undefined> {
+  const [row] = await getStatements(database).selectOne.execute({ id });
+  return row && addNotificationText(row);
 }
 
 export async function listNotifications(
   database: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<NotificationPage> {
-  const isOnPage = and(eq(notifications.userId, userId), isAfterCursor(notifications, cursor));
-  const rows = await selectNotifications(database, isOnPage, limit + 1);
-  return { ...buildPage(rows, limit), unreadCount: await database.$count(notifications, isUnreadBy(userId)) };
+  const { selectPage, countUnread } = getStatements(database);
+  const rows = await selectPage.execute({ userId, ...getPageParameters(query) });
+  const { unreadCount } = getOnlyRow(await countUnread.execute({ userId }));
+  return { ...buildPage(rows.map(addNotificationText), query.limit), unreadCount };
 }
 
 /** Marks one notification as read, or all of the user's if `notificationId` is omitted. */

@@ -1,6 +1,6 @@
 import type { Notification } from './schemas.js';
 
-interface TextSource extends Pick<Notification, 'type' | 'actorName'> {
+interface NotificationRow extends Omit<Notification, 'text'> {
   summary: string;
   eventCount: number;
 }
@@ -13,10 +13,14 @@ const formatBurstByType: Partial<Record<Notification['type'], (eventCount: numbe
   comment_added: (eventCount) => `wrote ${eventCount} comments`,
 };
 
-/** Text is composed on reading, so that merging an event only increments `eventCount`. */
-export function formatNotificationText({ type, actorName, summary, eventCount }: TextSource): string {
+function formatNotificationText({ type, actorName, summary, eventCount }: NotificationRow): string {
   if (actorName === null) return summary;
 
   const formatBurst = formatBurstByType[type];
   return `${actorName || 'Someone'} ${formatBurst && eventCount > 1 ? formatBurst(eventCount) : summary}`;
+}
+
+/** Text is composed on reading, so that merging an event only increments `eventCount`. */
+export function addNotificationText(row: NotificationRow): Notification {
+  return Object.assign(row, { text: formatNotificationText(row) });
 }

@@ -1,10 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { AiPush } from '../../adapters/aiPush.js';
 import { acquireAdvisoryLock, runTransaction, type Database } from '../../db/database.js';
-import { notifications } from '../../db/schema/notifications.js';
 import { pushTokens, users } from '../../db/schema/users.js';
 import type { SessionUser } from '../auth/sessions.js';
-import { selectNotifications } from '../notifications/service.js';
+import { findNotification } from '../notifications/service.js';
 
 interface PushDependencies {
   database: Database;
@@ -28,7 +27,7 @@ export async function setPushToken(database: Database, user: SessionUser, token:
 /** Sends nothing if the notification was read or deleted meanwhile, or its user turned notifications off. */
 export async function sendPush({ database, push }: PushDependencies, notificationId: string): Promise<void> {
   if (!push) return;
-  const [notification] = await selectNotifications(database, eq(notifications.id, notificationId), 1);
+  const notification = await findNotification(database, notificationId);
   if (!notification || notification.read) return;
 
   const { id, userId, tripId, tripTitle, text, targetType, targetId } = notification;

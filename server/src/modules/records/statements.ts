@@ -15,7 +15,8 @@ interface RecordStatements {
 
 function prepareStatements(executor: QueryExecutor, resource: ResourceName): RecordStatements {
   const { table, updateSchema } = resources[resource];
-  const hasListedId = sql`${table.id} = any(${sql.placeholder('ids')})`;
+  // The subquery hides the number of IDs from the planner, which would otherwise plan every execution again.
+  const hasListedId = sql`${table.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`;
 
   const editableColumns = Object.entries(getTableColumns(table)).filter(
     ([field]) => field in updateSchema.shape,

@@ -11,17 +11,18 @@ export interface Membership {
   tripCreatedAt: string;
 }
 
+/** Matches the membership that the placeholders `tripId` and `userId` name. */
+export const isRequestedMembership = and(
+  eq(memberships.tripId, sql.placeholder('tripId')),
+  eq(memberships.userId, sql.placeholder('userId')),
+);
+
 const getMembershipStatement = memoizeStatement((executor) =>
   executor
     .select({ tripId: trips.id, tripRevision: trips.revision, tripCreatedAt: trips.createdAt })
     .from(memberships)
     .innerJoin(trips, eq(trips.id, memberships.tripId))
-    .where(
-      and(
-        eq(memberships.tripId, sql.placeholder('tripId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-      ),
-    )
+    .where(isRequestedMembership)
     .prepare('select_membership'),
 );
 
@@ -29,7 +30,7 @@ export function createTripNotFoundError(tripId: string): ApiError {
   return new ApiError('trip_not_found', `tripId (${tripId}) names no trip of this user`);
 }
 
-/** The one membership check. A non-member cannot tell an existing trip from a missing one. */
+/** A non-member cannot tell an existing trip from a missing one. */
 export async function requireMembership(
   executor: QueryExecutor,
   tripId: string,

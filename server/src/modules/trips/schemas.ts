@@ -55,7 +55,7 @@ export const tripSchema = z
 
 export const tripSummarySchema = tripSchema.extend({ memberCount: z.number() }).meta({ id: 'TripSummary' });
 
-const memberSchema = z
+export const memberSchema = z
   .object({
     tripId: storedIdSchema,
     userId: storedIdSchema,
@@ -108,7 +108,6 @@ export const changeCurrencySchema = z.object({ currency: currencySchema });
 
 export type Trip = z.infer<typeof tripSchema>;
 export type TripSummary = z.infer<typeof tripSummarySchema>;
-export type Member = z.infer<typeof memberSchema>;
 export type TripSnapshot = z.infer<typeof tripSnapshotSchema>;
 export type CreateTripInput = z.infer<typeof createTripSchema>;
 export type UpdateTripInput = z.infer<typeof updateTripSchema>;

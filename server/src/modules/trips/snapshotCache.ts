@@ -1,9 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { z } from 'zod';
-import { runReadTransaction, type Database } from '../../db/database.js';
+import type { Database } from '../../db/database.js';
 import type { Membership } from './membership.js';
-import { tripSnapshotSchema } from './schemas.js';
-import { loadSnapshot } from './snapshot.js';
+import { loadSnapshotJson } from './snapshot.js';
 
 const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 
@@ -17,14 +15,9 @@ export interface SnapshotCache {
   getSnapshot(membership: Membership): Promise<SerializedSnapshot>;
 }
 
-const compiledSnapshotSchema = z.compile(tripSnapshotSchema);
-
 async function serializeSnapshot(database: Database, tripId: string): Promise<SerializedSnapshot> {
-  const snapshot = await runReadTransaction(database, (transaction) => loadSnapshot(transaction, tripId));
-  return {
-    revision: snapshot.trip.revision,
-    json: Buffer.from(JSON.stringify(compiledSnapshotSchema.parse(snapshot))),
-  };
+  const { revision, json } = await loadSnapshotJson(database, tripId);
+  return { revision, json: Buffer.from(json) };
 }
 
 /** Serializes each revision once. A revision never changes, so entries need no invalidation. */

@@ -1,5 +1,4 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.js';
+import { and, eq } from 'drizzle-orm';
 import { branches, options } from '../../db/schema/records.js';
 import { votes } from '../../db/schema/votes.js';
 import { ApiError } from '../../errors.js';
@@ -13,16 +12,6 @@ export const isVotedOption = and(
   eq(options.branchId, votes.branchId),
   eq(options.tripId, votes.tripId),
 );
-
-/** Omits the votes for deleted options. */
-export function listVotes(transaction: Transaction, tripId: string): Promise<Vote[]> {
-  return transaction
-    .select(getTableColumns(votes))
-    .from(votes)
-    .innerJoin(options, isVotedOption)
-    .where(eq(votes.tripId, tripId))
-    .orderBy(votes.branchId, votes.userId);
-}
 
 export async function setVote(write: TripWrite, branchId: string, optionId: string): Promise<Vote> {
   const { transaction, userId, trip } = write;

@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/database.js';
 import { users } from '../../db/schema/users.js';
 import { ApiError } from '../../errors.js';
-import { requireMembership } from '../trips/membership.js';
 import { runIdempotentTransaction } from './idempotency.js';
-import { incrementTripRevision } from './revisions.js';
+import { incrementMemberTripRevision } from './revisions.js';
+import { runInTripQueue } from './tripQueue.js';
 import type { TripWrite, WriteOrigin, WriteOutcome } from './types.js';
 
 /** Wraps every write to a trip: one transaction that holds the trip's row lock and adds one revision. */
@@ -16,10 +16,8 @@ export function runTripWrite<Result>(
 ): Promise<WriteOutcome<Result>> {
   const { userId, expectedCurrency } = origin;
 
-  return runIdempotentTransaction(database, origin, async (transaction) => {
-    const trip = await incrementTripRevision(transaction, tripId);
-    // Checked under the lock, so a member who is being removed cannot write after the removal.
-    await requireMembership(transaction, tripId, userId);
+  async function lockTripAndWrite(transaction: Transaction): Promise<WriteOutcome<Result>> {
+    const trip = await incrementMemberTripRevision(transaction, tripId, userId);
     if (expectedCurrency && expectedCurrency !== trip.currency) {
       throw new ApiError(
         'currency_changed',
@@ -29,7 +27,9 @@ export function runTripWrite<Result>(
 
     const result = await performWrite({ transaction, userId, trip });
     return { result, tripId, revision: trip.revision };
-  });
+  }
+
+  return runInTripQueue(tripId, () => runIdempotentTransaction(database, origin, lockTripAndWrite));
 }
 
 /** Orders the user's writes that lock no trip, and refuses those that waited for the account's deletion. */
