@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import type { ApiConnection, KeyValueStore } from '@/services/types';
 import { invertChanges } from '@/domain/changes/invertChanges';
 import type { RecordChange } from '@/domain/changes/types';
+import type { ApiConnection, KeyValueStore } from '@/services/types';
 import { Engine, type EngineServices } from '@/state/engine/Engine';
 import { JsonStorage } from '@/state/engine/JsonStorage';
 import { USER_NAME } from '@/state/engine/storageNames';

@@ -1,6 +1,6 @@
 import type { AiPush, PushDevice, PushMessage } from '../src/adapters/aiPush.js';
 
-export interface FakeAiPush extends AiPush {
+interface FakeAiPush extends AiPush {
   /** One entry per device and message, oldest first. */
   deliveries: (PushDevice & PushMessage)[];
 }

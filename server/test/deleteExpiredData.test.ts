@@ -8,6 +8,7 @@ import { startWorker } from '../src/jobs/worker.js';
 import { buildDraftRequest } from './ai/factories.js';
 import {
   buildItemInput,
+  castVote,
   createBranch,
   createItem,
   createRecord,
@@ -153,9 +154,9 @@ describe('a referenced photo', () => {
 describe('votes', () => {
   it('are deleted 30 days after their option, and otherwise kept', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
-    const { branch, optionA, optionB } = await createBranch(owner, trip.id);
-    await owner.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
-    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionB.id });
+    const { optionA, optionB } = await createBranch(owner, trip.id);
+    await castVote(owner, optionA);
+    await castVote(member, optionB);
     await deleteRecord(owner, 'options', optionA);
 
     await runCleanUpOverDays(30);

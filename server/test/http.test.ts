@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { testConfig } from './fakes/fakeDependencies.js';
@@ -18,7 +19,7 @@ async function sendAnonymousRequest(remoteAddress: string, headers: Record<strin
 describe('the general rate limit', () => {
   it('counts photo downloads separately', async () => {
     const user = await server.createUser();
-    const photoPath = `/trips/${crypto.randomUUID()}/photos/${crypto.randomUUID()}`;
+    const photoPath = `/trips/${randomUUID()}/photos/${randomUUID()}`;
 
     await sendConcurrently(4, () => user.get(photoPath));
 

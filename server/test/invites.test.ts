@@ -94,7 +94,7 @@ describe('POST /invites/:code/accept', () => {
 
   it('admits exactly one of several people who redeem one code at once', async () => {
     const { owner, trip, code } = await createInvitee();
-    const invitees = await Promise.all(Array.from({ length: 6 }, () => server.createUser()));
+    const invitees = await sendConcurrently(6, () => server.createUser());
 
     const responses = await Promise.all(invitees.map((invitee) => invitee.post(`/invites/${code}/accept`)));
 
@@ -130,7 +130,7 @@ describe('POST /invites/:code/accept', () => {
 
   it('refuses a 51st member', async () => {
     const { trip, code, invitee } = await createInvitee();
-    await Promise.all(Array.from({ length: 49 }, () => server.createMember(trip.id)));
+    await sendConcurrently(49, () => server.createMember(trip.id));
 
     expect((await invitee.post(`/invites/${code}/accept`)).body.code).toBe('too_many_members');
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBranch, createItem, getSnapshot } from './support/factories.js';
+import { castVote, createBranch, createItem, getSnapshot } from './support/factories.js';
 import { createInvite, createSharedTrip, listNotificationTexts } from './support/sharing.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -59,8 +59,8 @@ describe('DELETE /trips/:tripId/members/:userId', () => {
 
   it('deletes the member’s votes', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
-    const { branch, optionA } = await createBranch(owner, trip.id);
-    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+    const { optionA } = await createBranch(owner, trip.id);
+    await castVote(member, optionA);
 
     await owner.delete(`/trips/${trip.id}/members/${member.id}`);
 

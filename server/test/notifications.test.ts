@@ -3,12 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { notifications } from '../src/db/schema/notifications.js';
 import { setVote } from '../src/modules/votes/service.js';
 import { runTripWrite } from '../src/modules/writes/service.js';
+import { sendConcurrently } from './support/concurrency.js';
 import {
   buildCreateChange,
   buildUpdateChange,
+  castVote,
   createBranch,
   createItem,
   createRecord,
+  updateRecord,
 } from './support/factories.js';
 import { createSharedTrip, listNotificationTexts } from './support/sharing.js';
 import { startTestServer } from './support/testServer.js';
@@ -78,19 +81,16 @@ describe('trip activity', () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const { branch, optionB } = await createBranch(owner, trip.id);
 
-    await member.patch(`/trips/${trip.id}/branches/${branch.id}`, {
-      chosenOptionId: optionB.id,
-      updatedAt: branch.updatedAt,
-    });
+    await updateRecord(member, 'branches', branch, { chosenOptionId: optionB.id });
 
     expect(await listNotificationTexts(owner)).toEqual(['Jonas made a choice for “Dinner”']);
   });
 
   it('reports a vote', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
-    const { branch, optionA } = await createBranch(owner, trip.id);
+    const { optionA } = await createBranch(owner, trip.id);
 
-    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+    await castVote(member, optionA);
 
     expect(await listNotificationTexts(owner)).toEqual(['Jonas voted on “Dinner”']);
   });
@@ -113,7 +113,7 @@ describe('trip activity', () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const item = await createItem(owner, trip.id);
 
-    await member.patch(`/trips/${trip.id}/items/${item.id}`, { done: true, updatedAt: item.updatedAt });
+    await updateRecord(member, 'items', item, { done: true });
 
     expect(await listNotificationTexts(owner)).toEqual([]);
   });
@@ -123,10 +123,8 @@ describe('bursts', () => {
   it('merges photos of one actor', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
 
-    await Promise.all(
-      Array.from({ length: 12 }, () =>
-        createRecord(member, `/trips/${trip.id}/album-entries`, { type: 'photo', photoId: randomUUID() }),
-      ),
+    await sendConcurrently(12, () =>
+      createRecord(member, `/trips/${trip.id}/album-entries`, { type: 'photo', photoId: randomUUID() }),
     );
 
     expect(await listNotificationTexts(owner)).toEqual(['Jonas added 12 photos']);
@@ -169,7 +167,7 @@ describe('POST /notifications/read', () => {
   it('does not wait for a notification that a running write merges into', async () => {
     const { owner, member, trip } = await createSharedTrip(server);
     const { branch, optionA } = await createBranch(member, trip.id);
-    await member.put(`/trips/${trip.id}/branches/${branch.id}/vote`, { optionId: optionA.id });
+    await castVote(member, optionA);
 
     await runTripWrite(server.database, trip.id, { userId: member.id }, async (write) => {
       await setVote(write, branch.id, optionA.id);

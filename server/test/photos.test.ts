@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
-import { createItem, createRecord, createTrip, getSnapshot } from './support/factories.js';
-import { createImage, createPhoto, uploadPhoto } from './support/photos.js';
+import { createItem, createRecord, createTrip, deleteRecord, getSnapshot } from './support/factories.js';
+import { createImage, createJpegWithDeclaredSize, createPhoto, uploadPhoto } from './support/photos.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -86,10 +86,7 @@ describe('POST /trips/:tripId/photos', async () => {
 
   it('refuses a header that declares more than 100 megapixels', async () => {
     const { user, trip } = await createUserWithTrip();
-    const file = Buffer.from(jpeg);
-    const frameHeaderOffset = file.indexOf('ffc0', 'hex');
-    file.writeUInt16BE(10_001, frameHeaderOffset + 5);
-    file.writeUInt16BE(10_000, frameHeaderOffset + 7);
+    const file = await createJpegWithDeclaredSize(10_000, 10_001);
 
     expect(await uploadPhoto(user, trip.id, { file })).toMatchObject({
       status: 422,
@@ -200,8 +197,7 @@ describe('photo deletion', () => {
       type: 'photo',
       photoId: photo.id,
     });
-    const deleteEntry = () =>
-      user.delete(`/trips/${trip.id}/album-entries/${entry.id}?updatedAt=${entry.updatedAt}`);
+    const deleteEntry = () => deleteRecord(user, 'album-entries', entry);
     return { user, trip, photo, deleteEntry };
   }
 

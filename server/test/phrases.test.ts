@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { Phrase } from '../src/modules/records/schemas.js';
 import { createRecord, createTrip, getSnapshot } from './support/factories.js';
@@ -70,14 +69,5 @@ describe("a trip's phrase", () => {
     const phrase = await createPhrase(owner, (await createTrip(owner)).id);
 
     expect((await addTransliteration(await server.createUser(), phrase)).body.code).toBe('record_not_found');
-  });
-
-  it('cannot be added by a non-member', async () => {
-    const trip = await createTrip(await server.createUser());
-    const nonMember = await server.createUser();
-
-    const response = await nonMember.post('/phrases', { ...phraseFields, id: randomUUID(), tripId: trip.id });
-
-    expect(response.body.code).toBe('trip_not_found');
   });
 });

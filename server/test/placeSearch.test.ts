@@ -176,8 +176,8 @@ describe('searchPlaces', () => {
 
     await fc.assert(property, { seed: 1, numRuns: 100 });
   });
-});
 
-it('accepts a position that is barely off the equator and the prime meridian', async () => {
-  expect((await searchLabels('Accra', { lat: 1e-321, lon: 5e-324 }))[0]).toBe('Accra, Ghana');
+  it('accepts a position that is barely off the equator and the prime meridian', async () => {
+    expect((await searchLabels('Accra', { lat: 1e-321, lon: 5e-324 }))[0]).toBe('Accra, Ghana');
+  });
 });

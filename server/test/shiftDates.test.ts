@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createBranch, createItem, createRecord, createTrip, getSnapshot } from './support/factories.js';
+import {
+  createBranch,
+  createItem,
+  createRecord,
+  createTrip,
+  getSnapshot,
+  updateRecord,
+} from './support/factories.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -86,10 +93,10 @@ describe('POST /trips/:tripId/shift-dates', () => {
 
   it('makes an edit that was queued for the old dates stale', async () => {
     const trip = await createMarchTrip();
-    const { id, updatedAt } = await createItem(user, trip.id);
+    const item = await createItem(user, trip.id);
     await shiftDates(trip.id, '2027-03-25');
 
-    const response = await user.patch(`/trips/${trip.id}/items/${id}`, { updatedAt, day: '2027-03-02' });
+    const response = await updateRecord(user, 'items', item, { day: '2027-03-02' });
 
     expect(response.body.code).toBe('stale_write');
   });

@@ -1,19 +1,21 @@
 import { describe, expect, it } from 'vitest';
 import type { Option } from '../src/modules/records/schemas.js';
-import { createBranch, createRecord, createTrip, deleteRecord, getSnapshot } from './support/factories.js';
-import type { TestClient } from './support/testClient.js';
+import {
+  castVote,
+  createBranch,
+  createRecord,
+  createTrip,
+  deleteRecord,
+  getSnapshot,
+} from './support/factories.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 const user = await server.createUser();
 
-function setVote(voter: TestClient, option: Option) {
-  return voter.put(`/trips/${option.tripId}/branches/${option.branchId}/vote`, { optionId: option.id });
-}
-
 async function createVoter(option: Option) {
   const voter = await server.createMember(option.tripId);
-  await setVote(voter, option);
+  await castVote(voter, option);
   return voter;
 }
 
@@ -29,7 +31,7 @@ describe('votes', () => {
     const switchingVoter = await createVoter(optionA);
     await Promise.all([optionA, optionA, optionB, optionB, optionB].map(createVoter));
 
-    await setVote(switchingVoter, optionB);
+    await castVote(switchingVoter, optionB);
 
     expect([await countVotes(optionA), await countVotes(optionB)]).toEqual([2, 4]);
   });
@@ -38,7 +40,7 @@ describe('votes', () => {
     const trip = await createTrip(user);
     const { branch, optionA } = await createBranch(user, trip.id);
 
-    await setVote(user, optionA);
+    await castVote(user, optionA);
 
     expect((await getSnapshot(user, trip.id)).branches).toEqual([branch]);
   });
@@ -47,7 +49,7 @@ describe('votes', () => {
     const trip = await createTrip(user);
     const { branch, optionA } = await createBranch(user, trip.id);
     const otherVoter = await createVoter(optionA);
-    await setVote(user, optionA);
+    await castVote(user, optionA);
 
     await user.delete(`/trips/${trip.id}/branches/${branch.id}/vote`);
 
@@ -61,7 +63,7 @@ describe('votes', () => {
     const { branch } = await createBranch(user, trip.id);
     const { optionA: otherOption } = await createBranch(user, trip.id);
 
-    const response = await setVote(user, { ...otherOption, branchId: branch.id });
+    const response = await castVote(user, { ...otherOption, branchId: branch.id });
 
     expect(response).toMatchObject({ status: 422, body: { code: 'option_not_in_branch' } });
   });
@@ -70,7 +72,7 @@ describe('votes', () => {
     const [trip, otherTrip] = [await createTrip(user), await createTrip(user)];
     const { optionA: otherOption } = await createBranch(user, otherTrip.id);
 
-    const response = await setVote(user, { ...otherOption, tripId: trip.id });
+    const response = await castVote(user, { ...otherOption, tripId: trip.id });
 
     expect(response).toMatchObject({ status: 404, body: { code: 'record_not_found' } });
   });
@@ -78,7 +80,7 @@ describe('votes', () => {
   it('leave the snapshot with their option', async () => {
     const trip = await createTrip(user);
     const { optionA } = await createBranch(user, trip.id);
-    await setVote(user, optionA);
+    await castVote(user, optionA);
 
     await deleteRecord(user, 'options', optionA);
 
@@ -88,7 +90,7 @@ describe('votes', () => {
   it("return when the option's deletion is undone", async () => {
     const trip = await createTrip(user);
     const { optionA } = await createBranch(user, trip.id);
-    await setVote(user, optionA);
+    await castVote(user, optionA);
     await deleteRecord(user, 'options', optionA);
 
     await createRecord(user, `/trips/${trip.id}/options`, optionA);

@@ -1,4 +1,5 @@
 import type { ApiClient } from './client';
+import type { Page } from './pages';
 import type { operations } from './schema';
 import type { AiJob, AiJobSummary, AiStatus, TripSnapshot } from './types';
 
@@ -26,7 +27,7 @@ export async function startAiJob(api: ApiClient, jobId: string, request: AiReque
 }
 
 export async function fetchAiJobs(api: ApiClient, signal: AbortSignal): Promise<AiJobSummary[]> {
-  return (await api.get<{ data: AiJobSummary[] }>('/ai/jobs', { signal })).data.data;
+  return (await api.get<Page<AiJobSummary>>('/ai/jobs', { signal })).data.data;
 }
 
 export async function fetchAiJob(api: ApiClient, jobId: string, signal: AbortSignal): Promise<AiJob> {

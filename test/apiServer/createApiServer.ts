@@ -8,7 +8,7 @@ import type { AnyRecord, RecordByResource, RecordFields, Resource } from '@/doma
 
 import { buildUser, OTHER_USER_ID } from '../factories';
 import { createAdapter } from './axiosTransport';
-import { createDatabase, getTrip, insertSnapshot, readSnapshot } from './database';
+import { createDatabase, deleteMember, getTrip, insertSnapshot, readSnapshot } from './database';
 import { buildErrorResponse, handleRequest, type ApiRequest, type ApiResponse } from './handleRequest';
 import { HttpError } from './HttpError';
 import { writeRecords, type RecordWrite } from './writeRecords';
@@ -149,9 +149,7 @@ export function createApiServer({ getNowMs = Date.now } = {}) {
     },
 
     removeMember(tripId: string, userId: string) {
-      database.members = database.members.filter(
-        (member) => member.tripId !== tripId || member.userId !== userId,
-      );
+      deleteMember(database, tripId, userId);
       getTrip(database, tripId).revision += 1;
     },
 

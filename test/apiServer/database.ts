@@ -79,3 +79,13 @@ export function insertSnapshot(database: Database, snapshot: TripSnapshot) {
   database.todos.push(...snapshot.todos);
   database.phrases.push(...snapshot.phrases);
 }
+
+export function hasMember({ members }: Database, tripId: string, userId: string) {
+  return selectTripRows(members, tripId).some((member) => member.userId === userId);
+}
+
+export function deleteMember(database: Database, tripId: string, userId: string) {
+  database.members = database.members.filter(
+    (member) => member.tripId !== tripId || member.userId !== userId,
+  );
+}

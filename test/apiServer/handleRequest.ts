@@ -1,6 +1,6 @@
 import { cloneDeep } from 'es-toolkit';
 
-import { getTrip, type Database } from './database';
+import { getTrip, hasMember, type Database } from './database';
 import type { Route, RouteContext } from './defineRoute';
 import { HttpError } from './HttpError';
 import { aiRoutes } from './routes/ai';
@@ -68,8 +68,7 @@ function findUser({ sessions, users }: Database, token: string) {
 
 function assertTripAccess({ database, user, params: { tripId }, headers }: RouteContext) {
   if (!tripId) return;
-  const isMember = database.members.some((member) => member.tripId === tripId && member.userId === user.id);
-  if (!isMember) throw new HttpError(404, 'trip_not_found');
+  if (!hasMember(database, tripId, user.id)) throw new HttpError(404, 'trip_not_found');
   const currency = headers['trip-currency'];
   if (currency && currency !== getTrip(database, tripId).currency)
     throw new HttpError(409, 'currency_changed');

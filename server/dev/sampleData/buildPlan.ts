@@ -18,6 +18,10 @@ interface SamplePlan {
   photos: SamplePhoto[];
 }
 
+function getSortIndex(index: number): number {
+  return (index + 1) * SORT_INDEX_STEP;
+}
+
 function resolveInstant(date: string, time: string, zone: string): string {
   return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate().toISOString();
 }
@@ -56,13 +60,12 @@ export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
     const startAt = start && resolveInstant(day, start, timeZone);
     const endAt = end && resolveInstant(addDays(day, nights), end, item.endTimeZone ?? timeZone);
     const done = endAt !== undefined && Date.parse(endAt) < Date.now();
-    const sortIndex = (index + 1) * SORT_INDEX_STEP;
 
     const itemId = addRecord('items', {
       ...fields,
       optionId,
       day,
-      sortIndex,
+      sortIndex: getSortIndex(index),
       startAt,
       endAt,
       timeZone,
@@ -80,16 +83,12 @@ export function buildPlan(sample: SampleTrip, startDate: string): SamplePlan {
     let chosenOptionId: string | undefined;
 
     for (const [optionIndex, { items, isChosen, voters = [], ...fields }] of options.entries()) {
-      const optionId = addRecord('options', {
-        ...fields,
-        branchId,
-        sortIndex: (optionIndex + 1) * SORT_INDEX_STEP,
-      });
+      const optionId = addRecord('options', { ...fields, branchId, sortIndex: getSortIndex(optionIndex) });
       items.forEach((item, itemIndex) => addItem(item, { day, index: itemIndex, optionId }));
       plan.votes.push(...voters.map((voter) => ({ voter, branchId, optionId })));
       if (isChosen) chosenOptionId = optionId;
     }
-    addRecord('branches', { label, day, sortIndex: (index + 1) * SORT_INDEX_STEP, chosenOptionId }, branchId);
+    addRecord('branches', { label, day, sortIndex: getSortIndex(index), chosenOptionId }, branchId);
   }
 
   for (const [dayIndex, nodes] of sample.days.entries()) {

@@ -7,7 +7,7 @@ import { sendPush } from '../modules/push/service.js';
 import { deleteExpiredData } from './deleteExpiredData.js';
 import type { JobPayloads } from './queue.js';
 
-export type JobHandlers = {
+type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name], helpers: JobHelpers) => Promise<void>;
 };
 

@@ -1,6 +1,6 @@
 import type { Mail, Mailer } from '../../src/adapters/mailer.js';
 
-export interface FakeMailer extends Mailer {
+interface FakeMailer extends Mailer {
   getLastCode(email: string): string | undefined;
 }
 

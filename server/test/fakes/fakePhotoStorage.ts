@@ -1,6 +1,6 @@
 import type { PhotoStorage } from '../../src/adapters/photoStorage.js';
 
-export interface FakePhotoStorage extends PhotoStorage {
+interface FakePhotoStorage extends PhotoStorage {
   /** Returns the number of files whose key contains `id`, a trip ID or a photo ID. */
   countFiles(id: string): number;
 }

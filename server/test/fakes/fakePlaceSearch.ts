@@ -29,10 +29,12 @@ export const PARIS_TEXAS: Place = {
 };
 
 /** Matches the start of a label, nearest first. */
-export function createFakePlaceSearch(places = [PARIS_FRANCE, PARIS_TEXAS]): PlaceSearch {
+export function createFakePlaceSearch(): PlaceSearch {
   return {
     async searchPlaces(query, near) {
-      const matches = places.filter(({ label }) => label.toLowerCase().startsWith(query.toLowerCase()));
+      const matches = [PARIS_FRANCE, PARIS_TEXAS].filter(({ label }) =>
+        label.toLowerCase().startsWith(query.toLowerCase()),
+      );
       if (!near) return matches;
       return matches.sort((first, second) => getDistanceKm(first, near) - getDistanceKm(second, near));
     },

@@ -10,7 +10,7 @@ import {
   createRecord,
   createTrip,
 } from '../support/factories.js';
-import { createImage, createPhoto, uploadPhoto } from '../support/photos.js';
+import { createJpegWithDeclaredSize, createPhoto, uploadPhoto } from '../support/photos.js';
 import { createDeployment } from './deployment.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -160,10 +160,7 @@ describe('requests', () => {
 
   it('a small JPEG that declares 20,000 × 20,000 pixels gets 422', async () => {
     const trip = await createTrip(client);
-    const file = await createImage().jpeg().toBuffer();
-    const frameHeaderOffset = file.indexOf('ffc0', 0, 'hex');
-    file.writeUInt16BE(20_000, frameHeaderOffset + 5);
-    file.writeUInt16BE(20_000, frameHeaderOffset + 7);
+    const file = await createJpegWithDeclaredSize(20_000, 20_000);
 
     expect(await uploadPhoto(client, trip.id, { file })).toMatchObject({
       status: 422,

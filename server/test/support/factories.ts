@@ -104,6 +104,10 @@ export async function createBranch(
   return { branch: branch.record, optionA: optionA.record, optionB: optionB.record };
 }
 
+export function castVote(voter: TestClient, { tripId, branchId, id }: Option) {
+  return voter.put(`/trips/${tripId}/branches/${branchId}/vote`, { optionId: id });
+}
+
 export async function getSnapshot(user: TestClient, tripId: string): Promise<TripSnapshot> {
   const response = await user.get(`/trips/${tripId}`);
   expect(response.status).toBe(200);

@@ -8,6 +8,15 @@ export function createImage(width = 40, height = 30) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
 
+/** Returns a small JPEG whose frame header declares `width` × `height` pixels. */
+export async function createJpegWithDeclaredSize(width: number, height: number) {
+  const file = await createImage().jpeg().toBuffer();
+  const frameHeaderOffset = file.indexOf('ffc0', 0, 'hex');
+  file.writeUInt16BE(height, frameHeaderOffset + 5);
+  file.writeUInt16BE(width, frameHeaderOffset + 7);
+  return file;
+}
+
 export async function uploadPhoto(
   user: TestClient,
   tripId: string,

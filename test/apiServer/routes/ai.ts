@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit';
+
 import type { AlternativeJob, DraftJob } from '@/api/ai';
 import type { AiJob } from '@/api/types';
 import { getTargetReference, listAlternativeTargets } from '@/domain/ai/alternativeTargets';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
 import { findDay } from '@/domain/timeline/nodes';
-import { isEqual } from 'es-toolkit';
 
 import { buildDraftInput, buildDraftJob, buildJobBase, buildProposal } from '../../aiFactories';
 import { buildBranch, buildMember, buildOption, buildSnapshot, buildTrip } from '../../factories';

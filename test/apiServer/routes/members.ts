@@ -1,5 +1,5 @@
 import { buildInvite, buildMember } from '../../factories';
-import { getTrip, type Database } from '../database';
+import { deleteMember, getTrip, hasMember, type Database } from '../database';
 import { defineRoute } from '../defineRoute';
 import { HttpError } from '../HttpError';
 
@@ -37,7 +37,7 @@ export const memberRoutes = [
     const invite = database.invites.find(({ code }) => code === params.code);
     if (!invite) throw new HttpError(404, 'invite_invalid');
     const trip = getTrip(database, invite.tripId);
-    if (database.members.some(({ tripId, userId }) => tripId === trip.id && userId === user.id)) return trip;
+    if (hasMember(database, trip.id, user.id)) return trip;
     if (invite.usedAt) throw new HttpError(404, 'invite_invalid');
     if (invite.platform !== getSessionPlatform(database, token))
       throw new HttpError(403, 'platform_mismatch');
@@ -50,9 +50,7 @@ export const memberRoutes = [
     return trip;
   }),
 
-  defineRoute('delete', '/trips/{tripId}/members/{userId}', ({ database, params }) => {
-    database.members = database.members.filter(
-      ({ tripId, userId }) => tripId !== params.tripId || userId !== params.userId,
-    );
-  }),
+  defineRoute('delete', '/trips/{tripId}/members/{userId}', ({ database, params }) =>
+    deleteMember(database, params.tripId, params.userId),
+  ),
 ];

@@ -1,25 +1,22 @@
 import type { Trip } from '@/api/types';
 
 import { buildMember } from '../../factories';
-import { readSnapshot, selectTripRows } from '../database';
+import { getTrip, hasMember, readSnapshot, selectTripRows } from '../database';
 import { defineRoute } from '../defineRoute';
 import { HttpError } from '../HttpError';
 import { writeRecord } from '../writeRecords';
 
 export const tripRoutes = [
-  defineRoute('get', '/trips', ({ database: { trips, members }, user }) => ({
-    data: trips
-      .filter((trip) => selectTripRows(members, trip.id).some(({ userId }) => userId === user.id))
-      .map((trip) => ({ ...trip, memberCount: selectTripRows(members, trip.id).length })),
+  defineRoute('get', '/trips', ({ database, user }) => ({
+    data: database.trips
+      .filter((trip) => hasMember(database, trip.id, user.id))
+      .map((trip) => ({ ...trip, memberCount: selectTripRows(database.members, trip.id).length })),
     nextCursor: null,
   })),
 
   defineRoute('post', '/trips', (context) => {
-    const {
-      database,
-      user,
-      body: { id, ...fields },
-    } = context;
+    const { database, user } = context;
+    const { id, ...fields } = context.body;
     database.members.push(buildMember({ tripId: id, userId: user.id, displayName: user.displayName }));
     context.setStatus(201);
     return writeRecord<Trip>(context, id, { resource: 'trips', action: 'create', id, fields });
@@ -37,7 +34,7 @@ export const tripRoutes = [
   }),
 
   defineRoute('delete', '/trips/{tripId}', ({ database, user, params: { tripId } }) => {
-    if (readSnapshot(database, tripId).trip.ownerId !== user.id) throw new HttpError(403, 'forbidden');
+    if (getTrip(database, tripId).ownerId !== user.id) throw new HttpError(403, 'forbidden');
     database.trips = database.trips.filter(({ id }) => id !== tripId);
     database.members = database.members.filter((member) => member.tripId !== tripId);
   }),

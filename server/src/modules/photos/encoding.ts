@@ -4,7 +4,7 @@ import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
 import type { PhotoSize } from './schemas.js';
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   width: number;
   height: number;
   contentBySize: Record<PhotoSize, Buffer>;

@@ -10,7 +10,7 @@ interface SerializedSnapshot {
   json: Buffer;
 }
 
-export interface SnapshotCache {
+interface SnapshotCache {
   /** Returns the snapshot at the membership's trip revision or a later one. */
   getSnapshot(membership: Membership): Promise<SerializedSnapshot>;
 }

@@ -22,7 +22,7 @@ const landmarkRowSchema = z.object({
 });
 
 /** A sight or an informal region, with the GeoNames town that supplies its country and time zone. */
-export type Landmark = z.infer<typeof landmarkRowSchema> & { town: Town };
+type Landmark = z.infer<typeof landmarkRowSchema> & { town: Town };
 
 const LANDMARK_PROMINENCE = 7;
 /** People add or omit these: "Louvre" and "Louvre Museum", "Kinkaku-ji" and "Kinkaku-ji Temple". */
