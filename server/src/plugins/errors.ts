@@ -30,6 +30,8 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     translateError(error) ?? new ApiError('internal_error', `Request ${request.id} failed unexpectedly`);
 
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  // Fastify would close the connection, and a client that is still sending would see only a network error.
+  if (code === 'payload_too_large') reply.removeHeader('connection');
   reply
     .status(statusCode)
     .type('application/json')

@@ -150,6 +150,12 @@ describe('requests', () => {
     expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
   });
 
+  it('a JSON body above 5 MB leaves the connection open, so that its sender can read the answer', async () => {
+    const response = await client.post('/trips', buildTripInput({ title: 'x'.repeat(5 * MEGABYTE) }));
+
+    expect(response.headers.connection).not.toBe('close');
+  });
+
   it('a photo above 15 MB gets 413', async () => {
     const trip = await createTrip(client);
 
