@@ -20,20 +20,24 @@ function isUnreadBy(userId: string | Placeholder): SQL | undefined {
 
 const getStatements = memoizeStatement((executor) => {
   const userId = sql.placeholder('userId');
-  const selectNotifications = () =>
-    executor
-      .select({ ...getTableColumns(notifications), tripTitle: trips.title, actorName: users.displayName })
-      .from(notifications)
-      .leftJoin(trips, eq(trips.id, notifications.tripId))
-      .leftJoin(users, eq(users.id, notifications.actorId));
+  const joinedRows = executor
+    .select({ ...getTableColumns(notifications), tripTitle: trips.title, actorName: users.displayName })
+    .from(notifications)
+    .leftJoin(trips, eq(trips.id, notifications.tripId))
+    .leftJoin(users, eq(users.id, notifications.actorId))
+    .as('joined_rows');
 
   return {
-    selectOne: selectNotifications()
-      .where(eq(notifications.id, sql.placeholder('id')))
+    selectOne: executor
+      .select()
+      .from(joinedRows)
+      .where(eq(joinedRows.id, sql.placeholder('id')))
       .prepare('select_notification'),
-    selectPage: selectNotifications()
-      .where(and(eq(notifications.userId, userId), isAfterCursor(notifications)))
-      .orderBy(...orderNewestFirst(notifications))
+    selectPage: executor
+      .select()
+      .from(joinedRows)
+      .where(and(eq(joinedRows.userId, userId), isAfterCursor(joinedRows)))
+      .orderBy(...orderNewestFirst(joinedRows))
       .limit(rowLimit)
       .prepare('select_notification_page'),
     countUnread: executor
