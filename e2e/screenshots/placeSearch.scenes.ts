@@ -18,7 +18,7 @@ async function searchDestination(page: Page, account: Account, query: string) {
 
 defineScene('place-search-empty', async ({ page, account }) => {
   await searchDestination(page, account, '');
-  await page.getByText(/^For an exact pin/).waitFor();
+  await page.getByText(/^For a pin/).waitFor();
 });
 
 defineScene('place-search-results', async ({ page, account }) => {
@@ -49,7 +49,7 @@ defineScene('place-search-failed', async ({ page, account }) => {
 
 defineScene('place-search-coordinates', async ({ page, account }) => {
   await searchDestination(page, account, '35.0394, 135.7292');
-  await page.getByText(/^With a map pin at/).waitFor();
+  await page.getByText('With a map pin').waitFor();
 });
 
 defineScene('place-search-link-without-coordinates', async ({ page, account }) => {

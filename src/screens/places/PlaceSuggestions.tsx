@@ -65,12 +65,16 @@ export function PlaceSuggestions({
 
   if (parsedText.type === 'location') {
     const { lat, lon } = parsedText;
+    const coordinates = formatCoordinates(parsedText);
+    // Coordinates without a name give a pin to the current name, if that has none.
+    const keepsName = name === coordinates && value.name !== '' && !hasCoordinates(value);
+    const pinName = keepsName ? value.name : name;
     return (
       <SuggestionRow
         icon="crosshairs-gps"
-        title={t('place.useText', { name })}
-        subtitle={t('place.pinnedAt', { coordinates: formatCoordinates(parsedText) })}
-        onPress={() => onChange({ name, lat, lon })}
+        title={t('place.useText', { name: pinName })}
+        subtitle={pinName === coordinates ? t('place.withPin') : t('place.pinnedAt', { coordinates })}
+        onPress={() => onChange({ name: pinName, lat, lon })}
       />
     );
   }
