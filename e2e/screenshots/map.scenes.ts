@@ -47,7 +47,7 @@ defineScene('map-unchosen-option', async ({ page }) => {
   await openSampleMap(page);
   await page.getByRole('radio', { name: 'Day 2' }).tap();
   await tapButton(page, 'Previous place');
-  await page.getByText(/ · Not chosen$/).waitFor();
+  await page.getByText(/^Not chosen · /).waitFor();
 });
 
 defineScene('map-zoomed-in', async ({ page }) => {
@@ -75,7 +75,7 @@ defineScene('map-long-content', async ({ page, account }) => {
   await openTrip(page, account, title);
   await openTab(page, 'Map');
   await tapButton(page, 'Previous place');
-  await page.getByText(/ · Undecided$/).waitFor();
+  await page.getByText(/^Undecided · /).waitFor();
 });
 
 defineScene('map-list', async ({ page }) => {

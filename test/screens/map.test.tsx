@@ -92,7 +92,7 @@ describe('the Map tab', () => {
 
     await pressButton('Pin B, Gallery');
 
-    expect(getCard().getByText('If it rains · Not chosen')).toBeVisible();
+    expect(getCard().getByText('Not chosen · If it rains')).toBeVisible();
   });
 
   it('steps from the first place back to the last', async () => {

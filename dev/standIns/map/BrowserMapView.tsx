@@ -108,8 +108,8 @@ export function BrowserMapView({
     <>
       <div ref={mountMap} className="map" style={{ backgroundColor: GRID_COLORS[appearance] }} />
       <div className="map-note" style={{ top: insets.top }}>
-        <Text variant="caption" color="textMuted">
-          Preview map: straight lines, no streets
+        <Text variant="caption" color="textMuted" allowFontScaling={false}>
+          Preview: no streets
         </Text>
       </div>
       {map &&

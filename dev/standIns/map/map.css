@@ -17,8 +17,7 @@
 
 .map-note {
   position: absolute;
-  inset-inline: 0;
-  text-align: center;
+  left: 16px;
   pointer-events: none;
 }
 

@@ -19,9 +19,9 @@ const MIN_FIT_ZOOM = 1;
 /** Shows a few streets around a single pin. */
 const MAX_FIT_ZOOM = 16;
 /** The room that the outermost pins and their labels need, on both sides together. */
-const FIT_MARGIN: Size = { width: 148, height: 104 };
-/** In a small frame the margin shrinks, so that the pins still span this share of it. */
-const MIN_FIT_RATIO = 0.65;
+const FIT_MARGIN: Size = { width: 152, height: 112 };
+/** In a short frame the margin shrinks, so that the pins still span this share of its height. */
+const MIN_FIT_HEIGHT_RATIO = 0.65;
 const WORLD_VIEWPORT: Viewport = { center: { lat: 25, lon: 10 }, zoom: MIN_FIT_ZOOM };
 
 /** Returns the closest viewport that shows all `positions`, across the antimeridian if that is shorter. */
@@ -38,8 +38,9 @@ export function fitViewport(positions: Coordinates[], frameSize: Size): Viewport
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
   // With large text the frame can have a height of 0, for which a single position would give NaN.
   const scale = Math.min(
-    Math.max(frameSize.width - FIT_MARGIN.width, frameSize.width * MIN_FIT_RATIO, 1) / (right - left),
-    Math.max(frameSize.height - FIT_MARGIN.height, frameSize.height * MIN_FIT_RATIO, 1) / (bottom - top),
+    Math.max(frameSize.width - FIT_MARGIN.width, 1) / (right - left),
+    Math.max(frameSize.height - FIT_MARGIN.height, frameSize.height * MIN_FIT_HEIGHT_RATIO, 1) /
+      (bottom - top),
   );
   return {
     center: unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, 0),

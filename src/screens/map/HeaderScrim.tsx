@@ -11,7 +11,7 @@ export function HeaderScrim(viewProps: Pick<ViewProps, 'children' | 'onLayout'>)
   return (
     <LinearGradient
       colors={[background, `${background}E6`, `${background}00`]}
-      locations={[0, 0.6, 1]}
+      locations={[0, 0.8, 1]}
       style={{ paddingBottom: spacing.xs }}
       {...viewProps}
     />

@@ -16,9 +16,8 @@ type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>
 interface MapCardProps {
   kind: ItemKind;
   title: string;
-  details: string[];
-  badge?: ReactNode;
-  /** Icon buttons beside the title. */
+  details: { text: string; isWarning?: boolean }[];
+  /** Icon buttons beside the details. */
   controls: ReactNode;
   secondaryAction: CardAction;
   primaryAction: CardAction;
@@ -28,7 +27,6 @@ export function MapCard({
   kind,
   title,
   details,
-  badge,
   controls,
   secondaryAction,
   primaryAction,
@@ -36,7 +34,7 @@ export function MapCard({
   const { t } = useTranslation('map');
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
-  useChangeAnnouncement([title, ...details].join(', '));
+  useChangeAnnouncement([title, ...details.map(({ text }) => text)].join(', '));
 
   function renderAction({ icon, ...action }: CardAction, variant: ButtonProps['variant']): ReactElement {
     return (
@@ -52,20 +50,28 @@ export function MapCard({
 
   return (
     <Card role="group" aria-label={t('card')} style={styles.card}>
-      {!!badge && <View style={styles.badge}>{badge}</View>}
       <View style={styles.summary}>
         {!isNarrowScreen && <KindIcon kind={kind} size={40} />}
         <View style={styles.texts}>
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          {details.map((detail) => (
-            <Text key={detail} variant="footnote" color="textMuted">
-              {detail}
-            </Text>
-          ))}
+          <View style={styles.detailsRow}>
+            <View style={styles.texts}>
+              {details.map(({ text, isWarning }) => (
+                <Text
+                  key={text}
+                  variant={isWarning ? 'label' : 'footnote'}
+                  color={isWarning ? 'warning' : 'textMuted'}
+                  numberOfLines={isWarning ? 1 : 2}
+                >
+                  {text}
+                </Text>
+              ))}
+            </View>
+            {controls}
+          </View>
         </View>
-        <View style={styles.controls}>{controls}</View>
       </View>
       <View style={styles.actions}>
         {renderAction(secondaryAction, 'outlined')}
@@ -77,10 +83,9 @@ export function MapCard({
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
-  badge: { alignItems: 'flex-start' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  controls: { flexDirection: 'row', gap: spacing.sm },
+  detailsRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -26,14 +26,13 @@ export function MapPin({
   isSelected,
 }: PinLayout & { isSelected: boolean }): ReactElement {
   const styles = useStyles();
-  const isCluster = coveredStops.length > 0;
   return (
     <View collapsable={false} style={[styles.marker, labelSide === 'above' && styles.reversed]}>
-      <View style={[styles.head, isCluster && styles.clusterHead]}>
+      <View>
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
           <PinSymbol stop={stop} style={styles.symbol} />
         </View>
-        {isCluster && (
+        {coveredStops.length > 0 && (
           <View style={styles.count}>
             <Text variant="caption" weight="semibold" color="onInverse" allowFontScaling={false}>
               +{Math.min(coveredStops.length, MAX_SHOWN_COUNT)}
@@ -58,11 +57,9 @@ export function MapPin({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   marker: { alignItems: 'center' },
   reversed: { flexDirection: 'column-reverse' },
-  head: { alignItems: 'center' },
-  clusterHead: { paddingHorizontal: spacing.md },
   ring: {
     width: PIN_HEAD_SIZE,
     height: PIN_HEAD_SIZE,
@@ -76,7 +73,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },

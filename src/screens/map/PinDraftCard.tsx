@@ -45,12 +45,12 @@ export function PinDraftCard({
       <MapCard
         kind={item.kind}
         title={t('placement.title', { name: item.placeName })}
-        details={[t(position ? 'placement.adjustHint' : 'placement.hint')]}
+        details={[{ text: t(position ? 'placement.adjustHint' : 'placement.hint') }]}
         controls={
           <IconButton
             icon="close"
             label={t('common:cancel')}
-            variant="plain"
+            variant="tinted"
             size="small"
             onPress={onClose}
           />

@@ -30,9 +30,8 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
   const { formatZonedTime } = useTimeFormatter();
 
   function describeItem({ startAt, timeZone, placeName, title }: Item): string {
-    return compact([startAt && formatZonedTime(startAt, timeZone), placeName !== title && placeName]).join(
-      ' · ',
-    );
+    const isPlaceInTitle = title.includes(placeName ?? '');
+    return compact([startAt && formatZonedTime(startAt, timeZone), !isPlaceInTitle && placeName]).join(' · ');
   }
 
   return (
@@ -54,7 +53,7 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
         {route.unpinnedItems.map((item) => (
           <ListRow
             key={item.id}
-            leading={<KindIcon kind={item.kind} size={PIN_DIAMETER} />}
+            leading={<KindIcon kind={item.kind} size={PIN_DIAMETER} shape="circle" />}
             title={item.title}
             subtitle={describeItem(item)}
             trailing={<Badge tone="warning" label={t('unpinned.badge')} />}

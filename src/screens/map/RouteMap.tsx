@@ -1,10 +1,9 @@
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { View } from 'react-native';
 
 import type { Item, Trip } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
-import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { Screen } from '@/components/layout/Screen';
 import { layOutMarkers, type PinLayout } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
@@ -35,14 +34,12 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const { colors, isDark } = useTheme();
   const { locale } = useServices();
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
   const camera = useMapCamera(trip, selection);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [footerLayout, setFooterLayout] = useState<LayoutRectangle | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
   const unpinnedItems = routes.flatMap((route) => route.unpinnedItems);
-  useToastClearance(footerLayout ? windowHeight - footerLayout.y : 0);
 
   function startDraft(item: Item): void {
     setDraft({ item, position: null });
@@ -93,7 +90,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
         markers={markers}
         lines={buildRouteLines(routes, activeRoute, getPinPosition, colors)}
         tilePositions={positions}
-        insets={{ top: headerHeight, bottom: footerLayout?.height ?? 0 }}
+        insets={{ top: headerHeight, bottom: footerHeight }}
         onViewportChange={camera.handleViewportChange}
         onPress={moveDraft}
       />
@@ -110,7 +107,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
           />
         )}
       </View>
-      <View style={styles.footer} onLayout={(event) => setFooterLayout(event.nativeEvent.layout)}>
+      <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
         {draft ? (
           <PinDraftCard
             trip={trip}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/api/types';
-import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import type { RouteStop } from '@/domain/map/routes';
 import { formatDistance } from '@/domain/places/coordinates';
@@ -69,12 +68,12 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
     <MapCard
       kind={item.kind}
       title={item.title}
-      details={[schedule.join(' · '), describeDistance()]}
-      badge={
-        unchosenOption && (
-          <Badge tone="warning" icon="source-branch" label={describeUnchosenOption(unchosenOption)} />
-        )
-      }
+      details={[
+        { text: schedule.join(' · ') },
+        unchosenOption
+          ? { text: describeUnchosenOption(unchosenOption), isWarning: true }
+          : { text: describeDistance() },
+      ]}
       controls={stops.length > 1 && arrows}
       secondaryAction={{ label: t('stop.showInTimeline'), onPress: () => showInTimeline(item) }}
       primaryAction={{
