@@ -106,7 +106,7 @@ defineScene('ai-alternative-whole-day', async ({ page }) => {
 defineScene('ai-alternative-whole-day-scrolled', async ({ page }) => {
   await openSampleSheet(page, 2);
   await suggestAlternative(page, 'Fewer crowds', /^Whole day/);
-  await page.getByText(/^Prices are AI estimates/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Accepting doesn’t change/).scrollIntoViewIfNeeded();
 });
 
 defineScene('ai-alternative-target-changed', async ({ page }) => {

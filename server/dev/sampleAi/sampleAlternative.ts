@@ -10,9 +10,9 @@ import { buildClockSpan, parseClockSpan, type MinuteSpan } from './clock.js';
 import { replaceStops, replaceTransport } from './sampleReplacements.js';
 
 const textByType: Record<AlternativeType, Pick<Alternative, 'name' | 'summary'>> = {
-  rain: { name: 'If it rains', summary: 'The same hours, under a roof.' },
+  rain: { name: 'If it rains', summary: 'Close by, and under a roof.' },
   slower: { name: 'Take it easy', summary: 'Less to fit in, time to spare.' },
-  cheaper: { name: 'On a budget', summary: 'The same hours, for less.' },
+  cheaper: { name: 'On a budget', summary: 'The same area, for less.' },
   quiet: { name: 'Quiet corners', summary: 'Places that most visitors miss.' },
 };
 

@@ -33,13 +33,13 @@ const ruleByType: Record<AlternativeType, ReplacementRule> = {
   },
   cheaper: {
     isSuitable: ({ price }) => price === 0,
-    sightReasons: ['Free to enter.', 'No ticket needed, and you set the pace.'],
+    sightReasons: ['Free to enter.', 'No ticket needed.'],
     mealSuffix: 'at a local counter',
     mealReason: 'A simpler meal for much less.',
   },
   quiet: {
     isSuitable: ({ tags }) => tags.includes('quiet'),
-    sightReasons: ['Most tour groups pass it by.', 'Off the main route, and rarely busy.'],
+    sightReasons: ['Most tour groups pass it by.', 'Off the main route.'],
     mealSuffix: 'on a side street',
     mealReason: 'Away from the queues on the main street.',
   },

@@ -46,6 +46,6 @@ export function AcceptButtons({ isAccepting, error, onAccept, onDiscard }: Accep
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  discard: { flex: 3 },
-  accept: { flex: 5 },
+  discard: { flexGrow: 1 },
+  accept: { flexGrow: 3 },
 }));

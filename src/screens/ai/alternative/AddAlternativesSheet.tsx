@@ -113,7 +113,6 @@ export function AddAlternativesSheet({
             />
           ) : (
             <Banner
-              tone="neutral"
               title={t('alternatives.noTargetTitle')}
               message={t('alternatives.noTargetMessage')}
               style={styles.noTargetBanner}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { AlternativeJob } from '@/api/ai';
 import { hasErrorCode } from '@/api/ApiError';
@@ -16,6 +17,7 @@ import type { Timeline } from '@/domain/timeline/types';
 import { useAcceptAiJob } from '@/state/aiJobs';
 import { useEditTrip } from '@/state/edits';
 import { tagStyles } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
 
 import { AcceptButtons } from '../AcceptButtons';
 import { FailureBanner } from '../FailureBanner';
@@ -59,19 +61,19 @@ export function AlternativePreview({ job, result, timeline }: AlternativePreview
       <ScrollContent>
         <DifferenceSummary type={type} proposals={proposals} currency={result.currency} />
         {proposals.map((proposal) => (
-          <Fragment key={proposal.option.id}>
+          <View key={proposal.option.id} style={styles.proposal}>
             {proposals.length > 1 && (
-              <Text role="heading" variant="heading">
+              <Text role="heading" variant="heading" style={styles.label}>
                 {proposal.label}
               </Text>
             )}
             <NewOptionCard proposal={proposal} trip={trip} isSample={result.isSample} />
             {proposal.currentItems.length > 0 && <CurrentPlanCard proposal={proposal} trip={trip} />}
-          </Fragment>
+          </View>
         ))}
         {result.isSample && <SampleBanner />}
         <Text variant="footnote" color="textMuted" align="center">
-          {t('alternatives.estimateNote')}
+          {t('alternatives.acceptNote')}
         </Text>
       </ScrollContent>
       {hasErrorCode(accept.error, 'ai_target_changed') ? (
@@ -92,3 +94,5 @@ export function AlternativePreview({ job, result, timeline }: AlternativePreview
     </>
   );
 }
+
+const styles = StyleSheet.create({ proposal: { gap: spacing.md }, label: { marginTop: spacing.sm } });

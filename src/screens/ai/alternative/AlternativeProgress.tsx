@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AlternativeType } from '@/api/ai';
 import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import type { AiJob } from '@/api/types';
 import { Button } from '@/components/core/Button';
+import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Footer } from '@/components/layout/Footer';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useIsOnline } from '@/state/connectivity';
 
 import { FailureBanner } from '../FailureBanner';
 import { JobSteps } from '../JobSteps';
-import { PlanSkeleton } from '../PlanSkeleton';
 import { TypeBanner } from './TypeBanner';
 
 interface AlternativeProgressProps {
@@ -30,7 +31,9 @@ export function AlternativeProgress({ type, progress, onCancel }: AlternativePro
         <TypeBanner type={type} title={t(`types.${type}.running`)} message={t('alternatives.waitHint')} />
         {!isOnline && <FailureBanner code={NETWORK_ERROR_CODE} />}
         <JobSteps mode="alternative" progress={progress} />
-        <PlanSkeleton />
+        <Skeleton style={styles.skeleton}>
+          <SkeletonRows rowCount={3} />
+        </Skeleton>
       </ScrollContent>
       <Footer>
         <Button label={t('common:cancel')} variant="outlined" onPress={onCancel} />
@@ -38,3 +41,7 @@ export function AlternativeProgress({ type, progress, onCancel }: AlternativePro
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'visible' },
+});

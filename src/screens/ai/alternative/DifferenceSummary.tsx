@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +23,6 @@ interface DifferenceSummaryProps {
 }
 
 function describeDurationDifference(minutes: number): string {
-  if (minutes === 0) return i18n.t('ai:difference.sameDuration');
   return i18n.t(minutes < 0 ? 'ai:difference.shorter' : 'ai:difference.longer', {
     duration: formatDuration(Math.abs(minutes)),
   });
@@ -43,52 +41,55 @@ export function DifferenceSummary({ type, proposals, currency }: DifferenceSumma
     type === 'slower' && stopCount < 0
       ? t('difference.fewerStops', { count: -stopCount })
       : t(`types.${type}.headline`, { amount: moneyFormatter.formatAmount(Math.abs(costMinor)) });
-  const [firstProposal, secondProposal] = proposals;
+  const [firstProposal] = proposals;
   const message =
-    firstProposal && !secondProposal
-      ? firstProposal.option.notes
-      : t('difference.partCount', { count: proposals.length });
-  const differences = compact<{ icon: IconName; text: string } | false>([
-    type !== 'cheaper' && {
-      icon: 'wallet-outline',
-      text: describeDifference(toCostRange(costMinor), moneyFormatter),
-    },
-    durationMinutes !== null && { icon: 'clock-outline', text: describeDurationDifference(durationMinutes) },
-    missingAmountCount > 0 && {
-      icon: 'alert-circle-outline',
-      text: t('difference.missingAmounts', { count: missingAmountCount }),
-    },
-  ]);
+    proposals.length > 1
+      ? t('difference.partCount', { count: proposals.length })
+      : (firstProposal?.option.notes ?? '');
 
   return (
     <TypeBanner type={type} title={title} message={message}>
-      {differences.length > 0 && (
-        <View style={styles.differences}>
-          {differences.map(({ icon, text }) => (
-            <View key={icon} style={styles.difference}>
-              <Icon name={icon} size={14} />
-              <Text variant="caption" weight="semibold" style={styles.differenceText}>
-                {text}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
+      <View style={styles.differences}>
+        {type !== 'cheaper' && (
+          <Difference
+            icon="wallet-outline"
+            text={describeDifference(toCostRange(costMinor), moneyFormatter)}
+          />
+        )}
+        {!!durationMinutes && (
+          <Difference icon="clock-outline" text={describeDurationDifference(durationMinutes)} />
+        )}
+        {missingAmountCount > 0 && (
+          <Difference
+            icon="alert-circle-outline"
+            text={t('difference.missingAmounts', { count: missingAmountCount })}
+          />
+        )}
+      </View>
     </TypeBanner>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  differences: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+function Difference({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.difference}>
+      <Icon name={icon} size={16} />
+      <Text variant="label" style={styles.differenceText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  differences: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   difference: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    paddingTop: spacing.xs,
   },
   differenceText: { flexShrink: 1 },
 }));

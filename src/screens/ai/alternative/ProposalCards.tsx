@@ -57,13 +57,11 @@ export function NewOptionCard({
       <View style={styles.footer}>
         <Text variant="subheading" isTabular>
           {formatAmount(sumCostsMinor(items))}
+          <Text variant="footnote" color="textMuted">{` ${t('alternatives.estimated')}`}</Text>
         </Text>
         {nextItem?.startAt && (
-          <Text variant="footnote" color="textMuted" align="right" numberOfLines={2} style={styles.fill}>
-            {t('alternatives.nextItem', {
-              title: nextItem.title,
-              time: formatTime(nextItem.startAt, nextItem.timeZone),
-            })}
+          <Text variant="footnote" color="textMuted">
+            {t('alternatives.nextItem', { time: formatTime(nextItem.startAt, nextItem.timeZone) })}
           </Text>
         )}
       </View>
@@ -101,8 +99,10 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   reason: { paddingLeft: ITEM_TEXT_INSET, paddingBottom: spacing.sm },
   footer: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -24,22 +24,19 @@ export function TypeBanner({ type, title, message, children }: TypeBannerProps):
 
   return (
     <View accessible style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View style={styles.summary}>
-        <IconTile {...tagStyles[type]} size={44} />
-        <View style={styles.texts}>
-          <Text variant="heading" color={foreground}>
-            {title}
-          </Text>
-          <Text variant="footnote">{message}</Text>
-        </View>
+      <IconTile {...tagStyles[type]} size={44} />
+      <View style={styles.texts}>
+        <Text variant="heading" color={foreground}>
+          {title}
+        </Text>
+        <Text variant="footnote">{message}</Text>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  banner: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
   texts: { flex: 1, gap: spacing.xxs },
 }));

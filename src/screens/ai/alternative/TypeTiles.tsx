@@ -7,6 +7,7 @@ import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { tagStyles } from '@/theme/icons';
@@ -23,6 +24,7 @@ export function TypeTiles({ value, onChange }: TypeTilesProps): ReactElement {
   const styles = useStyles();
   // Compact tiles keep the targets below them in view on a small phone.
   const isCompact = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={t('alternatives.type')} style={styles.grid}>
@@ -34,7 +36,12 @@ export function TypeTiles({ value, onChange }: TypeTilesProps): ReactElement {
           accessibilityHint={t(`types.${type}.description`)}
           aria-checked={type === value}
           onPress={() => onChange(type)}
-          style={[styles.tile, isCompact && styles.compactTile, type === value && styles.selected]}
+          style={[
+            styles.tile,
+            isCompact && styles.compactTile,
+            hasLargeText && styles.fullWidthTile,
+            type === value && styles.selected,
+          ]}
         >
           <View style={!isCompact && styles.icons}>
             <IconTile {...tagStyles[type]} size={isCompact ? 28 : 40} />
@@ -72,6 +79,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  fullWidthTile: { flexBasis: '100%' },
   name: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },

@@ -2,25 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NETWORK_ERROR_CODE } from '@/api/ApiError';
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { useConfirm } from '@/components/feedback/useConfirm';
-import { useToast } from '@/components/feedback/useToast';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import type { RootScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 import { useAiJob } from '@/state/aiJobs';
-import { radii } from '@/theme/metrics';
 
 import { JobFailure } from '../JobFailure';
-import { DRAFT_COVER_HEIGHT } from './DraftCover';
 import { DraftPreview } from './DraftPreview';
 import { DraftProgress } from './DraftProgress';
+import { DraftSkeleton } from './DraftSkeleton';
 
 /** Shows a draft's progress, and then its preview or its failure. */
 export function AiDraftJobScreen({
@@ -30,7 +27,7 @@ export function AiDraftJobScreen({
   const { t } = useTranslation('ai');
   const { createId } = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { job: anyJob, requestErrorCode, discardJob } = useAiJob(params.jobId, params.request);
   const job = anyJob?.mode === 'alternative' ? undefined : anyJob;
   const request = job ? { ...job.input, mode: job.mode } : params.request;
@@ -42,7 +39,7 @@ export function AiDraftJobScreen({
 
   function deleteJob(): void {
     // A request that was refused left no job behind.
-    if (!requestErrorCode) discardJob().catch((error) => showToast({ message: getErrorMessage(error) }));
+    if (!requestErrorCode) discardJob().catch(showErrorToast);
   }
 
   function deleteAndGoBack(): void {
@@ -104,12 +101,7 @@ export function AiDraftJobScreen({
         />
       );
     }
-    return (
-      <Skeleton>
-        <SkeletonBlock height={DRAFT_COVER_HEIGHT} radius={radii.cover} />
-        <SkeletonRows />
-      </Skeleton>
-    );
+    return <DraftSkeleton />;
   }
 
   return (

@@ -41,6 +41,7 @@ export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps
             icon="pencil-outline"
             label={t('draft.editTitle')}
             variant="onImage"
+            size="small"
             onPress={onEditTitle}
           />
         )}
@@ -53,5 +54,12 @@ export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   cover: { minHeight: DRAFT_COVER_HEIGHT, borderRadius: radii.cover, overflow: 'hidden' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.sm },
-  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, padding: spacing.xs },
+  badges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingTop: 6,
+  },
 }));

@@ -10,6 +10,7 @@ import { Icon } from '@/components/core/Icon';
 import { ProgressBar } from '@/components/core/ProgressBar';
 import { Text } from '@/components/core/Text';
 import { TripCoverScene } from '@/components/covers/TripCoverScene';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { getActiveStepName, getProgressRatio, isJobRunning } from '@/domain/ai/jobProgress';
 import { formatDateRangeFrom } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
@@ -31,6 +32,7 @@ function DraftJobCard({ job }: { job: DraftJobSummary }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { id, input, status, mode, progress } = job;
 
   return (
@@ -39,12 +41,14 @@ function DraftJobCard({ job }: { job: DraftJobSummary }): ReactElement {
       onPress={() => navigation.navigate('AiDraftJob', { jobId: id })}
       style={styles.card}
     >
-      <View style={styles.cover}>
-        <TripCoverScene trip={{ ...input, id }} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.cover}>
+          <TripCoverScene trip={{ ...input, id }} />
+        </View>
+      )}
       <View style={styles.details}>
         <View>
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {input.destination}
           </Text>
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
@@ -71,8 +75,8 @@ function DraftJobCard({ job }: { job: DraftJobSummary }): ReactElement {
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   list: { gap: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  cover: { width: 72, height: 72, borderRadius: radii.control, overflow: 'hidden' },
-  details: { flex: 1, gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+  cover: { width: 72, height: 72, marginRight: spacing.sm, borderRadius: radii.control, overflow: 'hidden' },
+  details: { flex: 1, gap: spacing.xs },
   badge: { alignSelf: 'flex-start' },
 }));

@@ -114,5 +114,11 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md, paddingTop: spacing.sm },
-  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 }));

@@ -10,7 +10,6 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useIsOnline } from '@/state/connectivity';
 
 import { JobSteps } from '../JobSteps';
-import { PlanSkeleton } from '../PlanSkeleton';
 import { DraftCover } from './DraftCover';
 
 interface DraftProgressProps {
@@ -36,12 +35,7 @@ export function DraftProgress({
     <>
       <ScrollContent>
         <DraftCover jobId={jobId} input={request} title={t('draft.running')} />
-        {isOnline ? (
-          <Banner
-            icon={isQuality ? 'bell-outline' : 'lightning-bolt'}
-            message={t(`draft.waitHints.${request.mode}`)}
-          />
-        ) : (
+        {!isOnline && (
           <Banner
             tone="warning"
             icon="cloud-off-outline"
@@ -50,7 +44,12 @@ export function DraftProgress({
           />
         )}
         <JobSteps mode={request.mode} progress={progress} />
-        <PlanSkeleton />
+        {isOnline && (
+          <Banner
+            icon={isQuality ? 'bell-outline' : 'lightning-bolt'}
+            message={t(`draft.waitHints.${request.mode}`)}
+          />
+        )}
       </ScrollContent>
       <Footer>
         <Columns>
