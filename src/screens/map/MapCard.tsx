@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  detailsRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detailsRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

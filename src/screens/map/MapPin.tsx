@@ -8,7 +8,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { PinSymbol } from './PinSymbol';
 
-const MAX_SHOWN_COUNT = 99;
+/** A second digit would cover the pin's symbol. */
+const MAX_SHOWN_COUNT = 9;
 
 export function getPinGeometry({ labelSide }: PinLayout): Pick<MapMarker, 'height' | 'anchorY'> {
   return {
@@ -35,7 +36,7 @@ export function MapPin({
         {coveredStops.length > 0 && (
           <View style={styles.count}>
             <Text variant="caption" weight="semibold" color="onInverse" allowFontScaling={false}>
-              +{Math.min(coveredStops.length, MAX_SHOWN_COUNT)}
+              {coveredStops.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : `+${coveredStops.length}`}
             </Text>
           </View>
         )}

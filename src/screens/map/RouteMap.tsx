@@ -139,8 +139,7 @@ const useStyles = createThemedStyles(({ shadows, spacing }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     pointerEvents: 'box-none',
   },
 }));

@@ -30,7 +30,7 @@ export function usePlaceActions(): PlaceActions {
       navigation.navigate('Timeline', { focus: { day: item.day, itemId: item.id } });
     },
     savePin(item, { lat, lon }) {
-      applyEdit(buildUpdateChanges('items', item, { lat, lon }), t('placement.saved'), item.title);
+      applyEdit(buildUpdateChanges('items', item, { lat, lon }), t('placement.saved'));
     },
   };
 }

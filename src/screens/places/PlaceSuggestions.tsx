@@ -129,7 +129,7 @@ export function PlaceSuggestions({
       )}
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
-          tone="neutral"
+          tone="warning"
           icon="cloud-off-outline"
           title={t(`place.${search.status}`)}
           message={t(isPinRequired ? 'place.pasteHint' : 'place.typeHint')}
