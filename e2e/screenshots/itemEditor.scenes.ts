@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Item } from '@/api/types';
 
@@ -8,6 +8,7 @@ import { buildItem } from '../../test/factories';
 import { fetchSnapshot, seedTrip, type Account } from '../support/account';
 import { getSamplePhotoPath } from '../support/album';
 import { openApp, openSampleTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { expect, test } from '../support/fixtures';
 import { addLibraryPhotos, getButton, getTextbox, openField, selectTime } from '../support/forms';
 import { failRequests } from '../support/requests';
 import { getSyncStatus } from '../support/sync';
@@ -69,6 +70,14 @@ async function openNewItem(page: Page, account: Account) {
 
 defineScene('item-editor-flight', async ({ page, account }) => {
   await openFlight(page, account);
+});
+
+test.describe(() => {
+  test.use({ locale: 'en-US' });
+
+  defineScene('item-editor-12-hour-clock', async ({ page, account }) => {
+    await openFlight(page, account);
+  });
 });
 
 defineScene('item-editor-long-content', async ({ page, account }) => {

@@ -19,6 +19,15 @@ describe('saving', () => {
     );
   });
 
+  it('replaces a line break in a pasted title with a space', async () => {
+    const { expectStoredItems } = await renderItemEditor();
+
+    await typeText('Title', 'Altes Museum\r\nBerlin');
+    await pressButton('Save');
+
+    await expectStoredItems([{ title: 'Altes Museum Berlin' }]);
+  });
+
   it('requires a title', async () => {
     await renderItemEditor();
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { MORNING, renderPlan } from '../branchPlans';
 import { openField, pressCalendarDate, selectChoice, selectTime } from '../formActions';
-import { pressButton, pressByRole } from '../renderApp';
+import { pressButton, pressButtons, pressByRole } from '../renderApp';
 import { renderItemEditor } from '../renderItemEditor';
 
 it('infers the arrival date of an overnight flight', async () => {
@@ -59,4 +60,15 @@ it('shows the duration between times in different zones', async () => {
   });
 
   expect(screen.getByText('2 h 30 min')).toBeOnTheScreen();
+});
+
+it('shows that another date takes an item out of its branch', async () => {
+  await renderPlan([MORNING]);
+  await pressButtons('Compare Morning', 'Garden');
+
+  await openField('Start date');
+  await pressCalendarDate('2027-04-06');
+
+  expect(screen.getByText('This date moves the plan out of “Morning”.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Option A$/)).toBeNull();
 });

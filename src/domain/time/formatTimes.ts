@@ -17,7 +17,7 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** Returns "+1", "−1", or an empty string for 0. */
-export function formatDayOffset(dayOffset: number): string {
+function formatDayOffset(dayOffset: number): string {
   if (dayOffset === 0) return '';
   return `${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
 }

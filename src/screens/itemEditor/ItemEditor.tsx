@@ -17,7 +17,6 @@ import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { buildNewItem } from './buildNewItem';
 import { ItemAttachments } from './ItemAttachments';
@@ -40,7 +39,6 @@ function countAttachments({ links, photoIds }: ItemForm): number {
 export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
-  const styles = useStyles();
   const { trip } = timeline.snapshot;
   const money = useMoneyFormatter(trip.currency);
   const { isDeleted, saveItem, deleteItem } = useItemEdits(timeline, openedItem, optionId);
@@ -80,8 +78,10 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
     await form.submitForm();
   }
 
-  const dayText = formatTripDay(form.values.schedule.startDate, trip);
-  const letter = findOption(timeline, optionId)?.option.letter;
+  const { startDate } = form.values.schedule;
+  const dayText = formatTripDay(startDate, trip);
+  const parent = findOption(timeline, optionId);
+  const letter = parent?.node.branch.day === startDate ? parent.option.letter : undefined;
 
   return (
     <FormScreen
@@ -105,15 +105,6 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
             }
           />
           <SyncBanner />
-          {isDeleted && (
-            <Banner
-              tone="warning"
-              isAnnounced
-              title={t('deleted.title')}
-              message={t('deleted.saveHint')}
-              style={styles.deletedBanner}
-            />
-          )}
         </>
       }
       footer={
@@ -122,12 +113,11 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
         </Footer>
       }
     >
+      {isDeleted && (
+        <Banner tone="warning" isAnnounced title={t('deleted.title')} message={t('deleted.saveHint')} />
+      )}
       <ItemFormFields form={form} timeline={timeline} optionId={optionId} />
       <ItemAttachments tripId={trip.id} form={form} picker={picker} />
     </FormScreen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  deletedBanner: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
-}));

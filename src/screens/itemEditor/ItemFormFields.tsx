@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/core/TextField';
 import { Banner } from '@/components/feedback/Banner';
 import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
+import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { Columns } from '@/components/layout/Columns';
 import { findOption } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
@@ -15,6 +16,8 @@ import { KindSelector } from './KindSelector';
 import { ReservationCodeField } from './ReservationCodeField';
 import { ScheduleField } from './ScheduleField';
 import { suggestStartTime } from './suggestStartTime';
+
+const MAX_HALF_WIDTH_CODE_LENGTH = 8;
 
 interface ItemFormFieldsProps {
   form: Form<ItemForm>;
@@ -28,15 +31,17 @@ export function ItemFormFields({ form, timeline, optionId }: ItemFormFieldsProps
   const { trip } = timeline.snapshot;
   const { startDate: day, timeZone } = values.schedule;
   const branch = findOption(timeline, optionId)?.node.branch;
+  // The stored code decides, because a change of layout would remount the field while the user types.
+  const hasLongCode = form.initialValues.reservationCode.length > MAX_HALF_WIDTH_CODE_LENGTH;
+  const CostAndCodeLayout = hasLongCode ? Fragment : Columns;
 
   return (
     <>
       <KindSelector value={values.kind} onChange={(kind) => form.setValues(applyKind(values, kind))} />
-      <TextField
+      <WrappingTextField
         label={t('title')}
         placeholder={t(`titlePlaceholders.${values.kind}`)}
         autoFocus={form.initialValues.title === ''}
-        enterKeyHint="done"
         {...form.bindText('title')}
       />
       <ScheduleField
@@ -55,7 +60,7 @@ export function ItemFormFields({ form, timeline, optionId }: ItemFormFieldsProps
         value={values.place}
         onChange={(place, searchResult) => form.setValues(applyPlace(values, place, searchResult))}
       />
-      <Columns>
+      <CostAndCodeLayout>
         <MoneyField
           label={t('cost')}
           currency={values.currency}
@@ -63,7 +68,7 @@ export function ItemFormFields({ form, timeline, optionId }: ItemFormFieldsProps
           {...form.bindText('cost')}
         />
         <ReservationCodeField {...form.bindText('reservationCode')} />
-      </Columns>
+      </CostAndCodeLayout>
       <TextField
         label={t('notes')}
         placeholder={t('notesPlaceholder')}

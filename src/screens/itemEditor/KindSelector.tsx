@@ -6,6 +6,7 @@ import type { ItemKind } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { kindStyles } from '@/theme/icons';
@@ -20,6 +21,7 @@ interface KindSelectorProps {
 export function KindSelector({ value, onChange }: KindSelectorProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   // On a narrow screen the longest label needs more than a fifth of the row.
   const hasEqualWidths = !useIsNarrowScreen();
   return (
@@ -38,6 +40,7 @@ export function KindSelector({ value, onChange }: KindSelectorProps): ReactEleme
             style={[
               styles.tile,
               hasEqualWidths && styles.equalTile,
+              hasLargeText && styles.wideTile,
               isSelected && { backgroundColor: color, borderColor: color },
             ]}
           >
@@ -68,4 +71,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   equalTile: { flexBasis: 0, paddingHorizontal: 0 },
+  wideTile: { minWidth: '26%' },
 }));

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { useInputStyles } from '@/components/core/useInputStyles';
 import type { TimePreset } from '@/components/fields/TimeSheet';
-import { formatDayOffset, formatDuration } from '@/domain/time/formatTimes';
+import { formatDuration } from '@/domain/time/formatTimes';
 import { getEndTimeZone } from '@/domain/time/itemTimes';
 import {
   DEFAULT_CHECK_IN_TIME,
@@ -67,8 +67,7 @@ export function ScheduleField({
     time: getTimeAfter(minutes),
     label: formatDuration(minutes),
   }));
-  const dayOffsetHint = t('schedule.dayOffset', {
-    offset: formatDayOffset(dayOffset),
+  const dayOffsetHint = t(dayOffset > 0 ? 'schedule.endsLater' : 'schedule.endsEarlier', {
     count: Math.abs(dayOffset),
   });
 
@@ -153,7 +152,7 @@ function NightCountRow({ nightCount, onChange }: NightCountRowProps): ReactEleme
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { paddingHorizontal: spacing.md },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  card: { paddingHorizontal: 11, borderWidth: 1, borderColor: colors.border },
   nightCount: { minWidth: spacing.xxl },
 }));

@@ -124,7 +124,12 @@ export function ScheduleRow({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   // The minimum width aligns the chips of the start row with those of the end row.
-  chip: { minWidth: 64, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  chip: {
+    minWidth: 64,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderColor: colors.borderStrong,
+  },
 }));
