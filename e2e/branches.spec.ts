@@ -17,10 +17,12 @@ import {
 import { fetchSnapshot, seedTrip, type Account } from './support/account';
 import { openTrip, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/forms';
 import { dragElement, swipeElement } from './support/touch';
 
 const GARDEN = buildPricedOption('Garden', 1000, { isChosen: true });
 const GALLERY = buildPricedOption('Gallery', 2500, { tag: 'rain' });
+const LONG_NOTES = 'Closed on Mondays. '.repeat(40);
 const FOUR_IDEAS = range(1, 5).map((number) => ({ name: `Idea ${number}` }));
 
 /** Returns a function that reads the plan from the server. */
@@ -84,14 +86,23 @@ test('Compare scrolls to an option that the user adds', async ({ page, account }
 });
 
 test('Compare shows a scroll hint until its last row is in view', async ({ page, account }) => {
-  const notes = 'Closed on Mondays. '.repeat(40);
-  await openPlan(page, account, [{ label: 'Morning', options: [GARDEN, { ...GALLERY, notes }] }]);
+  await openPlan(page, account, [{ label: 'Morning', options: [GARDEN, { ...GALLERY, notes: LONG_NOTES }] }]);
   await tapButtons(page, 'Compare Morning');
   await expect(page.getByTestId('scroll-hint')).toBeVisible();
 
-  await page.getByText(notes).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await page.getByText(LONG_NOTES).evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
   await expect(page.getByTestId('scroll-hint')).toBeHidden();
+});
+
+test('the toast of a choice in Compare stays above the Choose buttons', async ({ page, account }) => {
+  await openPlan(page, account, [{ label: 'Morning', options: [GARDEN, { ...GALLERY, notes: LONG_NOTES }] }]);
+
+  await tapButtons(page, 'Compare Morning', 'Choose Gallery');
+
+  const undoBox = (await getButton(page, 'Undo').boundingBox())!;
+  const chooseBox = (await getButton(page, 'Choose Garden').boundingBox())!;
+  expect(undoBox.y + undoBox.height / 2).toBeLessThan(chooseBox.y);
 });
 
 test("dragging in the branch editor reorders an option's items", async ({ page, account }) => {

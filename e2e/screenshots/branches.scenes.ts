@@ -65,11 +65,7 @@ defineMenuScene('compare-scrolled', 'twelveOptions', COMPARE_AFTERNOON, (page) =
 defineMenuScene('compare-last-chosen', 'lastOptionChosen', COMPARE_AFTERNOON, (page) =>
   expect(getButton(page, 'Decide later')).toBeInViewport({ ratio: 1 }),
 );
-defineMenuScene('compare-booked-reminder', 'twelveOptions', [
-  ...COMPARE_AFTERNOON,
-  'Show Warung 3',
-  'Choose Warung 3',
-]);
+defineMenuScene('compare-booked-reminder', 'twelveOptions', [...COMPARE_AFTERNOON, 'Choose Option B']);
 
 defineMenuScene('editor', 'kyoto', EDIT_MORNING);
 defineMenuScene('editor-scrolled-offline', 'kyoto', EDIT_MORNING, async (page) => {
@@ -108,6 +104,9 @@ defineMenuScene('switch-plan-cheapest', 'kyoto', ['Switch plan'], (page) =>
   page.getByRole('radio', { name: /^Cheapest/ }).tap(),
 );
 defineMenuScene('switch-plan-booked', 'twelveOptions', ['Switch plan']);
+defineMenuScene('switch-plan-most-votes', 'twelveUndecided', ['Switch plan'], (page) =>
+  page.getByRole('radio', { name: /^Most votes/ }).tap(),
+);
 defineMenuScene('switch-plan-no-tags', 'oneOption', ['Switch plan']);
 defineMenuScene('switch-plan-no-branches', 'kyoto', ['Switch plan'], (page) =>
   page.getByRole('radio', { name: 'One day' }).tap(),

@@ -7,17 +7,18 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '@/components/core/Button';
 import { FieldButton } from '@/components/core/FieldButton';
 import { IconButton } from '@/components/core/IconButton';
-import { TextField } from '@/components/core/TextField';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { FormSkeleton } from '@/components/fields/FormSkeleton';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { IsText } from '@/components/fields/validators';
+import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { renameBranch } from '@/domain/branches/editBranches';
 import { limits } from '@/domain/limits';
 import { formatDate } from '@/domain/time/formatDates';
@@ -37,6 +38,9 @@ import { FieldPair } from './FieldPair';
 import { getOptionLimitNote } from './optionLimitNote';
 import { useCloseBranchScreens } from './useCloseBranchScreens';
 
+/** A longer label does not fit on one line beside the day. */
+const MAX_PAIRED_LABEL_LENGTH = 20;
+
 class BranchForm {
   @IsText(limits.titleLength, () => i18n.t('branches:form.labelRequired'))
   label = '';
@@ -44,10 +48,11 @@ class BranchForm {
 
 export function BranchEditorScreen({ route }: RootScreenProps<'BranchEditor'>): ReactElement {
   const { t } = useTranslation('branches');
+  const closeBranchScreens = useCloseBranchScreens();
   return (
     <BranchBoundary
       {...route.params}
-      header={<ScreenHeader title={t('editor.title')} />}
+      header={<ScreenHeader title={t('editor.title')} onLeadingPress={closeBranchScreens} />}
       skeleton={<FormSkeleton />}
     >
       {(branch) => <BranchEditor {...branch} />}
@@ -62,6 +67,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   const navigation = useNavigation();
   const closeBranchScreens = useCloseBranchScreens();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const applyEdit = useUndoableEdit(trip.id);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
@@ -113,14 +119,18 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         </Footer>
       }
     >
-      <FieldPair>
-        <TextField
+      <FieldPair isStacked={openedBranch.label.length > MAX_PAIRED_LABEL_LENGTH}>
+        <WrappingTextField
           label={t('editor.label')}
           placeholder={t('editor.labelPlaceholder')}
-          returnKeyType="done"
           {...form.bindText('label')}
         />
-        <FieldButton label={t('day')} value={formatDate(node.branch.day)} onPress={() => setSheet('day')} />
+        <FieldButton
+          label={t('day')}
+          value={formatDate(node.branch.day)}
+          trailing={isNarrowScreen ? null : undefined}
+          onPress={() => setSheet('day')}
+        />
       </FieldPair>
       <Section title={t('timeline:branch.options', { count: node.options.length })}>
         <View style={styles.options} onLayout={handleLayout}>

@@ -7,6 +7,8 @@ import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useBottomInset } from '@/components/layout/useBottomInset';
+import { canAddOption } from '@/domain/branches/editOptions';
 import { getDayNumber } from '@/domain/time/calendarDates';
 import type { RootScreenProps } from '@/navigation/types';
 import { AddAlternativesSheet } from '@/screens/ai/alternative/AddAlternativesSheet';
@@ -18,7 +20,6 @@ import { AddOptionButton } from './AddOptionButton';
 import { BranchBoundary, type BranchProps } from './BranchBoundary';
 import { CompareSkeleton } from './compare/CompareSkeleton';
 import { ComparisonPager } from './compare/ComparisonPager';
-import { getOptionLimitNote } from './optionLimitNote';
 
 export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation('branches');
@@ -38,12 +39,14 @@ function Comparison({ timeline, node }: BranchProps): ReactElement {
   const { trip } = timeline.snapshot;
   const { label, day } = node.branch;
   const navigation = useNavigation();
+  const bottomInset = useBottomInset();
   const [focusedOptionId, setFocusedOptionId] = useState(node.chosenOption?.id);
   const [isAddingAlternatives, setIsAddingAlternatives] = useState(false);
+  const hasFooter = canAddOption(node);
   const dayTitle = getDayTitle({ date: day, dayNumber: getDayNumber(day, trip) });
 
   return (
-    <Screen>
+    <Screen style={!hasFooter && { paddingBottom: bottomInset }}>
       <ScreenHeader
         leading="close"
         title={label}
@@ -58,12 +61,14 @@ function Comparison({ timeline, node }: BranchProps): ReactElement {
       />
       <SyncBanner />
       <ComparisonPager timeline={timeline} node={node} focusedOptionId={focusedOptionId} />
-      <Footer note={getOptionLimitNote(node)}>
-        <Columns>
-          <AddOptionButton timeline={timeline} node={node} onAdded={setFocusedOptionId} />
-          {trip.createdByAi && <AlternativesButton onPress={() => setIsAddingAlternatives(true)} />}
-        </Columns>
-      </Footer>
+      {hasFooter && (
+        <Footer>
+          <Columns>
+            <AddOptionButton timeline={timeline} node={node} onAdded={setFocusedOptionId} />
+            {trip.createdByAi && <AlternativesButton onPress={() => setIsAddingAlternatives(true)} />}
+          </Columns>
+        </Footer>
+      )}
       {isAddingAlternatives && (
         <AddAlternativesSheet
           timeline={timeline}

@@ -11,6 +11,7 @@ import { MoneyField } from '@/components/fields/MoneyField';
 import { useForm } from '@/components/fields/useForm';
 import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { IsText, readAmountMinor } from '@/components/fields/validators';
+import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import type { OptionDetails } from '@/domain/branches/editOptions';
 import { limits } from '@/domain/limits';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -67,7 +68,7 @@ export function OptionFormSheet({
       footer={<SubmitButton form={form} label={t(details ? 'common:save' : 'common:add')} />}
       onClose={requestClose}
     >
-      <TextField
+      <WrappingTextField
         label={t('form.name')}
         placeholder={t('unnamedOption', { letter })}
         {...form.bindText('name')}

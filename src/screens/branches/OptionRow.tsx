@@ -19,7 +19,6 @@ interface OptionRowProps {
   /** Shown directly after the title. */
   titleAccessory?: ReactNode;
   subtitle?: string;
-  trailing?: ReactNode;
 }
 
 /** An option's letter, name and cost. The cost moves below a name that leaves no room for it. */
@@ -30,7 +29,6 @@ export function OptionRow({
   title = describeOption(option),
   titleAccessory,
   subtitle,
-  trailing,
 }: OptionRowProps): ReactElement {
   const { t } = useTranslation('timeline');
   const styles = useStyles();
@@ -65,7 +63,6 @@ export function OptionRow({
           </Text>
         )}
       </View>
-      {trailing}
     </View>
   );
 }

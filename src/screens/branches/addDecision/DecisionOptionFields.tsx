@@ -1,9 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/core/Button';
 import { Field } from '@/components/core/Field';
+import { sanitizeText } from '@/components/fields/sanitizeText';
 import type { Form } from '@/components/fields/useForm';
 import { OPTION_LETTERS } from '@/domain/branches/optionLetters';
 import { limits } from '@/domain/limits';
@@ -27,26 +28,29 @@ export function DecisionOptionFields({ form, money }: DecisionOptionFieldsProps)
   // Formik holds either one message for the list or the errors of its rows.
   const listError =
     form.submitCount > 0 && typeof form.errors.options === 'string' ? form.errors.options : undefined;
+  const firstUnnamedIndex = options.findIndex(({ name }) => sanitizeText(name) === '');
 
   return (
-    <Field
-      label={t('addDecision.options')}
-      error={listError}
-      hint={isFull ? t('optionLimit', { maxCount: limits.optionsPerBranch }) : undefined}
-    >
-      {OPTION_LETTERS.slice(0, options.length).map((letter, index) => (
-        <DecisionOptionRow
-          key={letter}
-          form={form}
-          index={index}
-          letter={letter}
-          currency={money.currency}
-          nameInputRef={(input) => {
-            nameInputsRef.current[index] = input;
-          }}
-          onSubmitName={() => nameInputsRef.current[index + 1]?.focus()}
-        />
-      ))}
+    <View>
+      <Field
+        label={t('addDecision.options')}
+        hint={isFull ? t('optionLimit', { maxCount: limits.optionsPerBranch }) : undefined}
+      >
+        {OPTION_LETTERS.slice(0, options.length).map((letter, index) => (
+          <DecisionOptionRow
+            key={letter}
+            form={form}
+            index={index}
+            letter={letter}
+            currency={money.currency}
+            listError={index === firstUnnamedIndex ? listError : undefined}
+            nameInputRef={(input) => {
+              nameInputsRef.current[index] = input;
+            }}
+            onSubmitName={() => nameInputsRef.current[index + 1]?.focus()}
+          />
+        ))}
+      </Field>
       {!isFull && (
         <Button
           label={t('addOption')}
@@ -57,7 +61,7 @@ export function DecisionOptionFields({ form, money }: DecisionOptionFieldsProps)
           style={styles.addButton}
         />
       )}
-    </Field>
+    </View>
   );
 }
 

@@ -17,6 +17,8 @@ interface DecisionOptionRowProps {
   index: number;
   letter: string;
   currency: string;
+  /** An error of the whole list, shown on this row's name. */
+  listError?: string;
   nameInputRef: Ref<TextInput>;
   onSubmitName: () => void;
 }
@@ -27,6 +29,7 @@ export function DecisionOptionRow({
   index,
   letter,
   currency,
+  listError,
   nameInputRef,
   onSubmitName,
 }: DecisionOptionRowProps): ReactElement {
@@ -34,11 +37,12 @@ export function DecisionOptionRow({
   const styles = useStyles();
   const nameBinding = form.bindText(`options.${index}.name`);
   const priceBinding = form.bindText(`options.${index}.price`);
+  const nameError = nameBinding.error ?? listError;
   const isLast = index === form.values.options.length - 1;
   const isAddedByUser = index >= form.initialValues.options.length;
 
   return (
-    <Field error={nameBinding.error ?? priceBinding.error} style={styles.row}>
+    <Field error={nameError ?? priceBinding.error} style={styles.row}>
       <FieldPair>
         <View style={styles.letteredName}>
           <OptionLetter letter={letter} />
@@ -54,6 +58,7 @@ export function DecisionOptionRow({
             onSubmitEditing={onSubmitName}
             style={styles.name}
             {...nameBinding}
+            error={nameError}
           />
         </View>
         <MoneyField

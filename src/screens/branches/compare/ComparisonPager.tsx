@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { compareOptions } from '@/domain/branches/optionSummary';
@@ -24,23 +24,24 @@ export function ComparisonPager({ timeline, node, focusedOptionId }: ComparisonP
   const { columnWidth, visibleColumnCount } = useColumnLayout(options.length);
   const scrollViewRef = useRef<ScrollView>(null);
   const revealedOptionIdRef = useRef<string>(undefined);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const columnStride = columnWidth + COLUMN_GAP;
+
+  function scrollToColumn(index: number): void {
+    scrollViewRef.current?.scrollTo({ x: index * columnStride });
+  }
 
   function revealFocusedOption(): void {
     const index = options.findIndex(({ id }) => id === focusedOptionId);
     if (index === -1 || revealedOptionIdRef.current === focusedOptionId) return;
     revealedOptionIdRef.current = focusedOptionId;
-    const firstVisibleIndex = Math.max(index + 1 - visibleColumnCount, 0);
-    scrollViewRef.current?.scrollTo({ x: firstVisibleIndex * columnStride });
+    scrollToColumn(Math.max(index + 1 - visibleColumnCount, 0));
   }
 
   return (
     <>
       {options.length > MAX_OPTIONS_WITHOUT_SHORTCUTS && (
-        <OptionShortcuts
-          options={options}
-          onPress={(index) => scrollViewRef.current?.scrollTo({ x: index * columnStride })}
-        />
+        <OptionShortcuts options={options} firstVisibleIndex={firstVisibleIndex} onPress={scrollToColumn} />
       )}
       <ScrollView
         ref={scrollViewRef}
@@ -49,6 +50,10 @@ export function ComparisonPager({ timeline, node, focusedOptionId }: ComparisonP
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setFirstVisibleIndex(Math.round(nativeEvent.contentOffset.x / columnStride))
+        }
         onContentSizeChange={revealFocusedOption}
       >
         <View>

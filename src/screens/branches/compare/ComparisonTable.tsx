@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
@@ -6,8 +6,8 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { BranchProps } from '../BranchBoundary';
-import { ChooseButton } from '../ChooseButton';
 import { OptionTagBadge } from '../OptionTagBadge';
+import { ChooseRow } from './ChooseRow';
 import { CostCell, getAmountVariant } from './CostCell';
 import { EmptyColumn } from './EmptyColumn';
 import { FactCell } from './FactCell';
@@ -23,7 +23,7 @@ import { VotesCell } from './VotesCell';
  * Lays out rows, so that the cells of all options align, in front of one card per column. The names and the
  * Choose buttons stay in view while the rows between them scroll.
  */
-export function ComparisonTable({
+export const ComparisonTable = memo(function ComparisonTable({
   timeline,
   node,
   options,
@@ -84,14 +84,10 @@ export function ComparisonTable({
           />
         ))}
       </TableBody>
-      <TableRow
-        {...columns}
-        variant="unpadded"
-        renderCell={(option) => <ChooseButton node={node} option={option} size="medium" />}
-      />
+      <ChooseRow node={node} {...columns} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   table: { flexShrink: 1, paddingVertical: spacing.md },

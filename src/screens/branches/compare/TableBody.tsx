@@ -8,19 +8,21 @@ import { useTheme } from '@/theme/useTheme';
 
 import { TableRow, type TableColumns } from './TableRow';
 
-const HINT_HEIGHT = 52;
 /** The last row ends in this much padding, which needs no hint. */
 const END_TOLERANCE = spacing.sm;
 
-/** The scrolling rows. While more rows lie below, each column fades out above a chevron. */
+/** The scrolling rows. Each column fades out at an edge that cuts rows off, with a chevron at the lower one. */
 export function TableBody({ children, ...columns }: TableColumns & { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const metricsRef = useRef({ contentHeight: 0, viewportHeight: Infinity, offsetY: 0 });
+  const [hasRowsAbove, setHasRowsAbove] = useState(false);
   const [hasRowsBelow, setHasRowsBelow] = useState(false);
+  const transparentSurface = `${colors.surface}00`;
 
   function updateMetrics(changedMetrics: Partial<typeof metricsRef.current>): void {
     metricsRef.current = { ...metricsRef.current, ...changedMetrics };
     const { contentHeight, viewportHeight, offsetY } = metricsRef.current;
+    setHasRowsAbove(offsetY > 0);
     setHasRowsBelow(contentHeight - viewportHeight - offsetY > END_TOLERANCE);
   }
 
@@ -36,16 +38,27 @@ export function TableBody({ children, ...columns }: TableColumns & { children: R
       >
         {children}
       </ScrollView>
+      {hasRowsAbove && (
+        <View aria-hidden style={styles.topEdge}>
+          <TableRow
+            {...columns}
+            variant="unpadded"
+            renderCell={() => (
+              <LinearGradient colors={[colors.surface, transparentSurface]} style={styles.topFade} />
+            )}
+          />
+        </View>
+      )}
       {hasRowsBelow && (
-        <View aria-hidden testID="scroll-hint" style={styles.hints}>
+        <View aria-hidden testID="scroll-hint" style={styles.bottomEdge}>
           <TableRow
             {...columns}
             variant="unpadded"
             renderCell={() => (
               <LinearGradient
-                colors={[`${colors.surface}00`, colors.surface]}
+                colors={[transparentSurface, colors.surface]}
                 locations={[0, 0.65]}
-                style={styles.hint}
+                style={styles.bottomFade}
               >
                 <Icon name="chevron-down" color="textMuted" />
               </LinearGradient>
@@ -59,6 +72,8 @@ export function TableBody({ children, ...columns }: TableColumns & { children: R
 
 const styles = StyleSheet.create({
   body: { flexShrink: 1 },
-  hints: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
-  hint: { height: HINT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  topEdge: { position: 'absolute', top: 0, pointerEvents: 'none' },
+  topFade: { height: spacing.lg },
+  bottomEdge: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+  bottomFade: { height: 52, alignItems: 'center', justifyContent: 'flex-end' },
 });

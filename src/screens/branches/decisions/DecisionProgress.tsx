@@ -43,5 +43,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.imageScrim,
     overflow: 'hidden',
   },
-  fill: { height: '100%', backgroundColor: colors.onImage },
+  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.onImage },
 }));

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
-import { Icon } from '@/components/core/Icon';
 import { Touchable } from '@/components/core/Touchable';
 import { Sheet } from '@/components/feedback/Sheet';
 import { deleteBranch, flattenBranch } from '@/domain/branches/editBranches';
@@ -68,7 +67,9 @@ export function DeleteBranchSheet({
       onClose={onClose}
     >
       {filledOptions.map((option) => {
-        const title = t('deleteBranch.keep', { name: getOptionName(option) });
+        const name = getOptionName(option);
+        const title = t('deleteBranch.keep', { name });
+        const itemTitles = option.items.map((item) => item.title).join(' · ');
         return (
           <Touchable
             key={option.id}
@@ -80,9 +81,8 @@ export function DeleteBranchSheet({
               option={option}
               currency={trip.currency}
               title={title}
-              subtitle={option.items.map((item) => item.title).join(' · ')}
+              subtitle={itemTitles === name ? undefined : itemTitles}
               isChosen={option === node.chosenOption}
-              trailing={<Icon name="chevron-right" color="textMuted" />}
             />
           </Touchable>
         );
@@ -94,7 +94,6 @@ export function DeleteBranchSheet({
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   option: {
     padding: spacing.md,
-    paddingRight: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.borderStrong,
