@@ -73,6 +73,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
   const { requestScroll, handleLayout } = useScrollToEnd(scrollViewRef);
   const [openedBranch] = useState(node.branch);
   const [sheet, setSheet] = useState<'day' | 'delete' | null>(null);
+  const hasLongLabel = openedBranch.label.length > MAX_PAIRED_LABEL_LENGTH;
 
   const form = useForm({
     formClass: BranchForm,
@@ -119,7 +120,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         </Footer>
       }
     >
-      <FieldPair isStacked={openedBranch.label.length > MAX_PAIRED_LABEL_LENGTH}>
+      <FieldPair isStacked={hasLongLabel}>
         <WrappingTextField
           label={t('editor.label')}
           placeholder={t('editor.labelPlaceholder')}
@@ -128,7 +129,7 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         <FieldButton
           label={t('day')}
           value={formatDate(node.branch.day)}
-          trailing={isNarrowScreen ? null : undefined}
+          trailing={isNarrowScreen && !hasLongLabel ? null : undefined}
           onPress={() => setSheet('day')}
         />
       </FieldPair>
