@@ -41,7 +41,7 @@
   position: relative;
   flex: 1;
   overflow: auto;
-  background: linear-gradient(90deg, transparent, var(--background) 28% 72%, transparent);
+  background: linear-gradient(90deg, transparent, var(--background) 23% 77%, transparent);
 }
 .desktop-preview header {
   display: flex;
@@ -74,7 +74,7 @@
 .device {
   display: flex;
   align-items: center;
-  gap: 12px;
+  gap: 24px;
 }
 
 .bezel {
@@ -126,7 +126,7 @@
 }
 .control-group {
   width: 184px;
-  padding: 12px;
+  padding: 12px 0;
 }
 .control-group h2 {
   color: var(--text-muted);

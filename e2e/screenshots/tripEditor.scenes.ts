@@ -54,7 +54,7 @@ defineScene('trip-editor-long-text', async ({ page, account }) => {
     },
   });
   await openEditTrip(page, account, title);
-  await getButton(page, /^Currency/).scrollIntoViewIfNeeded();
+  await getButton(page, 'Increase Travellers').scrollIntoViewIfNeeded();
 });
 
 defineScene('trip-editor-errors', async ({ page, account }) => {
@@ -121,7 +121,7 @@ defineScene('trip-editor-shortened-offline', async ({ page, account }) => {
   await setDeviceOffline(page, true);
   await selectDateRange(page, '2027-04-06', '2027-04-07');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByText('Can’t be changed offline').scrollIntoViewIfNeeded();
+  await expect(getButton(page, /^Currency/)).toBeDisabled();
 });
 
 defineScene('trip-editor-shift-plans', async ({ page, account }) => {

@@ -57,4 +57,4 @@ export function FieldButton({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ value: { flex: 1, marginVertical: spacing.sm } });

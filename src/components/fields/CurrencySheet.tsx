@@ -18,18 +18,12 @@ interface CurrencySheetProps {
 }
 
 function listChoices(): Choice[] {
-  return sortBy(currencies, ['code']).map(({ code, name, countries }) => ({
+  return sortBy(currencies, ['name']).map(({ code, name, countries }) => ({
     value: code,
-    title: code,
-    subtitle: name,
-    keywords: [getNarrowSymbol(code), ...countries],
+    title: name,
+    subtitle: '',
+    keywords: [code, getNarrowSymbol(code), ...countries],
   }));
-}
-
-/** Returns an empty string for a currency whose symbol is its code. */
-function getDistinctSymbol(currency: string): string {
-  const symbol = getNarrowSymbol(currency);
-  return symbol === currency ? '' : symbol;
 }
 
 export function CurrencySheet(props: CurrencySheetProps): ReactElement {
@@ -41,7 +35,7 @@ export function CurrencySheet(props: CurrencySheetProps): ReactElement {
       searchLabel={t('currency.search')}
       choices={choices}
       suggestedValues={compact([props.value, currencyCode, ...COMMON_CURRENCIES])}
-      getDetail={getDistinctSymbol}
+      getDetail={(code) => code}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/core/Badge';
 import { FieldButton } from '@/components/core/FieldButton';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { countDays, type DateRange } from '@/domain/time/calendarDates';
 import { formatDateRangeFrom } from '@/domain/time/formatDates';
 import { useToday } from '@/hooks/useClock';
@@ -22,6 +23,7 @@ interface DateRangeFieldProps {
 export function DateRangeField({ value, onChange, ...fieldProps }: DateRangeFieldProps): ReactElement {
   const { t } = useTranslation('fields');
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -29,7 +31,11 @@ export function DateRangeField({ value, onChange, ...fieldProps }: DateRangeFiel
         icon="calendar-range"
         value={value && formatDateRangeFrom(value, today)}
         placeholder={t('dates.placeholder')}
-        trailing={value ? <Badge label={t('dates.dayCount', { count: countDays(value) })} /> : undefined}
+        trailing={
+          value && !hasLargeText ? (
+            <Badge label={t('dates.dayCount', { count: countDays(value) })} />
+          ) : undefined
+        }
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

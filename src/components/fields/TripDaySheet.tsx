@@ -14,6 +14,8 @@ import { formatTripDay } from './formatTripDay';
 
 /** Fits "Wed, May 28" at a font scale of 1, with a share of the gutters. */
 const MIN_COLUMN_WIDTH = 96;
+/** At exactly 100, a rounding error could wrap the last tile of a row. */
+const ROW_WIDTH_PERCENT = 99.9;
 
 export interface TripDaySheetProps {
   title: string;
@@ -60,7 +62,7 @@ export function TripDaySheet({
             label={formatTripDay(date, trip)}
             title={t('dayNumber', { dayNumber: index + 1 })}
             subtitle={formatDate(date, 'withWeekday')}
-            width={`${Math.floor(100 / columnCount)}%`}
+            width={`${ROW_WIDTH_PERCENT / columnCount}%`}
             isSelected={date === value}
             onPress={() => {
               sheetProps.onClose();

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/feedback/Sheet';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { addDays, getDayDifference, type DateRange } from '@/domain/time/calendarDates';
 import { formatDate, formatDateRange } from '@/domain/time/formatDates';
 import { useIsOnline } from '@/state/connectivity';
@@ -26,6 +27,7 @@ interface ShiftPlansSheetProps {
 export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPlansSheetProps): ReactElement {
   const { t } = useTranslation('trips');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const dayOffset = getDayDifference(snapshot.trip.startDate, dates.startDate);
   const bookedItems = sortBy(
@@ -49,19 +51,19 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
         </>
       }
     >
-      <View style={styles.comparison}>
-        <View style={styles.column}>
+      <View style={[styles.comparison, !hasLargeText && styles.row]}>
+        <View style={styles.dates}>
           <Text variant="footnote" color="textMuted">
             {t('shift.previousDates')}
           </Text>
           <Text variant="subheading">{formatDateRange(snapshot.trip)}</Text>
         </View>
-        <Icon name="arrow-right" color="textMuted" />
-        <View style={styles.column}>
-          <Text variant="footnote" color="textMuted" align="right">
+        <Icon name={hasLargeText ? 'arrow-down' : 'arrow-right'} color="textMuted" />
+        <View style={styles.dates}>
+          <Text variant="footnote" color="textMuted">
             {t(dayOffset > 0 ? 'shift.later' : 'shift.earlier', { count: Math.abs(dayOffset) })}
           </Text>
-          <Text variant="subheading" color="primary" align="right">
+          <Text variant="subheading" color="primary">
             {formatDateRange(dates)}
           </Text>
         </View>
@@ -94,7 +96,6 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   comparison: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
@@ -102,5 +103,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.primaryTint,
   },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  dates: { flexShrink: 1, alignItems: 'center' },
 }));

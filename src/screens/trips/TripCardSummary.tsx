@@ -8,6 +8,7 @@ import { Badge } from '@/components/core/Badge';
 import { Text } from '@/components/core/Text';
 import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { SkeletonBlock } from '@/components/feedback/Skeleton';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useTripPlan } from '@/state/tripPlan';
@@ -17,6 +18,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation('trips');
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { status, timeline } = useTripPlan(trip.id);
 
   if (status === 'loading') return <TripCardSummarySkeleton />;
@@ -33,7 +35,7 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
   const { members } = timeline.snapshot;
   return (
     <View style={styles.summary}>
-      {members.length > 1 && (
+      {members.length > 1 && !isNarrowScreen && (
         <TripMembersContext value={members}>
           <AvatarStack members={members} size={28} />
         </TripMembersContext>
