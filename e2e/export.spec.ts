@@ -41,9 +41,7 @@ test('prints each of 40 items on one day whole on one page', async ({ page, acco
 
   const { pageTexts } = await exportTrip(page, account, items);
 
-  const wholeRows = pageTexts.flatMap(
-    (pageText) => pageText.match(/Stop (\d+) Sight Meet here Note \1/g) ?? [],
-  );
+  const wholeRows = pageTexts.flatMap((pageText) => pageText.match(/Stop (\d+) Meet here Note \1/g) ?? []);
   expect(wholeRows).toHaveLength(40);
 });
 
@@ -55,6 +53,16 @@ test('continues a note that is longer than a page', async ({ page, account }) =>
   const { text } = await exportTrip(page, account, [{ notes }]);
 
   expect(text.match(/Line \d+/g)).toHaveLength(150);
+});
+
+test('names the trip at the foot of a later page', async ({ page, account }) => {
+  const { pageTexts } = await exportTrip(
+    page,
+    account,
+    range(40).map(() => ({ title: 'Museum' })),
+  );
+
+  expect(pageTexts[1]).toContain('Berlin in spring');
 });
 
 test('prints a trip with one item on one page', async ({ page, account }) => {

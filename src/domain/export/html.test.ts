@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html, toCssString } from './html';
 
 describe('html', () => {
   it('escapes an interpolated string', () => {
@@ -13,5 +13,11 @@ describe('html', () => {
 
   it('omits false and null', () => {
     expect(html`<p>${false}${null}</p>`.markup).toBe('<p></p>');
+  });
+});
+
+describe('toCssString', () => {
+  it('escapes quotes, backslashes and the start of a tag', () => {
+    expect(toCssString('"a\\</style>')).toBe('"\\22 a\\5c \\3c /style>"');
   });
 });

@@ -17,3 +17,12 @@ function toMarkup(value: HtmlValue): string {
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return { markup: literals.map((literal, index) => literal + toMarkup(values[index] ?? null)).join('') };
 }
+
+/** Returns a quoted CSS string in which no character of `text` can end the string or its style element. */
+export function toCssString(text: string): string {
+  const escapedText = text.replace(
+    /["\\<\n\r\f]/g,
+    (character) => `\\${character.charCodeAt(0).toString(16)} `,
+  );
+  return `"${escapedText}"`;
+}

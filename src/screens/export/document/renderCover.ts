@@ -29,7 +29,7 @@ export function renderCover(timeline: Timeline, { money, coverPhotoDataUri }: Do
       ${renderFact(i18n.t('export:document.dates'), formatDateRange(trip, 'withYear'))}
       ${renderFact(i18n.t('export:document.length'), i18n.t('export:document.dayCount', { count: countDays(trip) }))}
       ${trip.partySize > 1 && renderFact(i18n.t('export:document.travellers'), String(trip.partySize))}
-      ${renderFact(i18n.t('export:document.total'), money.formatCostRange(timeline.totalRange))}
+      ${renderFact(i18n.t('export:document.totalWithCurrency', { currency: trip.currency }), money.formatCostRange(timeline.totalRange))}
     </dl>
   </header>`;
 }

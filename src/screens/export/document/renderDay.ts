@@ -9,7 +9,7 @@ import { listContinuations } from '@/screens/timeline/continuations';
 import { renderContinuationRow, renderItemRow, renderUndecidedRow } from './renderRows';
 import type { DocumentOptions } from './types';
 
-function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: DocumentOptions): Html {
+function renderHeading({ date, dayNumber }: TimelineDay, summary: string | null): Html {
   const isOutsideTrip = dayNumber === null;
   const title = isOutsideTrip
     ? i18n.t('export:document.outsideDates')
@@ -17,23 +17,30 @@ function renderHeading({ date, dayNumber, costRange }: TimelineDay, { money }: D
   return html`<div class="heading">
     <h2>${title}</h2>
     <span class="detail">${formatDate(date, isOutsideTrip ? 'full' : 'long')}</span>
-    ${costRange.maxMinor > 0 && html`<b class="amount">${money.formatCostRange(costRange)}</b>`}
+    <b class="amount">${summary}</b>
   </div>`;
 }
 
 /** `day` comes from the final plan, so each of its branches is undecided. */
 export function renderDay(day: TimelineDay, options: DocumentOptions): Html {
   const [endings, nights] = partition(listContinuations(day), ({ endAt }) => endAt !== null);
-  const [firstRow = html`<p class="free-day">${i18n.t('export:document.freeDay')}</p>`, ...otherRows] = [
+  const [firstRow, ...otherRows] = [
     ...endings.map((ending) => renderContinuationRow(ending, options)),
     ...day.nodes.map((node) =>
       node.type === 'item' ? renderItemRow(node.item, options) : renderUndecidedRow(node, options),
     ),
     ...nights.map((night) => renderContinuationRow(night, options)),
   ];
+  if (!firstRow) {
+    return html`<section class="free-day unbroken">
+      ${renderHeading(day, i18n.t('export:document.freeDay'))}
+    </section>`;
+  }
+
+  const subtotal = day.costRange.maxMinor > 0 ? options.money.formatCostRange(day.costRange) : null;
   // WebKit ignores `break-after: avoid`, so the heading shares an unbreakable block with the first row.
   return html`<section>
-    <div class="unbroken">${renderHeading(day, options)} ${firstRow}</div>
+    <div class="unbroken">${renderHeading(day, subtotal)} ${firstRow}</div>
     ${otherRows}
   </section>`;
 }

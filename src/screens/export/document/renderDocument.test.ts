@@ -35,9 +35,17 @@ describe('renderDocument', () => {
       ...buildTimes('09:00', '11:00'),
     };
 
-    expect(renderText(buildPlan([item]))).toContain(
-      '09:00 – 11:00 CEST Museum €19.00 Sight · Mitte Side door',
-    );
+    expect(renderText(buildPlan([item]))).toContain('09:00 – 11:00 CEST Museum €19.00 Mitte Side door');
+  });
+
+  it('omits a place that repeats the title', () => {
+    expect(
+      renderText(buildPlan([{ title: 'Tiergarten', placeName: 'Tiergarten' }])).match(/Tiergarten/g),
+    ).toHaveLength(1);
+  });
+
+  it('names the currency on the cover', () => {
+    expect(renderText(buildPlan([{ costMinor: 1900 }]))).toContain('Total in EUR €19.00');
   });
 
   it('lists the arrival of overnight transport on its last day', () => {
@@ -65,6 +73,12 @@ describe('renderDocument', () => {
     );
   });
 
+  it('tells a free option from one without an amount', () => {
+    const options = [buildPricedOption('Park', 0), buildPricedOption('Zoo', null), { name: 'Stay in' }];
+
+    expect(renderText(buildPlan([{ options }]))).toContain('Park Free Zoo No amount Stay in No amount');
+  });
+
   it('adds the free cost lines to the total', () => {
     const costLines = [buildCostLine({ label: 'Insurance', amountMinor: 3000 })];
 
@@ -88,6 +102,10 @@ describe('renderDocument', () => {
     expect(renderText(buildPlan([stay]))).toMatch(
       /Day 2 .* Night 2 of 2 · Hotel Oder Day 3 .* 11:00 CEST Check out · Hotel Oder/,
     );
+  });
+
+  it('says that a day has no plans', () => {
+    expect(renderText(buildPlan([{}]))).toContain('Day 2 Tuesday, April 6 Nothing planned');
   });
 
   it('labels a day outside the trip dates', () => {

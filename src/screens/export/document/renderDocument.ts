@@ -14,6 +14,7 @@ import type { DocumentOptions } from './types';
 
 /** Returns the final plan as a self-contained HTML document. */
 export function renderDocument(timeline: Timeline, options: DocumentOptions): string {
+  const { title } = timeline.snapshot.trip;
   const logo = { markup: renderLogoSvg(lightColors.primary, lightColors.accent) };
   const credit = i18n.t('export:document.credit', { date: formatDate(options.exportDate, 'withYear') });
   const days = resolveFinalPlan(timeline).map((day) => renderDay(day, options));
@@ -23,8 +24,8 @@ export function renderDocument(timeline: Timeline, options: DocumentOptions): st
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${timeline.snapshot.trip.title}</title>
-        ${renderStylesheet(options.paper)}
+        <title>${title}</title>
+        ${renderStylesheet(options.paper, title)}
       </head>
       <body>
         ${renderCover(timeline, options)} ${days}

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { Item } from '@/api/types';
+import { isFullyPriced } from '@/domain/branches/optionRanking';
 import { html, type Html } from '@/domain/export/html';
 import { formatLink } from '@/domain/links/links';
 import { formatDate } from '@/domain/time/formatDates';
@@ -11,22 +12,20 @@ import type { BranchNode, TimelineOption } from '@/domain/timeline/types';
 import { i18n } from '@/i18n/i18n';
 import { describeOption } from '@/screens/branches/optionNames';
 import type { Continuation } from '@/screens/timeline/continuations';
-import { lightColors } from '@/theme/colors';
-import { kindStyles } from '@/theme/icons';
 
+import { renderRailIcon, type RailIconName } from './renderRailIcon';
 import type { DocumentOptions } from './types';
 
-function renderRow(time: string | null, dotColor: string, content: Html): Html {
+function renderRow(time: string | null, iconName: RailIconName, content: Html): Html {
   // A range that is too wide for its column wraps after the dash.
   const timeParts = time?.split(/(?<=–) /).map((part) => html`<span>${part}</span> `) ?? null;
   return html`<div class="row unbroken">
     <p class="time">${timeParts}</p>
-    <div class="content"><i class="dot" style="${`background: ${dotColor}`}"></i>${content}</div>
+    <div class="content">${renderRailIcon(iconName)}${content}</div>
   </div>`;
 }
 
-function formatItemCost({ costMinor }: Item, { money }: DocumentOptions): string | null {
-  if (costMinor === null) return null;
+function formatCost(costMinor: number, { money }: DocumentOptions): string {
   return costMinor === 0 ? i18n.t('export:document.free') : money.formatAmount(costMinor);
 }
 
@@ -41,15 +40,15 @@ function formatCheckOut(item: Item, { times }: DocumentOptions): string | null {
 export function renderItemRow(item: Item, options: DocumentOptions): Html {
   const checkOut = formatCheckOut(item, options);
   const time = options.times.formatItemTimes(checkOut ? { ...item, endAt: null } : item);
-  const details = compact([item.kind !== 'other' && i18n.t(`kinds.${item.kind}`), item.placeName, checkOut]);
+  const details = compact([item.placeName !== item.title && item.placeName, checkOut]);
   const reservationCode = options.includesReservationCodes && item.reservationCode;
 
   return renderRow(
     time,
-    kindStyles[item.kind].color,
+    item.kind,
     html`<div class="line">
         <h3>${item.title}</h3>
-        <span class="amount">${formatItemCost(item, options)}</span>
+        <span class="amount">${item.costMinor !== null && formatCost(item.costMinor, options)}</span>
       </div>
       <p class="detail">${details.join(' · ')}</p>
       ${item.notes && html`<pre class="notes">${item.notes}</pre>`}
@@ -63,16 +62,12 @@ export function renderContinuationRow(
   { times }: DocumentOptions,
 ): Html {
   const time = endAt && times.formatZonedTime(endAt, getEndTimeZone(item));
-  return renderRow(
-    time,
-    kindStyles[item.kind].color,
-    html`<p class="continuation">${label} · ${item.title}</p>`,
-  );
+  return renderRow(time, item.kind, html`<p class="continuation">${label} · ${item.title}</p>`);
 }
 
-function renderOption(option: TimelineOption, { money }: DocumentOptions): Html {
-  const hasAmount = option.items.length > option.missingCount;
-  const amount = hasAmount ? money.formatAmount(option.costMinor) : i18n.t('export:document.noAmount');
+function renderOption(option: TimelineOption, options: DocumentOptions): Html {
+  const hasAmount = option.costMinor > 0 || isFullyPriced(option);
+  const amount = hasAmount ? formatCost(option.costMinor, options) : i18n.t('export:document.noAmount');
   return html`<div class="line">
     <i class="checkbox"></i><span>${describeOption(option)}</span><span class="amount detail">${amount}</span>
   </div>`;
@@ -82,7 +77,7 @@ export function renderUndecidedRow(node: BranchNode, options: DocumentOptions): 
   const timeSpan = getTimeSpan(listAllItems(node));
   return renderRow(
     timeSpan && options.times.formatItemTimes(timeSpan),
-    lightColors.accent,
+    'branch',
     html`<div class="line">
         <h3>${node.branch.label} <span class="badge">${i18n.t('export:document.undecided')}</span></h3>
         <span class="amount">${options.money.formatCostRange(node.costRange)}</span>

@@ -1,4 +1,4 @@
-import type { Html } from '@/domain/export/html';
+import { toCssString, type Html } from '@/domain/export/html';
 import type { Paper } from '@/domain/export/paper';
 import { lightColors as colors } from '@/theme/colors';
 
@@ -15,7 +15,7 @@ const RULES = `
     print-color-adjust: exact;
   }
   body { padding: 0 2px; }
-  h1 { margin-top: 1.6rem; font-size: 2.8rem; line-height: 1.15; letter-spacing: -0.02em; }
+  h1 { margin-top: 1.6rem; font-size: 2.8rem; line-height: 1.15; letter-spacing: -0.02em; text-wrap: balance; }
   h2 { font-size: 1.45rem; }
   h3 { font-size: 1.1rem; line-height: 1.6rem; font-weight: 600; }
   a { color: ${colors.primary}; text-decoration: none; }
@@ -48,27 +48,24 @@ const RULES = `
   .heading { margin-bottom: 0.5rem; padding-bottom: 0.4rem; border-bottom: 2px solid ${colors.primary}; }
   .heading h2 { flex: none; color: ${colors.primary}; }
   .heading .detail { font-size: 1.05rem; }
-  .free-day, .continuation { line-height: 1.6rem; color: ${colors.textMuted}; }
+  .free-day .heading { margin-bottom: 0; border-bottom-color: ${colors.border}; }
+  .free-day .amount { font-weight: 400; color: ${colors.textMuted}; }
+  .free-day + .free-day { margin-top: 0.8rem; }
+  .continuation { line-height: 1.6rem; color: ${colors.textMuted}; }
 
   /* Floated or positioned text would be out of order for whoever copies it from the PDF. */
   .row { display: table; table-layout: fixed; width: 100%; }
-  .time, .content { display: table-cell; padding: 0.45rem 0; vertical-align: top; }
+  .time, .content { display: table-cell; padding: 0.55rem 0; vertical-align: top; }
   .time {
-    width: 11.2rem;
-    padding-right: 0.7rem;
+    width: 12rem;
+    padding-right: 1.3rem;
     font-size: 0.92rem;
     line-height: 1.6rem;
     font-variant-numeric: tabular-nums;
   }
   .time span { display: inline-block; }
-  .content { padding-left: 1.3rem; border-left: 2px solid ${colors.border}; }
-  .dot {
-    float: left;
-    width: 0.9rem;
-    height: 0.9rem;
-    margin: 0.35rem 0 0 calc(-1.75rem - 1px);
-    border-radius: 50%;
-  }
+  .content { padding-left: 1.8rem; border-left: 2px solid ${colors.border}; }
+  .icon { float: left; width: 2rem; height: 2rem; margin: -0.2rem 0 0 calc(-2.8rem - 1px); }
   .notes { margin-top: 0.2rem; font: inherit; font-size: 0.95rem; white-space: pre-wrap; }
   .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; }
   .code { margin-top: 0.3rem; line-height: 1.6rem; background: ${colors.surfaceSunken}; }
@@ -84,17 +81,21 @@ const RULES = `
     html { font-size: 12px; }
     body { max-width: 60rem; margin: auto; padding: 1.2rem; }
     h1 { font-size: 2.2rem; }
-    .facts > div { min-width: 40%; flex: 1; }
-    .time { width: 6.9rem; }
+    .facts { display: grid; grid-template-columns: auto auto; justify-content: stretch; column-gap: 0.8rem; padding: 1rem; }
+    .time { width: 7.4rem; }
+    .line, .heading { flex-wrap: wrap; row-gap: 0; }
+    .line > h3, .checkbox + span { flex: 1 1 8rem; }
   }
 `;
 
-export function renderStylesheet({ name, marginPt }: Paper): Html {
+export function renderStylesheet({ name, marginPt }: Paper, footerText: string): Html {
+  const marginBoxRules = `font-size: 8pt; color: ${colors.textMuted};`;
   const pageRule = `
     @page {
       size: ${name};
       margin: ${marginPt}pt;
-      @bottom-right { content: counter(page) ' / ' counter(pages); font-size: 8pt; color: ${colors.textMuted}; }
+      @bottom-left { content: ${toCssString(footerText)}; ${marginBoxRules} }
+      @bottom-right { content: counter(page) ' / ' counter(pages); white-space: nowrap; ${marginBoxRules} }
     }`;
   return { markup: `<style>${pageRule}${RULES}</style>` };
 }
