@@ -7,8 +7,10 @@ import { seedTrip } from '../support/account';
 import { openApp, openSampleTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
 import { getButton, openField } from '../support/forms';
 import { addPhrase, removeVoices } from '../support/phrases';
+import { failRequests, stallRequests } from '../support/requests';
 import { defineScene } from './defineScene';
 
+const PRIVATE_PHRASES_URL = /\/phrases(\?|$)/;
 const LONG_PHRASE = {
   source: 'My daughter has a severe peanut allergy. Does this dish contain nuts or peanut oil?',
   target: 'Meine Tochter hat eine schwere Erdnussallergie. Enthält dieses Gericht Nüsse oder Erdnussöl?',
@@ -52,6 +54,32 @@ defineScene('phrases-editor', async ({ page }) => {
   await tapButtons(page, /^The bill, please/, 'Edit phrase');
 });
 
+defineScene('phrases-editor-invalid', async ({ page, account }) => {
+  await openApp(page, account);
+  await tapButtons(page, 'Phrases', 'New phrase', 'Save');
+  await page.getByText('Add the translation.').waitFor();
+});
+
+defineScene('phrases-no-matches', async ({ page }) => {
+  await openSamplePhrases(page);
+  await page.getByRole('searchbox').fill('Pharmacy');
+  await page.getByText('No phrase matches').waitFor();
+});
+
+defineScene('phrases-trip-selector', async ({ page, account }) => {
+  const title = 'Bali, Lombok and the Gili Islands with both families for Grandma’s 80th birthday';
+  await seedTrip(account, { trip: { title, destination: 'Bali, Indonesia' } });
+  await openApp(page, account);
+  await tapButtons(page, 'Phrases', /^Phrases for/);
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScene('phrases-private-error', async ({ page }) => {
+  await failRequests(page, PRIVATE_PHRASES_URL);
+  await openSamplePhrases(page);
+  await getButton(page, 'Retry').waitFor();
+});
+
 defineScene('phrases-languages', async ({ page }) => {
   await openSamplePhrases(page);
   await tapButton(page, 'New phrase');
@@ -77,15 +105,13 @@ defineScene('phrases-empty', async ({ page, account }) => {
 });
 
 defineScene('phrases-loading', async ({ page, account }) => {
-  await page.route(/\/phrases(\?|$)/, () => {});
+  await stallRequests(page, PRIVATE_PHRASES_URL);
   await openApp(page, account);
   await tapButton(page, 'Phrases');
 });
 
 defineScene('phrases-error', async ({ page, account }) => {
-  await page.route(/\/phrases(\?|$)/, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
-  );
+  await failRequests(page, PRIVATE_PHRASES_URL);
   await openApp(page, account);
   await tapButton(page, 'Phrases');
   await getButton(page, 'Retry').waitFor();

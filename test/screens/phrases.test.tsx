@@ -1,35 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { act, screen } from '@testing-library/react-native';
 
-import type { Phrase } from '@/api/types';
+import { buildPhrase, buildSnapshot } from '../factories';
+import { pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
+import { PRIVATE_PHRASE, renderPhrases, TRIP_PHRASE } from '../renderPhrases';
 
-import { buildPhrase, buildSnapshot, TRIP_ID } from '../factories';
-import { createTestApp, pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
-
-const THANKS = buildPhrase();
-const GREETING = buildPhrase({ source: 'Good morning', target: 'Guten Morgen' });
-const PRIVATE_TOAST = buildPhrase({ tripId: null, source: 'Cheers', target: '乾杯', lang: 'ja' });
-
-/** Opens Phrases from the Trips header. */
-async function renderPhrases(phrases: Phrase[] = [], trips = [buildSnapshot()]) {
-  const app = await createTestApp({ trips });
-  app.server.seedRecords('phrases', phrases);
-  await app.startApp();
-  await screen.findByText(trips[0]?.trip.title ?? 'No trips yet');
-  await pressButton('Phrases');
-  await screen.findByRole('button', { name: 'New phrase' });
-  return { ...app, speech: app.services.speech, getStoredPhrases: () => app.server.database.phrases };
-}
-
-async function fillNewPhrase() {
-  await pressButton('New phrase');
-  await typeText('What you want to say', ' Help ');
-  await typeText('Translation', 'Hilfe');
-}
+const OTHER_TRIP_PHRASE = buildPhrase({ source: 'Good morning', target: 'Guten Morgen' });
 
 describe('the list', () => {
   it('opens from the trip menu', async () => {
-    await renderTrip(buildSnapshot({ phrases: [THANKS] }));
+    await renderTrip(buildSnapshot({ phrases: [TRIP_PHRASE] }));
 
     await pressButton('Trip menu');
     await pressButton('Phrases');
@@ -38,14 +17,14 @@ describe('the list', () => {
   });
 
   it("shows the next trip's phrases and the private ones", async () => {
-    await renderPhrases([THANKS, PRIVATE_TOAST]);
+    await renderPhrases([TRIP_PHRASE, PRIVATE_PHRASE]);
 
     expect(await screen.findByText('Danke schön')).toBeVisible();
     expect(await screen.findByRole('button', { name: '乾杯' })).toHaveTextContent(/Japanese.*Only me/);
   });
 
   it('can be narrowed to the private phrases', async () => {
-    await renderPhrases([THANKS, PRIVATE_TOAST]);
+    await renderPhrases([TRIP_PHRASE, PRIVATE_PHRASE]);
 
     await pressButton('Phrases for, Berlin in spring');
     await pressByRole('radio', 'My private phrases');
@@ -55,7 +34,7 @@ describe('the list', () => {
   });
 
   it('is searched without accents', async () => {
-    await renderPhrases([THANKS, GREETING]);
+    await renderPhrases([TRIP_PHRASE, OTHER_TRIP_PHRASE]);
 
     await typeText('Search phrases', 'SCHON');
 
@@ -64,7 +43,7 @@ describe('the list', () => {
   });
 
   it('starts a new phrase from a search without matches', async () => {
-    await renderPhrases([THANKS]);
+    await renderPhrases([TRIP_PHRASE]);
 
     await typeText('Search phrases', 'Pharmacy');
     await pressButton('Add it as a phrase');
@@ -73,94 +52,9 @@ describe('the list', () => {
   });
 });
 
-describe('the editor', () => {
-  it("stores a trip phrase in the destination's language", async () => {
-    const { getStoredPhrases } = await renderPhrases();
-
-    await fillNewPhrase();
-    await pressButton('Save');
-
-    await waitFor(() =>
-      expect(getStoredPhrases()).toMatchObject([
-        { tripId: TRIP_ID, source: 'Help', target: 'Hilfe', transliteration: null, lang: 'de' },
-      ]),
-    );
-  });
-
-  it('requires a language if there is no trip', async () => {
-    await renderPhrases([], []);
-
-    await fillNewPhrase();
-    await pressButton('Save');
-
-    expect(await screen.findByText('Choose the language of the translation.')).toBeVisible();
-  });
-
-  it('keeps a private phrase from an offline session across a restart', async () => {
-    const { getStoredPhrases, setOffline, restartApp } = await renderPhrases([], []);
-    await setOffline(true);
-    await fillNewPhrase();
-    await pressButton('Language');
-    await typeText('Search languages', 'deutsch');
-    await pressByRole('radio', 'German');
-    await pressButton('Save');
-
-    await restartApp();
-    await setOffline(false);
-
-    await waitFor(() =>
-      expect(getStoredPhrases()).toMatchObject([{ tripId: null, target: 'Hilfe', lang: 'de' }]),
-    );
-  });
-
-  it('updates a phrase', async () => {
-    const { getStoredPhrases } = await renderPhrases([THANKS]);
-
-    await pressButton('Danke schön');
-    await pressButton('Edit phrase');
-    await typeText('Translation', 'Vielen Dank');
-    await pressButton('Save');
-
-    await waitFor(() => expect(getStoredPhrases()).toMatchObject([{ id: THANKS.id, target: 'Vielen Dank' }]));
-  });
-
-  it('moves a private phrase into the trip', async () => {
-    const { getStoredPhrases } = await renderPhrases([PRIVATE_TOAST]);
-
-    await pressButton('乾杯');
-    await pressButton('Edit phrase');
-    await pressByRole('radio', 'This trip');
-    await pressButton('Save');
-
-    await waitFor(() => expect(getStoredPhrases()).toMatchObject([{ tripId: TRIP_ID, target: '乾杯' }]));
-  });
-
-  it.each([THANKS, PRIVATE_TOAST])('restores the deleted phrase $source with Undo', async (phrase) => {
-    const { getStoredPhrases } = await renderPhrases([phrase]);
-    await pressButton(phrase.target);
-    await pressButton('Edit phrase');
-    await pressButton('Delete phrase');
-    await waitFor(() => expect(getStoredPhrases()).toEqual([]));
-
-    await pressButton('Undo');
-
-    await waitFor(() => expect(getStoredPhrases()).toMatchObject([{ id: phrase.id, tripId: phrase.tripId }]));
-  });
-
-  it('refuses a phrase past the limit and keeps the input', async () => {
-    await renderPhrases(range(2000).map(() => buildPhrase()));
-
-    await fillNewPhrase();
-    await pressButton('Save');
-
-    expect(await screen.findByText('You can save up to 2,000 phrases.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Translation')).toHaveDisplayValue('Hilfe');
-  });
-});
-
 describe('speech', () => {
   it("uses a voice of the phrase's language", async () => {
-    const { speech } = await renderPhrases([THANKS]);
+    const { speech } = await renderPhrases([TRIP_PHRASE]);
 
     await pressButton('Play Thank you');
 
@@ -172,7 +66,7 @@ describe('speech', () => {
   });
 
   it('offers Play again after the utterance ends', async () => {
-    const { speech } = await renderPhrases([THANKS]);
+    const { speech } = await renderPhrases([TRIP_PHRASE]);
     await pressButton('Play Thank you');
 
     await act(async () => speech.finishSpeaking());
@@ -181,7 +75,7 @@ describe('speech', () => {
   });
 
   it('interrupts one phrase for the next', async () => {
-    const { speech } = await renderPhrases([THANKS, GREETING]);
+    const { speech } = await renderPhrases([TRIP_PHRASE, OTHER_TRIP_PHRASE]);
 
     await pressButton('Play Thank you');
     await pressButton('Play Good morning');
@@ -191,7 +85,7 @@ describe('speech', () => {
   });
 
   it.each(['Stop Thank you', 'Back'])('ends when the user presses %j', async (buttonName) => {
-    const { speech } = await renderPhrases([THANKS]);
+    const { speech } = await renderPhrases([TRIP_PHRASE]);
     await pressButton('Play Thank you');
 
     await pressButton(buttonName);
@@ -200,7 +94,7 @@ describe('speech', () => {
   });
 
   it('can be slowed in the full-screen view', async () => {
-    const { speech } = await renderPhrases([THANKS]);
+    const { speech } = await renderPhrases([TRIP_PHRASE]);
 
     await pressButton('Danke schön');
     await pressButton('Slowly');
@@ -209,7 +103,7 @@ describe('speech', () => {
   });
 
   it('is replaced by a message if the voice is missing', async () => {
-    const { speech } = await renderPhrases([PRIVATE_TOAST]);
+    const { speech } = await renderPhrases([PRIVATE_PHRASE]);
 
     await pressButton('Play Cheers');
 
@@ -218,7 +112,7 @@ describe('speech', () => {
   });
 
   it('reports a failure of the engine', async () => {
-    const { speech } = await renderPhrases([THANKS]);
+    const { speech } = await renderPhrases([TRIP_PHRASE]);
     await pressButton('Play Thank you');
 
     await act(async () => speech.failSpeaking());

@@ -40,10 +40,10 @@ export function PhraseCard({
     <Card isPadded={false} style={styles.card}>
       <View style={styles.row}>
         <Touchable accessibilityHint={t('card.hint')} style={styles.texts} {...pressHandlers}>
-          <Text variant="footnote" color="textMuted" numberOfLines={2}>
+          <Text variant="footnote" color="textMuted" numberOfLines={3}>
             {phrase.source}
           </Text>
-          <Text variant="phrase" numberOfLines={3}>
+          <Text variant="phrase" numberOfLines={6} accessibilityLanguage={phrase.lang}>
             {phrase.target}
           </Text>
           {!!phrase.transliteration && (

@@ -68,38 +68,42 @@ export function PhraseViewerScreen({ navigation, route }: RootScreenProps<'Phras
             </Text>
           </View>
           <View style={styles.caption}>
-            <View style={styles.captionTexts}>
-              {!!phrase.transliteration && (
-                <Text variant="heading" color="primary">
-                  {phrase.transliteration}
-                </Text>
-              )}
-              <Text color="textMuted">{phrase.source}</Text>
-            </View>
-            <IconButton
-              icon="screen-rotation"
-              label={t(isFlipped ? 'viewer.flipBack' : 'viewer.flip')}
-              variant={isFlipped ? 'primary' : 'tinted'}
-              onPress={() => setIsFlipped(!isFlipped)}
-            />
+            {!!phrase.transliteration && (
+              <Text variant="heading" color="primary" align="center">
+                {phrase.transliteration}
+              </Text>
+            )}
+            <Text color="textMuted" align="center">
+              {phrase.source}
+            </Text>
           </View>
         </Card>
       </ScrollContent>
       <Footer note={platform === 'ios' && status !== 'missingVoice' ? t('viewer.silentMode') : undefined}>
         <SpeechErrorBanner status={status} languageTag={phrase.lang} />
-        <Columns>
-          <Button
-            variant="outlined"
-            icon="tortoise"
-            label={t('viewer.playSlowly')}
-            onPress={() => speakPhrase(phrase, SLOW_RATE)}
+        <View style={styles.controls}>
+          <IconButton
+            icon="screen-rotation"
+            label={t(isFlipped ? 'viewer.flipBack' : 'viewer.flip')}
+            variant={isFlipped ? 'primary' : 'tinted'}
+            onPress={() => setIsFlipped(!isFlipped)}
           />
-          <Button
-            icon={isSpeaking ? 'stop' : 'volume-high'}
-            label={t(isSpeaking ? 'viewer.stop' : 'viewer.play')}
-            onPress={isSpeaking ? stopSpeaking : () => speakPhrase(phrase)}
-          />
-        </Columns>
+          <View style={styles.playButtons}>
+            <Columns>
+              <Button
+                variant="outlined"
+                icon="tortoise"
+                label={t('viewer.playSlowly')}
+                onPress={() => speakPhrase(phrase, SLOW_RATE)}
+              />
+              <Button
+                icon={isSpeaking ? 'stop' : 'volume-high'}
+                label={t(isSpeaking ? 'viewer.stop' : 'viewer.play')}
+                onPress={isSpeaking ? stopSpeaking : () => speakPhrase(phrase)}
+              />
+            </Columns>
+          </View>
+        </View>
       </Footer>
     </Screen>
   );
@@ -109,14 +113,13 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   content: { paddingBottom: spacing.lg },
   card: { flexGrow: 1, gap: spacing.lg, borderRadius: radii.sheet },
   target: { flexGrow: 1, justifyContent: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  playButtons: { flex: 1 },
   flipped: { transform: [{ rotate: '180deg' }] },
   caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xxs,
     paddingTop: spacing.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  captionTexts: { flex: 1, gap: spacing.xxs },
 }));

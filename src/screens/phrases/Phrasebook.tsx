@@ -50,14 +50,17 @@ export function Phrasebook({ snapshot, tripSelector }: PhrasebookProps): ReactEl
   const deferredQuery = useDeferredValue(query.trim());
 
   const tripId = snapshot?.trip.id ?? null;
-  const lang = useMemo(() => findDefaultLanguageTag(snapshot, privatePhrases), [snapshot, privatePhrases]);
+  const languageTag = useMemo(
+    () => findDefaultLanguageTag(snapshot, privatePhrases),
+    [snapshot, privatePhrases],
+  );
   const phrases = [...(snapshot?.phrases ?? []), ...(privatePhrases ?? [])];
   const matches = searchPhrases(phrases, deferredQuery);
 
   function addPhrase(source = ''): void {
     // A query could hide the new phrase.
     setQuery('');
-    navigation.navigate('PhraseEditor', { tripId, defaults: { lang, source } });
+    navigation.navigate('PhraseEditor', { tripId, defaults: { lang: languageTag, source } });
   }
 
   function renderEmptyState(): ReactElement {
@@ -70,7 +73,7 @@ export function Phrasebook({ snapshot, tripSelector }: PhrasebookProps): ReactEl
     <Screen>
       <ScreenHeader
         title={t('title')}
-        subtitle={formatLanguagePair(locale.languageTag, lang) ?? snapshot?.trip.title}
+        subtitle={formatLanguagePair(locale.languageTag, languageTag) ?? snapshot?.trip.title}
         actions={<IconButton icon="plus" label={t('add')} onPress={addPhrase} />}
       />
       <SyncBanner />
@@ -91,7 +94,12 @@ export function Phrasebook({ snapshot, tripSelector }: PhrasebookProps): ReactEl
               />
             </EmptyState>
           ) : (
-            <PhraseList tripId={tripId} phrases={matches} defaultLanguageTag={lang} query={deferredQuery} />
+            <PhraseList
+              tripId={tripId}
+              phrases={matches}
+              defaultLanguageTag={languageTag}
+              query={deferredQuery}
+            />
           )}
         </>
       )}

@@ -22,7 +22,7 @@ export function TripSelector({ trips, tripId, onChange }: TripSelectorProps): Re
   const selection = trips.find(({ id }) => id === tripId)?.title ?? t('selector.private');
   const choices = [
     ...trips.map(({ id, title, destination }) => ({ id, title, subtitle: destination })),
-    { id: null, title: t('selector.private'), subtitle: t('scopeHints.private') },
+    { id: null, title: t('selector.private'), subtitle: t('selector.privateHint') },
   ];
 
   function selectTrip(selectedTripId: string | null): void {
@@ -57,5 +57,5 @@ export function TripSelector({ trips, tripId, onChange }: TripSelectorProps): Re
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  selector: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  selector: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 }));
