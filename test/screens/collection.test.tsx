@@ -143,6 +143,18 @@ describe('an entry', () => {
 
     expect(services.links.openWebPage).toHaveBeenCalledWith('https://example.com/menu');
   });
+
+  it.each([
+    ['its coordinates', { lat: 52.5169, lon: 13.4019 }, '52.51690,13.40190'],
+    ['its name if it has no coordinates', {}, 'Museumsinsel'],
+  ])('opens its place in the maps app by %s', async (_description, coordinates, expectedQuery) => {
+    const { services } = await renderCollection(buildPlanSnapshot([{ ...MUSEUM, ...coordinates }]));
+
+    await pressByRole('tab', 'Places 1');
+    await pressByRole('link', 'Open Museumsinsel in Maps');
+
+    expect(services.links.openExternalUrl).toHaveBeenCalledWith(expect.stringContaining(expectedQuery));
+  });
 });
 
 describe('a to-do', () => {

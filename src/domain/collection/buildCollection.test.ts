@@ -1,7 +1,7 @@
 import { buildAlbumEntry, buildPhrase, buildTodo } from '../../../test/factories';
 import { buildPlan } from '../../../test/planFactories';
 import { buildCollection } from './buildCollection';
-import { findUnchosenOption } from './sources';
+import { getUnchosenStatus } from './sources';
 import type { DerivedEntry } from './types';
 
 function listValues(entries: DerivedEntry[]) {
@@ -71,8 +71,8 @@ it('lists a stay of several nights once', () => {
 });
 
 it.each([
-  { isChosen: true, expected: [undefined, undefined, 'Steak'] },
-  { isChosen: false, expected: [undefined, 'Ramen', 'Steak'] },
+  { isChosen: true, expected: [null, null, 'notChosen'] },
+  { isChosen: false, expected: [null, 'undecided', 'undecided'] },
 ])('marks unchosen options when the first has isChosen $isChosen', ({ isChosen, expected }) => {
   const items = [{ placeName: 'Mitte' }];
   const timeline = buildPlan([
@@ -87,7 +87,7 @@ it.each([
 
   const { places } = buildCollection(timeline);
 
-  expect(places.map(({ source }) => findUnchosenOption(source)?.option.option.name)).toEqual(expected);
+  expect(places.map(({ source }) => getUnchosenStatus(source))).toEqual(expected);
 });
 
 it("resolves a to-do's linked item", () => {

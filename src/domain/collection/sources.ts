@@ -32,7 +32,9 @@ export function listItemSources(timeline: Timeline): ItemSource[] {
 }
 
 /** Returns null for a source on the main line, in a chosen option or in the album. */
-export function findUnchosenOption({ branchOption }: Source): BranchOption | null {
+export function getUnchosenStatus({ branchOption }: Source): 'undecided' | 'notChosen' | null {
   if (!branchOption) return null;
-  return branchOption.node.chosenOption?.id === branchOption.option.id ? null : branchOption;
+  const { chosenOption } = branchOption.node;
+  if (!chosenOption) return 'undecided';
+  return chosenOption.id === branchOption.option.id ? null : 'notChosen';
 }

@@ -17,7 +17,7 @@ export interface ItemSource {
   branchOption: BranchOption | null;
 }
 
-export interface OptionSource {
+interface OptionSource {
   type: 'option';
   id: string;
   date: string;

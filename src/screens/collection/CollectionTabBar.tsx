@@ -1,13 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { COLLECTION_TABS, type Collection, type CollectionTab } from '@/domain/collection/types';
-
-/** The distance of the selected tab from the left edge, which keeps both of its neighbours in view. */
-const SELECTED_TAB_INSET = 120;
 
 interface CollectionTabBarProps {
   collection: Collection;
@@ -18,12 +15,13 @@ interface CollectionTabBarProps {
 export function CollectionTabBar({ collection, selectedTab, onSelect }: CollectionTabBarProps): ReactElement {
   const { t } = useTranslation('collection');
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetByTabRef = useRef(new Map<CollectionTab, number>());
+  const { width: windowWidth } = useWindowDimensions();
+  const centerByTabRef = useRef(new Map<CollectionTab, number>());
 
   useEffect(() => {
-    const offset = offsetByTabRef.current.get(selectedTab) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_TAB_INSET) });
-  }, [selectedTab]);
+    const centerX = centerByTabRef.current.get(selectedTab) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
+  }, [selectedTab, windowWidth]);
 
   return (
     <ChipRow isScrollable role="tablist" scrollViewRef={scrollViewRef}>
@@ -33,7 +31,9 @@ export function CollectionTabBar({ collection, selectedTab, onSelect }: Collecti
           role="tab"
           label={t('tabLabel', { name: t(`tabs.${tab}`), total: collection[tab].length })}
           isSelected={tab === selectedTab}
-          onLayout={(event) => offsetByTabRef.current.set(tab, event.nativeEvent.layout.x)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            centerByTabRef.current.set(tab, layout.x + layout.width / 2)
+          }
           onPress={() => onSelect(tab)}
         />
       ))}

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Todo } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
 import { SearchField } from '@/components/core/SearchField';
-import { Skeleton, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCollection } from '@/domain/collection/buildCollection';
@@ -25,6 +24,7 @@ import { EmptyTab } from './EmptyTab';
 import { EntryList } from './EntryList';
 import { ImageGrid } from './ImageGrid';
 import { NoMatches } from './NoMatches';
+import { TabSkeleton } from './TabSkeleton';
 import { TodoList } from './todos/TodoList';
 import { TodoSheet } from './todos/TodoSheet';
 
@@ -46,7 +46,7 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
     [timeline, albumList.records, privateList.records],
   );
   const matches = useMemo(() => searchCollection(collection, query), [collection, query]);
-  const lang = useMemo(() => findDefaultLanguageTag(snapshot), [snapshot]);
+  const languageTag = useMemo(() => findDefaultLanguageTag(snapshot), [snapshot]);
   // Each tab but the to-dos also draws on a list that loads separately from the snapshot.
   const separateList = tab === 'phrases' ? privateList : albumList;
   const isLoading = tab !== 'todos' && separateList.status === 'loading';
@@ -59,17 +59,13 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
 
   function addPhrase(): void {
     setSearchText('');
-    navigation.navigate('PhraseEditor', { tripId: trip.id, defaults: { lang } });
+    navigation.navigate('PhraseEditor', { tripId: trip.id, defaults: { lang: languageTag } });
   }
 
   function renderEmptyState(): ReactElement {
+    if (isLoading) return <TabSkeleton tab={tab} />;
     if (query !== '') return <NoMatches matches={matches} selectedTab={tab} onSelectTab={setTab} />;
-    if (!isLoading) return <EmptyTab tab={tab} onAddTodo={addTodo} onAddPhrase={addPhrase} />;
-    return (
-      <Skeleton>
-        <SkeletonRows />
-      </Skeleton>
-    );
+    return <EmptyTab tab={tab} onAddTodo={addTodo} onAddPhrase={addPhrase} />;
   }
 
   function renderList(): ReactElement {
@@ -86,7 +82,12 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
         );
       case 'phrases':
         return (
-          <PhraseList tripId={trip.id} phrases={matches.phrases} defaultLanguageTag={lang} query={query} />
+          <PhraseList
+            tripId={trip.id}
+            phrases={matches.phrases}
+            defaultLanguageTag={languageTag}
+            query={query}
+          />
         );
       case 'images':
         return <ImageGrid trip={trip} entries={matches.images} query={query} />;

@@ -10,10 +10,16 @@ import type { DerivedEntry } from '@/domain/collection/types';
 import { formatLink } from '@/domain/links/links';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { getSourceStyle, joinLabels, listSourceLabels } from './describeSource';
+import { getSourceStyle, getSourceTitle, joinLabels, listSourceLabels } from './describeSource';
 import { OpenInMapsButton, OpenLinkButton } from './EntryButtons';
 import { UnchosenBadge } from './UnchosenBadge';
 import { useOpenSource } from './useOpenSource';
+
+/** A link is easier to recognise by its source than by its address, so there the source is the title. */
+function describeEntry({ tab, value, source }: DerivedEntry): { title: string; subtitle: string } {
+  if (tab === 'links') return { title: getSourceTitle(source), subtitle: formatLink(value) };
+  return { title: value, subtitle: joinLabels(without(listSourceLabels(source), value)) };
+}
 
 /** A link, place or note. */
 export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
@@ -21,7 +27,7 @@ export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
   const openSource = useOpenSource();
   const { tab, value, source } = entry;
   const isNote = tab === 'notes';
-  const subtitle = joinLabels(without(listSourceLabels(source), value));
+  const { title, subtitle } = describeEntry(entry);
 
   return (
     <View style={styles.row}>
@@ -31,14 +37,14 @@ export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
         </View>
         <View style={styles.texts}>
           {isNote ? (
-            <Text numberOfLines={6}>{value}</Text>
+            <Text numberOfLines={6}>{title}</Text>
           ) : (
-            <Text variant="subheading" weight="medium" numberOfLines={tab === 'links' ? 1 : 2}>
-              {tab === 'links' ? formatLink(value) : value}
+            <Text variant="subheading" weight="medium" numberOfLines={2}>
+              {title}
             </Text>
           )}
           {!!subtitle && (
-            <Text variant="footnote" color="textMuted" numberOfLines={2}>
+            <Text variant="footnote" color="textMuted" numberOfLines={tab === 'links' ? 1 : 2}>
               {subtitle}
             </Text>
           )}

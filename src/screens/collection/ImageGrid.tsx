@@ -53,16 +53,16 @@ function ImageCard({ trip, entry }: { trip: Trip; entry: DerivedEntry }): ReactE
   const isInAlbum = source.type === 'album';
 
   return (
-    <Card isPadded={false} onPress={() => openSource(source)}>
+    <Card isPadded={false} style={styles.card} onPress={() => openSource(source)}>
       <View style={styles.photo}>
         <TripPhoto tripId={trip.id} photoId={photoId} size="thumbnail" />
         <UnchosenBadge source={source} />
       </View>
       <View style={styles.caption}>
-        <Text weight="medium" numberOfLines={1}>
+        <Text variant="callout" weight="medium" numberOfLines={2}>
           {isInAlbum ? source.albumEntry.text || t('source.photo') : getSourceTitle(source)}
         </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+        <Text variant="footnote" color="textMuted" numberOfLines={2}>
           {joinLabels([formatSourceDay(source, trip), t(isInAlbum ? 'source.album' : 'source.timeline')])}
         </Text>
       </View>
@@ -73,6 +73,7 @@ function ImageCard({ trip, entry }: { trip: Trip; entry: DerivedEntry }): ReactE
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', marginHorizontal: -spacing.xs, paddingBottom: spacing.sm },
   cell: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: spacing.xs },
+  card: { flexGrow: 1 },
   photo: {
     aspectRatio: 4 / 3,
     justifyContent: 'flex-end',
@@ -82,5 +83,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surfaceSunken,
   },
-  caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  caption: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs, padding: 10 },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/core/Badge';
-import { findUnchosenOption } from '@/domain/collection/sources';
+import { getUnchosenStatus } from '@/domain/collection/sources';
 import type { Source } from '@/domain/collection/types';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -10,15 +10,14 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 export function UnchosenBadge({ source }: { source: Source }): ReactElement | null {
   const { t } = useTranslation('collection');
   const styles = useStyles();
-  const unchosenOption = findUnchosenOption(source);
-  if (!unchosenOption) return null;
+  const status = getUnchosenStatus(source);
+  if (!status) return null;
 
-  const isUndecided = unchosenOption.node.chosenOption === null;
   return (
     <Badge
       icon="source-branch"
-      label={t(isUndecided ? 'source.undecided' : 'source.notChosen')}
-      tone={isUndecided ? 'warning' : 'neutral'}
+      label={t(`source.${status}`)}
+      tone={status === 'undecided' ? 'warning' : 'neutral'}
       style={styles.badge}
     />
   );

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import type { Trip } from '@/api/types';
 import { CheckMark } from '@/components/core/CheckMark';
 import { playLightHaptic } from '@/components/core/haptics';
-import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
@@ -31,7 +30,6 @@ export function TodoRow({ trip, entry: { todo, source }, onEdit }: TodoRowProps)
   const applyEdit = useUndoableEdit(trip.id);
   const openSource = useOpenSource();
   const isUnsynced = useIsRecordUnsynced(trip.id, todo.id);
-  const sourceColor = todo.done ? 'textMuted' : 'primary';
 
   function toggleDone(): void {
     const done = !todo.done;
@@ -60,12 +58,9 @@ export function TodoRow({ trip, entry: { todo, source }, onEdit }: TodoRowProps)
           {todo.text}
         </Text>
         {source && (
-          <View style={styles.source}>
-            <Text variant="footnote" color={sourceColor} numberOfLines={1} style={styles.sourceText}>
-              {describeSource(source, trip)}
-            </Text>
-            <Icon name="chevron-right" size={16} color={sourceColor} />
-          </View>
+          <Text variant="footnote" color={todo.done ? 'textMuted' : 'primary'} numberOfLines={2}>
+            {describeSource(source, trip)}
+          </Text>
         )}
         {source && <UnchosenBadge source={source} />}
         {isUnsynced && (
@@ -101,6 +96,4 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingVertical: 10,
   },
   done: { textDecorationLine: 'line-through' },
-  source: { flexDirection: 'row', alignItems: 'center' },
-  sourceText: { flexShrink: 1 },
 }));

@@ -1,0 +1,23 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
+import { Columns } from '@/components/layout/Columns';
+import type { CollectionTab } from '@/domain/collection/types';
+import { PhrasesSkeleton } from '@/screens/phrases/PhrasesSkeleton';
+import { radii } from '@/theme/metrics';
+
+const IMAGE_ROW_COUNT = 3;
+const IMAGE_CARD_HEIGHT = 184;
+
+const imageRows = range(IMAGE_ROW_COUNT).map((index) => (
+  <Columns key={index}>
+    <SkeletonBlock height={IMAGE_CARD_HEIGHT} radius={radii.card} />
+    <SkeletonBlock height={IMAGE_CARD_HEIGHT} radius={radii.card} />
+  </Columns>
+));
+
+export function TabSkeleton({ tab }: { tab: CollectionTab }): ReactElement {
+  if (tab === 'phrases') return <PhrasesSkeleton />;
+  return <Skeleton>{tab === 'images' ? imageRows : <SkeletonRows />}</Skeleton>;
+}
