@@ -46,3 +46,17 @@ test('a used combination survives a restart', async ({ page, account }) => {
 
   await expect(page.getByText('€140.00', { exact: true })).toBeVisible();
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the missing amounts scroll into view', async ({ page, account }) => {
+    await seedTrip(account, buildPlanSnapshot([...UNDECIDED_PLAN, { title: 'Zoo', costMinor: null }]));
+    await openTrip(page, account);
+    await openTab(page, 'Budget');
+
+    await page.getByRole('button', { name: 'Show 1 missing amount' }).tap();
+
+    await expect(page.getByRole('button', { name: 'Zoo No amount' })).toBeInViewport({ ratio: 0.99 });
+  });
+});

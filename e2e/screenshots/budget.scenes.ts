@@ -1,27 +1,55 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
+import type { TripSnapshot } from '@/api/types';
 import { addDays } from '@/domain/time/calendarDates';
 
-import { buildTrip, FIRST_DAY } from '../../test/factories';
+import { buildCostLine, buildSnapshot, buildTrip, FIRST_DAY } from '../../test/factories';
 import { buildPlanSnapshot, buildPricedOption } from '../../test/planFactories';
-import { seedTrip } from '../support/account';
-import { openSampleTrip, openTab, openTrip, setDeviceOffline } from '../support/app';
+import { seedTrip, type Account } from '../support/account';
+import { openSampleTrip, openTab, openTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { getButton, getTextbox } from '../support/forms';
+import { failRequests, stallRequests } from '../support/requests';
 import { defineScene } from './defineScene';
+
+function waitForTotal(page: Page) {
+  return page.getByRole('group', { name: 'Trip total' }).waitFor();
+}
 
 async function openSampleBudget(page: Page) {
   await openSampleTrip(page);
   await openTab(page, 'Budget');
-  await page.getByRole('group', { name: 'Trip total' }).waitFor();
+  await waitForTotal(page);
+}
+
+async function openBudget(page: Page, account: Account, snapshot: TripSnapshot) {
+  const tripId = await seedTrip(account, snapshot);
+  await openTrip(page, account, snapshot.trip.title);
+  await openTab(page, 'Budget');
+  await waitForTotal(page);
+  return tripId;
+}
+
+async function scrollToList(page: Page, name: 'Combinations' | 'Costs') {
+  const segment = page.getByRole('radio', { name });
+  await segment.tap();
+  await segment.evaluate((element) => element.parentElement?.scrollIntoView());
 }
 
 function buildLongRupiahTrip() {
   const trip = buildTrip({
+    title: 'Island hopping',
     currency: 'IDR',
     endDate: addDays(FIRST_DAY, 59),
-    partySize: 4,
+    partySize: 7,
     budgetMinor: 9_000_000_000,
   });
-  const branches = Array.from({ length: 30 }, (_, index) => ({
+  const villa = {
+    kind: 'stay',
+    title: 'Cliffside villa with a private pool, breakfast and airport transfer, in Uluwatu',
+    costMinor: 1_250_000_000,
+  } as const;
+  const branches = range(30).map((index) => ({
     label: `Island ${index + 1}`,
     day: addDays(FIRST_DAY, index * 2),
     options: [
@@ -29,7 +57,26 @@ function buildLongRupiahTrip() {
       buildPricedOption('Private speedboat with lunch', 480_000_000),
     ],
   }));
-  return buildPlanSnapshot(branches, { trip });
+  return buildPlanSnapshot([villa, { title: '寺院の入場料', costMinor: null }, ...branches], { trip });
+}
+
+function buildDecidedTrip() {
+  const options = [
+    buildPricedOption('Tasting menu', 18000, { isChosen: true }),
+    buildPricedOption('Currywurst', 1400),
+    buildPricedOption('Food market', null),
+    { name: 'Stay in' },
+  ];
+  return buildPlanSnapshot(
+    [
+      { title: 'Hotel', kind: 'stay', costMinor: 32000 },
+      { label: 'Dinner', day: addDays(FIRST_DAY, 1), options },
+    ],
+    {
+      trip: buildTrip({ budgetMinor: 45000 }),
+      costLines: [buildCostLine({ label: 'Insurance', amountMinor: 4200 })],
+    },
+  );
 }
 
 defineScene('budget', ({ page }) => openSampleBudget(page));
@@ -38,47 +85,116 @@ defineScene('budget-by-kind-offline', async ({ page }) => {
   await openSampleBudget(page);
   await setDeviceOffline(page, true);
   await openTab(page, 'By kind');
+  await page.getByText('Extra costs').waitFor();
+});
+
+defineScene('budget-costs', async ({ page }) => {
+  await openSampleBudget(page);
+  await scrollToList(page, 'Costs');
 });
 
 defineScene('budget-date-filter', async ({ page }) => {
   await openSampleBudget(page);
-  await page.getByRole('button', { name: /^Day 3 ·/ }).tap();
-  await page.getByRole('button', { name: /^Dinner Undecided/ }).scrollIntoViewIfNeeded();
+  await tapButton(page, /^Day 3 ·/);
+  await getButton(page, /^Dinner Undecided/).scrollIntoViewIfNeeded();
 });
 
-defineScene('budget-missing-amount', async ({ page }) => {
+defineScene('budget-date-sheet', async ({ page }) => {
   await openSampleBudget(page);
-  await page.getByRole('button', { name: /missing amounts/ }).tap();
-  await page
-    .getByRole('button', { name: /Lunch.*No amount/ })
-    .first()
-    .tap();
+  await scrollToList(page, 'Costs');
+  await tapButton(page, 'All dates');
   await page.getByRole('dialog').waitFor();
+});
+
+defineScene('budget-missing-amounts', async ({ page }) => {
+  await openSampleBudget(page);
+  await tapButton(page, /missing amounts/);
+  await getButton(page, /Lunch.*No amount/).waitFor();
+});
+
+defineScene('budget-amount-sheet', async ({ page }) => {
+  await openSampleBudget(page);
+  await tapButtons(page, /missing amounts/, /Lunch.*No amount/);
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScene('budget-target-sheet-invalid', async ({ page }) => {
+  await openSampleBudget(page);
+  await tapButton(page, /^Budget ¥/);
+  await getTextbox(page, 'Budget, for everyone').fill('$1500');
+  await tapButton(page, 'Save');
 });
 
 defineScene('budget-combination', async ({ page }) => {
   await openSampleBudget(page);
-  await page.getByRole('button', { name: /Cheapest/ }).tap();
+  await tapButton(page, /Cheapest/);
   await page.getByRole('dialog').waitFor();
 });
 
-defineScene('budget-cost-editor', async ({ page }) => {
-  await openSampleBudget(page);
-  await page.getByRole('button', { name: 'Add a cost' }).tap();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1,2,3');
-  await page.getByRole('button', { name: 'Save' }).tap();
+defineScene('budget-exceeded', async ({ page, account }) => {
+  await openBudget(page, account, buildDecidedTrip());
+});
+
+defineScene('budget-no-matches', async ({ page, account }) => {
+  await openBudget(page, account, buildDecidedTrip());
+  await tapButton(page, /^Day 3 ·/);
+  await getButton(page, 'Clear filters').scrollIntoViewIfNeeded();
 });
 
 defineScene('budget-empty', async ({ page, account }) => {
-  await seedTrip(account);
-  await openTrip(page, account);
-  await openTab(page, 'Budget');
+  await openBudget(page, account, buildSnapshot());
   await page.getByText('No costs yet').waitFor();
 });
 
-defineScene('budget-60-days-rupiah', async ({ page, account }) => {
-  await seedTrip(account, buildLongRupiahTrip());
+defineScene('budget-loading', async ({ page, account }) => {
+  await stallRequests(page, `**/trips/${await seedTrip(account)}`);
   await openTrip(page, account);
   await openTab(page, 'Budget');
-  await page.getByText(/Showing the cheapest 50/).waitFor();
+  await page.getByRole('heading', { name: 'Budget' }).waitFor();
+});
+
+defineScene('budget-error', async ({ page, account }) => {
+  await failRequests(page, `**/trips/${await seedTrip(account)}`);
+  await openTrip(page, account);
+  await openTab(page, 'Budget');
+  await getButton(page, 'Retry').waitFor();
+});
+
+defineScene('budget-rupiah', async ({ page, account }) => {
+  await openBudget(page, account, buildLongRupiahTrip());
+});
+
+for (const listName of ['Combinations', 'Costs'] as const) {
+  defineScene(`budget-rupiah-${listName.toLowerCase()}`, async ({ page, account }) => {
+    await openBudget(page, account, buildLongRupiahTrip());
+    await scrollToList(page, listName);
+  });
+}
+
+defineScene('budget-rupiah-combination-sheet', async ({ page, account }) => {
+  await openBudget(page, account, buildLongRupiahTrip());
+  await tapButton(page, /Cheapest/);
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScene('budget-cost-editor', async ({ page, account }) => {
+  await openBudget(page, account, buildDecidedTrip());
+  await scrollToList(page, 'Costs');
+  await tapButton(page, /^Insurance/);
+  await getButton(page, 'Delete cost').waitFor();
+});
+
+defineScene('budget-cost-editor-invalid', async ({ page }) => {
+  await openSampleBudget(page);
+  await tapButton(page, 'Add a cost');
+  await getTextbox(page, 'Amount').fill('1,2,3');
+  await tapButton(page, 'Save');
+  await page.getByText('Give this cost a name.').waitFor();
+});
+
+defineScene('budget-cost-editor-trip-deleted', async ({ page, account }) => {
+  const tripId = await openBudget(page, account, buildSnapshot());
+  await tapButton(page, 'Add a cost');
+  await failRequests(page, `**/trips/${tripId}`, 404, 'trip_not_found');
+  await getButton(page, /^Back to trips/i).waitFor();
 });

@@ -26,6 +26,9 @@ export const lightColors = {
   inversePrimary: '#93C5FD',
   /** Content on a photo, a cover, a gradient, or a kind, tag or avatar colour. */
   onImage: '#FFFFFF',
+  /** The unfilled part of a bar on a gradient. */
+  onImageTrack: 'rgba(255, 255, 255, 0.25)',
+  onImageDanger: '#FF8A8A',
   /** A translucent fill behind `onImage` content. */
   imageScrim: 'rgba(15, 23, 42, 0.6)',
   backdrop: 'rgba(15, 23, 42, 0.5)',
@@ -63,6 +66,8 @@ export const darkColors: Colors = {
   onInverse: '#F8FAFC',
   inversePrimary: '#A8CEFF',
   onImage: '#FFFFFF',
+  onImageTrack: 'rgba(255, 255, 255, 0.25)',
+  onImageDanger: '#FF8A8A',
   imageScrim: 'rgba(2, 6, 23, 0.6)',
   backdrop: 'rgba(2, 6, 23, 0.7)',
   photoBackground: '#000000',

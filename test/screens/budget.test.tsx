@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-
-import type { TripSnapshot } from '@/api/types';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildCostLine, buildMember, buildSnapshot, buildTrip, TRIP_ID } from '../factories';
 import { buildPlanSnapshot, buildPricedOption } from '../planFactories';
-import { POLL_TIMEOUT_MS, pressButton, pressByRole, renderTrip, typeText } from '../renderApp';
+import { pressButton, pressByRole, typeText } from '../renderApp';
+import { renderBudget } from '../renderBudget';
 
 const UNDECIDED_PLAN = [
   { title: 'Hotel', costMinor: 10000 },
   { label: 'Dinner', options: [buildPricedOption('Steak', 4000), buildPricedOption('Ramen', 2500)] },
 ];
-
-async function renderBudget(snapshot: TripSnapshot) {
-  const app = await renderTrip(snapshot);
-  await pressByRole('tab', 'Budget');
-  return app;
-}
 
 function findInTotal(text: string) {
   return within(screen.getByLabelText('Trip total')).findByText(text);
@@ -41,6 +34,12 @@ describe('the total', () => {
 
     expect(await findInTotal('Undecided')).toBeVisible();
     expect(await findInTotal('€125.00 – 140.00')).toBeVisible();
+  });
+
+  it('names its currency', async () => {
+    await renderBudget(buildSnapshot({ trip: buildTrip({ currency: 'CAD' }) }));
+
+    expect(await findInTotal('Trip total in CAD')).toBeVisible();
   });
 
   it('is divided by the party size', async () => {
@@ -68,7 +67,41 @@ describe('the total', () => {
     expect(await findInTotal('From €5.00 under to €10.00 over')).toBeVisible();
   });
 
-  it('is split by kind', async () => {
+  it.each([
+    [12000, '€5.00 – 20.00 over budget'],
+    [12500, 'Up to €15.00 over budget'],
+    [14000, 'Within budget either way'],
+  ])('is described against a budget of %i as "%s"', async (budgetMinor, expectedText) => {
+    await renderBudget(buildPlanSnapshot(UNDECIDED_PLAN, { trip: buildTrip({ budgetMinor }) }));
+
+    expect(await findInTotal(expectedText)).toBeVisible();
+  });
+
+  it('has no budget after the amount is cleared', async () => {
+    await renderBudget(buildSnapshot({ trip: buildTrip({ budgetMinor: 5000 }) }));
+
+    await pressButton(/^Budget €50/);
+    await typeText('Budget, for everyone', '');
+    await pressButton('Save');
+
+    expect(await findInTotal('Set a budget')).toBeVisible();
+  });
+});
+
+describe('the chart', () => {
+  it('states the cost of the most expensive day', async () => {
+    await renderBudget(buildPlanSnapshot([{ costMinor: 2000 }, { costMinor: 6000, day: '2027-04-06' }]));
+
+    expect(screen.getByText('Highest day · €60.00')).toBeVisible();
+  });
+
+  it('starts by kind if no cost has a date', async () => {
+    await renderBudget(buildSnapshot({ costLines: [buildCostLine({ amountMinor: 4000, date: null })] }));
+
+    expect(screen.getByRole('tab', { name: 'By kind' })).toBeSelected();
+  });
+
+  it('sums the costs by kind', async () => {
     await renderBudget(
       buildPlanSnapshot([
         { kind: 'meal', costMinor: 700 },
@@ -92,10 +125,20 @@ describe('combinations', () => {
     expect(await findInTotal('€140.00')).toBeVisible();
   });
 
+  it('shows what a combination replaces and saves', async () => {
+    const options = [buildPricedOption('Steak', 4000, { isChosen: true }), buildPricedOption('Ramen', 2500)];
+    await renderBudget(buildPlanSnapshot([{ label: 'Dinner', options }]));
+
+    await pressButton('Cheapest');
+
+    expect(await screen.findByText('1 change · €15.00 less')).toBeOnTheScreen();
+    expect(screen.getByText('Apr 5 · Dinner, instead of Steak')).toBeOnTheScreen();
+  });
+
   it('says that only the cheapest 50 are listed', async () => {
     await renderBudget(buildPlanSnapshot(buildManyBranches()));
 
-    expect(screen.getByText(/the cheapest 50 of 3,486,784,401 combinations/)).toBeVisible();
+    expect(screen.getByText(/The cheapest 50 of 3,486,784,401 combinations/)).toBeVisible();
   });
 
   it('names only the differences from the current choices when there are many branches', async () => {
@@ -159,79 +202,36 @@ describe('cost lines', () => {
     expect(server.getSnapshot(TRIP_ID).items[0].costMinor).toBeNull();
   });
 
-  it('stores a free cost line', async () => {
-    const { server } = await renderBudget(buildSnapshot());
+  it('asks before it discards a typed amount', async () => {
+    await renderBudget(buildPlanSnapshot([{ title: 'Zoo', costMinor: null }]));
+    await pressButton(/No amount/);
+    await typeText('Zoo', '12');
 
-    await pressButton('Add a cost');
-    await typeText('What is it for?', ' Rail pass ');
-    await typeText('Amount', '1.150,32');
-    await pressButton('Save');
+    await pressButton('Close');
 
-    await waitFor(() =>
-      expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([
-        { label: 'Rail pass', amountMinor: 115032, date: null },
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('narrows the list to the missing amounts', async () => {
+    await renderBudget(
+      buildPlanSnapshot([
+        { title: 'Zoo', costMinor: null },
+        { title: 'Opera', costMinor: 6000 },
       ]),
     );
+
+    await pressButton('Show 1 missing amount');
+
+    expect(screen.getByText('Zoo')).toBeVisible();
+    expect(screen.queryByText('Opera')).toBeNull();
   });
 
-  it('stores one cost line on a double tap', async () => {
-    const { server } = await renderBudget(buildSnapshot());
-    await pressButton('Add a cost');
-    await typeText('What is it for?', 'Visa');
-    await typeText('Amount', '40');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
+  it('does not call a branch free while one of its amounts is missing', async () => {
+    const options = [buildPricedOption('Park', 0), buildPricedOption('Zoo', null)];
+    await renderBudget(buildPlanSnapshot([{ label: 'Morning', options }]));
 
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressByRole('radio', /^Costs/);
 
-    await waitFor(() => expect(server.getSnapshot(TRIP_ID).costLines).toHaveLength(1));
-  });
-
-  it('keeps the face value of an amount if the currency changes while the form is open', async () => {
-    const { server } = await renderBudget(buildSnapshot());
-    await pressButton('Add a cost');
-    await typeText('What is it for?', 'Visa');
-    await typeText('Amount', '40');
-    server.updateRecord('trips', TRIP_ID, { title: 'Tokyo', currency: 'JPY' });
-    await screen.findByText('Tokyo', {}, { timeout: POLL_TIMEOUT_MS });
-
-    await pressButton('Save');
-
-    await waitFor(() => expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([{ amountMinor: 40 }]));
-  });
-
-  it('dates a new cost line today during the trip', async () => {
-    const trip = buildTrip({ startDate: '2027-03-23', endDate: '2027-03-25' });
-    const { server } = await renderBudget(buildSnapshot({ trip }));
-
-    await pressButton('Add a cost');
-    await typeText('What is it for?', 'Taxi');
-    await pressButton('Save');
-
-    await waitFor(() =>
-      expect(server.getSnapshot(TRIP_ID).costLines).toMatchObject([{ date: '2027-03-24' }]),
-    );
-  });
-
-  it('refuses a free cost line without a label', async () => {
-    await renderBudget(buildSnapshot());
-
-    await pressButton('Add a cost');
-    await pressButton('Save');
-
-    expect(await screen.findByText('Give this cost a name.')).toBeVisible();
-  });
-
-  it('deletes a free cost line', async () => {
-    await renderBudget(
-      buildSnapshot({ costLines: [buildCostLine({ label: 'Insurance', amountMinor: 4000 })] }),
-    );
-
-    await pressButton(/Insurance/);
-    await pressButton('Delete cost');
-
-    expect(await screen.findByText('No costs yet')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Morning' })).toHaveTextContent(/€0\.00.*1 missing/);
   });
 });

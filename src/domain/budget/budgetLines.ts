@@ -1,8 +1,8 @@
-import { groupBy, partition, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { CostLine, Item } from '@/api/types';
 import { resolveChoices } from '@/domain/timeline/finalPlan';
-import { findDay, listAllItems } from '@/domain/timeline/nodes';
+import { listAllItems } from '@/domain/timeline/nodes';
 import type { BranchNode, Timeline, TimelineNode } from '@/domain/timeline/types';
 
 import { sumCostRanges, toCostRange, type CostRange } from './costRange';
@@ -22,17 +22,18 @@ type LineSource =
 /** A counted item, a free cost line or an undecided branch. The lines add up to the trip's total. */
 export type BudgetLine = LineSource & LineAmount & { id: string; label: string; date: string | null };
 
-interface BudgetFilter {
+export interface CostFilter {
   /** Null matches every line, those without a date included. */
   date: string | null;
-  onlyWithAmounts: boolean;
+  /** A partly priced branch matches both 'present' and 'missing'. */
+  amounts: 'all' | 'present' | 'missing';
 }
+
+export const EMPTY_COST_FILTER: CostFilter = { date: null, amounts: 'all' };
 
 export interface BudgetLineGroup {
   /** Null for the lines without a date. */
   date: string | null;
-  /** Null unless `date` is within the trip's dates. */
-  dayNumber: number | null;
   lines: BudgetLine[];
   subtotalRange: CostRange;
 }
@@ -77,12 +78,11 @@ export function listBudgetLines(timeline: Timeline): BudgetLine[] {
   return [...nodeLines, ...freeLines];
 }
 
-export function filterBudgetLines(
-  lines: BudgetLine[],
-  { date, onlyWithAmounts }: BudgetFilter,
-): BudgetLine[] {
-  return lines.filter(
-    (line) => (date === null || line.date === date) && (!onlyWithAmounts || line.costRange !== null),
+export function filterBudgetLines(lines: BudgetLine[], { date, amounts }: CostFilter): BudgetLine[] {
+  const linesOfDate = date === null ? lines : lines.filter((line) => line.date === date);
+  if (amounts === 'all') return linesOfDate;
+  return linesOfDate.filter((line) =>
+    amounts === 'present' ? line.costRange !== null : line.missingCount > 0,
   );
 }
 
@@ -91,14 +91,11 @@ export function sumBudgetLines(lines: BudgetLine[]): CostRange {
 }
 
 /** Returns one group per date in date order, then the group without a date. No group is empty. */
-export function groupBudgetLines(timeline: Timeline, lines: BudgetLine[]): BudgetLineGroup[] {
-  function buildGroup(date: string | null, groupLines: BudgetLine[]): BudgetLineGroup {
-    const dayNumber = date === null ? null : (findDay(timeline, date)?.dayNumber ?? null);
-    return { date, dayNumber, lines: groupLines, subtotalRange: sumBudgetLines(groupLines) };
-  }
-  const [undatedLines, datedLines] = partition(lines, (line) => line.date === null);
-  const datedGroups = Object.entries(groupBy(datedLines, (line) => String(line.date)))
-    .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1))
-    .map(([date, groupLines]) => buildGroup(date, groupLines));
-  return undatedLines.length > 0 ? [...datedGroups, buildGroup(null, undatedLines)] : datedGroups;
+export function groupBudgetLines(lines: BudgetLine[]): BudgetLineGroup[] {
+  const groups = Object.entries(groupBy(lines, (line) => line.date ?? '')).map(([date, groupLines]) => ({
+    date: date || null,
+    lines: groupLines,
+    subtotalRange: sumBudgetLines(groupLines),
+  }));
+  return sortBy(groups, [({ date }) => date === null, 'date']);
 }

@@ -80,21 +80,25 @@ describe('buildBudget', () => {
 
 describe('budget lines', () => {
   it('keep free items and drop missing amounts under "only with amounts"', () => {
-    const lines = filterBudgetLines(budget.lines, { date: null, onlyWithAmounts: true });
+    const lines = filterBudgetLines(budget.lines, { date: null, amounts: 'present' });
 
     expect(listLabels(lines)).toEqual(['Museum', 'Park', 'Zoo', 'Evening', 'Insurance', 'Locker']);
   });
 
+  it('filter to the missing amounts', () => {
+    expect(listLabels(filterBudgetLines(budget.lines, { date: null, amounts: 'missing' }))).toEqual(['Taxi']);
+  });
+
   it('filter by date', () => {
-    expect(
-      listLabels(filterBudgetLines(budget.lines, { date: '2027-04-06', onlyWithAmounts: false })),
-    ).toEqual(['Evening']);
+    expect(listLabels(filterBudgetLines(budget.lines, { date: '2027-04-06', amounts: 'all' }))).toEqual([
+      'Evening',
+    ]);
   });
 
   it('group by date with subtotals, the undated lines last', () => {
-    expect(groupBudgetLines(timeline, budget.lines)).toMatchObject([
-      { dayNumber: 1, subtotalRange: { minMinor: 125, maxMinor: 125 } },
-      { dayNumber: 2, subtotalRange: { minMinor: 25, maxMinor: 40 } },
+    expect(groupBudgetLines(budget.lines)).toMatchObject([
+      { date: '2027-04-05', subtotalRange: { minMinor: 125, maxMinor: 125 } },
+      { date: '2027-04-06', subtotalRange: { minMinor: 25, maxMinor: 40 } },
       { date: null, subtotalRange: { minMinor: 50, maxMinor: 50 } },
     ]);
   });

@@ -10,7 +10,6 @@ import { getEnclosingRange, sumCostRanges, sumCostsMinor, type CostRange } from 
 
 export interface DayCost {
   date: string;
-  dayNumber: number | null;
   costRange: CostRange;
 }
 
@@ -53,11 +52,7 @@ export function compareWithBudget(totalRange: CostRange, budgetMinor: number): B
 
 function sumByDay(timeline: Timeline, lines: BudgetLine[]): DayCost[] {
   const linesByDate = groupBy(lines, (line) => line.date ?? '');
-  return timeline.days.map(({ date, dayNumber }) => ({
-    date,
-    dayNumber,
-    costRange: sumBudgetLines(linesByDate[date] ?? []),
-  }));
+  return timeline.days.map(({ date }) => ({ date, costRange: sumBudgetLines(linesByDate[date] ?? []) }));
 }
 
 function getKindCostMinor(option: TimelineOption, kind: ItemKind): number {

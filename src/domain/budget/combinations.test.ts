@@ -114,6 +114,12 @@ describe('listCombinations', () => {
     });
   });
 
+  it('compares a combination with both ends of an undecided total', () => {
+    const { cheapest } = listCombinations(buildPlanWithCosts([[25, 30, 40]]));
+
+    expect(cheapest[1].costDifference).toEqual({ minMinor: -10, maxMinor: 5 });
+  });
+
   it('marks the cheapest of the fully priced combinations', () => {
     expect(listCombinations(buildPlanWithCosts([[null, 25, 40]])).cheapest).toMatchObject([
       { isCheapest: false, missingCount: 1 },

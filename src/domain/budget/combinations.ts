@@ -5,6 +5,7 @@ import type { BranchOption } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 
 import { findCheapestSelections } from './cheapestSelections';
+import type { CostRange } from './costRange';
 
 const MAX_LISTED_COMBINATIONS = 50;
 
@@ -13,6 +14,8 @@ export interface Combination {
   key: string;
   /** The trip's total with `choices`. */
   totalMinor: number;
+  /** `totalMinor` minus the trip's total now. */
+  costDifference: CostRange;
   /** One option per branch, in timeline order. */
   choices: BranchOption[];
   /** Those of `choices` that are not chosen now. */
@@ -50,9 +53,14 @@ function createCombinationBuilder({
 
   return (choices) => {
     const differences = choices.filter(({ node, option }) => option !== node.chosenOption);
+    const totalMinor = fixedMinor + sumBy(choices, ({ option }) => option.costMinor);
     return {
       key: choices.map(({ option }) => option.letter).join(''),
-      totalMinor: fixedMinor + sumBy(choices, ({ option }) => option.costMinor),
+      totalMinor,
+      costDifference: {
+        minMinor: totalMinor - totalRange.maxMinor,
+        maxMinor: totalMinor - totalRange.minMinor,
+      },
       choices,
       differences,
       missingCount: sumBy(choices, ({ option }) => option.missingCount),

@@ -5,31 +5,42 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { Sheet } from '@/components/feedback/Sheet';
 import { MoneyField } from '@/components/fields/MoneyField';
+import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
 import { findAmountError, readAmountMinor } from '@/components/fields/validators';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface AmountSheetProps {
   title: string;
-  subtitle?: string;
+  /** Shown below the last field. */
+  hint: string;
   currency: string;
   fields: { label: string; amountMinor: number | null }[];
-  /** Receives one amount per entry of `fields`; null for a blank one. */
-  onSave: (amountsMinor: (number | null)[]) => void;
+  /** Receives one amount per entry of `fields`; null for a blank one. Returning false keeps the sheet open. */
+  onSave: (amountsMinor: (number | null)[]) => boolean;
   onClose: () => void;
 }
 
-export function AmountSheet({ currency, fields, onSave, ...sheetProps }: AmountSheetProps): ReactElement {
+export function AmountSheet({
+  title,
+  hint,
+  currency,
+  fields,
+  onSave,
+  onClose,
+}: AmountSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const money = useMoneyFormatter(currency);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [entries, setEntries] = useState(() =>
-    fields.map(({ label, amountMinor }) => ({
-      label,
-      text: amountMinor === null ? '' : money.formatNumber(amountMinor),
-    })),
+    fields.map(({ label, amountMinor }) => {
+      const initialText = amountMinor === null ? '' : money.formatNumber(amountMinor);
+      return { label, initialText, text: initialText };
+    }),
   );
+  const isDirty = entries.some(({ text, initialText }) => text !== initialText);
+  const requestClose = useGuardedClose(isDirty, onClose);
 
   function setText(index: number, text: string): void {
     setEntries(entries.map((entry, entryIndex) => (entryIndex === index ? { ...entry, text } : entry)));
@@ -38,12 +49,17 @@ export function AmountSheet({ currency, fields, onSave, ...sheetProps }: AmountS
   function submitAmounts(): void {
     setHasSubmitted(true);
     if (entries.some(({ text }) => findAmountError(text, money))) return;
-    onSave(entries.map(({ text }) => readAmountMinor(text, money)));
-    sheetProps.onClose();
+    const isSaved = onSave(entries.map(({ text }) => readAmountMinor(text, money)));
+    if (isSaved) onClose();
   }
 
   return (
-    <Sheet isVisible footer={<Button label={t('save')} onPress={submitAmounts} />} {...sheetProps}>
+    <Sheet
+      isVisible
+      title={title}
+      footer={<Button label={t('save')} onPress={submitAmounts} />}
+      onClose={requestClose}
+    >
       <View style={styles.fields}>
         {entries.map(({ label, text }, index) => (
           <MoneyField
@@ -51,6 +67,7 @@ export function AmountSheet({ currency, fields, onSave, ...sheetProps }: AmountS
             label={label}
             currency={currency}
             value={text}
+            hint={index === entries.length - 1 ? hint : undefined}
             error={hasSubmitted ? findAmountError(text, money) : undefined}
             autoFocus={index === 0}
             selectTextOnFocus

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import type { Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
 import { IconTile } from '@/components/core/IconTile';
-import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
+import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { BudgetLine } from '@/domain/budget/budgetLines';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
@@ -29,33 +30,58 @@ export function BudgetLineRow({ trip, line, onPress }: BudgetLineRowProps): Reac
   const styles = useStyles();
   const { formatCostRange } = useMoneyFormatter(trip.currency);
   const isUnsynced = useIsRecordUnsynced(trip.id, line.id);
+  const isStacked = useHasLargeText();
   const { costRange, missingCount } = line;
-  const branchNote = line.type === 'branch' ? t('undecided') : undefined;
 
   return (
-    <ListRow
-      title={line.label}
-      subtitle={isUnsynced ? t('sync:waitingToSync') : branchNote}
-      leading={<IconTile {...getLineStyle(line)} />}
-      trailing={
-        <View style={styles.amount}>
+    <Touchable style={styles.row} onPress={onPress}>
+      <IconTile {...getLineStyle(line)} />
+      <View style={isStacked ? styles.stackedContent : styles.content}>
+        <View style={!isStacked && styles.texts}>
+          <Text variant="subheading" weight="medium" numberOfLines={2}>
+            {line.label}
+          </Text>
+          {line.type === 'branch' && (
+            <Text variant="footnote" color="warning">
+              {t('undecided')}
+            </Text>
+          )}
+          {isUnsynced && (
+            <Text variant="footnote" color="textMuted">
+              {t('sync:waitingToSync')}
+            </Text>
+          )}
+        </View>
+        <View style={!isStacked && styles.amount}>
           {costRange ? (
-            <Text weight="semibold" align="right" isTabular>
-              {costRange.maxMinor === 0 ? t('costs.free') : formatCostRange(costRange)}
+            <Text weight="semibold" align={isStacked ? 'left' : 'right'} isTabular>
+              {costRange.maxMinor === 0 && missingCount === 0 ? t('costs.free') : formatCostRange(costRange)}
             </Text>
           ) : (
             <Badge label={t('costs.noAmount')} icon="pencil-outline" tone="warning" />
           )}
           {costRange && missingCount > 0 && (
-            <Badge label={t('missing', { count: missingCount })} tone="warning" />
+            <Text variant="footnote" color="warning">
+              {t('missing', { count: missingCount })}
+            </Text>
           )}
         </View>
-      }
-      onPress={onPress}
-    />
+      </View>
+    </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  amount: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '50%' },
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedContent: { flex: 1, alignItems: 'flex-start' },
+  texts: { flex: 1 },
+  amount: { alignItems: 'flex-end', maxWidth: '58%' },
 }));

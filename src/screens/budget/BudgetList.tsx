@@ -1,23 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/core/CardSegment';
-import { SegmentedControl } from '@/components/core/SegmentedControl';
+import { EMPTY_COST_FILTER, type CostFilter } from '@/domain/budget/budgetLines';
 import { buildBudget } from '@/domain/budget/buildBudget';
 import { listCombinations } from '@/domain/budget/combinations';
 import type { Timeline } from '@/domain/timeline/types';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { BudgetLineRow } from './BudgetLineRow';
-import {
-  buildCombinationRows,
-  buildCostRows,
-  EMPTY_COST_FILTER,
-  type BudgetRow,
-  type CostFilter,
-} from './budgetRows';
+import { buildCombinationRows, buildCostRows, type BudgetRow } from './budgetRows';
 import { ChartCard } from './ChartCard';
 import { CombinationRow } from './CombinationRow';
 import { CombinationSheet } from './CombinationSheet';
@@ -25,6 +18,7 @@ import { CombinationsNote } from './CombinationsNote';
 import { CostFilters } from './CostFilters';
 import { CostGroupHeader } from './CostGroupHeader';
 import { CostsEmptyState } from './CostsEmptyState';
+import { ListSelector, type ListName } from './ListSelector';
 import { TotalCard } from './TotalCard';
 import { useLineEditor } from './useLineEditor';
 
@@ -34,25 +28,30 @@ interface BudgetListProps {
 }
 
 export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactElement {
-  const { t } = useTranslation('budget');
   const styles = useStyles();
   const { trip } = timeline.snapshot;
-  const [selectedList, setSelectedList] = useState<'combinations' | 'costs'>('combinations');
+  const [selectedList, setSelectedList] = useState<ListName>('combinations');
   const [filter, setFilter] = useState(EMPTY_COST_FILTER);
   const [openCombinationKey, setOpenCombinationKey] = useState<string | null>(null);
   const { editLine, amountSheet } = useLineEditor(trip);
+  const listRef = useRef<FlashListRef<BudgetRow>>(null);
+  const summaryHeightRef = useRef(0);
 
   const budget = useMemo(() => buildBudget(timeline), [timeline]);
   const combinations = useMemo(() => listCombinations(timeline), [timeline]);
   const hasCombinations = combinations.cheapest.length > 0;
   const showsCombinations = hasCombinations && selectedList === 'combinations';
   const rows = useMemo(
-    () =>
-      showsCombinations ? buildCombinationRows(combinations) : buildCostRows(timeline, budget.lines, filter),
-    [showsCombinations, combinations, timeline, budget, filter],
+    () => (showsCombinations ? buildCombinationRows(combinations) : buildCostRows(budget.lines, filter)),
+    [showsCombinations, combinations, budget, filter],
   );
   const openCombination = combinations.cheapest.find(({ key }) => key === openCombinationKey);
-  const combinationTotal = `${combinations.cheapest.length}${combinations.isTruncated ? '+' : ''}`;
+
+  // The button that sets this filter is in the summary, and on a small phone the list is below the fold.
+  useEffect(() => {
+    if (filter.amounts !== 'missing') return;
+    listRef.current?.scrollToOffset({ offset: summaryHeightRef.current, animated: true });
+  }, [filter]);
 
   function showCosts(nextFilter: CostFilter): void {
     setSelectedList('costs');
@@ -77,30 +76,32 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
   }
 
   const header = (
-    <View style={styles.header}>
-      <TotalCard
-        trip={trip}
-        budget={budget}
-        memberCount={timeline.snapshot.members.length}
-        isUndecided={timeline.undecidedCount > 0}
-      />
-      {budget.byKind.length > 0 && (
-        <ChartCard
+    <View style={[styles.header, rows[0]?.type === 'groupHeader' && styles.headerAboveGroup]}>
+      <View
+        style={styles.summary}
+        onLayout={(event) => (summaryHeightRef.current = event.nativeEvent.layout.height)}
+      >
+        <TotalCard
           trip={trip}
           budget={budget}
-          selectedDate={showsCombinations ? null : filter.date}
-          onFilter={showCosts}
+          memberCount={timeline.snapshot.members.length}
+          isUndecided={timeline.undecidedCount > 0}
         />
-      )}
+        {budget.byKind.length > 0 && (
+          <ChartCard
+            trip={trip}
+            budget={budget}
+            selectedDate={showsCombinations ? null : filter.date}
+            onFilter={showCosts}
+          />
+        )}
+      </View>
       {hasCombinations && (
-        <SegmentedControl
-          label={t('lists.label')}
+        <ListSelector
           value={selectedList}
+          combinations={combinations}
+          costCount={budget.lines.length}
           onChange={setSelectedList}
-          segments={[
-            { value: 'combinations', label: t('lists.combinations', { total: combinationTotal }) },
-            { value: 'costs', label: t('lists.costs', { total: budget.lines.length }) },
-          ]}
         />
       )}
       {showsCombinations && <CombinationsNote combinations={combinations} />}
@@ -113,6 +114,7 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
@@ -142,5 +144,7 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  summary: { gap: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  headerAboveGroup: { paddingBottom: 0 },
 }));

@@ -2,24 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/core/IconButton';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
 import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
-import { radii } from '@/theme/metrics';
 
 import { BudgetList } from './BudgetList';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={160} radius={radii.cover} />
-    <SkeletonBlock height={148} radius={radii.card} />
-    <SkeletonRows />
-  </Skeleton>
-);
+import { BudgetSkeleton } from './BudgetSkeleton';
 
 export function BudgetScreen({ navigation }: TripTabProps<'Budget'>): ReactElement {
   const { t } = useTranslation('budget');
@@ -27,7 +18,11 @@ export function BudgetScreen({ navigation }: TripTabProps<'Budget'>): ReactEleme
   const addCost = (): void => navigation.navigate('CostLineEditor', { tripId });
 
   return (
-    <TripPlanBoundary tripId={tripId} header={<ScreenHeader title={t('title')} />} skeleton={skeleton}>
+    <TripPlanBoundary
+      tripId={tripId}
+      header={<ScreenHeader title={t('title')} />}
+      skeleton={<BudgetSkeleton />}
+    >
       {({ snapshot, timeline }) => (
         <Screen>
           <ScreenHeader

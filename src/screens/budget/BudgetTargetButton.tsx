@@ -20,17 +20,27 @@ import { TotalCardButton } from './TotalCardButton';
 
 function describeTarget({ status, differenceRange }: BudgetTarget, money: MoneyFormatter): string {
   const { minMinor, maxMinor } = differenceRange;
-  if (status === 'over')
+  if (status === 'over') {
     return i18n.t('budget:total.over', { amount: money.formatCostRange(differenceRange) });
+  }
+  if (status === 'depends' && minMinor === 0) {
+    return i18n.t('budget:total.upToOver', { amount: money.formatAmount(maxMinor) });
+  }
   if (status === 'depends') {
     return i18n.t('budget:total.depends', {
-      under: money.formatAmount(Math.abs(minMinor)),
+      under: money.formatAmount(-minMinor),
       over: money.formatAmount(maxMinor),
     });
   }
   if (minMinor !== maxMinor) return i18n.t('budget:total.withinEitherWay');
   if (minMinor === 0) return i18n.t('budget:total.exact');
   return i18n.t('budget:total.under', { amount: money.formatAmount(-minMinor) });
+}
+
+/** The long status text of 'depends' pushes the amount onto a line of its own, where it needs a label. */
+function formatBudgetAmount({ status, budgetMinor }: BudgetTarget, money: MoneyFormatter): string {
+  const amount = money.formatAmount(budgetMinor);
+  return status === 'depends' ? i18n.t('budget:total.budgetAmount', { amount }) : amount;
 }
 
 /** Shows the total against the trip's budget, and opens the sheet that sets that budget. */
@@ -42,8 +52,9 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { target, totalRange } = budget;
 
-  function saveBudget([budgetMinor]: (number | null)[]): void {
-    applyEdit(buildUpdateChanges('trips', trip, { budgetMinor }), t('total.budgetSaved'));
+  function saveBudget([budgetMinor]: (number | null)[]): boolean {
+    const message = t(budgetMinor === null ? 'total.budgetRemoved' : 'total.budgetSaved');
+    return applyEdit(buildUpdateChanges('trips', trip, { budgetMinor }), message);
   }
 
   return (
@@ -61,7 +72,8 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
             range={totalRange}
             scaleMinor={Math.max(target.budgetMinor, totalRange.maxMinor)}
             color="onImage"
-            trackColor="imageScrim"
+            trackColor="onImageTrack"
+            limitMinor={target.budgetMinor}
           />
           <View style={styles.labels}>
             <View style={styles.row}>
@@ -70,9 +82,9 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
                 {describeTarget(target, money)}
               </Text>
             </View>
-            <View style={styles.row}>
+            <View style={[styles.row, styles.budgetAmount]}>
               <Text variant="footnote" color="onImage" isTabular>
-                {money.formatAmount(target.budgetMinor)}
+                {formatBudgetAmount(target, money)}
               </Text>
               <Icon name="pencil-outline" size={14} color="onImage" />
             </View>
@@ -88,6 +100,7 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
       {isSheetOpen && (
         <AmountSheet
           title={t('total.budgetTitle')}
+          hint={t('total.budgetHint')}
           currency={trip.currency}
           fields={[{ label: t('total.budgetLabel'), amountMinor: trip.budgetMinor }]}
           onSave={saveBudget}
@@ -100,7 +113,8 @@ export function BudgetTargetButton({ trip, budget }: { trip: Trip; budget: Budge
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   target: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  budgetAmount: { marginLeft: 'auto' },
   status: { flexShrink: 1 },
 }));

@@ -7,11 +7,13 @@ import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
+import type { CostFilter } from '@/domain/budget/budgetLines';
 import type { Budget } from '@/domain/budget/buildBudget';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import type { CostFilter } from './budgetRows';
 import { DayChart } from './DayChart';
+import { DayChartCaption } from './DayChartCaption';
 import { KindChart } from './KindChart';
 
 const CHART_NAMES = ['day', 'kind'] as const;
@@ -26,8 +28,10 @@ interface ChartCardProps {
 export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardProps): ReactElement {
   const { t } = useTranslation('budget');
   const styles = useStyles();
-  const [chartName, setChartName] = useState<(typeof CHART_NAMES)[number]>('day');
+  const hasDatedCosts = budget.byDay.some(({ costRange }) => costRange.maxMinor > 0);
+  const [chartName, setChartName] = useState<(typeof CHART_NAMES)[number]>(hasDatedCosts ? 'day' : 'kind');
   const { missingCount, totalRange } = budget;
+  const missingLabel = t(useIsNarrowScreen() ? 'missing' : 'charts.missing', { count: missingCount });
 
   function toggleDate(date: string): void {
     onFilter({ date: date === selectedDate ? null : date, amounts: 'all' });
@@ -58,7 +62,7 @@ export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardPro
             style={styles.control}
             onPress={() => onFilter({ date: null, amounts: 'missing' })}
           >
-            <Badge label={t('missing', { count: missingCount })} icon="alert-circle-outline" tone="warning" />
+            <Badge label={missingLabel} icon="alert-circle-outline" tone="warning" />
           </Touchable>
         )}
       </View>
@@ -67,14 +71,19 @@ export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardPro
       ) : (
         <KindChart currency={trip.currency} kinds={budget.byKind} />
       )}
-      {totalRange.maxMinor > totalRange.minMinor && (
-        <View style={styles.legend}>
-          <View style={styles.swatch} />
-          <Text variant="caption" color="textMuted" style={styles.legendText}>
-            {t('charts.legend')}
-          </Text>
-        </View>
-      )}
+      <View style={styles.footer}>
+        {chartName === 'day' && (
+          <DayChartCaption currency={trip.currency} days={budget.byDay} selectedDate={selectedDate} />
+        )}
+        {totalRange.maxMinor > totalRange.minMinor && (
+          <View style={styles.legend}>
+            <View style={styles.swatch} />
+            <Text variant="caption" color="textMuted">
+              {t('undecided')}
+            </Text>
+          </View>
+        )}
+      </View>
     </Card>
   );
 }
@@ -84,9 +93,15 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tabs: { flexDirection: 'row', gap: spacing.lg },
   control: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: 2, backgroundColor: colors.accent },
-  legendText: { flexShrink: 1 },
   underline: {
     position: 'absolute',
     left: 0,

@@ -40,7 +40,7 @@ export function CombinationRow({ trip, combination, onPress }: CombinationRowPro
           {missingCount > 0 && <Badge label={t('missing', { count: missingCount })} tone="warning" />}
           {emptyCount > 0 && <Badge label={t('combinations.empty', { count: emptyCount })} tone="warning" />}
         </View>
-        <Text variant="footnote" color="textMuted" numberOfLines={3}>
+        <Text variant="footnote" color="textMuted" numberOfLines={4}>
           {choices}
         </Text>
       </Touchable>
@@ -68,5 +68,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
+    minHeight: 24,
   },
 }));

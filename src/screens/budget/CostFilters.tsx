@@ -5,10 +5,10 @@ import type { Trip } from '@/api/types';
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
 import { TripDaySheet } from '@/components/fields/TripDaySheet';
+import type { CostFilter } from '@/domain/budget/budgetLines';
 import type { Budget } from '@/domain/budget/buildBudget';
 import { formatDate } from '@/domain/time/formatDates';
 
-import type { CostFilter } from './budgetRows';
 import { DateSubtotal } from './DateSubtotal';
 
 interface CostFiltersProps {
@@ -35,20 +35,21 @@ export function CostFilters({ trip, budget, filter, onChange }: CostFiltersProps
           isSelected={filter.date !== null}
           onPress={() => setIsDateSheetOpen(true)}
         />
-        <Chip
-          role="checkbox"
-          label={t('costs.onlyWithAmounts')}
-          icon={filter.amounts === 'present' ? 'check' : undefined}
-          isSelected={filter.amounts === 'present'}
-          onPress={() => toggleAmounts('present')}
-        />
-        {filter.amounts === 'missing' && (
+        {filter.amounts === 'missing' ? (
           <Chip
             role="checkbox"
             label={t('costs.onlyMissing')}
             trailingIcon="close"
             isSelected
             onPress={() => toggleAmounts('missing')}
+          />
+        ) : (
+          <Chip
+            role="checkbox"
+            label={t('costs.onlyWithAmounts')}
+            icon={filter.amounts === 'present' ? 'check' : undefined}
+            isSelected={filter.amounts === 'present'}
+            onPress={() => toggleAmounts('present')}
           />
         )}
       </ChipRow>

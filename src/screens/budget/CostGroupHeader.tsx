@@ -19,9 +19,11 @@ export function CostGroupHeader({ trip, group }: { trip: Trip; group: BudgetLine
       <Text variant="label" color="textMuted">
         {group.date ? formatTripDay(group.date, trip) : t('costs.noDate')}
       </Text>
-      <Text variant="label" color="textMuted" isTabular>
-        {formatCostRange(group.subtotalRange)}
-      </Text>
+      {group.subtotalRange.maxMinor > 0 && (
+        <Text variant="label" color="textMuted" isTabular>
+          {formatCostRange(group.subtotalRange)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -32,7 +34,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
     paddingRight: spacing.lg,
   },

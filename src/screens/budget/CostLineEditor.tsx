@@ -99,7 +99,11 @@ export function CostLineEditor({ title, trip, initialCostLine }: CostLineEditorP
         </Footer>
       }
     >
-      <TextField label={t('editor.label')} {...form.bindText('label')} />
+      <TextField
+        label={t('editor.label')}
+        placeholder={t('editor.labelPlaceholder')}
+        {...form.bindText('label')}
+      />
       {!costLine && (
         <ChipRow>
           {SUGGESTION_NAMES.map((name) => t(`editor.suggestions.${name}`)).map((label) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '@/components/fields/FormSkeleton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
@@ -13,7 +14,11 @@ export function CostLineEditorScreen({ route }: RootScreenProps<'CostLineEditor'
   const title = t(costLineId ? 'editor.editTitle' : 'editor.newTitle');
 
   return (
-    <TripPlanBoundary tripId={tripId} header={<ScreenHeader title={title} leading="close" />}>
+    <TripPlanBoundary
+      tripId={tripId}
+      header={<ScreenHeader title={title} leading="close" />}
+      skeleton={<FormSkeleton fieldCount={3} />}
+    >
       {({ snapshot }) => (
         <CostLineEditor
           title={title}

@@ -21,9 +21,7 @@ export function DateSubtotal({ currency, budget, date }: DateSubtotalProps): Rea
   const styles = useStyles();
   const { formatCostRange } = useMoneyFormatter(currency);
   const label = t('costs.subtotal', { date: formatDate(date, 'short') });
-  const subtotal = formatCostRange(
-    sumBudgetLines(filterBudgetLines(budget.lines, { date, onlyWithAmounts: false })),
-  );
+  const subtotal = formatCostRange(sumBudgetLines(filterBudgetLines(budget.lines, { date, amounts: 'all' })));
 
   return (
     <Card style={styles.card}>

@@ -11,8 +11,13 @@ import { formatDate } from '@/domain/time/formatDates';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-const MAX_BAR_HEIGHT = 64;
+const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 3;
+const MAX_COLUMN_WIDTH = 72;
+/** A week fits every phone. A longer trip scrolls. */
+const MAX_FITTED_DAY_COUNT = 7;
+/** Up to this count each column is wide enough for the month's name. */
+const MAX_WIDE_DAY_COUNT = 4;
 
 interface DayChartProps {
   trip: Trip;
@@ -25,12 +30,21 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
   const { t } = useTranslation('budget');
   const styles = useStyles();
   const { formatCostRange } = useMoneyFormatter(trip.currency);
+  const isScrollable = days.length > MAX_FITTED_DAY_COUNT;
   const scaleMinor = Math.max(1, ...days.map(({ costRange }) => costRange.maxMinor));
   const toHeight = (amountMinor: number): number => (MAX_BAR_HEIGHT * amountMinor) / scaleMinor;
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chart}>
-      {days.map(({ date, costRange }) => {
+    <ScrollView
+      horizontal
+      scrollEnabled={isScrollable}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.chart, !isScrollable && styles.fittedChart]}
+    >
+      {days.map(({ date, costRange }, index) => {
+        const startsMonth = index === 0 || date.endsWith('-01');
+        const showsMonth = isScrollable ? startsMonth : days.length <= MAX_WIDE_DAY_COUNT;
         const isSelected = date === selectedDate;
         return (
           <Touchable
@@ -40,7 +54,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
               amount: formatCostRange(costRange),
             })}
             aria-selected={isSelected}
-            style={styles.column}
+            style={[styles.column, isScrollable ? styles.scrollableColumn : styles.fittedColumn]}
             onPress={() => onDatePress(date)}
           >
             <View style={[styles.bar, selectedDate !== null && !isSelected && styles.dimmed]}>
@@ -55,7 +69,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
               weight={isSelected ? 'bold' : 'regular'}
               color={isSelected ? 'primary' : 'textMuted'}
             >
-              {formatDate(date, 'dayOfMonth')}
+              {formatDate(date, showsMonth ? 'short' : 'dayOfMonth')}
             </Text>
           </Touchable>
         );
@@ -65,14 +79,12 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  chart: { flexGrow: 1 },
-  column: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
+  scrollView: { marginHorizontal: -spacing.lg },
+  chart: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  fittedChart: { width: '100%', justifyContent: 'space-around' },
+  column: { justifyContent: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  fittedColumn: { flex: 1, maxWidth: MAX_COLUMN_WIDTH },
+  scrollableColumn: { flexGrow: 1, minWidth: sizes.touchTarget },
   bar: {
     minHeight: MIN_BAR_HEIGHT,
     justifyContent: 'flex-end',

@@ -12,22 +12,40 @@ interface RangeBarProps {
   scaleMinor: number;
   color: ColorName;
   trackColor: ColorName;
+  /** If `range` can exceed this amount, a tick marks it and the certain excess is red. */
+  limitMinor?: number;
 }
 
 /** Draws the certain part of `range` in `color` and the undecided part in amber. */
-export function RangeBar({ range, scaleMinor, color, trackColor }: RangeBarProps): ReactElement {
+export function RangeBar({
+  range,
+  scaleMinor,
+  color,
+  trackColor,
+  limitMinor = Infinity,
+}: RangeBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const toWidth = (amountMinor: number): `${number}%` => `${(100 * amountMinor) / Math.max(scaleMinor, 1)}%`;
+  const { minMinor, maxMinor } = range;
+  const excessMinor = Math.max(minMinor - limitMinor, 0);
+  const toPercentage = (amountMinor: number): `${number}%` =>
+    `${(100 * amountMinor) / Math.max(scaleMinor, 1)}%`;
 
   return (
-    <View style={[styles.track, { backgroundColor: colors[trackColor] }]}>
-      <View style={{ width: toWidth(range.minMinor), backgroundColor: colors[color] }} />
-      <View style={{ width: toWidth(range.maxMinor - range.minMinor), backgroundColor: colors.accent }} />
+    <View>
+      <View style={[styles.track, { backgroundColor: colors[trackColor] }]}>
+        <View style={{ width: toPercentage(minMinor - excessMinor), backgroundColor: colors[color] }} />
+        <View style={{ width: toPercentage(excessMinor), backgroundColor: colors.onImageDanger }} />
+        <View style={{ width: toPercentage(maxMinor - minMinor), backgroundColor: colors.accent }} />
+      </View>
+      {maxMinor > limitMinor && (
+        <View style={[styles.tick, { left: toPercentage(limitMinor), backgroundColor: colors[color] }]} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ radii }) => ({
   track: { flexDirection: 'row', height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+  tick: { position: 'absolute', top: -4, bottom: -4, width: 2, borderRadius: 1 },
 }));

@@ -13,12 +13,14 @@ import { useCountingCost } from '@/hooks/useCountingCost';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
 
 import { BudgetTargetButton } from './BudgetTargetButton';
 import { TotalCardButton } from './TotalCardButton';
 
-/** The window width that one character of the `display` variant needs, the card's margins included. */
-const DISPLAY_CHARACTER_WIDTH = 20;
+/** The mean width of an amount's characters in the `display` variant. */
+const DISPLAY_CHARACTER_WIDTH = 17;
+const CONTENT_INSET = spacing.gutter + spacing.lg;
 
 interface TotalCardProps {
   trip: Trip;
@@ -44,7 +46,7 @@ export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardP
     <BrandCard role="group" aria-label={t('total.title')} style={styles.card}>
       <View style={styles.titleRow}>
         <Text variant="label" weight="medium" color="onImage">
-          {t('total.title')}
+          {t('total.titleWithCurrency', { currency: trip.currency })}
         </Text>
         {isUndecided && <Badge label={t('undecided')} tone="warning" />}
       </View>
@@ -68,9 +70,10 @@ export function TotalCard({ trip, budget, memberCount, isUndecided }: TotalCardP
 
 function CountingTotal({ currency, range }: { currency: string; range: CostRange }): ReactElement {
   const { formatCostRange } = useMoneyFormatter(currency);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const totalText = useCountingCost(currency, range);
-  const fitsDisplayVariant = formatCostRange(range).length * DISPLAY_CHARACTER_WIDTH <= width;
+  const fitsDisplayVariant =
+    formatCostRange(range).length * DISPLAY_CHARACTER_WIDTH * fontScale <= width - 2 * CONTENT_INSET;
 
   return (
     <Text variant={fitsDisplayVariant ? 'display' : 'title'} color="onImage" isTabular>
@@ -81,5 +84,11 @@ function CountingTotal({ currency, range }: { currency: string; range: CostRange
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { paddingBottom: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 24 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 24,
+  },
 }));

@@ -1,20 +1,12 @@
+import { getSegmentPosition, type SegmentPosition } from '@/components/core/CardSegment';
 import {
   filterBudgetLines,
   groupBudgetLines,
   type BudgetLine,
   type BudgetLineGroup,
+  type CostFilter,
 } from '@/domain/budget/budgetLines';
 import type { Combination, CombinationList } from '@/domain/budget/combinations';
-import type { Timeline } from '@/domain/timeline/types';
-
-import { getSegmentPosition, type SegmentPosition } from '@/components/core/CardSegment';
-
-export interface CostFilter {
-  date: string | null;
-  amounts: 'all' | 'present' | 'missing';
-}
-
-export const EMPTY_COST_FILTER: CostFilter = { date: null, amounts: 'all' };
 
 export type BudgetRow = { key: string } & (
   | { type: 'combination'; combination: Combination; position: SegmentPosition }
@@ -32,21 +24,21 @@ export function buildCombinationRows({ cheapest, unlistedCurrent }: CombinationL
   }));
 }
 
-export function buildCostRows(
-  timeline: Timeline,
-  lines: BudgetLine[],
-  { date, amounts }: CostFilter,
-): BudgetRow[] {
-  const matchingLines = filterBudgetLines(lines, { date, onlyWithAmounts: amounts === 'present' }).filter(
-    (line) => amounts !== 'missing' || line.missingCount > 0,
-  );
-  return groupBudgetLines(timeline, matchingLines).flatMap((group): BudgetRow[] => [
+function buildLineRows(lines: BudgetLine[]): BudgetRow[] {
+  return lines.map((line, index) => ({
+    type: 'line',
+    key: line.id,
+    line,
+    position: getSegmentPosition(index, lines.length),
+  }));
+}
+
+/** The lines of one date have no header, because `DateSubtotal` is above them. */
+export function buildCostRows(lines: BudgetLine[], filter: CostFilter): BudgetRow[] {
+  const matchingLines = filterBudgetLines(lines, filter);
+  if (filter.date !== null) return buildLineRows(matchingLines);
+  return groupBudgetLines(matchingLines).flatMap((group): BudgetRow[] => [
     { type: 'groupHeader', key: group.date ?? 'undated', group },
-    ...group.lines.map((line, index): BudgetRow => ({
-      type: 'line',
-      key: line.id,
-      line,
-      position: getSegmentPosition(index, group.lines.length),
-    })),
+    ...buildLineRows(group.lines),
   ]);
 }

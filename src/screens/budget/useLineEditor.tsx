@@ -29,17 +29,17 @@ export function useLineEditor({ id: tripId, currency }: Trip): LineEditor {
     else setEditedItems(listAllItems(line.node).filter((item) => item.costMinor === null));
   }
 
-  function saveCosts(amountsMinor: (number | null)[]): void {
+  function saveCosts(amountsMinor: (number | null)[]): boolean {
     const changes = editedItems.flatMap((item, index) =>
       buildUpdateChanges('items', item, { costMinor: amountsMinor[index] }),
     );
-    applyEdit(changes, t('costs.amountSaved'));
+    return applyEdit(changes, t('costs.amountSaved', { count: changes.length }));
   }
 
   const amountSheet = editedItems.length > 0 && (
     <AmountSheet
       title={t('costs.amountTitle')}
-      subtitle={t('costs.amountSubtitle')}
+      hint={t('costs.amountHint')}
       currency={currency}
       fields={editedItems.map((item) => ({ label: item.title, amountMinor: item.costMinor }))}
       onSave={saveCosts}
