@@ -47,11 +47,3 @@ it.each([
 ])('formats a difference of %i as %s', (differenceMinor, expected) => {
   expect(euros.formatDifference(differenceMinor)).toBe(expected);
 });
-
-it.each([
-  ['EUR', 'de-DE', '€'],
-  ['JPY', 'en-US', '¥'],
-  ['CHF', 'en-US', 'CHF'],
-])('finds the symbol of %s in %s', (currency, languageTag, expected) => {
-  expect(getMoneyFormatter(currency, languageTag).symbol).toBe(expected);
-});

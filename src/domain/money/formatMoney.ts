@@ -9,8 +9,6 @@ const NO_BREAK_SPACE = '\u00a0';
 export interface MoneyFormatter {
   currency: string;
   languageTag: string;
-  /** "€", or the code if the currency has no symbol. */
-  symbol: string;
   /** Returns "€1,150.32" or "Rp 1,250,000". */
   formatAmount(amountMinor: number): string;
   /** Returns "1,150.32", which `parseAmount` reads back as the same amount. */
@@ -63,7 +61,6 @@ function createMoneyFormatter(currency: string, languageTag: string): MoneyForma
   return {
     currency,
     languageTag,
-    symbol,
     formatAmount,
     formatNumber,
     formatCostRange({ minMinor, maxMinor }) {

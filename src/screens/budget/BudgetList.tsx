@@ -123,11 +123,13 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <CostsEmptyState
-            isFiltered={budget.lines.length > 0}
-            onAddCost={onAddCost}
-            onClearFilter={() => setFilter(EMPTY_COST_FILTER)}
-          />
+          <View style={styles.emptyState}>
+            <CostsEmptyState
+              isFiltered={budget.lines.length > 0}
+              onAddCost={onAddCost}
+              onClearFilter={() => setFilter(EMPTY_COST_FILTER)}
+            />
+          </View>
         }
       />
       {amountSheet}
@@ -144,6 +146,7 @@ export function BudgetList({ timeline, onAddCost }: BudgetListProps): ReactEleme
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  emptyState: { marginHorizontal: -spacing.gutter },
   summary: { gap: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
   headerAboveGroup: { paddingBottom: 0 },

@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xxs,

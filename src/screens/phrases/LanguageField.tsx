@@ -7,7 +7,8 @@ import { ChoiceSheet } from '@/components/fields/ChoiceSheet';
 import type { Choice } from '@/components/fields/searchChoices';
 import { getLanguage, listLanguages } from '@/domain/phrases/languages';
 
-const COMMON_TAGS = ['ar', 'de', 'en', 'es', 'fr', 'it', 'ja', 'ko', 'pt', 'th', 'zh'];
+/** In the order of their English names. */
+const COMMON_TAGS = ['ar', 'zh', 'en', 'fr', 'de', 'it', 'ja', 'ko', 'pt', 'es', 'th'];
 /** Keeps a right-to-left name aligned with the title above it. */
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
@@ -18,13 +19,8 @@ interface LanguageFieldProps {
   onChange: (languageTag: string) => void;
 }
 
-function listChoices(selectedTag: string): Choice[] {
-  const languages = sortBy(listLanguages(), [
-    ({ tag }) => tag !== selectedTag,
-    ({ tag }) => !COMMON_TAGS.includes(tag),
-    'name',
-  ]);
-  return languages.map(({ tag, name, nativeName }) => ({
+function listChoices(): Choice[] {
+  return sortBy(listLanguages(), ['name']).map(({ tag, name, nativeName }) => ({
     value: tag,
     title: name,
     subtitle: nativeName === name ? '' : LEFT_TO_RIGHT_MARK + nativeName,
@@ -50,7 +46,8 @@ export function LanguageField({ value, error, onChange }: LanguageFieldProps): R
         <ChoiceSheet
           title={t('editor.language')}
           searchLabel={t('editor.searchLanguages')}
-          choices={listChoices(value)}
+          choices={listChoices()}
+          suggestedValues={[value, ...COMMON_TAGS]}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
