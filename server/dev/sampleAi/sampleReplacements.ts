@@ -8,7 +8,7 @@ import type { Venue } from './catalog.js';
 import { findCity } from './cities/findCity.js';
 import { createGenericVenues } from './cities/generic.js';
 
-export type Replacement = Omit<AlternativeItem, 'start' | 'end'>;
+type Replacement = Omit<AlternativeItem, 'start' | 'end'>;
 
 interface ReplacementRule {
   isSuitable(venue: Venue): boolean;

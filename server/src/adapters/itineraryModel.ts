@@ -27,7 +27,7 @@ export interface ItineraryModel {
   generateReply(request: ModelRequest): Promise<ModelReply>;
 }
 
-export type ModelErrorCode = 'model_unavailable' | 'model_busy' | 'model_refused';
+type ModelErrorCode = 'model_unavailable' | 'model_busy' | 'model_refused';
 
 export class ModelError extends Error {
   override readonly name = 'ModelError';

@@ -2,7 +2,7 @@ import { fastify, type FastifyReply } from 'fastify';
 import { buildSampleReply } from '../../dev/sampleAi/sampleModel.js';
 import type { ChatMessage } from '../../src/adapters/itineraryModel.js';
 
-export interface ChatRequest {
+interface ChatRequest {
   model: string;
   messages: ChatMessage[];
   response_format: { type: string; json_schema: { name: string; strict: boolean; schema: object } };

@@ -18,7 +18,7 @@ export const timeoutMsByMode: Record<AiJob['mode'], number> = {
 const QUALITY_DRAFT_ATTEMPTS = 3;
 const DEADLINE_CHECK_DELAY_MS = 1_000;
 
-export type NewJob = Pick<AiJob, 'id' | 'userId' | 'tripId' | 'mode' | 'input'>;
+type NewJob = Pick<AiJob, 'id' | 'userId' | 'tripId' | 'mode' | 'input'>;
 
 /** Stores a job within the user's limits. Returns undefined if the user already has a job with its ID. */
 export async function createJob(database: Database, newJob: NewJob): Promise<AiJob | undefined> {

@@ -6,7 +6,7 @@ import type { AiJobError, AlternativeResult, DraftResult } from '../schemas.js';
 import { isUnfinished, updateUnfinishedJob } from './repository.js';
 
 export type JobResult = DraftResult | AlternativeResult;
-export type JobOutcome = { status: 'done'; result: JobResult } | { status: 'failed'; error: AiJobError };
+type JobOutcome = { status: 'done'; result: JobResult } | { status: 'failed'; error: AiJobError };
 
 /** Stores the outcome and, for a quality draft, notifies its user. A job ends only once. */
 export async function finishJob(database: Database, jobId: string, outcome: JobOutcome): Promise<void> {
