@@ -113,7 +113,7 @@ export function DraftPreview({ job, result, onDiscard }: DraftPreviewProps): Rea
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingTop: spacing.sm },
+  header: { gap: spacing.md, paddingVertical: spacing.sm },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',
