@@ -106,7 +106,8 @@ export function OptionCarousel({ pageIndex, onPageChange, children }: OptionCaro
 }
 
 const styles = StyleSheet.create({
-  viewport: { paddingHorizontal: PAGE_GAP / 2, paddingVertical: 4, overflow: 'hidden' },
+  // The padding is 1 less than a page's, so that rounding never shows the edge of the previous page.
+  viewport: { paddingHorizontal: PAGE_GAP / 2 - 1, paddingVertical: 4, overflow: 'hidden' },
   track: { flexDirection: 'row' },
   page: { width: `${PAGE_WIDTH_PERCENT}%`, paddingHorizontal: PAGE_GAP / 2 },
   onlyPage: { width: '100%' },

@@ -60,5 +60,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   },
   titles: { flexGrow: 1, flexBasis: '40%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  actions: { flexDirection: 'row', gap: 6 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));
