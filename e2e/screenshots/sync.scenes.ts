@@ -85,6 +85,7 @@ defineScene('sync-review-rejected', async ({ page, account }) => {
   await jonas.api.delete(`/trips/${tripId}/items/${lunch.id}`, { params: { updatedAt: lunch.updatedAt } });
   await account.api.post(`/trips/${tripId}/change-currency`, { currency: 'CHF' });
   await setDeviceOffline(page, false);
+  await getButton(page, '2 changes to review').waitFor();
   await openReview(page);
 });
 
