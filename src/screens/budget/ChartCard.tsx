@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   card: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tabs: { flexDirection: 'row', gap: spacing.lg },
-  control: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  control: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

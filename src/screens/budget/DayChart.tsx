@@ -6,6 +6,7 @@ import type { Trip } from '@/api/types';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { formatTripDay } from '@/components/fields/formatTripDay';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { DayCost } from '@/domain/budget/buildBudget';
 import { formatDate } from '@/domain/time/formatDates';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -30,6 +31,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
   const { t } = useTranslation('budget');
   const styles = useStyles();
   const { formatCostRange } = useMoneyFormatter(trip.currency);
+  const hasLargeText = useHasLargeText();
   const isScrollable = days.length > MAX_FITTED_DAY_COUNT;
   const scaleMinor = Math.max(1, ...days.map(({ costRange }) => costRange.maxMinor));
   const toHeight = (amountMinor: number): number => (MAX_BAR_HEIGHT * amountMinor) / scaleMinor;
@@ -44,7 +46,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
     >
       {days.map(({ date, costRange }, index) => {
         const startsMonth = index === 0 || date.endsWith('-01');
-        const showsMonth = isScrollable ? startsMonth : days.length <= MAX_WIDE_DAY_COUNT;
+        const showsMonth = !hasLargeText && (isScrollable ? startsMonth : days.length <= MAX_WIDE_DAY_COUNT);
         const isSelected = date === selectedDate;
         return (
           <Touchable
@@ -82,11 +84,12 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   scrollView: { marginHorizontal: -spacing.lg },
   chart: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   fittedChart: { width: '100%', justifyContent: 'space-around' },
-  column: { justifyContent: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  column: { justifyContent: 'flex-end', gap: spacing.xs },
   fittedColumn: { flex: 1, maxWidth: MAX_COLUMN_WIDTH },
   scrollableColumn: { flexGrow: 1, minWidth: sizes.touchTarget },
   bar: {
     minHeight: MIN_BAR_HEIGHT,
+    marginHorizontal: spacing.xs,
     justifyContent: 'flex-end',
     borderRadius: 6,
     overflow: 'hidden',
