@@ -1,14 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { gradients } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 import { getScrimColors, type PaletteName } from './palettes';
 
-const PHOTO_SCRIM = { colors: gradients.imageScrim, locations: [0, 0.6] } as const;
-const SCENE_SCRIM_LOCATIONS = [0, 0.34, 0.7] as const;
+const PHOTO_SCRIM_COLORS = [...gradients.imageScrim, gradients.imageScrim[1]] as const;
 
 interface CaptionScrimProps {
   /** The palette of the scene behind the scrim, or null over a photo. */
@@ -16,18 +15,23 @@ interface CaptionScrimProps {
   children: ReactNode;
 }
 
-/** Darkens the lower edge of a cover, behind `onImage` text. */
+/** Darkens the lower edge of a cover. The fade ends above `children`, so every line of text has the same contrast. */
 export function CaptionScrim({ paletteName, children }: CaptionScrimProps): ReactElement {
-  const scrim = paletteName
-    ? { colors: getScrimColors(paletteName), locations: SCENE_SCRIM_LOCATIONS }
-    : PHOTO_SCRIM;
+  const [clearColor, textTopColor, bottomColor] = paletteName
+    ? getScrimColors(paletteName)
+    : PHOTO_SCRIM_COLORS;
   return (
-    <LinearGradient {...scrim} style={styles.scrim}>
-      {children}
-    </LinearGradient>
+    <View style={styles.scrim}>
+      <LinearGradient colors={[clearColor, textTopColor]} style={styles.fade} />
+      <LinearGradient colors={[textTopColor, bottomColor]} style={styles.caption}>
+        {children}
+      </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { marginTop: 'auto', paddingHorizontal: spacing.lg, paddingTop: 36, paddingBottom: spacing.md },
+  scrim: { marginTop: 'auto' },
+  fade: { height: 40 },
+  caption: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
