@@ -17,6 +17,8 @@ const SMALL_INSETS = { top: 20, bottom: 0 };
 /** The app reads its insets and its frame at the end of a CSS transition that a change of the insets starts. */
 async function setInsets(page: Page, session: CDPSession, insets: typeof REGULAR_INSETS) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The transition starts with the next frame, which a capture forces.
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
   await page.waitForFunction(
     () => !document.getAnimations().some((animation) => animation instanceof CSSTransition),
   );

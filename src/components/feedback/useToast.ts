@@ -11,7 +11,7 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 export const DismissActionToastContext = createContext(noop);
