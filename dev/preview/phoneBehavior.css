@@ -7,22 +7,22 @@ textarea {
   outline: none;
 }
 
-/* A phone's switch has a white thumb inside its track. */
-div:has(> input[role='switch']) {
+/* A phone's switch has a white thumb inside its track. Matching every div here would slow each restyle. */
+[style*='width: 40px']:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
 
-  > div:nth-child(1) {
+  > [style*='radius'] {
     height: 100%;
     border-radius: 16px !important;
   }
-  > div:nth-child(2) {
+  > [style*='height'] {
     width: 27px !important;
     height: 27px !important;
     margin: 2px !important;
     background: white !important;
   }
-  &:has(:checked) > div:nth-child(2) {
+  &:has(:checked) > [style*='height'] {
     left: 20px;
   }
 }
