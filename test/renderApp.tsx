@@ -8,9 +8,6 @@ import { seedSession } from './apiServer/seedSession';
 import { buildSnapshot, buildUser } from './factories';
 import { createFakeServices, NOW_MS } from './fakes/createFakeServices';
 
-/** The timeout for a query that waits for the next poll of the open trip. */
-export const POLL_TIMEOUT_MS = 15_000;
-
 interface TestAppOptions {
   trips?: TripSnapshot[];
   /** Null starts signed out. */

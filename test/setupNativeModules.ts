@@ -30,4 +30,5 @@ jest.mock('react-native-reanimated', () => ({
 // Reanimated subscribes to scroll events by view tag, which React Native's mock does not supply.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
+// This is fake time, and long enough for the next poll of an open trip.
 configure({ asyncUtilTimeout: 10_000 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAlbumEntry, OTHER_USER_ID, TRIP_ID } from '../factories';
 import { renderAlbum } from '../renderAlbum';
-import { POLL_TIMEOUT_MS, pressButton, pressButtons } from '../renderApp';
+import { pressButton, pressButtons } from '../renderApp';
 
 const photo = buildAlbumEntry({ type: 'photo', authorId: OTHER_USER_ID });
 
@@ -38,7 +38,5 @@ it('reports that another member deleted the visible photo', async () => {
 
   server.deleteRecord('albumEntries', photo.id);
 
-  expect(
-    await screen.findByText('No longer in the album', {}, { timeout: POLL_TIMEOUT_MS }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('No longer in the album')).toBeOnTheScreen();
 });

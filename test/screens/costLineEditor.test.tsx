@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCostLine, buildSnapshot, buildTrip, TRIP_ID } from '../factories';
-import { POLL_TIMEOUT_MS, pressButton, typeText } from '../renderApp';
+import { pressButton, typeText } from '../renderApp';
 import { renderBudget } from '../renderBudget';
 
 describe('the cost editor', () => {
@@ -41,7 +41,7 @@ describe('the cost editor', () => {
     await typeText('What is it for?', 'Visa');
     await typeText('Amount', '40');
     server.updateRecord('trips', TRIP_ID, { title: 'Tokyo', currency: 'JPY' });
-    await screen.findByText('Tokyo', {}, { timeout: POLL_TIMEOUT_MS });
+    await screen.findByText('Tokyo');
 
     await pressButton('Save');
 

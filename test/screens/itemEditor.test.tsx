@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { searchPlace } from '../formActions';
-import { POLL_TIMEOUT_MS, pressButton, renderTrip, typeText } from '../renderApp';
+import { pressButton, renderTrip, typeText } from '../renderApp';
 import { renderItemEditor } from '../renderItemEditor';
 
 describe('saving', () => {
@@ -108,7 +108,7 @@ describe('after another member has deleted the item', () => {
     const editor = await renderItemEditor();
     await typeText('Notes', 'Closed on Mondays');
     editor.server.deleteRecord('items', editor.item.id);
-    await screen.findByText('This plan was deleted', {}, { timeout: POLL_TIMEOUT_MS });
+    await screen.findByText('This plan was deleted');
     return editor;
   }
 

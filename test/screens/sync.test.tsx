@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TRIP_ID } from '../factories';
-import { openTrip, POLL_TIMEOUT_MS, pressButton } from '../renderApp';
+import { openTrip, pressButton } from '../renderApp';
 import {
   createTitleConflict,
   expectServerTitle,
@@ -38,7 +38,7 @@ it("shows another member's change without a refresh", async () => {
   const app = await renderSharedTrip();
   app.server.updateRecord('items', museum.id, { title: 'Palace' });
 
-  expect(await screen.findByText('Palace', {}, { timeout: POLL_TIMEOUT_MS })).toBeOnTheScreen();
+  expect(await screen.findByText('Palace')).toBeOnTheScreen();
 });
 
 it('warns when an edit cannot be written to the phone', async () => {
