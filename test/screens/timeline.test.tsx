@@ -175,6 +175,15 @@ describe('during the trip', () => {
     expect(await screen.findByLabelText('Up next')).toHaveTextContent(/In 1 h 30 minLunch/);
   });
 
+  it('reads "Happening now" for an item in progress', async () => {
+    const trip = buildTrip({ startDate: TODAY, endDate: TODAY });
+    await renderTrip(
+      buildPlanSnapshot([{ title: 'Museum', ...buildTimes('10:00', '12:00', TODAY) }], { trip }),
+    );
+
+    expect(await screen.findByLabelText('Up next')).toHaveTextContent(/Happening nowMuseum/);
+  });
+
   it('advances "Up next" when its item is marked as done', async () => {
     await renderTrip(buildOngoingTrip());
 

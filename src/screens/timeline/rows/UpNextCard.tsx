@@ -36,6 +36,7 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
   if (!upNext) return null;
 
   const { node, startsInMs } = upNext;
+  const hasStarted = startsInMs !== null && startsInMs <= 0;
   const item = node.type === 'item' ? node.item : null;
   const reservationCode = item?.reservationCode;
   const placeName = item?.placeName;
@@ -46,17 +47,13 @@ export function UpNextCard({ timeline, dispatch }: UpNextCardProps): ReactElemen
     <BrandCard role="region" aria-label={t('upNext.title')} style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" variant="label" color="onImage">
-          {t('upNext.title')}
+          {t(hasStarted ? 'upNext.now' : 'upNext.title')}
         </Text>
-        {startsInMs !== null && (
+        {startsInMs !== null && !hasStarted && (
           <Badge
             tone="onImage"
             icon="clock-outline"
-            label={
-              startsInMs > 0
-                ? t('upNext.startsIn', { duration: formatDuration(Math.ceil(startsInMs / MS_PER_MINUTE)) })
-                : t('upNext.now')
-            }
+            label={t('upNext.startsIn', { duration: formatDuration(Math.ceil(startsInMs / MS_PER_MINUTE)) })}
           />
         )}
       </View>
