@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '@/components/core/Stepper';
-import { TextField } from '@/components/core/TextField';
 import { CurrencyField } from '@/components/fields/CurrencyField';
 import { DateRangeField } from '@/components/fields/DateRangeField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import { TimeZoneField } from '@/components/fields/TimeZoneField';
 import type { Form } from '@/components/fields/useForm';
+import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { limits } from '@/domain/limits';
 import { PlaceField } from '@/screens/places/PlaceField';
 
@@ -36,10 +36,9 @@ export function TripFormFields({
         value={values.destination}
         onChange={(destination, place) => form.setValues(applyDestination(values, destination, place))}
       />
-      <TextField
+      <WrappingTextField
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
-        enterKeyHint="done"
         {...form.bindText('title')}
       />
       <DateRangeField label={t('editor.dates')} hint={datesHint} {...form.bindValue('dates')} />
