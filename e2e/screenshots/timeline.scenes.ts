@@ -110,7 +110,8 @@ defineScene('timeline-votes', async ({ page, account }) => {
   }
   await openTrip(page, account);
   await expect(getButton(page, 'Choose Udon')).toBeVisible();
-  await scrollToDay(page, 1);
+  const day = await scrollToDay(page, 1);
+  await day.getByRole('group', { name: 'Dinner' }).evaluate((branch) => branch.scrollIntoView());
 });
 
 defineScene('timeline-selection', async ({ page }) => {
@@ -222,6 +223,20 @@ defineSheetScene(
   ['Actions for Train to Arashiyama', 'Move into an option'],
   'Move into an option',
 );
+
+defineScene('timeline-trip-menu-offline', async ({ page }) => {
+  await openSampleTrip(page);
+  await tapButton(page, 'Trip menu');
+  await setDeviceOffline(page, true);
+  await expect(getButton(page, 'Export')).toBeDisabled();
+});
+
+defineScene('timeline-trip-menu-member', async ({ page, account }) => {
+  const tripId = await seedTrip(account, buildThreeItemTrip());
+  await openTrip(page, await createMember(account, tripId, 'Ben'));
+  await tapButton(page, 'Trip menu');
+  await expect(getButton(page, 'Leave trip')).toBeInViewport();
+});
 
 defineScene('timeline-delete-trip', async ({ page }) => {
   await openSampleTrip(page);

@@ -79,7 +79,7 @@ export function TripMenuSheet({ timeline, onOpenSheet, onClose }: TripMenuSheetP
     {
       icon: 'file-pdf-box',
       label: t('tripMenu.export'),
-      description: isOnline ? undefined : t('common:offline'),
+      badge: isOnline ? undefined : t('common:offline'),
       isDisabled: !isOnline,
       onPress: () => navigation.navigate('Export', { tripId }),
     },
