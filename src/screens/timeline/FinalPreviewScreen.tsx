@@ -75,6 +75,7 @@ function FinalPlan({ timeline }: { timeline: Timeline }): ReactElement {
         label: t('finalPreview.decide'),
         onPress: () => navigation.navigate('Decisions', { tripId: snapshot.trip.id }),
       }}
+      style={styles.banner}
     />
   );
   return (
@@ -122,6 +123,7 @@ function OtherCosts({ snapshot: { costLines, trip } }: { snapshot: TripSnapshot 
 }
 
 const styles = StyleSheet.create({
+  banner: { marginVertical: spacing.sm },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   otherCosts: { paddingTop: spacing.xl },
 });

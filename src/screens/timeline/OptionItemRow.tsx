@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   icon: { paddingTop: spacing.sm, paddingRight: 10 },
   content: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   besideMenuButton: { paddingRight: 20 },
   menuButton: { right: -10, bottom: spacing.xs },
   menuButtonBelowCost: { bottom: -6 },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { Timeline } from '@/domain/timeline/types';
 import { spacing } from '@/theme/metrics';
 
@@ -19,6 +20,7 @@ interface HeroBarProps {
 export function HeroBar({ timeline, hasTitle, onMenuPress }: HeroBarProps): ReactElement {
   const { t } = useTranslation(['timeline', 'common']);
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { trip } = timeline.snapshot;
 
   return (
@@ -35,7 +37,13 @@ export function HeroBar({ timeline, hasTitle, onMenuPress }: HeroBarProps): Reac
             <Text role="heading" variant="heading" color="onImage" numberOfLines={1} allowFontScaling={false}>
               {trip.title}
             </Text>
-            <TripTotal timeline={timeline} variant="label" numberOfLines={1} allowFontScaling={false} />
+            <TripTotal
+              timeline={timeline}
+              variant={isNarrowScreen ? 'caption' : 'label'}
+              weight="semibold"
+              numberOfLines={1}
+              allowFontScaling={false}
+            />
           </>
         )}
       </View>

@@ -59,6 +59,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingBottom: 10,
   },
   titles: { flexGrow: 1, flexBasis: '40%' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingRight: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

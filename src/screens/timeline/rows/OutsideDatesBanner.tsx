@@ -13,7 +13,7 @@ export function OutsideDatesBanner(): ReactElement {
       icon="calendar-alert"
       title={t('outsideDates.title')}
       message={t('outsideDates.message')}
-      style={{ marginVertical: spacing.sm }}
+      style={{ marginTop: spacing.sm, marginBottom: spacing.lg }}
     />
   );
 }
