@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildPlanSnapshot } from '../../test/planFactories';
 import { seedTrip, type Account } from '../support/account';
 import { openSampleTrip, openTab, openTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
+import { expect } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/requests';
 import { defineScene } from './defineScene';
 
@@ -10,6 +11,8 @@ async function openSampleMap(page: Page) {
   await openSampleTrip(page);
   await openTab(page, 'Map');
   await page.getByRole('button', { name: 'Open in Maps' }).waitFor();
+  // The note moves below the header once the map's insets are measured.
+  await expect(page.locator('.map-note')).not.toHaveCSS('top', '0px');
 }
 
 async function openJapanMap(page: Page, account: Account) {
@@ -30,7 +33,7 @@ async function openJapanMap(page: Page, account: Account) {
 
 async function dropPin(page: Page) {
   await tapButtons(page, '2 without a pin', /Kakiya/);
-  await page.locator('.leaflet-container').tap({ position: { x: 150, y: 470 } });
+  await page.locator('.leaflet-container').tap({ position: { x: 328, y: 160 } });
   await page.getByRole('img', { name: 'New pin' }).waitFor();
 }
 

@@ -45,6 +45,18 @@ describe('layOutMarkers', () => {
     expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'above']);
   });
 
+  it('keeps a label clear of the count badge of another pin', () => {
+    const { pins } = layOutStops({ Hotel: [0, 0], Cafe: [0, 65], Park: [10, 65] });
+
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['above', 'below']);
+  });
+
+  it('keeps a label clear of the selection ring of another pin', () => {
+    const { pins } = layOutStops({ Cafe: [0, 65], Hotel: [0, 0] }, 'Cafe');
+
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'above']);
+  });
+
   it('allows for the width of Japanese labels', () => {
     const { pins } = layOutStops({ 伏見稲荷大社: [0, 0], 東福寺通天橋: [80, 0] });
 

@@ -36,7 +36,7 @@ interface MarkerLayout {
 /** A rectangle around its centre. */
 type Box = Point & Size;
 
-type Cluster = Pick<PinLayout, 'stop' | 'coveredStops'> & { box: Box };
+type Cluster = Pick<PinLayout, 'stop' | 'coveredStops'> & { center: Point };
 
 export const PIN_DIAMETER = 34;
 /** The size of a pin with its selection ring, which is also its touch target. Pins that are closer merge. */
@@ -84,9 +84,17 @@ function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
   };
 }
 
-/** Adds `box` to `occupiedBoxes` unless it overlaps one of them. Returns whether it was added. */
-function reserveBox(occupiedBoxes: Box[], box: Box): boolean {
-  if (occupiedBoxes.some((occupiedBox) => hasOverlap(occupiedBox, box))) return false;
+/** A selection ring or a count badge extends a pin to `PIN_HEAD_SIZE`. */
+function getPinBox({ center, coveredStops }: Cluster, isSelected: boolean): Box {
+  const size = isSelected || coveredStops.length > 0 ? PIN_HEAD_SIZE : PIN_DIAMETER;
+  return { ...center, width: size, height: size };
+}
+
+/** Adds `box` to `occupiedBoxes` unless it overlaps one other than `ignoredBox`. Returns whether it was added. */
+function reserveBox(occupiedBoxes: Box[], box: Box, ignoredBox?: Box): boolean {
+  if (occupiedBoxes.some((occupiedBox) => occupiedBox !== ignoredBox && hasOverlap(occupiedBox, box))) {
+    return false;
+  }
   occupiedBoxes.push(box);
   return true;
 }
@@ -102,9 +110,9 @@ function clusterStops(stops: RouteStop[], viewport: Viewport): Cluster[] {
   const clusters: Cluster[] = [];
   for (const stop of stops.filter(({ item }) => isInViewport(item, viewport, MOUNTED_AREA_SIZE))) {
     const { x, y } = getViewportOffset(stop.item, viewport);
-    const cluster = clusters.find(({ box }) => Math.hypot(box.x - x, box.y - y) < PIN_HEAD_SIZE);
+    const cluster = clusters.find(({ center }) => Math.hypot(center.x - x, center.y - y) < PIN_HEAD_SIZE);
     if (cluster) cluster.coveredStops.push(stop);
-    else clusters.push({ stop, coveredStops: [], box: { x, y, width: PIN_DIAMETER, height: PIN_DIAMETER } });
+    else clusters.push({ stop, coveredStops: [], center: { x, y } });
   }
   return clusters;
 }
@@ -126,13 +134,16 @@ export function layOutMarkers({
   viewport,
 }: MarkerLayoutInput): MarkerLayout {
   const isSelected = (stop: RouteStop): boolean => stop.item.id === selectedItemId;
-  const clusters = clusterStops(partition(stops, isSelected).flat(), viewport);
+  const clusters = clusterStops(partition(stops, isSelected).flat(), viewport).map((cluster) => ({
+    ...cluster,
+    box: getPinBox(cluster, isSelected(cluster.stop)),
+  }));
   const occupiedBoxes = clusters.map(({ box }) => box);
 
   const pins = clusters.map(({ stop, coveredStops, box }) => {
     const label = getPinLabel(stop.item);
     const labelSide =
-      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, label, side))) ?? null;
+      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, label, side), box)) ?? null;
     return { stop, coveredStops, label, labelSide };
   });
 

@@ -63,7 +63,7 @@ export function MapCard({
                   key={text}
                   variant={isWarning ? 'label' : 'footnote'}
                   color={isWarning ? 'warning' : 'textMuted'}
-                  numberOfLines={isWarning ? 1 : 2}
+                  numberOfLines={2}
                 >
                   {text}
                 </Text>

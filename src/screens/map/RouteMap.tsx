@@ -1,9 +1,11 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Item, Trip } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
+import { useToastClearance } from '@/components/feedback/useToastClearance';
 import { Screen } from '@/components/layout/Screen';
 import { layOutMarkers, type PinLayout } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
@@ -40,6 +42,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
   const unpinnedItems = routes.flatMap((route) => route.unpinnedItems);
+  useToastClearance(useBottomTabBarHeight() + footerHeight);
 
   function startDraft(item: Item): void {
     setDraft({ item, position: null });
