@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/core/Chip';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { TripDaySheet } from '@/components/fields/TripDaySheet';
-import type { DateRange } from '@/domain/time/calendarDates';
-import { formatDate } from '@/domain/time/formatDates';
+import { getDayNumber, type DateRange } from '@/domain/time/calendarDates';
+import { getDayTitle } from '@/screens/timeline/dayLabels';
 
 interface DayChipProps {
   trip: DateRange;
@@ -20,7 +20,7 @@ export function DayChip({ trip, value, onChange }: DayChipProps): ReactElement {
   return (
     <>
       <Chip
-        label={formatDate(value)}
+        label={getDayTitle({ date: value, dayNumber: getDayNumber(value, trip) })}
         aria-label={t('changeDay', { day: formatTripDay(value, trip) })}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
