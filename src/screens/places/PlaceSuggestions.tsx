@@ -61,7 +61,7 @@ export function PlaceSuggestions({
     parsedText.type === 'error'
       ? t(`place.errors.${parsedText.error}`)
       : findLengthError(name, limits.titleLength);
-  if (error) return <Banner tone="danger" message={error} />;
+  if (error) return <Banner tone="danger" message={error} style={styles.banner} />;
 
   if (parsedText.type === 'location') {
     const { lat, lon } = parsedText;
