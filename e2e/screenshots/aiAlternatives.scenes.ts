@@ -59,8 +59,9 @@ defineScene('ai-alternatives-free', async ({ page }) => {
 
 defineScene('ai-alternatives-empty-day', async ({ page, account }) => {
   const { trip } = await seedAiTrip(account);
-  await account.api.patch(`/trips/${trip.id}`, { updatedAt: trip.updatedAt, startDate: '2027-04-04' });
-  await openTrip(page, account, trip.title);
+  const title = '4 days in Kyoto';
+  await account.api.patch(`/trips/${trip.id}`, { updatedAt: trip.updatedAt, title, startDate: '2027-04-04' });
+  await openTrip(page, account, title);
   await tapButtons(page, 'Trip menu', 'Add alternatives');
   await page.getByText('Nothing to replace on this day').waitFor();
 });

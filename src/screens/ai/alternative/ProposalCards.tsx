@@ -70,10 +70,11 @@ export function NewOptionCard({
 }
 
 export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactElement {
-  const { t } = useTranslation('ai');
+  const { t } = useTranslation(['ai', 'timeline']);
   const styles = useStyles();
   const { formatAmount } = useMoneyFormatter(trip.currency);
   const { currentLetter, currentItems, isUndecided } = proposal;
+  const isFree = currentItems.length > 0 && currentItems.every((item) => item.costMinor === 0);
 
   return (
     <Card>
@@ -83,7 +84,7 @@ export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactEle
           {t(isUndecided ? 'alternatives.comparedOption' : 'alternatives.currentPlan')}
         </Text>
         <Text variant="subheading" isTabular>
-          {formatAmount(sumCostsMinor(currentItems))}
+          {isFree ? t('timeline:item.free') : formatAmount(sumCostsMinor(currentItems))}
         </Text>
       </View>
       {currentItems.map((item) => (
