@@ -49,7 +49,7 @@ export function Banner({
       <Icon name={icon} size={22} color={foreground} />
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.texts}>
         {!!title && (
-          <Text weight="semibold" color={foreground}>
+          <Text weight="semibold" color={tone === 'neutral' ? 'text' : foreground}>
             {title}
           </Text>
         )}
