@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { AlbumEntry } from '@/api/types';
@@ -18,6 +19,8 @@ import type { EntryStatus } from '../useEntryStatus';
 const DETAIL_ROW_HEIGHT = 24;
 /** A tile has a fixed size. The entry's screen shows its text at the full scale. */
 const MAX_TILE_FONT_SCALE = 1.4;
+/** In a shorter tile the caption would overlap the avatar and the badges. */
+const MIN_HEIGHT_FOR_ERROR_CAPTION = 160;
 
 interface TileContentProps<Entry = AlbumEntry> {
   entry: Entry;
@@ -34,12 +37,18 @@ export function PhotoTileContent({
   author,
   status,
   commentCount,
+  height,
   isWide,
 }: TileContentProps<PhotoEntry>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.content, { padding: isWide ? spacing.sm : spacing.xs }]}>
-      <TripPhoto tripId={entry.tripId} photoId={entry.photoId} size="thumbnail" />
+      <TripPhoto
+        tripId={entry.tripId}
+        photoId={entry.photoId}
+        size="thumbnail"
+        errorCaption={height >= MIN_HEIGHT_FOR_ERROR_CAPTION && <PhotoErrorCaption />}
+      />
       <View style={styles.row}>
         {status && (
           <Badge
@@ -118,6 +127,16 @@ export function NoteTileContent({
   );
 }
 
+function PhotoErrorCaption(): ReactElement {
+  const { t } = useTranslation('photos');
+  const styles = useStyles();
+  return (
+    <TileText variant="caption" color="textMuted" align="center" style={styles.errorCaption}>
+      {t('unavailable')}
+    </TileText>
+  );
+}
+
 function TileIndicators({
   status,
   commentCount,
@@ -154,5 +173,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   trailing: { marginLeft: 'auto' },
   photoAvatar: { boxShadow: `0 0 0 2px ${colors.onImage}` },
+  errorCaption: { paddingHorizontal: spacing.md },
   authorName: { flex: 1, marginLeft: spacing.xs },
 }));
