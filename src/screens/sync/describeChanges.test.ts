@@ -67,7 +67,7 @@ it('describes a phrase with its translation', () => {
 it('names an album photo without a caption by its type', () => {
   const change = buildDeleteChange('albumEntries', buildAlbumEntry({ type: 'photo' }));
 
-  expect(listLines([change])).toEqual(['Deleted album entry: Photo']);
+  expect(listLines([change])).toEqual(['You tried to delete this album entry: Photo']);
 });
 
 it('names the chosen option', () => {
@@ -91,5 +91,7 @@ it('describes a vote for an option that is gone', () => {
 it('leaves out renumbered neighbours', () => {
   const reorder = buildUpdateChanges('branches', branch, { sortIndex: 4096 });
 
-  expect(listLines([buildDeleteChange('items', buildItem()), ...reorder])).toEqual(['Deleted plan: Museum']);
+  expect(listLines([buildDeleteChange('items', buildItem()), ...reorder])).toEqual([
+    'You tried to delete this plan: Museum',
+  ]);
 });
