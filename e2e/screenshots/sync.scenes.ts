@@ -89,6 +89,16 @@ defineScene('sync-review-rejected', async ({ page, account }) => {
   await openReview(page);
 });
 
+defineScene('sync-review-retry-failed', async ({ page, account }) => {
+  await openOfflineTrip(page, account);
+  await editItem(page, 'Pergamon Museum', { Title: 'Neues Museum' });
+  await failRequests(page, ITEM_URL, 403, 'forbidden');
+  await setDeviceOffline(page, false);
+  await openReview(page);
+  await tapButton(page, 'Retry');
+  await page.getByText('A change couldn’t be saved').waitFor();
+});
+
 defineScene('sync-review-stalled', async ({ page, account }) => {
   await openOfflineTrip(page, account);
   await editItem(page, 'Pergamon Museum', { Title: 'Neues Museum' });

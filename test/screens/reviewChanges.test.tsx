@@ -59,6 +59,16 @@ describe('after the server refused an edit', () => {
     await expectServerTitle(app, 'Gallery');
   });
 
+  it('reports a failed retry without a Review button', async () => {
+    const app = await renderRejectedReview();
+    app.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+
+    await pressButton('Retry');
+
+    await screen.findByText('A change couldn’t be saved');
+    expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+  });
+
   it('asks before discarding it', async () => {
     await renderRejectedReview();
 
