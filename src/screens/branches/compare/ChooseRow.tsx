@@ -35,4 +35,4 @@ export function ChooseRow({ node, ...columns }: TableColumns & { node: BranchNod
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ row: { paddingTop: spacing.xs } }));
+const useStyles = createThemedStyles(({ spacing }) => ({ row: { paddingTop: spacing.sm } }));

@@ -65,5 +65,5 @@ export function ComparisonPager({ timeline, node, focusedOptionId }: ComparisonP
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));
