@@ -76,9 +76,14 @@ export function PhotoPager({
               size="full"
               contentFit="contain"
               errorCaption={
-                <Text color="onImage" align="center">
-                  {t('unavailable')}
-                </Text>
+                <>
+                  <Text weight="semibold" color="onImage" align="center">
+                    {t('unavailable')}
+                  </Text>
+                  <Text variant="footnote" color="onImage" align="center">
+                    {t('unavailableHint')}
+                  </Text>
+                </>
               }
             />
           </ZoomableView>
