@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 6 },
   name: { flexShrink: 1 },
-  menuButton: { marginRight: -10 },
+  menuButton: { marginRight: -14 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   notes: { marginTop: 6 },
   addButton: { alignSelf: 'flex-start', gap: 15, paddingLeft: 5 },
