@@ -37,6 +37,12 @@ const SAMPLE_PHOTOS: Cover[] = [
   { sceneName: 'oldTown', paletteName: 'sunset' },
   { sceneName: 'canyon', paletteName: 'dusk' },
   { sceneName: 'hills', paletteName: 'ocean' },
+  { sceneName: 'forest', paletteName: 'lagoon' },
+  { sceneName: 'hills', paletteName: 'sunset' },
+  { sceneName: 'forest', paletteName: 'ocean' },
+  { sceneName: 'temple', paletteName: 'lagoon' },
+  { sceneName: 'hills', paletteName: 'mint' },
+  { sceneName: 'forest', paletteName: 'sunset' },
 ];
 
 /** Centres `logoSvg` at `logoSizePx` on a transparent square of `canvasSizePx`. */

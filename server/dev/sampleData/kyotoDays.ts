@@ -23,7 +23,7 @@ export const kyotoDays: SampleTrip['days'] = [
     { label: 'Morning', options: [
       { name: 'Gardens', tag: 'main', isChosen: true, voters: ['Mia', 'Jonas'], items: [
         { start: '09:15', end: '10:15', kind: 'sight', title: 'Bamboo grove', costMinor: 0, place: ['Arashiyama Bamboo Grove', 35.0172, 135.6713],
-          notes: 'Quietest before ten. Walk up to the top gate first.', photos: ['forest-mint'] },
+          notes: 'Quietest before ten. Walk up to the top gate first.', photos: ['forest-lagoon'] },
         { start: '10:30', end: '12:00', kind: 'sight', title: 'Tenryū-ji garden', costMinor: 1_500, place: ['Tenryū-ji', 35.0156, 135.6748],
           links: ['https://www.tenryuji.com/en/'] },
       ] },
@@ -37,12 +37,12 @@ export const kyotoDays: SampleTrip['days'] = [
       ] },
     ] },
     { start: '12:30', end: '13:30', kind: 'meal', title: 'Tofu lunch by the river', costMinor: 10_800, place: ['Katsura riverside', 35.0133, 135.6741],
-      reservationCode: 'TOFU-1230', links: ['https://tofu.example.com/menu'], photos: ['hills-dusk', 'forest-mint'],
+      reservationCode: 'TOFU-1230', links: ['https://tofu.example.com/menu'], photos: ['hills-sunset', 'alpine-ocean'],
       todo: { text: 'Reserve the tofu lunch', done: true } },
     { start: '14:30', end: '15:30', kind: 'sight', title: 'Togetsukyō bridge', costMinor: 0, place: ['Togetsukyō', 35.0126, 135.6778] },
   ],
   [
-    { start: '15:00', end: '17:00', kind: 'sight', title: 'Kiyomizu-dera', costMinor: 1_500, place: ['Kiyomizu-dera', 34.9949, 135.785], photos: ['temple-sunset'] },
+    { start: '15:00', end: '17:00', kind: 'sight', title: 'Kiyomizu-dera', costMinor: 1_500, place: ['Kiyomizu-dera', 34.9949, 135.785], photos: ['forest-ocean'] },
     { label: 'Dinner', options: [
       { name: 'Ramen', voters: ['Sora'], items: [
         { start: '18:30', end: '19:30', kind: 'meal', title: 'Ramen in Gion', costMinor: 3_900, place: ['Gion', 35.0037, 135.7751] },
@@ -58,7 +58,7 @@ export const kyotoDays: SampleTrip['days'] = [
     { start: '08:30', end: '09:15', kind: 'transport', title: 'Train to Nara', costMinor: 2_160, place: KYOTO_STATION },
     { start: '09:45', end: '11:00', kind: 'sight', title: 'Deer park', costMinor: 600, place: ['Nara Park', 34.6851, 135.843] },
     { start: '11:15', end: '12:30', kind: 'sight', title: 'Tōdai-ji', costMinor: 2_400, place: ['Tōdai-ji', 34.689, 135.8398],
-      links: ['https://www.todaiji.or.jp/en/'], photos: ['temple-mint', 'temple-sunset', 'temple-night'] },
+      links: ['https://www.todaiji.or.jp/en/'], photos: ['temple-lagoon', 'hills-mint', 'forest-sunset'] },
     { start: '13:00', kind: 'meal', title: 'Lunch in Naramachi', place: ['Naramachi', 34.6775, 135.8303] },
     { start: '14:30', end: '16:00', kind: 'sight', title: 'Isuien garden', costMinor: 2_400, place: ['Isuien', 34.6859, 135.8373] },
     { start: '17:10', end: '17:55', kind: 'transport', title: 'Train to Kyoto', costMinor: 2_160, place: ['Nara Station', 34.6808, 135.8189] },
