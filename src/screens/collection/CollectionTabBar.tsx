@@ -9,10 +9,17 @@ import { COLLECTION_TABS, type Collection, type CollectionTab } from '@/domain/c
 interface CollectionTabBarProps {
   collection: Collection;
   selectedTab: CollectionTab;
+  /** Whether the entries of `selectedTab` are still loading. */
+  isLoading: boolean;
   onSelect: (tab: CollectionTab) => void;
 }
 
-export function CollectionTabBar({ collection, selectedTab, onSelect }: CollectionTabBarProps): ReactElement {
+export function CollectionTabBar({
+  collection,
+  selectedTab,
+  isLoading,
+  onSelect,
+}: CollectionTabBarProps): ReactElement {
   const { t } = useTranslation('collection');
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
@@ -23,13 +30,20 @@ export function CollectionTabBar({ collection, selectedTab, onSelect }: Collecti
     scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
   }, [selectedTab, windowWidth]);
 
+  function formatLabel(tab: CollectionTab): string {
+    const name = t(`tabs.${tab}`);
+    const total = collection[tab].length;
+    const isTotalUnknown = tab === selectedTab && isLoading && total === 0;
+    return isTotalUnknown ? name : t('tabLabel', { name, total });
+  }
+
   return (
     <ChipRow isScrollable role="tablist" scrollViewRef={scrollViewRef}>
       {COLLECTION_TABS.map((tab) => (
         <Chip
           key={tab}
           role="tab"
-          label={t('tabLabel', { name: t(`tabs.${tab}`), total: collection[tab].length })}
+          label={formatLabel(tab)}
           isSelected={tab === selectedTab}
           onLayout={({ nativeEvent: { layout } }) =>
             centerByTabRef.current.set(tab, layout.x + layout.width / 2)

@@ -116,7 +116,7 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
           onChangeText={setSearchText}
           style={styles.search}
         />
-        <CollectionTabBar collection={matches} selectedTab={tab} onSelect={setTab} />
+        <CollectionTabBar collection={matches} selectedTab={tab} isLoading={isLoading} onSelect={setTab} />
       </View>
       {tab !== 'todos' && (
         <MissingListBanner
