@@ -8,6 +8,7 @@ import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { getLanguage } from '@/domain/phrases/languages';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -31,6 +32,7 @@ export function PhraseCard({
 }: PhraseCardProps): ReactElement {
   const { t } = useTranslation(['phrases', 'sync']);
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const isUnsynced = useIsRecordUnsynced(phrase.tripId, phrase.id);
   const isPrivate = phrase.tripId === null;
   const status = speech.getStatus(phrase);
@@ -63,6 +65,7 @@ export function PhraseCard({
           icon={isSpeaking ? 'stop' : 'volume-high'}
           label={t(isSpeaking ? 'card.stop' : 'card.play', { source: phrase.source })}
           variant={isSpeaking ? 'primary' : 'tinted'}
+          size={isNarrowScreen ? 'small' : 'medium'}
           onPress={isSpeaking ? speech.stopSpeaking : () => speech.speakPhrase(phrase)}
         />
       </View>
@@ -74,7 +77,13 @@ export function PhraseCard({
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { marginBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  texts: {
+    flex: 1,
+    gap: spacing.xxs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
   banner: { marginHorizontal: spacing.sm, marginBottom: spacing.sm, borderRadius: radii.control },
 }));
