@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import type { TripSnapshot } from '@/api/types';
@@ -115,7 +115,7 @@ defineScene('budget-missing-amounts', async ({ page }) => {
 defineScene('budget-amount-sheet', async ({ page }) => {
   await openSampleBudget(page);
   await tapButtons(page, /missing amounts/, /Lunch.*No amount/);
-  await page.getByRole('dialog').waitFor();
+  await expect(page.getByText('The total for everyone')).toBeInViewport({ ratio: 1 });
 });
 
 defineScene('budget-target-sheet-invalid', async ({ page }) => {
@@ -123,6 +123,7 @@ defineScene('budget-target-sheet-invalid', async ({ page }) => {
   await tapButton(page, /^Budget ¥/);
   await getTextbox(page, 'Budget, for everyone').fill('$1500');
   await tapButton(page, 'Save');
+  await expect(page.getByText('Enter the amount in JPY')).toBeInViewport({ ratio: 1 });
 });
 
 defineScene('budget-combination', async ({ page }) => {

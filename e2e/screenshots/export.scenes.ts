@@ -16,6 +16,7 @@ function buildLongTextTrip() {
     title: 'Bali, Lombok and the Gili Islands with both families for Grandma’s 80th birthday',
     destination: 'Ubud, Gianyar Regency, Bali, Indonesia',
     currency: 'IDR',
+    timeZone: 'Asia/Makassar',
     endDate: addDays(FIRST_DAY, 7),
     partySize: 7,
   });
@@ -27,6 +28,7 @@ function buildLongTextTrip() {
     links: ['https://example.com/bookings/cliffside-villa-with-a-private-pool/confirmation?guests=7'],
     reservationCode: 'QX7-4411',
     costMinor: 1_250_000_000,
+    timeZone: trip.timeZone,
     ...buildTimes('15:00'),
   } satisfies NodeSpec;
   const options = range(12).map((index) => buildPricedOption(`Warung ${index + 1}`, index * 45_000_000));
