@@ -21,7 +21,8 @@ export function connectDatabase(databaseUrl: string, logger?: Logger): Database 
     connectionTimeoutMillis: 10_000,
     // Releases the row locks of a process that stops responding inside a transaction.
     idle_in_transaction_session_timeout: 60_000,
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    // Instants are read as UTC text. An `options` parameter in `databaseUrl` would replace startup options.
+    onConnect: (client) => client.query("set time zone 'UTC'; set datestyle = 'ISO'"),
   });
 
   // A dropped connection emits 'error' on its client and, if it was idle, on the pool too. Either event
