@@ -67,7 +67,7 @@ function ActionRow({ action, onPress }: { action: SheetAction; onPress: () => vo
   return (
     <ListRow
       aria-label={action.label}
-      accessibilityHint={action.description}
+      accessibilityHint={action.description ?? action.badge}
       title={action.label}
       subtitle={action.description}
       color={action.isDestructive ? 'danger' : 'text'}
