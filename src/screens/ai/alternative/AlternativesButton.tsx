@@ -6,7 +6,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsOnline } from '@/state/connectivity';
 
-/** On a narrow screen a small button keeps only its icon, and any other only its label. */
+/** On a narrow screen a small button keeps only its icon, and any other only its label. Offline, both fit. */
 export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' | 'onPress'>): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const isOnline = useIsOnline();
@@ -27,7 +27,7 @@ export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' |
     <Button
       label={t(isOnline ? 'alternatives.button' : 'common:offline')}
       aria-label={t(isOnline ? 'alternatives.button' : 'alternatives.buttonOffline')}
-      icon={isNarrowScreen ? undefined : 'creation'}
+      icon={isOnline && isNarrowScreen ? undefined : 'creation'}
       variant="tinted"
       size={size}
       isDisabled={!isOnline}
