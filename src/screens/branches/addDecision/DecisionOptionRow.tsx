@@ -4,9 +4,9 @@ import { View, type TextInput } from 'react-native';
 
 import { Field } from '@/components/core/Field';
 import { OptionLetter } from '@/components/core/OptionLetter';
+import { TextField } from '@/components/core/TextField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
-import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { FieldPair } from '../FieldPair';
@@ -46,14 +46,14 @@ export function DecisionOptionRow({
       <FieldPair>
         <View style={styles.letteredName}>
           <OptionLetter letter={letter} />
-          <WrappingTextField
+          <TextField
             ref={nameInputRef}
             label={t('addDecision.optionName', { letter })}
             isLabelHidden
             isErrorHidden
             placeholder={t('form.name')}
             autoFocus={isAddedByUser}
-            enterKeyHint={isLast ? 'done' : 'next'}
+            returnKeyType={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             onSubmitEditing={onSubmitName}
             style={styles.name}
