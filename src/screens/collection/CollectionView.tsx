@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Todo } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
 import { SearchField } from '@/components/core/SearchField';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCollection } from '@/domain/collection/buildCollection';
@@ -49,7 +50,11 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
   const languageTag = useMemo(() => findDefaultLanguageTag(snapshot), [snapshot]);
   // Each tab but the to-dos also draws on a list that loads separately from the snapshot.
   const separateList = tab === 'phrases' ? privateList : albumList;
-  const isLoading = tab !== 'todos' && separateList.status === 'loading';
+  const listStatus = tab === 'todos' ? 'ready' : separateList.status;
+  const missingListMessages = t(tab === 'phrases' ? 'phrases:missingPrivate' : 'missingAlbum', {
+    returnObjects: true,
+  });
+  const isEmpty = matches[tab].length === 0;
 
   // A query could hide the new record, so both of these clear it.
   function addTodo(): void {
@@ -63,7 +68,16 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
   }
 
   function renderEmptyState(): ReactElement {
-    if (isLoading) return <TabSkeleton tab={tab} />;
+    if (listStatus === 'loading') return <TabSkeleton tab={tab} />;
+    if (listStatus === 'error' || listStatus === 'offline') {
+      return (
+        <ErrorState
+          isOffline={listStatus === 'offline'}
+          message={missingListMessages[listStatus]}
+          onRetry={() => void separateList.refresh()}
+        />
+      );
+    }
     if (query !== '') return <NoMatches matches={matches} selectedTab={tab} onSelectTab={setTab} />;
     return <EmptyTab tab={tab} onAddTodo={addTodo} onAddPhrase={addPhrase} />;
   }
@@ -116,15 +130,17 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
           onChangeText={setSearchText}
           style={styles.search}
         />
-        <CollectionTabBar collection={matches} selectedTab={tab} isLoading={isLoading} onSelect={setTab} />
-      </View>
-      {tab !== 'todos' && (
-        <MissingListBanner
-          list={separateList}
-          messages={t(tab === 'phrases' ? 'phrases:missingPrivate' : 'missingAlbum', { returnObjects: true })}
+        <CollectionTabBar
+          collection={matches}
+          selectedTab={tab}
+          isLoading={listStatus === 'loading'}
+          onSelect={setTab}
         />
+      </View>
+      {tab !== 'todos' && !isEmpty && (
+        <MissingListBanner list={separateList} messages={missingListMessages} />
       )}
-      {matches[tab].length === 0 ? renderEmptyState() : renderList()}
+      {isEmpty ? renderEmptyState() : renderList()}
       {todoSheet && (
         <TodoSheet timeline={timeline} todo={todoSheet.todo} onClose={() => setTodoSheet(null)} />
       )}
