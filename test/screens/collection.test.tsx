@@ -91,6 +91,17 @@ describe('the tabs', () => {
     expect((await screen.findAllByText('Sunset')).length).toBeLessThan(50);
   });
 
+  it('do not claim to be empty if the album fails to load', async () => {
+    const app = await createTestApp({ trips: [buildSnapshot()] });
+    app.server.failRequests({ path: /album-entries/ }, 'rate_limited');
+    await openCollection(app);
+
+    await pressByRole('tab', /^Notes/);
+
+    expect(await screen.findByText(/The album didn’t load/)).toBeOnTheScreen();
+    expect(screen.queryByText('No notes yet')).not.toBeOnTheScreen();
+  });
+
   it('offer Retry if the album fails to load', async () => {
     const app = await createTestApp({ trips: [buildPlanSnapshot(PLAN)] });
     app.server.seedRecords('albumEntries', [buildAlbumEntry({ text: 'Worth the queue' })]);
