@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Text } from '@/components/core/Text';
+import { formatTripDay } from '@/components/fields/formatTripDay';
 import { Section } from '@/components/layout/Section';
-import { formatDate } from '@/domain/time/formatDates';
 import type { BranchOption } from '@/domain/timeline/nodes';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -25,7 +25,7 @@ export function SwitchPreview({ choices, trip }: SwitchPreviewProps): ReactEleme
       {choices.map(({ node, option }) => (
         <View key={node.id} accessible style={styles.change}>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {`${formatDate(node.branch.day)} · ${node.branch.label}`}
+            {`${formatTripDay(node.branch.day, trip)} · ${node.branch.label}`}
           </Text>
           <OptionRow
             option={option}
