@@ -21,6 +21,7 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
