@@ -54,8 +54,6 @@ export default defineConfig({
       executablePath: findChromiumPath(),
       // Without hinting, text has the widths that it has on a phone.
       args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
-      // The browser's own time input follows the process's language, not `locale`.
-      env: { ...process.env, LANGUAGE: 'en_GB' },
     },
   },
   projects: [
