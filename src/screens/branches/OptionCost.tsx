@@ -12,6 +12,7 @@ import { i18n } from '@/i18n/i18n';
 /** Returns the amount, "Free" or "Empty". */
 export function formatOptionCost(option: TimelineOption, money: MoneyFormatter): string {
   if (option.items.length === 0) return i18n.t('timeline:option.empty');
+  if (option.items.every(({ costMinor }) => costMinor === null)) return i18n.t('timeline:item.noAmount');
   const isFree = option.costMinor === 0 && isFullyPriced(option);
   return isFree ? i18n.t('timeline:item.free') : money.formatAmount(option.costMinor);
 }
