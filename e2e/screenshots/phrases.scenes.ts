@@ -27,7 +27,7 @@ defineScene('phrases', ({ page }) => openSamplePhrases(page));
 defineScene('phrases-missing-voice', async ({ page }) => {
   await removeVoices(page);
   await openSamplePhrases(page);
-  await tapButton(page, 'Play The bill, please');
+  await tapButton(page, 'Play Where is the station?');
   await page.getByText('No Japanese voice on this phone').waitFor();
 });
 

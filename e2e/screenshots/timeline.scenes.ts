@@ -80,7 +80,6 @@ defineScene('timeline-branch-swiped', async ({ page }) => {
 
 defineScene('timeline-undecided-offline', async ({ page }) => {
   const day = await openSampleDay(page, 3);
-  await day.getByRole('group', { name: 'Dinner' }).scrollIntoViewIfNeeded();
   await setDeviceOffline(page, true);
   await expect(day.getByText('Offline')).toBeVisible();
 });

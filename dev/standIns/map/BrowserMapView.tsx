@@ -108,7 +108,7 @@ export function BrowserMapView({
     <>
       <div ref={mountMap} className="map" style={{ backgroundColor: GRID_COLORS[appearance] }} />
       <div className="map-note" style={{ top: insets.top }}>
-        <Text variant="caption" color="textMuted" allowFontScaling={false}>
+        <Text variant="caption" allowFontScaling={false}>
           Preview: no streets
         </Text>
       </div>

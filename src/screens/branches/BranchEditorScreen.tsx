@@ -120,18 +120,13 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
         </Footer>
       }
     >
-      <FieldPair isStacked={hasLongLabel}>
+      <FieldPair isStacked={hasLongLabel || isNarrowScreen}>
         <WrappingTextField
           label={t('editor.label')}
           placeholder={t('editor.labelPlaceholder')}
           {...form.bindText('label')}
         />
-        <FieldButton
-          label={t('day')}
-          value={formatDate(node.branch.day)}
-          trailing={isNarrowScreen && !hasLongLabel ? null : undefined}
-          onPress={() => setSheet('day')}
-        />
+        <FieldButton label={t('day')} value={formatDate(node.branch.day)} onPress={() => setSheet('day')} />
       </FieldPair>
       <Section title={t('timeline:branch.options', { count: node.options.length })}>
         <View style={styles.options} onLayout={handleLayout}>

@@ -9,15 +9,15 @@ import { COLLECTION_TABS, type Collection, type CollectionTab } from '@/domain/c
 interface CollectionTabBarProps {
   collection: Collection;
   selectedTab: CollectionTab;
-  /** Whether the entries of `selectedTab` are still loading. */
-  isLoading: boolean;
+  /** Whether a source of `collection` has not loaded, so that a total of 0 may be wrong. */
+  isIncomplete: boolean;
   onSelect: (tab: CollectionTab) => void;
 }
 
 export function CollectionTabBar({
   collection,
   selectedTab,
-  isLoading,
+  isIncomplete,
   onSelect,
 }: CollectionTabBarProps): ReactElement {
   const { t } = useTranslation('collection');
@@ -33,7 +33,7 @@ export function CollectionTabBar({
   function formatLabel(tab: CollectionTab): string {
     const name = t(`tabs.${tab}`);
     const total = collection[tab].length;
-    const isTotalUnknown = tab === selectedTab && isLoading && total === 0;
+    const isTotalUnknown = isIncomplete && total === 0;
     return isTotalUnknown ? name : t('tabLabel', { name, total });
   }
 

@@ -133,7 +133,7 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
         <CollectionTabBar
           collection={matches}
           selectedTab={tab}
-          isLoading={listStatus === 'loading'}
+          isIncomplete={listStatus !== 'ready'}
           onSelect={setTab}
         />
       </View>

@@ -36,6 +36,7 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
 
   // A code admits one person, so sharing again takes a new one.
   const isSent = invite !== undefined && sentCodes.includes(invite.code);
+  const shareIcon = platform === 'ios' ? 'export-variant' : 'share-variant';
   const shareLabel = t(isSent ? 'invite.shareAnother' : 'invite.share');
 
   async function shareUnsentInvite(): Promise<void> {
@@ -64,7 +65,7 @@ export function InviteControls({ trip, members }: Pick<TripSnapshot, 'trip' | 'm
           style={styles.secondaryAction}
         />
         <Button
-          icon={platform === 'ios' ? 'export-variant' : 'share-variant'}
+          icon={status === 'offline' ? 'cloud-off-outline' : shareIcon}
           label={status === 'offline' ? t('common:offline') : shareLabel}
           isDisabled={!invite || isCreating}
           onPress={() => shareUnsentInvite().catch(showError)}

@@ -76,6 +76,7 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
       footer={
         <Footer note={isOnline ? undefined : t('join.offline')}>
           <Button
+            icon={isOnline ? undefined : 'cloud-off-outline'}
             label={t(isOnline ? 'join.submit' : 'common:offline')}
             isDisabled={!isOnline}
             isLoading={isPending}

@@ -82,8 +82,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   typeBadge: {
     position: 'absolute',
-    right: -7,
-    bottom: -5,
+    right: -9,
+    bottom: -9,
     padding: spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
