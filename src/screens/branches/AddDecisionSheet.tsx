@@ -6,6 +6,7 @@ import { TextField } from '@/components/core/TextField';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
 import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
+import { FieldPair } from '@/components/layout/FieldPair';
 import { addDecision } from '@/domain/branches/createBranches';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -23,7 +24,6 @@ import {
 import { DecisionOptionFields } from './addDecision/DecisionOptionFields';
 import { DecisionTimeField } from './addDecision/DecisionTimeField';
 import { DayChip } from './DayChip';
-import { FieldPair } from './FieldPair';
 import { createBlankOption } from './PricedOptionForm';
 import { SubmitButton } from './SubmitButton';
 

@@ -13,6 +13,7 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { IsText } from '@/components/fields/validators';
 import { WrappingTextField } from '@/components/fields/WrappingTextField';
+import { FieldPair } from '@/components/layout/FieldPair';
 import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -34,7 +35,6 @@ import { BranchBoundary, type BranchProps } from './BranchBoundary';
 import { DeleteBranchSheet } from './editor/DeleteBranchSheet';
 import { OptionEditorCard } from './editor/OptionEditorCard';
 import { useScrollToEnd } from './editor/useScrollToEnd';
-import { FieldPair } from './FieldPair';
 import { getOptionLimitNote } from './optionLimitNote';
 import { useCloseBranchScreens } from './useCloseBranchScreens';
 

@@ -8,10 +8,11 @@ import { MoneyField } from '@/components/fields/MoneyField';
 import { TimeZoneField } from '@/components/fields/TimeZoneField';
 import type { Form } from '@/components/fields/useForm';
 import { WrappingTextField } from '@/components/fields/WrappingTextField';
+import { FieldPair } from '@/components/layout/FieldPair';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { limits } from '@/domain/limits';
 import { PlaceField } from '@/screens/places/PlaceField';
 
-import { FieldPair } from './FieldPair';
 import { applyCurrency, applyDestination, type TripForm } from './tripForm';
 
 interface TripFormFieldsProps {
@@ -27,6 +28,7 @@ export function TripFormFields({
   currencyDisabledReason,
 }: TripFormFieldsProps): ReactElement {
   const { t } = useTranslation('trips');
+  const isNarrowScreen = useIsNarrowScreen();
   const { values } = form;
   return (
     <>
@@ -42,42 +44,34 @@ export function TripFormFields({
         {...form.bindText('title')}
       />
       <DateRangeField label={t('editor.dates')} hint={datesHint} {...form.bindValue('dates')} />
-      <FieldPair
-        wideField={
-          <MoneyField
-            label={t('editor.budget')}
-            currency={values.currency}
-            placeholder={t('editor.optional')}
-            {...form.bindText('budget')}
-          />
-        }
-        narrowField={
-          <CurrencyField
-            label={t('editor.currency')}
-            value={values.currency}
-            hint={currencyDisabledReason}
-            isDisabled={currencyDisabledReason !== undefined}
-            onChange={(currency) => form.setValues(applyCurrency(values, currency))}
-          />
-        }
-      />
-      <FieldPair
-        wideField={
-          <TimeZoneField
-            label={t('editor.timeZone')}
-            date={values.dates?.startDate}
-            {...form.bindValue('timeZone')}
-          />
-        }
-        narrowField={
-          <Stepper
-            label={t('editor.partySize')}
-            min={1}
-            max={limits.partySize}
-            {...form.bindValue('partySize')}
-          />
-        }
-      />
+      <FieldPair isStacked={isNarrowScreen}>
+        <MoneyField
+          label={t('editor.budget')}
+          currency={values.currency}
+          placeholder={t('editor.optional')}
+          {...form.bindText('budget')}
+        />
+        <CurrencyField
+          label={t('editor.currency')}
+          value={values.currency}
+          hint={currencyDisabledReason}
+          isDisabled={currencyDisabledReason !== undefined}
+          onChange={(currency) => form.setValues(applyCurrency(values, currency))}
+        />
+      </FieldPair>
+      <FieldPair isStacked={isNarrowScreen}>
+        <TimeZoneField
+          label={t('editor.timeZone')}
+          date={values.dates?.startDate}
+          {...form.bindValue('timeZone')}
+        />
+        <Stepper
+          label={t('editor.partySize')}
+          min={1}
+          max={limits.partySize}
+          {...form.bindValue('partySize')}
+        />
+      </FieldPair>
     </>
   );
 }

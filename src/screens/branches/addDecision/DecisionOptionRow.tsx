@@ -7,9 +7,9 @@ import { OptionLetter } from '@/components/core/OptionLetter';
 import { TextField } from '@/components/core/TextField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
+import { FieldPair } from '@/components/layout/FieldPair';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { FieldPair } from '../FieldPair';
 import type { DecisionForm } from './DecisionForm';
 
 interface DecisionOptionRowProps {

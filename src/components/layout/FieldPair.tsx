@@ -26,7 +26,7 @@ export function FieldPair({ isStacked = false, children }: FieldPairProps): Reac
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  stack: { gap: spacing.md },
+  stack: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.sm },
   wide: { flex: 1 },
   narrow: { width: '38%' },
