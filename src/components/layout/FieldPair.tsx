@@ -13,14 +13,14 @@ interface FieldPairProps {
 /** Lays out a wide field beside a narrow one, or one below the other with large text. */
 export function FieldPair({ isStacked = false, children }: FieldPairProps): ReactElement {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const isRow = !useHasLargeText() && !isStacked;
   const [wideField, narrowField] = children;
 
-  if (isStacked || hasLargeText) return <View style={styles.stack}>{children}</View>;
+  // Both layouts have the same tree, so a field keeps its focus and its open picker when the layout changes.
   return (
-    <View style={styles.row}>
-      <View style={styles.wide}>{wideField}</View>
-      <View style={styles.narrow}>{narrowField}</View>
+    <View style={isRow ? styles.row : styles.stack}>
+      <View style={isRow && styles.wide}>{wideField}</View>
+      <View style={isRow && styles.narrow}>{narrowField}</View>
     </View>
   );
 }
