@@ -34,6 +34,7 @@ export interface DayScroll {
 
 export function useDayScroll(days: TimelineDay[], initialDate: string): DayScroll {
   const listRef = useRef<FlashListRef<TimelineDay>>(null);
+  const latestJumpRef = useRef<FocusTarget>(null);
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const [activeDate, setActiveDate] = useState(initialDate);
   const [isListLoaded, setIsListLoaded] = useState(false);
@@ -93,9 +94,20 @@ export function useDayScroll(days: TimelineDay[], initialDate: string): DayScrol
     return indices !== undefined && index >= indices.startIndex && index <= indices.endIndex;
   }
 
-  function jumpToTarget(target: FocusTarget): void {
+  async function scrollToDay(target: FocusTarget): Promise<void> {
     const index = days.findIndex((day) => day.date === target.date);
-    void listRef.current?.scrollToIndex({ index, animated: false }).then(() => {
+    latestJumpRef.current = target;
+    const initialTop = listRef.current?.getLayout(index)?.y;
+    await listRef.current?.scrollToIndex({ index, animated: false });
+    // The days above can grow during the jump, as their rows are measured.
+    const hasMoved = listRef.current?.getLayout(index)?.y !== initialTop;
+    if (hasMoved && latestJumpRef.current === target) {
+      await listRef.current?.scrollToIndex({ index, animated: false });
+    }
+  }
+
+  function jumpToTarget(target: FocusTarget): void {
+    void scrollToDay(target).then(() => {
       if (target.nodeId) setFocus(target);
     });
   }
