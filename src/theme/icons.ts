@@ -1,6 +1,7 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import type { ItemKind, Notification, OptionTag } from '@/api/types';
+import type { Item, ItemKind, Notification, OptionTag } from '@/api/types';
+import { inferTransportMode, type TransportMode } from '@/domain/timeline/transportModes';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -17,6 +18,21 @@ export const kindStyles: Record<ItemKind, CategoryStyle> = {
   stay: { icon: 'bed', color: '#9333EA' },
   other: { icon: 'star-four-points', color: '#57534E' },
 };
+
+const transportIcons: Record<TransportMode, IconName> = {
+  flight: 'airplane',
+  train: 'train',
+  bus: 'bus',
+  car: 'car',
+  ferry: 'ferry',
+  walk: 'walk',
+  bicycle: 'bike',
+};
+
+export function getItemStyle({ kind, title }: Pick<Item, 'kind' | 'title'>): CategoryStyle {
+  if (kind !== 'transport') return kindStyles[kind];
+  return { ...kindStyles.transport, icon: transportIcons[inferTransportMode(title)] };
+}
 
 export const tagStyles: Record<OptionTag, CategoryStyle> = {
   main: { icon: 'flag-variant', color: '#57534E' },

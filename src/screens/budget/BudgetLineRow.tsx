@@ -12,7 +12,7 @@ import type { BudgetLine } from '@/domain/budget/budgetLines';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { branchStyle, extraCostStyle, kindStyles, type CategoryStyle } from '@/theme/icons';
+import { branchStyle, extraCostStyle, getItemStyle, type CategoryStyle } from '@/theme/icons';
 
 interface BudgetLineRowProps {
   trip: Trip;
@@ -21,7 +21,7 @@ interface BudgetLineRowProps {
 }
 
 function getLineStyle(line: BudgetLine): CategoryStyle {
-  if (line.type === 'item') return kindStyles[line.item.kind];
+  if (line.type === 'item') return getItemStyle(line.item);
   return line.type === 'branch' ? branchStyle : extraCostStyle;
 }
 

@@ -5,7 +5,7 @@ import { getDayNumber, type DateRange } from '@/domain/time/calendarDates';
 import { i18n } from '@/i18n/i18n';
 import { getOptionName } from '@/screens/branches/optionNames';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
-import { albumStyle, branchStyle, kindStyles, type CategoryStyle } from '@/theme/icons';
+import { albumStyle, branchStyle, getItemStyle, type CategoryStyle } from '@/theme/icons';
 
 export function joinLabels(labels: (string | null | undefined)[]): string {
   return uniq(compact(labels)).join(' · ');
@@ -35,6 +35,6 @@ export function describeSource(source: Source, trip: DateRange): string {
 }
 
 export function getSourceStyle(source: Source): CategoryStyle {
-  if (source.type === 'item') return kindStyles[source.item.kind];
+  if (source.type === 'item') return getItemStyle(source.item);
   return source.type === 'option' ? branchStyle : albumStyle;
 }

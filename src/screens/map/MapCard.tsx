@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ItemKind } from '@/api/types';
+import type { Item } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { Text } from '@/components/core/Text';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
@@ -14,7 +14,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>;
 
 interface MapCardProps {
-  kind: ItemKind;
+  item: Item;
   title: string;
   details: { text: string; isWarning?: boolean }[];
   /** Icon buttons beside the details. */
@@ -24,7 +24,7 @@ interface MapCardProps {
 }
 
 export function MapCard({
-  kind,
+  item,
   title,
   details,
   controls,
@@ -51,7 +51,7 @@ export function MapCard({
   return (
     <Card role="group" aria-label={t('card')} style={styles.card}>
       <View style={styles.summary}>
-        {!isNarrowScreen && <KindIcon kind={kind} size={40} />}
+        {!isNarrowScreen && <ItemIcon item={item} size={40} />}
         <View style={styles.texts}>
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}

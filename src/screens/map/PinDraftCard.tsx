@@ -43,7 +43,7 @@ export function PinDraftCard({
   return (
     <>
       <MapCard
-        kind={item.kind}
+        item={item}
         title={t('placement.title', { name: item.placeName })}
         details={[{ text: t(position ? 'placement.adjustHint' : 'placement.hint') }]}
         controls={

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item, Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { formatTripDay } from '@/components/fields/formatTripDay';
@@ -53,7 +53,7 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
         {route.unpinnedItems.map((item) => (
           <ListRow
             key={item.id}
-            leading={<KindIcon kind={item.kind} size={PIN_DIAMETER} shape="circle" />}
+            leading={<ItemIcon item={item} size={PIN_DIAMETER} shape="circle" />}
             title={item.title}
             subtitle={describeItem(item)}
             trailing={<Badge tone="warning" label={t('unpinned.badge')} />}

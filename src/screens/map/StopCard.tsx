@@ -66,7 +66,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
 
   return (
     <MapCard
-      kind={item.kind}
+      item={item}
       title={item.title}
       details={[
         { text: schedule.join(' · ') },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Item, Trip } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { ListRow } from '@/components/core/ListRow';
 import { Sheet } from '@/components/feedback/Sheet';
 import { formatTripDay } from '@/components/fields/formatTripDay';
@@ -30,7 +30,7 @@ export function UnpinnedPlacesSheet({
           <ListRow
             key={item.id}
             isPadded={false}
-            leading={<KindIcon kind={item.kind} />}
+            leading={<ItemIcon item={item} />}
             title={item.placeName ?? item.title}
             subtitle={`${formatTripDay(item.day, trip)} · ${item.title}`}
             trailing={<Icon name="map-marker-plus-outline" color="primary" />}

@@ -1,7 +1,7 @@
 import { isReorder } from '@/domain/changes/inspectChanges';
 import type { AnyResourceChange, RecordChange, Resource, VoteChange } from '@/domain/changes/types';
 import { i18n } from '@/i18n/i18n';
-import { kindStyles, type CategoryStyle, type IconName } from '@/theme/icons';
+import { getItemStyle, kindStyles, type CategoryStyle, type IconName } from '@/theme/icons';
 
 import { FIELD_FORMATS, formatOptionName, type AllFields, type FormatContext } from './fieldFormats';
 
@@ -86,7 +86,7 @@ function describeChange(change: RecordChange, context: FormatContext): ChangeDes
   const resource = i18n.t(`sync:resources.${change.resource}`);
   return {
     key: change.id,
-    iconStyle: change.resource === 'items' ? kindStyles[seenFields.kind] : getIconStyle(change.resource),
+    iconStyle: change.resource === 'items' ? getItemStyle(seenFields) : getIconStyle(change.resource),
     title: getRecordTitle(change),
     action: i18n.t(`sync:changes.${isReorder(change) ? 'reorder' : change.action}`, { resource }),
     fields: describeFields(change, context),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Item } from '@/api/types';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -49,7 +49,7 @@ export function OptionItemRow({
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        {onToggleDone ? <DoneToggle item={item} onToggle={onToggleDone} /> : <KindIcon kind={item.kind} />}
+        {onToggleDone ? <DoneToggle item={item} onToggle={onToggleDone} /> : <ItemIcon item={item} />}
       </View>
       <Container
         aria-label={isTitleHidden ? `${item.title}, ${timeLabel}` : undefined}

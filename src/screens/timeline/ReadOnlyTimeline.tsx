@@ -5,7 +5,7 @@ import { FlatList, View } from 'react-native';
 import type { TripSnapshot } from '@/api/types';
 import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { buildTimeline } from '@/domain/timeline/buildTimeline';
 import { resolveFinalPlan } from '@/domain/timeline/finalPlan';
 import type { TimelineDay, TimelineNode } from '@/domain/timeline/types';
@@ -52,7 +52,7 @@ export function ReadOnlyTimeline({
   function renderNode(node: TimelineNode, { overlapByItemId }: TimelineDay): ReactElement {
     if (node.type === 'item') {
       return (
-        <RailRow key={node.id} icon={<KindIcon kind={node.item.kind} size={RAIL_ICON_SIZE} shape="circle" />}>
+        <RailRow key={node.id} icon={<ItemIcon item={node.item} size={RAIL_ICON_SIZE} shape="circle" />}>
           <Card accessible isPadded={false}>
             <ItemSummary item={node.item} trip={trip} overlappedItem={overlapByItemId[node.id]} />
           </Card>

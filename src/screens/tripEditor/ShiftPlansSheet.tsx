@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { TripSnapshot } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { Icon } from '@/components/core/Icon';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
@@ -76,14 +76,14 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
             icon="ticket-confirmation-outline"
             message={t('shift.booked', { count: bookedItems.length })}
           />
-          {bookedItems.map(({ id, kind, title, day }) => (
+          {bookedItems.map((item) => (
             <ListRow
-              key={id}
-              leading={<KindIcon kind={kind} />}
-              title={title}
+              key={item.id}
+              leading={<ItemIcon item={item} />}
+              title={item.title}
               subtitle={t('shift.bookedDates', {
-                from: formatDate(day),
-                to: formatDate(addDays(day, dayOffset)),
+                from: formatDate(item.day),
+                to: formatDate(addDays(item.day, dayOffset)),
               })}
               isPadded={false}
             />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import type { BranchOption } from '@/domain/timeline/nodes';
@@ -42,7 +42,7 @@ export function ItemsCell({ node, option }: BranchOption): ReactElement {
           style={styles.item}
         >
           <View style={item.startAt !== null && styles.timedIcon}>
-            <KindIcon kind={item.kind} size={24} />
+            <ItemIcon item={item} size={24} />
           </View>
           <View style={styles.texts}>
             {item.startAt !== null && (

@@ -14,7 +14,7 @@ import { listSequence, type BranchOption } from '@/domain/timeline/nodes';
 import { useTimelineItemEdits } from '@/screens/timeline/useTimelineItemEdits';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
-import { kindStyles } from '@/theme/icons';
+import { getItemStyle } from '@/theme/icons';
 
 import { describeBookings } from '../bookedReminder';
 import type { BranchProps } from '../BranchBoundary';
@@ -46,7 +46,7 @@ export function OptionMenuSheet({
   const itemActions = mainLineNodes
     .filter((sibling) => sibling.type === 'item')
     .map(({ item }) => ({
-      icon: kindStyles[item.kind].icon,
+      icon: getItemStyle(item).icon,
       label: item.title,
       onPress: () => moveIntoOption(item, target),
     }));

@@ -13,15 +13,15 @@ import { i18n } from '@/i18n/i18n';
 import { describeOption } from '@/screens/branches/optionNames';
 import type { Continuation } from '@/screens/timeline/continuations';
 
-import { renderRailIcon, type RailIconName } from './renderRailIcon';
+import { renderBranchIcon, renderItemIcon } from './renderRailIcon';
 import type { DocumentOptions } from './types';
 
-function renderRow(time: string | null, iconName: RailIconName, content: Html): Html {
+function renderRow(time: string | null, icon: Html, content: Html): Html {
   // A range that is too wide for its column wraps after the dash.
   const timeParts = time?.split(/(?<=–) /).map((part) => html`<span>${part}</span> `) ?? null;
   return html`<div class="row unbroken">
     <p class="time">${timeParts}</p>
-    <div class="content">${renderRailIcon(iconName)}${content}</div>
+    <div class="content">${icon}${content}</div>
   </div>`;
 }
 
@@ -45,7 +45,7 @@ export function renderItemRow(item: Item, options: DocumentOptions): Html {
 
   return renderRow(
     time,
-    item.kind,
+    renderItemIcon(item),
     html`<div class="line">
         <h3>${item.title}</h3>
         <span class="amount">${item.costMinor !== null && formatCost(item.costMinor, options)}</span>
@@ -62,7 +62,7 @@ export function renderContinuationRow(
   { times }: DocumentOptions,
 ): Html {
   const time = endAt && times.formatZonedTime(endAt, getEndTimeZone(item));
-  return renderRow(time, item.kind, html`<p class="continuation">${label} · ${item.title}</p>`);
+  return renderRow(time, renderItemIcon(item), html`<p class="continuation">${label} · ${item.title}</p>`);
 }
 
 function renderOption(option: TimelineOption, options: DocumentOptions): Html {
@@ -77,7 +77,7 @@ export function renderUndecidedRow(node: BranchNode, options: DocumentOptions): 
   const timeSpan = getTimeSpan(listAllItems(node));
   return renderRow(
     timeSpan && options.times.formatItemTimes(timeSpan),
-    'branch',
+    renderBranchIcon(),
     html`<div class="line">
         <h3>${node.branch.label} <span class="badge">${i18n.t('export:document.undecided')}</span></h3>
         <span class="amount">${options.money.formatCostRange(node.costRange)}</span>

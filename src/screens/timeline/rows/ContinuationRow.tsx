@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { getEndTimeZone } from '@/domain/time/itemTimes';
@@ -26,7 +26,7 @@ export function ContinuationRow({
   const Container = onPress ? Touchable : View;
 
   return (
-    <RailRow isSlim icon={<KindIcon kind={item.kind} size={22} shape="circle" />}>
+    <RailRow isSlim icon={<ItemIcon item={item} size={22} shape="circle" />}>
       <Container hitSlop={4} onPress={onPress} style={styles.row}>
         <Text variant="label">{label}</Text>
         <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.title}>

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import { IconTile, type IconTileProps } from '@/components/core/IconTile';
 import { Touchable } from '@/components/core/Touchable';
-import { doneStyle, kindStyles } from '@/theme/icons';
+import { doneStyle, getItemStyle } from '@/theme/icons';
 
 interface DoneToggleProps extends Pick<IconTileProps, 'size' | 'shape'> {
   item: Item;
   onToggle: () => void;
 }
 
-/** An item's kind icon, which becomes a check mark once the item is done. */
+/** An item's icon, which becomes a check mark once the item is done. */
 export function DoneToggle({ item, onToggle, ...tileProps }: DoneToggleProps): ReactElement {
   const { t } = useTranslation('timeline');
   return (
@@ -22,7 +22,7 @@ export function DoneToggle({ item, onToggle, ...tileProps }: DoneToggleProps): R
       hitSlop={8}
       onPress={onToggle}
     >
-      <IconTile {...(item.done ? doneStyle : kindStyles[item.kind])} {...tileProps} />
+      <IconTile {...(item.done ? doneStyle : getItemStyle(item))} {...tileProps} />
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Item } from '@/api/types';
 import { Card } from '@/components/core/Card';
 import { CheckMark } from '@/components/core/CheckMark';
-import { KindIcon } from '@/components/core/KindIcon';
+import { ItemIcon } from '@/components/core/ItemIcon';
 
 import { ItemSummary } from '../rows/ItemSummary';
 import { RAIL_ICON_SIZE, RailRow } from '../rows/Rail';
@@ -26,7 +26,7 @@ export function SelectableItemRow({
   onToggle,
 }: SelectableItemRowProps): ReactElement {
   return (
-    <RailRow icon={<KindIcon kind={item.kind} size={RAIL_ICON_SIZE} shape="circle" />}>
+    <RailRow icon={<ItemIcon item={item} size={RAIL_ICON_SIZE} shape="circle" />}>
       <Card
         role="checkbox"
         aria-label={item.title}
