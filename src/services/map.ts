@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 
-import type { Viewport } from '@/domain/map/viewport';
+import type { Point } from '@/domain/map/projection';
+import type { Size, Viewport } from '@/domain/map/viewport';
 import type { Coordinates } from '@/domain/places/coordinates';
 import type { MapAppearance } from '@/theme/mapColors';
+
+export interface MarkerFrame extends Size {
+  anchor: Point;
+}
 
 export interface MapMarker {
   /** Must change whenever `content` looks different, because Android draws a marker as a cached bitmap. */
   key: string;
   position: Coordinates;
-  /** Centred horizontally on `position`. */
   content: ReactElement;
-  /** The height of `content`, and the distance from its top edge to `position`, in dp. */
-  height: number;
-  anchorY: number;
+  /** The size of `content` and its point that lies on `position`, in dp. Without it, `content` is centred. */
+  frame?: MarkerFrame;
   zIndex: number;
   accessibilityLabel: string;
   onPress?: () => void;

@@ -15,7 +15,7 @@ interface LeafletMarkerProps {
 }
 
 export function LeafletMarker({ map, latLng: [lat, lon], marker }: LeafletMarkerProps): ReactElement {
-  const { content, anchorY, zIndex, accessibilityLabel, onPress } = marker;
+  const { content, frame, zIndex, accessibilityLabel, onPress } = marker;
   const [element] = useState(() => document.createElement('div'));
 
   useEffect(() => {
@@ -26,7 +26,7 @@ export function LeafletMarker({ map, latLng: [lat, lon], marker }: LeafletMarker
     return () => void layer.remove();
   }, [map, element, lat, lon, zIndex]);
 
-  const style = { transform: `translate(-50%, -${anchorY}px)` };
+  const style = { translate: frame ? `-${frame.anchor.x}px -${frame.anchor.y}px` : '-50% -50%' };
   return createPortal(
     onPress ? (
       <button className="map-marker" style={style} aria-label={accessibilityLabel} onClick={onPress}>

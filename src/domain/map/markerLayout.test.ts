@@ -17,7 +17,13 @@ function layOutStops(offsetsByTitle: Record<string, [number, number]>, selectedT
   );
   const { stops, plannedPath } = listDayRoutes(timeline.days)[0]!;
   const selectedItemId = selectedTitle ? getItemByTitle(timeline, selectedTitle).id : null;
-  return layOutMarkers({ stops, selectedItemId, measuredPath: plannedPath, viewport: VIEWPORT });
+  return layOutMarkers({
+    stops,
+    selectedItemId,
+    measuredPath: plannedPath,
+    viewport: VIEWPORT,
+    frameWidth: 390,
+  });
 }
 
 describe('layOutMarkers', () => {
@@ -33,10 +39,34 @@ describe('layOutMarkers', () => {
     expect(pins.map(({ stop }) => stop.item.title)).toEqual(['Cafe']);
   });
 
-  it('puts each label on a free side, or omits it', () => {
+  it('puts each label on a free side', () => {
     const { pins } = layOutStops({ Hotel: [0, -50], Cafe: [0, 0], Park: [0, 50] });
 
-    expect(pins.map((pin) => pin.labelSide)).toEqual(['above', null, 'below']);
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['above', 'right', 'below']);
+  });
+
+  it('omits a label that has no free side', () => {
+    const { pins } = layOutStops({
+      Cafe: [0, 0],
+      Hotel: [0, -50],
+      Park: [0, 50],
+      Zoo: [50, 0],
+      Pier: [-50, 0],
+    });
+
+    expect(pins[0]!.labelSide).toBeNull();
+  });
+
+  it('keeps the label of a pin at the edge inside the frame', () => {
+    const { pins } = layOutStops({ 'Central Station': [180, 0] });
+
+    expect(pins[0]!.labelSide).toBe('left');
+  });
+
+  it('keeps the label of a pin beyond the edge outside the frame', () => {
+    const { pins } = layOutStops({ 'Central Station': [220, 0] });
+
+    expect(pins[0]!.labelSide).toBe('right');
   });
 
   it('keeps a gap between labels', () => {

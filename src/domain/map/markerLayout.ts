@@ -1,21 +1,33 @@
-import { compact, partition, sumBy } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 
 import type { Item } from '@/api/types';
 import { getDistanceMeters, type Coordinates } from '@/domain/places/coordinates';
 
+import { estimateLabelWidth } from './labelWidth';
 import { projectToPoint, unprojectPoint, unwrapLongitude, type Point } from './projection';
 import type { PinnedItem, RouteStop } from './routes';
 import { getViewportOffset, isInViewport, type Size, type Viewport } from './viewport';
 
-const LABEL_SIDES = ['below', 'above'] as const;
-type LabelSide = (typeof LABEL_SIDES)[number];
+/** The direction in which a label extends from its pin, in order of preference. */
+export const LABEL_DIRECTIONS = {
+  below: { x: 0, y: 1 },
+  above: { x: 0, y: -1 },
+  right: { x: 1, y: 0 },
+  left: { x: -1, y: 0 },
+  belowRight: { x: 1, y: 1 },
+  belowLeft: { x: -1, y: 1 },
+  aboveRight: { x: 1, y: -1 },
+  aboveLeft: { x: -1, y: -1 },
+} satisfies Record<string, Point>;
+type LabelSide = keyof typeof LABEL_DIRECTIONS;
+const LABEL_SIDES = Object.keys(LABEL_DIRECTIONS) as LabelSide[];
 
 export interface PinLayout {
   stop: RouteStop;
   /** The stops that have no pin of their own, because this one would cover it. */
   coveredStops: RouteStop[];
   label: string;
-  /** Null if the label fits on neither side. */
+  /** Null if the label fits on no side. */
   labelSide: LabelSide | null;
 }
 
@@ -42,15 +54,8 @@ export const PIN_DIAMETER = 34;
 /** The size of a pin with its selection ring, which is also its touch target. Pins that are closer merge. */
 export const PIN_HEAD_SIZE = 44;
 export const PIN_LABEL_SIZE: Size = { width: 140, height: 20 };
-/** From the centre of a pin to the centre of its label. */
-const PIN_LABEL_OFFSET = (PIN_HEAD_SIZE + PIN_LABEL_SIZE.height) / 2;
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
-const LABEL_PADDING = 14;
-const CHARACTER_WIDTH = 6.5;
-const FULL_WIDTH_CHARACTER_WIDTH = 12;
-/** Chinese, Japanese and Korean characters, and emoji. */
-const FULL_WIDTH_CHARACTER = /[\u{2E80}-\u{1FFFF}]/u;
 const DISTANCE_LABEL_SIZE: Size = { width: 72, height: 36 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
@@ -62,12 +67,6 @@ function hasOverlap(first: Box, second: Box): boolean {
   );
 }
 
-function estimateLabelWidth(text: string): number {
-  const getCharacterWidth = (character: string): number =>
-    FULL_WIDTH_CHARACTER.test(character) ? FULL_WIDTH_CHARACTER_WIDTH : CHARACTER_WIDTH;
-  return sumBy([...text], getCharacterWidth) + LABEL_PADDING;
-}
-
 /** Returns the item's title, or its place name if only that fits a label. */
 export function getPinLabel({ title, placeName }: Item): string {
   return (
@@ -76,12 +75,28 @@ export function getPinLabel({ title, placeName }: Item): string {
 }
 
 function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
+  const direction = LABEL_DIRECTIONS[side];
+  const width = Math.min(estimateLabelWidth(label), PIN_LABEL_SIZE.width);
+  const { height } = PIN_LABEL_SIZE;
+  // A label beside its pin starts at the near edge of the pin, and one above or below at the far edge.
+  const offsetX = (direction.y === 0 ? width + PIN_HEAD_SIZE : width - PIN_HEAD_SIZE) / 2;
   return {
-    x: pinCenter.x,
-    y: pinCenter.y + (side === 'below' ? PIN_LABEL_OFFSET : -PIN_LABEL_OFFSET),
-    width: Math.min(estimateLabelWidth(label), PIN_LABEL_SIZE.width) + 2 * LABEL_MARGIN,
-    height: PIN_LABEL_SIZE.height + 2 * LABEL_MARGIN,
+    x: pinCenter.x + direction.x * offsetX,
+    y: pinCenter.y + (direction.y * (PIN_HEAD_SIZE + height)) / 2,
+    width: width + 2 * LABEL_MARGIN,
+    height: height + 2 * LABEL_MARGIN,
   };
+}
+
+/** Lists the sides on which the left and right edges of the frame do not cut the label. */
+function listLabelSides(pinCenter: Point, label: string, frameWidth: number): LabelSide[] {
+  const isPinVisible = Math.abs(pinCenter.x) <= frameWidth / 2;
+  return LABEL_SIDES.filter((side) => {
+    const { x, width } = getLabelBox(pinCenter, label, side);
+    return isPinVisible
+      ? Math.abs(x) + width / 2 <= frameWidth / 2
+      : Math.abs(x) - width / 2 >= frameWidth / 2;
+  });
 }
 
 /** A selection ring or a count badge extends a pin to `PIN_HEAD_SIZE`. */
@@ -124,6 +139,7 @@ interface MarkerLayoutInput {
   /** The path whose legs get a distance label. */
   measuredPath: PinnedItem[];
   viewport: Viewport;
+  frameWidth: number;
 }
 
 /** Selects the pins and labels that fit without overlap. Earlier stops take precedence. */
@@ -132,6 +148,7 @@ export function layOutMarkers({
   selectedItemId,
   measuredPath,
   viewport,
+  frameWidth,
 }: MarkerLayoutInput): MarkerLayout {
   const isSelected = (stop: RouteStop): boolean => stop.item.id === selectedItemId;
   const clusters = clusterStops(partition(stops, isSelected).flat(), viewport).map((cluster) => ({
@@ -143,7 +160,9 @@ export function layOutMarkers({
   const pins = clusters.map(({ stop, coveredStops, box }) => {
     const label = getPinLabel(stop.item);
     const labelSide =
-      LABEL_SIDES.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, label, side), box)) ?? null;
+      listLabelSides(box, label, frameWidth).find((side) =>
+        reserveBox(occupiedBoxes, getLabelBox(box, label, side), box),
+      ) ?? null;
     return { stop, coveredStops, label, labelSide };
   });
 

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/core/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-export const DISTANCE_LABEL_HEIGHT = 24;
-
 export function DistanceLabel({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   return (
@@ -19,7 +17,7 @@ export function DistanceLabel({ text }: { text: string }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   label: {
-    height: DISTANCE_LABEL_HEIGHT,
+    height: 24,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderWidth: 1,

@@ -1,9 +1,11 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
-import { PIN_HEAD_SIZE, PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
-import type { MapMarker } from '@/services/map';
+import { estimateLabelWidth } from '@/domain/map/labelWidth';
+import { LABEL_DIRECTIONS, PIN_HEAD_SIZE, PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
+import type { MarkerFrame } from '@/services/map';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { PinSymbol } from './PinSymbol';
@@ -11,11 +13,28 @@ import { PinSymbol } from './PinSymbol';
 /** A second digit would cover the pin's symbol. */
 const MAX_SHOWN_COUNT = 9;
 
-export function getPinGeometry({ labelSide }: PinLayout): Pick<MapMarker, 'height' | 'anchorY'> {
-  return {
-    height: PIN_HEAD_SIZE + (labelSide ? PIN_LABEL_SIZE.height : 0),
-    anchorY: PIN_HEAD_SIZE / 2 + (labelSide === 'above' ? PIN_LABEL_SIZE.height : 0),
+/** A label can be wider than `estimateLabelWidth` returns, and the frame must not truncate it. */
+const LABEL_WIDTH_TOLERANCE = 1.25;
+
+export function getPinFrame({
+  label,
+  labelSide,
+}: Pick<PinLayout, 'label' | 'labelSide'>): MarkerFrame | undefined {
+  if (!labelSide) return undefined;
+  const direction = LABEL_DIRECTIONS[labelSide];
+  const labelWidth = clamp(
+    Math.ceil(estimateLabelWidth(label) * LABEL_WIDTH_TOLERANCE),
+    PIN_HEAD_SIZE,
+    PIN_LABEL_SIZE.width,
+  );
+  const isBeside = direction.y === 0;
+  const width = isBeside ? PIN_HEAD_SIZE + labelWidth : labelWidth;
+  const height = isBeside ? PIN_HEAD_SIZE : PIN_HEAD_SIZE + PIN_LABEL_SIZE.height;
+  const anchor = {
+    x: (width - direction.x * (width - PIN_HEAD_SIZE)) / 2,
+    y: (height - direction.y * (height - PIN_HEAD_SIZE)) / 2,
   };
+  return { width, height, anchor };
 }
 
 /** Android draws a marker into a bitmap of its bounds, so no part of it may overflow. */
@@ -27,8 +46,12 @@ export function MapPin({
   isSelected,
 }: PinLayout & { isSelected: boolean }): ReactElement {
   const styles = useStyles();
+  const frame = getPinFrame({ label, labelSide });
   return (
-    <View collapsable={false} style={[styles.marker, labelSide === 'above' && styles.reversed]}>
+    <View
+      collapsable={false}
+      style={[styles.marker, { width: frame?.width, height: frame?.height }, labelSide && styles[labelSide]]}
+    >
       <View>
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
           <PinSymbol stop={stop} style={styles.symbol} />
@@ -60,7 +83,14 @@ export function MapPin({
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   marker: { alignItems: 'center' },
-  reversed: { flexDirection: 'column-reverse' },
+  below: { flexDirection: 'column' },
+  above: { flexDirection: 'column-reverse' },
+  right: { flexDirection: 'row' },
+  left: { flexDirection: 'row-reverse' },
+  belowRight: { flexDirection: 'column', alignItems: 'flex-start' },
+  belowLeft: { flexDirection: 'column', alignItems: 'flex-end' },
+  aboveRight: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  aboveLeft: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   ring: {
     width: PIN_HEAD_SIZE,
     height: PIN_HEAD_SIZE,
@@ -79,7 +109,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     backgroundColor: colors.inverseSurface,
   },
   label: {
-    maxWidth: PIN_LABEL_SIZE.width,
+    flexShrink: 1,
+    maxWidth: '100%',
     height: PIN_LABEL_SIZE.height,
     justifyContent: 'center',
     paddingHorizontal: 6,

@@ -72,6 +72,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
     selectedItemId: selectedStop?.item.id ?? null,
     measuredPath: activeRoute?.plannedPath ?? [],
     viewport: camera.viewport,
+    frameWidth: camera.frameSize.width,
   });
   const markers = [
     ...distanceLabels.map((label) => buildDistanceMarker(label, locale)),

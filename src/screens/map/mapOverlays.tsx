@@ -7,8 +7,8 @@ import type { MapLine, MapMarker } from '@/services/map';
 import type { DeviceLocale } from '@/services/types';
 import type { Colors } from '@/theme/colors';
 
-import { DISTANCE_LABEL_HEIGHT, DistanceLabel } from './DistanceLabel';
-import { getPinGeometry, MapPin } from './MapPin';
+import { DistanceLabel } from './DistanceLabel';
+import { getPinFrame, MapPin } from './MapPin';
 
 const Z_INDEXES = { distanceLabel: 1, pin: 2, selectedPin: 3 };
 
@@ -19,7 +19,7 @@ export function buildPinMarker(pin: PinLayout, isSelected: boolean): MapMarker {
     key: [item.id, item.kind, pin.label, symbol, count, pin.labelSide, isSelected].join(),
     position: item,
     content: <MapPin {...pin} isSelected={isSelected} />,
-    ...getPinGeometry(pin),
+    frame: getPinFrame(pin),
     zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
     accessibilityLabel: i18n.t(count > 0 ? 'map:clusterLabel' : 'map:pinLabel', {
       symbol,
@@ -52,8 +52,6 @@ export function buildDistanceMarker(
     key: [id, text].join(),
     position,
     content: <DistanceLabel text={text} />,
-    height: DISTANCE_LABEL_HEIGHT,
-    anchorY: DISTANCE_LABEL_HEIGHT / 2,
     zIndex: Z_INDEXES.distanceLabel,
     accessibilityLabel: text,
   };

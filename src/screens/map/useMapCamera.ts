@@ -15,10 +15,12 @@ interface MapCamera {
   targetViewport: Viewport;
   /** Where the map is after the user's gestures. */
   viewport: Viewport;
+  /** The part of the map that no control covers. */
+  frameSize: Size;
   /** False once a stop is outside the frame, or the map is zoomed far out. */
   isShowingAllStops: boolean;
   handleViewportChange: (viewport: Viewport) => void;
-  /** For the view that spans the part of the map that no control covers. */
+  /** For the view that spans the frame. */
   handleFrameLayout: (event: LayoutChangeEvent) => void;
   fitAllStops: () => void;
   fitPositions: (positions: Coordinates[]) => void;
@@ -60,6 +62,7 @@ export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCame
   return {
     targetViewport,
     viewport,
+    frameSize,
     isShowingAllStops:
       viewport.zoom > getOverviewViewport().zoom - 1 &&
       stops.every(({ item }) => isInViewport(item, viewport, frameSize)),

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Marker, Polyline, UrlTile, type LatLng } from 'react-native-maps';
+import MapView, { Marker, Polyline, UrlTile, type LatLng, type MapMarkerProps } from 'react-native-maps';
 
 import { toRegion, toViewport } from '@/domain/map/regions';
 import { listRequiredTiles, MAX_TILE_ZOOM } from '@/domain/map/tilePack';
@@ -8,7 +8,7 @@ import type { Coordinates } from '@/domain/places/coordinates';
 import type { MapAppearance } from '@/theme/mapColors';
 import { durationsMs } from '@/theme/metrics';
 
-import type { MapViewProps } from '../map';
+import type { MapViewProps, MarkerFrame } from '../map';
 import { extractTiles } from './extractTiles';
 
 const DOT_PATTERN = [1, 9];
@@ -23,6 +23,16 @@ interface TileSource {
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
+}
+
+/** Google Maps reads `anchor`, and Apple Maps reads `centerOffset`. */
+function getAnchorProps(frame: MarkerFrame | undefined): Pick<MapMarkerProps, 'anchor' | 'centerOffset'> {
+  if (!frame) return { anchor: { x: 0.5, y: 0.5 } };
+  const { width, height, anchor } = frame;
+  return {
+    anchor: { x: anchor.x / width, y: anchor.y / height },
+    centerOffset: { x: width / 2 - anchor.x, y: height / 2 - anchor.y },
+  };
 }
 
 function useTileSource(positions: Coordinates[], appearance: MapAppearance): TileSource | null {
@@ -105,9 +115,7 @@ export function NativeMapView({
         <Marker
           key={marker.key}
           coordinate={toLatLng(marker.position)}
-          // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
-          anchor={{ x: 0.5, y: marker.anchorY / marker.height }}
-          centerOffset={{ x: 0, y: marker.height / 2 - marker.anchorY }}
+          {...getAnchorProps(marker.frame)}
           zIndex={marker.zIndex}
           accessibilityLabel={marker.accessibilityLabel}
           onPress={marker.onPress}
