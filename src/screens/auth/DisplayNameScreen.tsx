@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
+import { Banner } from '@/components/feedback/Banner';
 import { useForm } from '@/components/fields/useForm';
 import { useAuth } from '@/state/auth';
 
@@ -16,8 +16,7 @@ export function DisplayNameScreen(): ReactElement {
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: '' },
-    onSubmit: ({ displayName }, { setFieldError }) =>
-      updateProfile({ displayName }).catch((error) => setFieldError('displayName', getErrorMessage(error))),
+    onSubmit: ({ displayName }) => updateProfile({ displayName }),
   });
 
   return (
@@ -32,6 +31,7 @@ export function DisplayNameScreen(): ReactElement {
         onSubmitEditing={form.submitForm}
         {...form.bindText('displayName')}
       />
+      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
       <Button label={t('displayName.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       <Button label={t('displayName.otherEmail')} variant="text" size="small" onPress={signOut} />
     </AuthLayout>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
+import { Banner } from '@/components/feedback/Banner';
 import { useForm } from '@/components/fields/useForm';
 import { useAuth } from '@/state/auth';
 
@@ -28,10 +28,8 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: Email
         await requestCode(email);
         onCodeSent(email);
       } catch (error) {
-        setFieldError(
-          'email',
-          hasErrorCode(error, 'validation_failed') ? t('email.invalid') : getErrorMessage(error),
-        );
+        if (!hasErrorCode(error, 'validation_failed')) throw error;
+        setFieldError('email', t('email.invalid'));
       }
     },
   });
@@ -53,6 +51,7 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: Email
         onSubmitEditing={form.submitForm}
         {...form.bindText('email')}
       />
+      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
       <Button label={t('email.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </AuthLayout>
   );

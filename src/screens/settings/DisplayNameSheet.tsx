@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
+import { Banner } from '@/components/feedback/Banner';
 import { Sheet } from '@/components/feedback/Sheet';
 import { useForm } from '@/components/fields/useForm';
 import { useGuardedClose } from '@/components/fields/useUnsavedChangesGuard';
@@ -20,13 +20,9 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: user.displayName },
-    async onSubmit({ displayName }, { setFieldError }) {
-      try {
-        await updateProfile({ displayName });
-        onClose();
-      } catch (error) {
-        setFieldError('displayName', getErrorMessage(error));
-      }
+    async onSubmit({ displayName }) {
+      await updateProfile({ displayName });
+      onClose();
     },
   });
   const requestClose = useGuardedClose(form.dirty, onClose);
@@ -55,6 +51,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
         onSubmitEditing={form.submitForm}
         {...form.bindText('displayName')}
       />
+      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
     </Sheet>
   );
 }
