@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { ColorName } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
@@ -12,12 +13,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   icon?: IconName;
   /** The colour of the title and `icon`. */
   color?: ColorName;
   leading?: ReactNode;
-  /** Muted text at the end of the row. */
-  value?: string;
+  /** Shown at the end of the row, or below the title with large text. A string is muted. */
+  value?: string | ReactElement;
   /** Must not be a control if the row has `onPress`, because screen readers skip nested controls. */
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -29,6 +31,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'onPress
 export function ListRow({
   title,
   subtitle,
+  subtitleColor = 'textMuted',
   icon,
   color,
   leading,
@@ -43,6 +46,18 @@ export function ListRow({
   const styles = useStyles();
   const rowStyle = [styles.row, isPadded && styles.padded, style];
   const contentColor = touchableProps.isDisabled ? 'textMuted' : color;
+  const isValueStacked = useHasLargeText();
+  const valueElement = !!value && (
+    <View style={isValueStacked ? styles.stackedValue : styles.value}>
+      {typeof value === 'string' ? (
+        <Text color="textMuted" align={isValueStacked ? 'left' : 'right'} numberOfLines={2}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={contentColor ?? 'textMuted'} />}
@@ -52,16 +67,13 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="footnote" color="textMuted" numberOfLines={3}>
+          <Text variant="footnote" color={subtitleColor} numberOfLines={3}>
             {subtitle}
           </Text>
         )}
+        {isValueStacked && valueElement}
       </View>
-      {!!value && (
-        <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isValueStacked && valueElement}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
@@ -85,5 +97,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   },
   padded: { paddingHorizontal: spacing.lg },
   texts: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { alignItems: 'flex-end', maxWidth: '50%' },
+  stackedValue: { alignItems: 'flex-start' },
 }));

@@ -114,7 +114,7 @@ function OtherCosts({ snapshot: { costLines, trip } }: { snapshot: TripSnapshot 
           <ListRow
             key={id}
             title={label}
-            trailing={<ItemCost costMinor={amountMinor} currency={trip.currency} />}
+            value={<ItemCost costMinor={amountMinor} currency={trip.currency} />}
           />
         ))}
       </ListCard>

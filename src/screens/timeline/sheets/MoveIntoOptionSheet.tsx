@@ -49,7 +49,7 @@ export function MoveIntoOptionSheet({
                 isNamedAfterOnlyItem(option) ? undefined : option.items.map(({ title }) => title).join(' · ')
               }
               leading={<OptionLetter letter={option.letter} isChosen={option === node.chosenOption} />}
-              trailing={<OptionCost option={option} currency={trip.currency} />}
+              value={<OptionCost option={option} currency={trip.currency} />}
               isPadded={false}
               isDisabled={option.id === item.optionId}
               onPress={() => {
