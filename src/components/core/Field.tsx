@@ -11,13 +11,22 @@ export interface FieldProps {
   label?: string;
   /** Replaces `hint` while it is set. */
   error?: string;
+  /** Aligns `error` with the end of the field, where the invalid control is. */
+  isErrorTrailing?: boolean;
   hint?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The label above a form control, and the error or hint below it. */
-export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  isErrorTrailing = false,
+  hint,
+  style,
+  children,
+}: FieldProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(error);
   return (
@@ -29,7 +38,7 @@ export function Field({ label, error, hint, style, children }: FieldProps): Reac
       )}
       {children}
       {!!error && (
-        <View style={styles.error}>
+        <View style={[styles.error, isErrorTrailing && styles.trailingError]}>
           <Icon name="alert-circle" size={16} color="danger" />
           <Text role="alert" variant="footnote" color="danger" style={styles.errorText}>
             {error}
@@ -48,5 +57,6 @@ export function Field({ label, error, hint, style, children }: FieldProps): Reac
 const useStyles = createThemedStyles(({ spacing }) => ({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
-  errorText: { flex: 1 },
+  trailingError: { justifyContent: 'flex-end' },
+  errorText: { flexShrink: 1, marginTop: -1 },
 }));

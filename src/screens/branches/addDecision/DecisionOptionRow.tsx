@@ -4,9 +4,9 @@ import { View, type TextInput } from 'react-native';
 
 import { Field } from '@/components/core/Field';
 import { OptionLetter } from '@/components/core/OptionLetter';
-import { TextField } from '@/components/core/TextField';
 import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
+import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { FieldPair } from '@/components/layout/FieldPair';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -42,18 +42,18 @@ export function DecisionOptionRow({
   const isAddedByUser = index >= form.initialValues.options.length;
 
   return (
-    <Field error={nameError ?? priceBinding.error} style={styles.row}>
+    <Field error={nameError ?? priceBinding.error} isErrorTrailing={!nameError} style={styles.row}>
       <FieldPair>
         <View style={styles.letteredName}>
           <OptionLetter letter={letter} />
-          <TextField
+          <WrappingTextField
             ref={nameInputRef}
             label={t('addDecision.optionName', { letter })}
             isLabelHidden
             isErrorHidden
             placeholder={t('form.name')}
             autoFocus={isAddedByUser}
-            returnKeyType={isLast ? 'done' : 'next'}
+            enterKeyHint={isLast ? 'done' : 'next'}
             submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
             onSubmitEditing={onSubmitName}
             style={styles.name}
