@@ -19,7 +19,7 @@ interface PlanTileProps {
 
 function getStatusText({ name, choices, matchCount }: PlanOffer): string {
   if (choices.length > 0) return i18n.t('branches:switchPlan.changes', { count: choices.length });
-  if (matchCount > 0) return i18n.t('branches:switchPlan.inUse');
+  if (matchCount > 0) return i18n.t('branches:switchPlan.noChanges');
   if (name === 'cheapest') return i18n.t('branches:switchPlan.noPrices');
   return i18n.t(name === 'mostVoted' ? 'branches:switchPlan.noLeader' : 'branches:switchPlan.notTagged');
 }
@@ -31,7 +31,6 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactEl
   const statusText = getStatusText(offer);
   const isDisabled = offer.choices.length === 0;
   const isUnavailable = offer.matchCount === 0;
-  const isInUse = isDisabled && !isUnavailable;
 
   return (
     <Touchable
@@ -49,11 +48,7 @@ export function PlanTile({ offer, isSelected, onPress }: PlanTileProps): ReactEl
         <Text weight="semibold" color={isUnavailable ? 'textMuted' : 'text'}>
           {title}
         </Text>
-        <Text
-          variant="caption"
-          weight={isInUse ? 'semibold' : undefined}
-          color={isInUse ? 'success' : 'textMuted'}
-        >
+        <Text variant="caption" color="textMuted">
           {statusText}
         </Text>
       </View>
