@@ -73,6 +73,7 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
       return (
         <ErrorState
           isOffline={listStatus === 'offline'}
+          title={listStatus === 'error' ? t('incomplete') : undefined}
           message={missingListMessages[listStatus]}
           onRetry={() => void separateList.refresh()}
         />

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/core/Avatar';
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
 import { Text, type TextProps } from '@/components/core/Text';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { PhotoEntry } from '@/domain/album/albumEntries';
 import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -17,6 +18,8 @@ import type { Author } from '../albumLabels';
 import type { EntryStatus } from '../useEntryStatus';
 
 const DETAIL_ROW_HEIGHT = 24;
+/** Leaves room for three lines in the smallest tile. */
+const COMPACT_PADDING = 7;
 /** A tile has a fixed size. The entry's screen shows its text at the full scale. */
 const MAX_TILE_FONT_SCALE = 1.4;
 /** In a shorter tile the caption would overlap the avatar and the badges. */
@@ -84,9 +87,10 @@ export function PlaceTileContent({
 }: TileContentProps): ReactElement {
   const styles = useStyles();
   const variant = isWide ? 'subheading' : 'label';
-  const lineCount = useLineCount(variant, height);
+  const padding = useIsNarrowScreen() && !isWide ? COMPACT_PADDING : spacing.md;
+  const lineCount = useLineCount(variant, height - 2 * padding);
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, { padding }]}>
       <View style={styles.row}>
         <Icon name="map-marker" size={22} color="primary" />
         <TileIndicators status={status} commentCount={commentCount} />
@@ -106,7 +110,7 @@ export function NoteTileContent({
   height,
 }: TileContentProps): ReactElement {
   const styles = useStyles();
-  const lineCount = useLineCount('body', height);
+  const lineCount = useLineCount('body', height - 2 * spacing.md);
   return (
     <View style={styles.content}>
       <TileText weight="medium" numberOfLines={lineCount}>
@@ -162,9 +166,9 @@ function TileText(props: TextProps): ReactElement {
 }
 
 /** Returns how many lines fit above or below a tile's detail row, at the user's text size. */
-function useLineCount(variant: 'body' | 'label' | 'subheading', tileHeight: number): number {
+function useLineCount(variant: 'body' | 'label' | 'subheading', contentHeight: number): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE);
-  const textHeight = tileHeight - 2 * spacing.md - DETAIL_ROW_HEIGHT;
+  const textHeight = contentHeight - DETAIL_ROW_HEIGHT;
   return Math.max(1, Math.floor(textHeight / (typography[variant].lineHeight * fontScale)));
 }
 
