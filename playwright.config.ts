@@ -52,8 +52,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      // Without hinting, text has the widths that it has on a phone.
-      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        // Without hinting, text has the widths that it has on a phone.
+        '--font-render-hinting=none',
+        // A time input follows its `lang` attribute, and so `locale`, instead of the machine's language.
+        '--enable-blink-features=LangAttributeAwareFormControlUI',
+      ],
     },
   },
   projects: [

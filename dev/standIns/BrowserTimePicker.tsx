@@ -8,6 +8,7 @@ export function BrowserTimePicker({ value, onChange, accessibilityLabel }: TimeP
   return (
     <input
       type="time"
+      lang={navigator.language}
       aria-label={accessibilityLabel}
       value={value}
       onChange={(event) => onChange(event.target.value || value)}

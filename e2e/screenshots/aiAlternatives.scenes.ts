@@ -86,6 +86,13 @@ defineScene('ai-alternative-failed', async ({ page }) => {
   await page.getByText('Draft failed – try again').waitFor();
 });
 
+defineScene('ai-alternative-refused', async ({ page }) => {
+  await failRequests(page, ALTERNATIVES_URL, 422, 'ai_target_too_large');
+  await openSampleSheet(page, 2);
+  await suggestAlternative(page, 'Rain');
+  await page.getByText('Too much at once').waitFor();
+});
+
 defineScene('ai-alternative-cheaper', async ({ page }) => {
   await openSampleSheet(page, 5);
   await suggestAlternative(page, 'Cheaper');

@@ -7,7 +7,7 @@ import { buildDraftInput, buildDraftJob } from '../../test/aiFactories';
 import { TRIP_ID } from '../../test/factories';
 import type { Account } from '../support/account';
 import { fillDraftForm, seedAiTrip, startDraft, waitForPreview } from '../support/ai';
-import { openApp, setDeviceOffline, tapButton } from '../support/app';
+import { openApp, setDeviceOffline, tapButton, tapButtons } from '../support/app';
 import { failRequests, stallRequests } from '../support/requests';
 import { defineScene } from './defineScene';
 
@@ -76,6 +76,15 @@ defineScene('ai-form-no-model', async ({ page, account }) => {
   await tapButton(page, 'Draft with AI');
   await page.getByText('AI isn’t set up').waitFor();
   await page.getByRole('button', { name: /^Home time zone/ }).scrollIntoViewIfNeeded();
+});
+
+defineScene('ai-form-no-web-search', async ({ page, account }) => {
+  await page.route('**/ai/status', (route) =>
+    route.fulfill({ json: { hasModel: true, hasWebSearch: false } }),
+  );
+  await openApp(page, account);
+  await fillDraftForm(page);
+  await page.getByText('Web search isn’t set up').waitFor();
 });
 
 defineScene('ai-notice', async ({ page, account }) => {
@@ -147,6 +156,14 @@ defineScene('ai-draft-failed', async ({ page, account }) => {
   await page.getByText('Change details').waitFor();
 });
 
+defineScene('ai-draft-daily-limit', async ({ page, account }) => {
+  await failRequests(page, '**/ai/drafts', 429, 'ai_daily_limit');
+  await openApp(page, account);
+  await fillDraftForm(page);
+  await tapButtons(page, 'Generate now', 'Continue');
+  await page.getByText('Daily limit reached').waitFor();
+});
+
 defineScene('ai-draft-preview', ({ page, account }) => openDraftPreview(page, account));
 
 defineScene('ai-draft-over-budget', ({ page, account }) =>
@@ -175,7 +192,7 @@ defineScene('ai-draft-sources', async ({ page, account }) => {
 });
 
 defineScene('ai-draft-no-sources-offline', async ({ page, account }) => {
-  await openWithJobs(page, account, [buildDraftJob()]);
+  await openWithJobs(page, account, [{ ...(await startDraft(account)), mode: 'quality' }]);
   await tapButton(page, /Ready to review/);
   await waitForPreview(page);
   await setDeviceOffline(page, true);
@@ -183,10 +200,9 @@ defineScene('ai-draft-no-sources-offline', async ({ page, account }) => {
 });
 
 defineScene('ai-draft-title', async ({ page, account }) => {
-  await openWithJobs(page, account, [buildDraftJob({ mode: 'fast' })]);
-  await tapButton(page, /Ready to review/);
+  await openDraftPreview(page, account);
   await tapButton(page, 'Edit title');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Custard tart tour');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Temples and tea');
 });
 
 defineScene('ai-draft-discard', async ({ page, account }) => {

@@ -1,3 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { range } from 'es-toolkit';
+
+import { limits } from '@/domain/limits';
+
 import { buildAlbumEntry } from '../../test/factories';
 import { seedTrip } from '../support/account';
 import {
@@ -28,6 +34,18 @@ defineScene('album-scrolled', async ({ page }) => {
 
 defineScene('album-add-menu', async ({ page }) => {
   await openSampleAlbum(page);
+  await tapButton(page, 'Add to album');
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScene('album-full', async ({ page, account }) => {
+  const tripId = await seedTrip(account);
+  const entry = buildAlbumEntry({ tripId, type: 'photo', authorId: account.user.id });
+  await uploadSamplePhoto(account, tripId, entry.photoId!);
+  const data = range(limits.albumEntriesPerTrip).map(() => ({ ...entry, id: randomUUID() }));
+  await page.route(ENTRIES_URL, (route) => route.fulfill({ json: { data, nextCursor: null } }));
+  await openAlbum(page, account);
+  await getPhotoTiles(page).locator('img').first().waitFor();
   await tapButton(page, 'Add to album');
   await page.getByRole('dialog').waitFor();
 });

@@ -48,6 +48,15 @@ defineScene('auth-code', async ({ page, account }) => {
   await getTextbox(page, 'Code').fill('481');
 });
 
+defineScene('auth-code-resent', async ({ page, account }) => {
+  await page.clock.install();
+  await submitEmail(page, account.user.email);
+  await expect(getTextbox(page, 'Code')).toBeVisible();
+  await page.clock.fastForward('01:00');
+  await tapButton(page, 'Resend code');
+  await expect(page.getByRole('status')).toBeVisible();
+});
+
 defineScene('auth-code-wrong', async ({ page, account }) => {
   await submitEmail(page, account.user.email);
   await getTextbox(page, 'Code').fill('000000');

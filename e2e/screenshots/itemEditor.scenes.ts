@@ -185,7 +185,7 @@ defineScene('item-editor-photo-viewer', async ({ page, account }) => {
   await openFlight(page, account);
   await addLibraryPhotos(page, PHOTO_PATHS);
   await tapButton(page, 'Photo 2 of 3');
-  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Photos' })).toHaveCSS('opacity', '1');
 });
 
 defineScene('item-editor-photo-unavailable', async ({ page, account }) => {

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
 import { buildItem } from '../../test/factories';
 import { buildPlanSnapshot, buildPricedOption } from '../../test/planFactories';
-import { seedTrip, signInAccount } from '../support/account';
+import { seedTrip, signInAccount, type Account } from '../support/account';
 import { API_URL } from '../support/addresses';
-import { openApp, openTab, setDeviceOffline } from '../support/app';
+import { uploadSamplePhoto } from '../support/album';
+import { openApp, openTab, setDeviceOffline, tapButton } from '../support/app';
 import { getButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/requests';
 import { createMember } from '../support/sharing';
@@ -55,6 +58,25 @@ defineScene('trips-long-text', async ({ page, account }) => {
   await openApp(page, account);
   await expect(page.getByText('1 to decide')).toBeVisible();
   await expect(page.getByText('1 plan')).toBeVisible();
+});
+
+async function openTripsWithPhotoCover(page: Page, account: Account) {
+  const tripId = await seedTrip(account, buildPlanSnapshot([{ title: 'Museum Island', costMinor: 2400 }]));
+  const coverPhotoId = randomUUID();
+  await uploadSamplePhoto(account, tripId, coverPhotoId);
+  const { trip } = (await account.api.get(`/trips/${tripId}`)).data;
+  await account.api.patch(`/trips/${tripId}`, { updatedAt: trip.updatedAt, coverPhotoId });
+  await openApp(page, account);
+  await expect(page.locator('img').last()).toBeVisible();
+  await expect(page.getByText('1 plan')).toBeVisible();
+}
+
+defineScene('trips-photo-cover', ({ page, account }) => openTripsWithPhotoCover(page, account));
+
+defineScene('trips-photo-cover-opened', async ({ page, account }) => {
+  await openTripsWithPhotoCover(page, account);
+  await tapButton(page, /Berlin in spring/);
+  await expect(page.getByText('Museum Island')).toBeVisible();
 });
 
 defineScene('trips-empty', async ({ page, account }) => {
