@@ -196,6 +196,14 @@ describe('a job whose process died', () => {
     expect(await getJob(job.id)).toMatchObject({ status: 'failed', error: 'timeout' });
   });
 
+  it('sends no model request after its deadline', async () => {
+    await createAbandonedJob();
+
+    await server.runJobs();
+
+    expect(model.requests).toHaveLength(0);
+  });
+
   it('sends one notification, though nobody reads the job', async () => {
     await createAbandonedJob();
 

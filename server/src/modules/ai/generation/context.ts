@@ -46,6 +46,9 @@ export async function runGeneration<Result>(
   timeoutMs: number,
   generate: (context: GenerationContext) => Promise<Result>,
 ): Promise<Result> {
+  // A worker can take a queued or abandoned job after its deadline.
+  if (timeoutMs <= 0) throw new DeadlineError(`The deadline has passed: timeoutMs is ${timeoutMs}`);
+
   const controller = new AbortController();
   const repairController = new AbortController();
   const timers = [
