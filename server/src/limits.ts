@@ -7,6 +7,8 @@ export const limits = {
   photoPixels: 100_000_000,
   /** All photo uploads that one process holds in memory. */
   concurrentUploadBytes: 120 * MEGABYTE,
+  /** Two photos of `photoBytes`, so that a phone's retry fits beside its stalled upload. */
+  concurrentUploadBytesPerUser: 30 * MEGABYTE,
   changesPerBatch: 2_500,
   pageSize: 500,
 

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { runTransaction } from '../../src/db/database.js';
 import { sendConcurrently, waitForBlockedQuery } from '../support/concurrency.js';
 import { createTrip } from '../support/factories.js';
 import { uploadPhoto } from '../support/photos.js';
+import type { TestUser } from '../support/testServer.js';
 import { createDeployment } from './deployment.js';
 
 const PHOTO_BYTES = 15 * 1024 * 1024;
@@ -17,11 +18,11 @@ const client = instance.createClient(user);
 const trip = await createTrip(user);
 
 /** Declares a 15 MB photo and sends only its first bytes. Resolves when the server has read the headers. */
-async function startStalledUpload() {
+async function startStalledUpload(uploader: TestUser) {
   const request = http.request(`${instance.url}/trips/${trip.id}/photos`, {
     method: 'POST',
     headers: {
-      authorization: `Bearer ${user.token}`,
+      authorization: `Bearer ${uploader.token}`,
       'content-type': 'multipart/form-data; boundary=b',
       'content-length': PHOTO_BYTES,
       expect: '100-continue',
@@ -37,7 +38,9 @@ async function startStalledUpload() {
 
 /** Starts one upload more than 120 MB allow, and disconnects all of them after the first response. */
 async function exceedUploadLimit() {
-  const uploads = await sendConcurrently(9, startStalledUpload);
+  const uploads = await sendConcurrently(9, async () =>
+    startStalledUpload(await deployment.createMember(trip.id)),
+  );
   const firstStatus = await Promise.race(uploads.map(({ status }) => status));
   for (const { disconnect } of uploads) disconnect();
   return firstStatus;
@@ -57,7 +60,7 @@ describe('concurrent uploads', () => {
   it('end when the client disconnects during the token check', async () => {
     await runTransaction(deployment.database, async (transaction) => {
       await transaction.execute(sql`lock table sessions`);
-      const uploads = await sendConcurrently(8, startStalledUpload);
+      const uploads = await sendConcurrently(8, () => startStalledUpload(user));
       for (const { disconnect } of uploads) disconnect();
       await waitForBlockedQuery(deployment.database);
     });
@@ -70,6 +73,26 @@ describe('concurrent uploads', () => {
   it('release their memory when they are answered', async () => {
     const file = Buffer.alloc(PHOTO_BYTES);
     for (let index = 0; index < 8; index++) await uploadPhoto(client, trip.id, { file });
+
+    expect((await uploadPhoto(client, trip.id)).status).toBe(201);
+  });
+});
+
+describe("one member's stalled uploads", () => {
+  /** Starts `uploadCount` uploads that stay open until the test ends, and returns the first response's status. */
+  async function exceedUserUploadLimit(uploadCount: number) {
+    const member = await deployment.createMember(trip.id);
+    const uploads = await sendConcurrently(uploadCount, () => startStalledUpload(member));
+    onTestFinished(() => uploads.forEach(({ disconnect }) => disconnect()));
+    return Promise.race(uploads.map(({ status }) => status));
+  }
+
+  it('are refused above 30 MB', async () => {
+    expect(await exceedUserUploadLimit(3)).toBe(429);
+  });
+
+  it("do not block another member's upload", async () => {
+    await exceedUserUploadLimit(9);
 
     expect((await uploadPhoto(client, trip.id)).status).toBe(201);
   });

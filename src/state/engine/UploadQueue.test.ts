@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildCreateChange, getRecordFields } from '@/domain/changes/buildChanges';
 
+import { HttpError } from '../../../test/apiServer/HttpError';
 import { buildItem, buildTrip, TRIP_ID } from '../../../test/factories';
 import { PICKED_PHOTO } from '../../../test/fakes/photos';
 import { advanceTime, startEngine } from '../../../test/startEngine';
@@ -65,6 +66,20 @@ it('gives up an upload that a proxy has blocked five times', async () => {
   await advanceTime(1000 + 2000 + 4000 + 8000);
 
   expect(phone.engine.uploads.uploads).toMatchObject([{ errorCode: 'request_blocked' }]);
+});
+
+it.each([
+  [429, 'rate_limited'],
+  [503, 'too_many_uploads'],
+] as const)('uploads a photo after three minutes of %i %s', async (status, code) => {
+  const endFault = phone.server.failRequests({ path: /photos$/ }, new HttpError(status, code));
+  const photoId = await addPhoto();
+  await advanceTime(180_000);
+
+  endFault();
+  await advanceTime(30_000);
+
+  expect(phone.server.database.photos).toMatchObject([{ id: photoId }]);
 });
 
 describe('after a 413', () => {

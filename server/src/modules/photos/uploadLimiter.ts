@@ -6,7 +6,7 @@ import { limits } from '../../limits.js';
 const MIN_RESERVED_BYTES = 1024 * 1024;
 
 interface UploadLimiter {
-  /** Throws `too_many_uploads`, before the body is read, if `request` would exceed the limit. */
+  /** Throws, before the body is read, if `request` would exceed its user's limit or the process's. */
   reserveMemory: (request: FastifyRequest) => Promise<void>;
   releaseMemory: (request: FastifyRequest) => Promise<void>;
 }
@@ -16,16 +16,25 @@ function getReservedBytes({ headers }: FastifyRequest): number {
   return Math.min(Math.max(declaredBytes, MIN_RESERVED_BYTES), limits.photoBytes);
 }
 
-/** Returns the route hooks that keep the running uploads within `limits.concurrentUploadBytes`. */
+function sumReservedBytes(requests: FastifyRequest[]): number {
+  return requests.reduce((sum, request) => sum + getReservedBytes(request), 0);
+}
+
+/** Returns the route hooks that limit the memory of the running uploads, per user and per process. */
 export function createUploadLimiter(): UploadLimiter {
   const runningRequests = new Set<FastifyRequest>();
 
   return {
     async reserveMemory(request) {
-      const totalBytes = [...runningRequests, request]
-        .map(getReservedBytes)
-        .reduce((sum, bytes) => sum + bytes);
-      if (totalBytes > limits.concurrentUploadBytes) {
+      const requests = [...runningRequests, request];
+      const userRequests = requests.filter(({ user }) => user.id === request.user.id);
+      if (sumReservedBytes(userRequests) > limits.concurrentUploadBytesPerUser) {
+        throw new ApiError(
+          'rate_limited',
+          `Concurrent uploads per user must not exceed ${limits.concurrentUploadBytesPerUser} bytes; retry the request`,
+        );
+      }
+      if (sumReservedBytes(requests) > limits.concurrentUploadBytes) {
         throw new ApiError(
           'too_many_uploads',
           `Concurrent uploads must not exceed ${limits.concurrentUploadBytes} bytes; retry the request`,
