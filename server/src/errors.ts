@@ -36,6 +36,7 @@ export const statusByErrorCode = {
   too_many_phrases: 422,
   too_many_album_entries: 422,
   too_many_comments: 422,
+  too_many_entry_comments: 422,
   trip_too_large: 422,
   amount_too_large: 422,
 

@@ -29,6 +29,8 @@ export const limits = {
   textBytesPerTrip: 20 * MEGABYTE,
   membersPerTrip: 50,
   optionsPerBranch: 12,
+  /** Must stay below `changesPerBatch`, because the delete of an album entry names each of its comments. */
+  commentsPerEntry: 2_000,
   linksPerItem: 20,
   photosPerItem: 20,
 

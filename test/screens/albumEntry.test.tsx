@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { HttpError } from '../apiServer/HttpError';
 import { buildAlbumEntry, buildComment, OTHER_USER_ID } from '../factories';
 import {
   buildPhotoNotification,
@@ -51,6 +52,19 @@ describe('comments', () => {
 
     expect(await screen.findByText('Use at most 500 characters (1 too many).')).toBeVisible();
     expect(await findButton('Send comment')).toBeDisabled();
+  });
+
+  it('names the limit when the server refuses a comment on a full entry', async () => {
+    const { server } = await openNote();
+    server.failNextRequest(
+      { method: 'post', path: /comments$/ },
+      new HttpError(422, 'too_many_entry_comments'),
+    );
+
+    await typeText('Comment', 'Agreed');
+    await pressButtons('Send comment', 'Review');
+
+    expect(await screen.findByText('A photo, place or note can have up to 2,000 comments.')).toBeVisible();
   });
 
   it('asks before discarding an unsent comment', async () => {

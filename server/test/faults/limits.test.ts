@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { comments } from '../../src/db/schema/records.js';
+import type { AlbumEntry } from '../../src/modules/records/schemas.js';
 import { countStatuses, sendConcurrently } from '../support/concurrency.js';
 import {
   buildCreateChange,
+  buildDeleteChange,
   buildItemInput,
   buildTripInput,
   createBranch,
@@ -75,6 +78,47 @@ describe('counts', () => {
     await copyRow('trips', (await createTrip(owner)).id, 999);
 
     expect((await owner.post('/trips', buildTripInput())).body.code).toBe('too_many_trips');
+  });
+});
+
+describe('an album entry with 2,000 comments', () => {
+  function createEntry(tripId: string): Promise<AlbumEntry> {
+    return createRecord(client, `/trips/${tripId}/album-entries`, { type: 'note' });
+  }
+
+  function addComment({ tripId, id }: AlbumEntry) {
+    return client.post(`/trips/${tripId}/comments`, { id: randomUUID(), entryId: id, text: 'Lovely' });
+  }
+
+  async function createFullEntry() {
+    const entry = await createEntry((await createTrip(client)).id);
+    await copyRow('comments', (await addComment(entry)).body.id, 1_998);
+    expect((await addComment(entry)).status).toBe(201);
+    return entry;
+  }
+
+  it('refuses another comment', async () => {
+    expect(await addComment(await createFullEntry())).toMatchObject({
+      status: 422,
+      body: { code: 'too_many_entry_comments', message: expect.stringContaining('2000') },
+    });
+  });
+
+  it('does not block comments on another entry', async () => {
+    const { tripId } = await createFullEntry();
+
+    expect((await addComment(await createEntry(tripId))).status).toBe(201);
+  });
+
+  it('is deleted in one batch that names every comment', async () => {
+    const entry = await createFullEntry();
+    const rows = await deployment.database.select().from(comments).where(eq(comments.entryId, entry.id));
+    const changes = [
+      buildDeleteChange('albumEntries', entry),
+      ...rows.map((comment) => buildDeleteChange('comments', comment)),
+    ];
+
+    expect((await client.post(`/trips/${entry.tripId}/batch`, { changes })).status).toBe(200);
   });
 });
 

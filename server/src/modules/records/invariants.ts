@@ -1,7 +1,7 @@
 // The rules that constraints cannot express. They are checked after all changes of a batch are applied.
 import { and, count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/database.js';
-import { branches, items, options } from '../../db/schema/records.js';
+import { branches, comments, items, options } from '../../db/schema/records.js';
 import { ApiError } from '../../errors.js';
 import { limits } from '../../limits.js';
 import { assertNoForeignPhotos } from '../photos/references.js';
@@ -45,6 +45,28 @@ async function assertOptionCounts({ transaction }: Write, changes: AppliedChange
       throw new ApiError(
         'too_many_options',
         `Branch ${branchId} must not exceed ${limits.optionsPerBranch} options`,
+      );
+    }
+  }
+}
+
+async function assertCommentCounts(write: Write, changes: AppliedChange[]): Promise<void> {
+  const entryIds = changes.flatMap((change) =>
+    change.resource === 'comments' && change.action === 'create' ? change.record.entryId : [],
+  );
+  if (entryIds.length === 0) return;
+
+  const commentCounts = await write.transaction
+    .select({ entryId: comments.entryId, commentCount: count() })
+    .from(comments)
+    .where(and(isInWriteScope(write, 'comments'), inArray(comments.entryId, entryIds)))
+    .groupBy(comments.entryId);
+
+  for (const { entryId, commentCount } of commentCounts) {
+    if (commentCount > limits.commentsPerEntry) {
+      throw new ApiError(
+        'too_many_entry_comments',
+        `Album entry ${entryId} must not exceed ${limits.commentsPerEntry} comments`,
       );
     }
   }
@@ -98,6 +120,7 @@ function getPhotoIds(change: AppliedChange): string[] {
 export async function assertInvariants(write: Write, changes: AppliedChange[]): Promise<void> {
   await assertRecordCounts(write, changes);
   await assertOptionCounts(write, changes);
+  await assertCommentCounts(write, changes);
   await assertTextSize(write, changes);
   await assertDeletedOptionsAreEmpty(write, changes);
   if (write.trip) await assertNoForeignPhotos(write.transaction, write.trip.id, changes.flatMap(getPhotoIds));
