@@ -9,7 +9,8 @@ export const limits = {
   concurrentUploadBytes: 120 * MEGABYTE,
   /** Two photos of `photoBytes`, so that a phone's retry fits beside its stalled upload. */
   concurrentUploadBytesPerUser: 30 * MEGABYTE,
-  changesPerBatch: 2_500,
+  /** Fits the delete of a branch, which can change its options and every item, to-do and branch of the trip. */
+  changesPerBatch: 8_000,
   pageSize: 500,
 
   tripDays: 60,

@@ -9,9 +9,12 @@ import {
   buildDeleteChange,
   buildItemInput,
   buildTripInput,
+  buildUpdateChange,
   createBranch,
+  createItem,
   createRecord,
   createTrip,
+  getSnapshot,
 } from '../support/factories.js';
 import { createJpegWithDeclaredSize, createPhoto, uploadPhoto } from '../support/photos.js';
 import { createDeployment } from './deployment.js';
@@ -122,6 +125,37 @@ describe('an album entry with 2,000 comments', () => {
   });
 });
 
+describe('a branch with 5,000 items', () => {
+  it('is deleted in one batch that also unlinks 2,000 to-dos', async () => {
+    const trip = await createTrip(client);
+    const { branch, optionA } = await createBranch(client, trip.id);
+    const { id: itemId } = await createItem(client, trip.id, { optionId: optionA.id });
+    const { id: todoId } = await createRecord(client, `/trips/${trip.id}/todos`, { text: 'Book', itemId });
+    await copyRow('items', itemId, 4_999);
+    await copyRow('todos', todoId, 1_999);
+    const { items, options, todos } = await getSnapshot(client, trip.id);
+    const changes = [
+      ...todos.map((todo) => buildUpdateChange('todos', todo, { itemId: null })),
+      ...items.map((item) => buildDeleteChange('items', item)),
+      ...options.map((option) => buildDeleteChange('options', option)),
+      buildDeleteChange('branches', branch),
+    ];
+
+    expect((await client.post(`/trips/${trip.id}/batch`, { changes })).status).toBe(200);
+  });
+
+  it('has its items restored in one batch that sends every field, as an undo does', async () => {
+    const trip = await createTrip(client);
+    const { optionA } = await createBranch(client, trip.id);
+    const item = await createItem(client, trip.id, { optionId: optionA.id });
+    const changes = Array.from({ length: 4_999 }, () =>
+      buildCreateChange('items', { ...item, id: randomUUID() }),
+    );
+
+    expect((await client.post(`/trips/${trip.id}/batch`, { changes })).status).toBe(200);
+  });
+});
+
 describe('item fields', () => {
   it.each([
     ['title', 200, (size: number) => 'x'.repeat(size)],
@@ -168,11 +202,13 @@ describe('a trip with nearly 20 MB of notes', () => {
 
 describe('requests', () => {
   it.each([
-    [2_500, 200],
-    [2_501, 400],
+    [8_000, 200],
+    [8_001, 400],
   ])('a batch of %i changes gets %i', async (changeCount, expectedStatus) => {
     const trip = await createTrip(client);
-    const changes = Array.from({ length: changeCount }, () => buildCreateChange('items', buildItemInput()));
+    const changes = Array.from({ length: changeCount }, () =>
+      buildCreateChange('albumEntries', { type: 'note' }),
+    );
 
     expect((await client.post(`/trips/${trip.id}/batch`, { changes })).status).toBe(expectedStatus);
   });

@@ -11,6 +11,9 @@ type RecordTarget = Pick<RecordChange, 'resource' | 'id'>;
 export type StoredRecord = RecordTarget & { record: AnyRecord };
 export type RecordPatch = Pick<UpdateChange, 'resource' | 'id' | 'fields'>;
 
+/** PostgreSQL accepts 65,535 parameters per statement, and an insert takes one per column and row. */
+const MAX_ROWS_PER_INSERT = 1_000;
+
 /** The foreign keys with ON DELETE CASCADE. */
 const CASCADES = [
   { parentResource: 'branches', resource: 'options', parentIdColumn: options.branchId },
@@ -77,17 +80,21 @@ export async function insertRecords(
   for (const [resource, group] of groupByResource(changes)) {
     const { table } = resources[resource];
     const values = group.map(({ id, fields }) => ({ ...fields, ...serverFields, id }));
-    const rows = await transaction
-      .insert(table)
-      .values(values as PgInsertValue<typeof table>[])
-      .onConflictDoNothing()
-      .returning();
+    const rows: AnyRecord[] = [];
+    for (let offset = 0; offset < values.length; offset += MAX_ROWS_PER_INSERT) {
+      const insertedRows = await transaction
+        .insert(table)
+        .values(values.slice(offset, offset + MAX_ROWS_PER_INSERT) as PgInsertValue<typeof table>[])
+        .onConflictDoNothing()
+        .returning();
+      rows.push(...(insertedRows as AnyRecord[]));
+    }
 
     const skippedChange = findUnmatchedTarget(group, rows);
     if (skippedChange) {
       throw new ApiError('id_in_use', `id (${skippedChange.id}) already names a record in ${resource}`);
     }
-    records.push(...(rows as AnyRecord[]));
+    records.push(...rows);
   }
   return records;
 }
