@@ -13,6 +13,7 @@ export const limits = {
   commentsPerTrip: 50_000,
   membersPerTrip: 50,
   optionsPerBranch: 12,
+  commentsPerEntry: 2_000,
   linksPerItem: 20,
   photosPerItem: 20,
 

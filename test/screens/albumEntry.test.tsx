@@ -54,6 +54,12 @@ describe('comments', () => {
     expect(await findButton('Send comment')).toBeDisabled();
   });
 
+  it('names the limit of a full entry before anything is sent', async () => {
+    await openNote({ comments: Array.from({ length: 2_000 }, () => buildComment({ entryId: note.id })) });
+
+    expect(await screen.findByText('A photo, place or note can have up to 2,000 comments.')).toBeVisible();
+  });
+
   it('names the limit when the server refuses a comment on a full entry', async () => {
     const { server } = await openNote();
     server.failNextRequest(

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { AlbumEntry, Comment } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
 import { TextField } from '@/components/core/TextField';
 import type { Form } from '@/components/fields/useForm';
@@ -15,19 +16,28 @@ import type { CommentForm } from './useCommentForm';
 const MAX_INPUT_HEIGHT = 130;
 
 interface CommentComposerProps {
-  tripId: string;
+  entry: AlbumEntry;
   form: Form<CommentForm>;
   onSend: () => void;
 }
 
-export function CommentComposer({ tripId, form, onSend }: CommentComposerProps): ReactElement {
+function findLimitCode(
+  tripComments: Comment[],
+  entryId: string,
+): 'too_many_comments' | 'too_many_entry_comments' | undefined {
+  if (tripComments.length >= limits.commentsPerTrip) return 'too_many_comments';
+  const entryComments = tripComments.filter((comment) => comment.entryId === entryId);
+  return entryComments.length >= limits.commentsPerEntry ? 'too_many_entry_comments' : undefined;
+}
+
+export function CommentComposer({ entry, form, onSend }: CommentComposerProps): ReactElement {
   const { t } = useTranslation(['album', 'errors']);
-  const { records: comments = [] } = useComments(tripId);
-  const isAtLimit = comments.length >= limits.commentsPerTrip;
-  const canSend = form.values.text.trim() !== '' && form.isValid && !isAtLimit;
+  const { records: comments = [] } = useComments(entry.tripId);
+  const limitCode = findLimitCode(comments, entry.id);
+  const canSend = form.values.text.trim() !== '' && form.isValid && !limitCode;
 
   return (
-    <Footer note={isAtLimit ? t('errors:too_many_comments') : undefined}>
+    <Footer note={limitCode && t(`errors:${limitCode}`)}>
       <TextField
         {...form.bindText('text')}
         // The error shows while typing, because it is the reason that Send is disabled.

@@ -68,7 +68,7 @@ export function EntryView({ snapshot, entry }: EntryViewProps): ReactElement {
           <SyncBanner />
         </>
       }
-      footer={<CommentComposer tripId={entry.tripId} form={commentForm} onSend={sendComment} />}
+      footer={<CommentComposer entry={entry} form={commentForm} onSend={sendComment} />}
     >
       <EntryCard snapshot={snapshot} entry={entry} onPhotoPress={() => setIsViewerOpen(true)} />
       <View onLayout={scrollToSentComment}>
