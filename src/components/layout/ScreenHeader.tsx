@@ -12,7 +12,7 @@ const leadingIcons = { back: 'chevron-left', close: 'close' } as const;
 /** The title shares one line with the buttons. */
 const MAX_TITLE_SCALE = 1.4;
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   /** With `none` the title is large and left-aligned, for a root screen. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { AlbumView } from './AlbumView';
@@ -16,7 +16,7 @@ export function AlbumScreen({ route }: TripTabProps<'Album'>): ReactElement {
   return (
     <TripPlanBoundary
       tripId={tripId}
-      header={<ScreenHeader title={t('title')} />}
+      header={<SyncStatusHeader title={t('title')} />}
       skeleton={<AlbumSkeleton />}
     >
       {({ snapshot }) => <AlbumView snapshot={snapshot} focusEntryId={route.params?.focusEntryId} />}

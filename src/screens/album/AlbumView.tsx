@@ -11,10 +11,9 @@ import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { limits } from '@/domain/limits';
 import { PhotoPermissionSheet } from '@/screens/photos/PhotoPermissionSheet';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useAlbumEntries } from '@/state/recordLists';
 import { spacing } from '@/theme/metrics';
 
@@ -53,12 +52,11 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
   // Without a grid the add button is in the header, because a floating one would cover the state's buttons.
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('title')}
         subtitle={snapshot.trip.title}
         actions={!hasEntries && <IconButton icon="plus" label={t('add.title')} onPress={openAddSheet} />}
       />
-      <SyncBanner />
       {picker.isPicking && (
         <Banner icon="image-sync-outline" message={t('add.preparing')} style={styles.banner} />
       )}

@@ -17,7 +17,6 @@ import { FieldPair } from '@/components/layout/FieldPair';
 import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { renameBranch } from '@/domain/branches/editBranches';
@@ -25,7 +24,7 @@ import { limits } from '@/domain/limits';
 import { formatDate } from '@/domain/time/formatDates';
 import { i18n } from '@/i18n/i18n';
 import type { RootScreenProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { MoveToDaySheet } from '@/screens/timeline/sheets/MoveToDaySheet';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -52,7 +51,7 @@ export function BranchEditorScreen({ route }: RootScreenProps<'BranchEditor'>): 
   return (
     <BranchBoundary
       {...route.params}
-      header={<ScreenHeader title={t('editor.title')} onLeadingPress={closeBranchScreens} />}
+      header={<SyncStatusHeader title={t('editor.title')} onLeadingPress={closeBranchScreens} />}
       skeleton={<FormSkeleton />}
     >
       {(branch) => <BranchEditor {...branch} />}
@@ -95,21 +94,18 @@ function BranchEditor({ timeline, node }: BranchProps): ReactElement {
     <FormScreen
       scrollViewRef={scrollViewRef}
       header={
-        <>
-          <ScreenHeader
-            title={t('editor.title')}
-            subtitle={formatTripDay(node.branch.day, trip)}
-            actions={
-              <IconButton
-                icon="trash-can-outline"
-                color="danger"
-                label={t('editor.delete')}
-                onPress={() => setSheet('delete')}
-              />
-            }
-          />
-          <SyncBanner />
-        </>
+        <SyncStatusHeader
+          title={t('editor.title')}
+          subtitle={formatTripDay(node.branch.day, trip)}
+          actions={
+            <IconButton
+              icon="trash-can-outline"
+              color="danger"
+              label={t('editor.delete')}
+              onPress={() => setSheet('delete')}
+            />
+          }
+        />
       }
       footer={
         <Footer note={form.errorSummary ?? getOptionLimitNote(node)}>

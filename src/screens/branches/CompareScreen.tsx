@@ -6,14 +6,13 @@ import { IconButton } from '@/components/core/IconButton';
 import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useBottomInset } from '@/components/layout/useBottomInset';
 import { canAddOption } from '@/domain/branches/editOptions';
 import { getDayNumber } from '@/domain/time/calendarDates';
 import type { RootScreenProps } from '@/navigation/types';
 import { AddAlternativesSheet } from '@/screens/ai/alternative/AddAlternativesSheet';
 import { AlternativesButton } from '@/screens/ai/alternative/AlternativesButton';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 
 import { AddOptionButton } from './AddOptionButton';
@@ -26,7 +25,7 @@ export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactEleme
   return (
     <BranchBoundary
       {...route.params}
-      header={<ScreenHeader leading="close" title={t('compare.title')} />}
+      header={<SyncStatusHeader leading="close" title={t('compare.title')} />}
       skeleton={<CompareSkeleton />}
     >
       {(branch) => <Comparison {...branch} />}
@@ -47,7 +46,7 @@ function Comparison({ timeline, node }: BranchProps): ReactElement {
 
   return (
     <Screen style={!hasFooter && { paddingBottom: bottomInset }}>
-      <ScreenHeader
+      <SyncStatusHeader
         leading="close"
         title={label}
         subtitle={`${dayTitle} · ${t('timeline:branch.options', { count: node.options.length })}`}
@@ -59,7 +58,6 @@ function Comparison({ timeline, node }: BranchProps): ReactElement {
           />
         }
       />
-      <SyncBanner />
       <ComparisonPager timeline={timeline} node={node} focusedOptionId={focusedOptionId} />
       {hasFooter && (
         <Footer>

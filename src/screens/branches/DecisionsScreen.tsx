@@ -7,12 +7,11 @@ import { IconButton } from '@/components/core/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { isDateInRange } from '@/domain/time/calendarDates';
 import type { Timeline } from '@/domain/timeline/types';
 import { useToday } from '@/hooks/useClock';
 import type { RootScreenProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { AddDecisionSheet } from './AddDecisionSheet';
@@ -22,7 +21,7 @@ import { SwitchPlanSheet } from './SwitchPlanSheet';
 export function DecisionsScreen({ route }: RootScreenProps<'Decisions'>): ReactElement {
   const { t } = useTranslation('branches');
   return (
-    <TripPlanBoundary tripId={route.params.tripId} header={<ScreenHeader title={t('decisions.title')} />}>
+    <TripPlanBoundary tripId={route.params.tripId} header={<SyncStatusHeader title={t('decisions.title')} />}>
       {({ timeline }) => <Decisions timeline={timeline} />}
     </TripPlanBoundary>
   );
@@ -48,12 +47,11 @@ function Decisions({ timeline }: { timeline: Timeline }): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('decisions.title')}
         subtitle={trip.title}
         actions={hasBranches && <IconButton {...addButtonProps} />}
       />
-      <SyncBanner />
       {hasBranches ? (
         <>
           <DecisionList

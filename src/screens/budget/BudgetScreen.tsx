@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/core/IconButton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { BudgetList } from './BudgetList';
@@ -20,17 +19,16 @@ export function BudgetScreen({ navigation }: TripTabProps<'Budget'>): ReactEleme
   return (
     <TripPlanBoundary
       tripId={tripId}
-      header={<ScreenHeader title={t('title')} />}
+      header={<SyncStatusHeader title={t('title')} />}
       skeleton={<BudgetSkeleton />}
     >
       {({ snapshot, timeline }) => (
         <Screen>
-          <ScreenHeader
+          <SyncStatusHeader
             title={t('title')}
             subtitle={snapshot.trip.title}
             actions={<IconButton icon="plus" label={t('addCost')} onPress={addCost} />}
           />
-          <SyncBanner />
           <BudgetList timeline={timeline} onAddCost={addCost} />
         </Screen>
       )}

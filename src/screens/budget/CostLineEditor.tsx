@@ -14,12 +14,12 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCreateChange, buildDeleteChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { RecordChange } from '@/domain/changes/types';
 import { isDateInRange } from '@/domain/time/calendarDates';
 import { useToday } from '@/hooks/useClock';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
 
@@ -77,7 +77,7 @@ export function CostLineEditor({ title, trip, initialCostLine }: CostLineEditorP
   return (
     <FormScreen
       header={
-        <ScreenHeader
+        <SyncStatusHeader
           title={title}
           subtitle={trip.title}
           leading="close"

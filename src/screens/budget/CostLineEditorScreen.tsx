@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSkeleton } from '@/components/fields/FormSkeleton';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { CostLineEditor } from './CostLineEditor';
@@ -16,7 +16,7 @@ export function CostLineEditorScreen({ route }: RootScreenProps<'CostLineEditor'
   return (
     <TripPlanBoundary
       tripId={tripId}
-      header={<ScreenHeader title={title} leading="close" />}
+      header={<SyncStatusHeader title={title} leading="close" />}
       skeleton={<FormSkeleton fieldCount={3} />}
     >
       {({ snapshot }) => (

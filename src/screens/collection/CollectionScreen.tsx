@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Columns } from '@/components/layout/Columns';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { radii, sizes } from '@/theme/metrics';
 
@@ -29,7 +29,7 @@ export function CollectionScreen(): ReactElement {
   const tripId = useTripId();
 
   return (
-    <TripPlanBoundary tripId={tripId} header={<ScreenHeader title={t('title')} />} skeleton={skeleton}>
+    <TripPlanBoundary tripId={tripId} header={<SyncStatusHeader title={t('title')} />} skeleton={skeleton}>
       {({ timeline }) => <CollectionView timeline={timeline} />}
     </TripPlanBoundary>
   );

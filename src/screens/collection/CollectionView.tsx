@@ -8,7 +8,6 @@ import { IconButton } from '@/components/core/IconButton';
 import { SearchField } from '@/components/core/SearchField';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCollection } from '@/domain/collection/buildCollection';
 import { searchCollection } from '@/domain/collection/searchCollection';
 import type { CollectionTab } from '@/domain/collection/types';
@@ -16,7 +15,7 @@ import { findDefaultLanguageTag } from '@/domain/phrases/languages';
 import type { Timeline } from '@/domain/timeline/types';
 import { PhraseList } from '@/screens/phrases/PhraseList';
 import { MissingListBanner } from '@/screens/sync/MissingListBanner';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useAlbumEntries, usePrivatePhrases } from '@/state/recordLists';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -113,7 +112,7 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
 
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('title')}
         subtitle={trip.title}
         actions={
@@ -123,7 +122,6 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
           </>
         }
       />
-      <SyncBanner />
       <View style={styles.controls}>
         <SearchField
           label={t('search')}

@@ -5,10 +5,10 @@ import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { getPaper } from '@/domain/export/paper';
 import type { Timeline } from '@/domain/timeline/types';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useServices } from '@/services/ServicesContext';
 import { radii } from '@/theme/metrics';
@@ -30,7 +30,7 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
   const { t } = useTranslation('export');
   const { tripId } = route.params;
   const paper = getPaper(useServices().locale.regionCode);
-  const header = <ScreenHeader title={t('title')} subtitle={t('subtitle', { paperName: paper.name })} />;
+  const header = <SyncStatusHeader title={t('title')} subtitle={t('subtitle', { paperName: paper.name })} />;
 
   return (
     <TripPlanBoundary tripId={tripId} header={header} skeleton={skeleton}>

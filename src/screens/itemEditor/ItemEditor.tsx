@@ -12,11 +12,10 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 
 import { buildNewItem } from './buildNewItem';
 import { ItemAttachments } from './ItemAttachments';
@@ -87,25 +86,22 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
     <FormScreen
       scrollViewRef={scrollViewRef}
       header={
-        <>
-          <ScreenHeader
-            title={t(openedItem ? 'editPlan' : 'newPlan')}
-            subtitle={letter ? t('optionSubtitle', { day: dayText, letter }) : dayText}
-            leading="close"
-            actions={
-              openedItem &&
-              !isDeleted && (
-                <IconButton
-                  icon="trash-can-outline"
-                  label={t('deletePlan')}
-                  color="danger"
-                  onPress={deleteAndClose}
-                />
-              )
-            }
-          />
-          <SyncBanner />
-        </>
+        <SyncStatusHeader
+          title={t(openedItem ? 'editPlan' : 'newPlan')}
+          subtitle={letter ? t('optionSubtitle', { day: dayText, letter }) : dayText}
+          leading="close"
+          actions={
+            openedItem &&
+            !isDeleted && (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('deletePlan')}
+                color="danger"
+                onPress={deleteAndClose}
+              />
+            )
+          }
+        />
       }
       footer={
         <Footer note={form.errorSummary}>

@@ -6,16 +6,16 @@ import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FormSkeleton } from '@/components/fields/FormSkeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { Timeline } from '@/domain/timeline/types';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { ItemEditor } from './ItemEditor';
 
 export function ItemEditorScreen({ route: { params } }: RootScreenProps<'ItemEditor'>): ReactElement {
   const { t } = useTranslation('items');
-  const header = <ScreenHeader title={t('itemId' in params ? 'editPlan' : 'newPlan')} leading="close" />;
+  const header = <SyncStatusHeader title={t('itemId' in params ? 'editPlan' : 'newPlan')} leading="close" />;
   return (
     <TripPlanBoundary tripId={params.tripId} header={header} skeleton={<FormSkeleton />}>
       {({ timeline }) =>
@@ -44,7 +44,7 @@ function ExistingItemEditor({ timeline, itemId }: { timeline: Timeline; itemId: 
   }
   return (
     <Screen>
-      <ScreenHeader title={t('editPlan')} leading="close" />
+      <SyncStatusHeader title={t('editPlan')} leading="close" />
       <EmptyState illustration="timeline" title={t('deleted.title')} message={t('deleted.message')}>
         <Button label={t('deleted.back')} onPress={navigation.goBack} />
       </EmptyState>

@@ -6,17 +6,15 @@ import type { Trip } from '@/api/types';
 import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { TripTabProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 
 export function EmptyMap({ trip, hasItems }: { trip: Trip; hasItems: boolean }): ReactElement {
   const { t } = useTranslation('map');
   const navigation = useNavigation<TripTabProps<'Map'>['navigation']>();
   return (
     <Screen>
-      <ScreenHeader title={t('title')} subtitle={trip.title} />
-      <SyncBanner />
+      <SyncStatusHeader title={t('title')} subtitle={trip.title} />
       <EmptyState illustration="map" title={t('empty.title')} message={t('empty.message')}>
         {hasItems ? (
           <Button label={t('empty.openTimeline')} onPress={() => navigation.navigate('Timeline')} />

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Trip } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { listDayRoutes, type DayRoute } from '@/domain/map/routes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useTripId } from '@/navigation/TripIdContext';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useServices } from '@/services/ServicesContext';
 
@@ -24,7 +23,7 @@ export function MapScreen(): ReactElement {
   return (
     <TripPlanBoundary
       tripId={useTripId()}
-      header={<ScreenHeader title={t('title')} />}
+      header={<SyncStatusHeader title={t('title')} />}
       skeleton={<MapSkeleton />}
     >
       {({ timeline }) => <TripPlaces timeline={timeline} />}
@@ -47,7 +46,7 @@ function MapOrList({ trip, allRoutes }: { trip: Trip; allRoutes: DayRoute[] }): 
 
   const header = (
     <>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('title')}
         subtitle={trip.title}
         actions={
@@ -60,7 +59,6 @@ function MapOrList({ trip, allRoutes }: { trip: Trip; allRoutes: DayRoute[] }): 
           )
         }
       />
-      <SyncBanner />
       {allRoutes.length > 1 && (
         <DayFilter routes={allRoutes} value={selection.date} onChange={selection.selectDate} />
       )}

@@ -12,10 +12,10 @@ import { useForm } from '@/components/fields/useForm';
 import { Satisfies } from '@/components/fields/validators';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { formatInviteCode, parseInviteCode } from '@/domain/invites/inviteCodes';
 import { i18n } from '@/i18n/i18n';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useIsOnline } from '@/state/connectivity';
 import { useJoinTrip } from '@/state/members';
 import { usePushPermission } from '@/state/push';
@@ -72,7 +72,7 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
 
   return (
     <FormScreen
-      header={<ScreenHeader title={t('join.title')} />}
+      header={<SyncStatusHeader title={t('join.title')} />}
       footer={
         <Footer note={isOnline ? undefined : t('join.offline')}>
           <Button

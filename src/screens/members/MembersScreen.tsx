@@ -7,10 +7,10 @@ import { Icon } from '@/components/core/Icon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
@@ -26,7 +26,7 @@ export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactEleme
   return (
     <TripPlanBoundary
       tripId={route.params.tripId}
-      header={<ScreenHeader title={t('title')} />}
+      header={<SyncStatusHeader title={t('title')} />}
       skeleton={<MembersSkeleton />}
     >
       {({ snapshot }) => <MembersView snapshot={snapshot} />}
@@ -44,7 +44,7 @@ function MembersView({ snapshot: { trip, members } }: { snapshot: TripSnapshot }
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} subtitle={trip.title} />
+      <SyncStatusHeader title={t('title')} subtitle={trip.title} />
       <ScrollContent>
         <InviteCard trip={trip} members={members} />
         <Section title={t('list.title', { count: members.length })} note={t('list.note')}>

@@ -8,9 +8,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useIsOnline } from '@/state/connectivity';
 import { useInbox, useMarkNotificationsRead } from '@/state/notifications';
 
@@ -44,7 +43,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
 
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('title')}
         subtitle={unreadCount > 0 ? t('unreadCount', { unreadCount }) : undefined}
         actions={
@@ -58,7 +57,6 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
           )
         }
       />
-      <SyncBanner />
       {renderContent()}
     </Screen>
   );

@@ -11,7 +11,6 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import {
   buildDeleteEdit,
   buildSaveEdit,
@@ -19,6 +18,7 @@ import {
   type PhraseScope,
 } from '@/domain/phrases/phraseEdits';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 
 import { LanguageField } from './LanguageField';
@@ -61,7 +61,7 @@ export function PhraseEditorScreen({ navigation, route }: RootScreenProps<'Phras
   return (
     <FormScreen
       header={
-        <ScreenHeader
+        <SyncStatusHeader
           title={t(phrase ? 'editor.editTitle' : 'editor.newTitle')}
           leading="close"
           actions={deleteButton}

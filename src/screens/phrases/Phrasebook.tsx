@@ -9,12 +9,11 @@ import { SearchField } from '@/components/core/SearchField';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { findDefaultLanguageTag, getLanguage, getLanguageCode } from '@/domain/phrases/languages';
 import { searchPhrases } from '@/domain/phrases/searchPhrases';
 import { i18n } from '@/i18n/i18n';
 import { MissingListBanner } from '@/screens/sync/MissingListBanner';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 import { usePrivatePhrases } from '@/state/recordLists';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -71,12 +70,11 @@ export function Phrasebook({ snapshot, tripSelector }: PhrasebookProps): ReactEl
 
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('title')}
         subtitle={formatLanguagePair(locale.languageTag, languageTag) ?? snapshot?.trip.title}
         actions={<IconButton icon="plus" label={t('add')} onPress={addPhrase} />}
       />
-      <SyncBanner />
       {tripSelector}
       {phrases.length === 0 ? (
         renderEmptyState()

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { filterTrips } from '@/domain/trips/tripList';
 import { useNowMs } from '@/hooks/useClock';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useTrips } from '@/state/trips';
 
@@ -29,7 +29,7 @@ export function PhrasesScreen({ route }: RootScreenProps<'Phrases'>): ReactEleme
 
   const header = (
     <>
-      <ScreenHeader title={t('title')} />
+      <SyncStatusHeader title={t('title')} />
       {tripSelector}
     </>
   );

@@ -8,10 +8,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
 import { Logo } from '@/components/covers/Logo';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { spacing } from '@/theme/metrics';
 
 import { AccountSection } from './AccountSection';
@@ -27,8 +26,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} />
-      <SyncBanner />
+      <SyncStatusHeader title={t('title')} />
       <ScrollContent>
         <ProfileCard onPress={() => setOpenSheet('displayName')} />
         <NotificationsSection />

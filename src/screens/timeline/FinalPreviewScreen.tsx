@@ -13,10 +13,10 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
 import type { Timeline } from '@/domain/timeline/types';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useIsOnline } from '@/state/connectivity';
 import { spacing } from '@/theme/metrics';
@@ -31,7 +31,7 @@ export function FinalPreviewScreen({ route }: RootScreenProps<'FinalPreview'>): 
   return (
     <TripPlanBoundary
       tripId={route.params.tripId}
-      header={<ScreenHeader title={t('finalPreview.title')} />}
+      header={<SyncStatusHeader title={t('finalPreview.title')} />}
       skeleton={
         <Skeleton>
           <SkeletonDay />
@@ -40,7 +40,7 @@ export function FinalPreviewScreen({ route }: RootScreenProps<'FinalPreview'>): 
     >
       {({ timeline, snapshot }) => (
         <Screen>
-          <ScreenHeader title={t('finalPreview.title')} subtitle={snapshot.trip.title} />
+          <SyncStatusHeader title={t('finalPreview.title')} subtitle={snapshot.trip.title} />
           <FinalPlan timeline={timeline} />
         </Screen>
       )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTripId } from '@/navigation/TripIdContext';
 import type { TripTabProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { TimelineSkeleton } from './TimelineSkeleton';
@@ -14,7 +14,7 @@ export function TimelineScreen({ route }: TripTabProps<'Timeline'>): ReactElemen
   return (
     <TripPlanBoundary
       tripId={useTripId()}
-      header={<ScreenHeader title={t('tabs.Timeline')} />}
+      header={<SyncStatusHeader title={t('tabs.Timeline')} />}
       skeleton={<TimelineSkeleton />}
     >
       {({ timeline, refresh }) => (

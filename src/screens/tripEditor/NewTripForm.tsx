@@ -7,8 +7,8 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildCreateChange } from '@/domain/changes/buildChanges';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 import { useEditTrip } from '@/state/edits';
 
@@ -40,7 +40,7 @@ export function NewTripForm(): ReactElement {
 
   return (
     <FormScreen
-      header={<ScreenHeader title={t('newTrip')} leading="close" />}
+      header={<SyncStatusHeader title={t('newTrip')} leading="close" />}
       footer={
         <Footer note={form.errorSummary}>
           <Button label={t('common:save')} onPress={form.submitForm} />

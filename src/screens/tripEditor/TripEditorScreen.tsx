@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSkeleton } from '@/components/fields/FormSkeleton';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { EditTripForm } from './EditTripForm';
@@ -14,7 +14,7 @@ export function TripEditorScreen({ route }: RootScreenProps<'TripEditor'>): Reac
   const tripId = route.params?.tripId;
   if (!tripId) return <NewTripForm />;
 
-  const header = <ScreenHeader title={t('editor.editTrip')} leading="close" />;
+  const header = <SyncStatusHeader title={t('editor.editTrip')} leading="close" />;
   return (
     <TripPlanBoundary tripId={tripId} header={header} skeleton={<FormSkeleton />}>
       {({ snapshot }) => <EditTripForm snapshot={snapshot} header={header} />}

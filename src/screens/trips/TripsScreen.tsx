@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Footer } from '@/components/layout/Footer';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { usePickRecovery } from '@/screens/photos/usePickRecovery';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useDraftJobs } from '@/state/aiJobs';
 import { useTrips } from '@/state/trips';
 
@@ -26,8 +25,7 @@ export function TripsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} leading="none" actions={<TripsHeaderActions />} />
-      <SyncBanner />
+      <SyncStatusHeader title={t('title')} leading="none" actions={<TripsHeaderActions />} />
       {status === 'loading' && <TripsSkeleton />}
       {(status === 'error' || status === 'offline') && (
         <ErrorState isOffline={status === 'offline'} onRetry={refresh} />

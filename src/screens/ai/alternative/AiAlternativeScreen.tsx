@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { getDayNumber } from '@/domain/time/calendarDates';
 import type { Timeline } from '@/domain/timeline/types';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useServices } from '@/services/ServicesContext';
@@ -61,10 +61,10 @@ export function AiAlternativeScreen({ navigation, route }: RootScreenProps<'AiAl
   }
 
   return (
-    <TripPlanBoundary tripId={request.tripId} header={<ScreenHeader title={title} leading="close" />}>
+    <TripPlanBoundary tripId={request.tripId} header={<SyncStatusHeader title={title} leading="close" />}>
       {({ timeline }) => (
         <Screen>
-          <ScreenHeader title={title} subtitle={getSubtitle(timeline)} leading="close" />
+          <SyncStatusHeader title={title} subtitle={getSubtitle(timeline)} leading="close" />
           {renderContent(timeline)}
         </Screen>
       )}

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { useConfirm } from '@/components/feedback/useConfirm';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 import { useAiJob } from '@/state/aiJobs';
 
@@ -106,7 +106,7 @@ export function AiDraftJobScreen({
 
   return (
     <Screen>
-      <ScreenHeader
+      <SyncStatusHeader
         title={t('draft.title')}
         leading="close"
         onLeadingPress={errorCode ? navigation.goBack : openTrips}

@@ -8,9 +8,9 @@ import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGua
 import { Columns } from '@/components/layout/Columns';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 import { useAiAvailability } from '@/state/aiStatus';
 import { usePushPermission } from '@/state/push';
@@ -74,7 +74,7 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
   );
 
   return (
-    <FormScreen header={<ScreenHeader title={t('form.title')} leading="close" />} footer={footer}>
+    <FormScreen header={<SyncStatusHeader title={t('form.title')} leading="close" />} footer={footer}>
       <DestinationAndDates form={form} />
       <PreferenceFields form={form} />
       {noticeSheet}

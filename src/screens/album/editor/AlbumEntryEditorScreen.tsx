@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 
 import { EntryEditor } from './EntryEditor';
@@ -15,7 +15,7 @@ export function AlbumEntryEditorScreen({
     'entry' in params ? t(`editor.editTitle.${params.entry.type}`) : t(`editor.newTitle.${params.type}`);
 
   return (
-    <TripPlanBoundary tripId={params.tripId} header={<ScreenHeader title={title} leading="close" />}>
+    <TripPlanBoundary tripId={params.tripId} header={<SyncStatusHeader title={title} leading="close" />}>
       {({ snapshot }) => <EntryEditor title={title} trip={snapshot.trip} subject={params} />}
     </TripPlanBoundary>
   );

@@ -11,13 +11,13 @@ import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Footer } from '@/components/layout/Footer';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildEntryFields } from '@/domain/album/albumEntries';
 import { buildCreateChange, buildUpdateChanges } from '@/domain/changes/buildChanges';
 import { useToday } from '@/hooks/useClock';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/types';
 import { TripPhoto } from '@/screens/photos/TripPhoto';
 import { PlaceField } from '@/screens/places/PlaceField';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { useServices } from '@/services/ServicesContext';
 import { useEditTrip } from '@/state/edits';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -63,7 +63,7 @@ export function EntryEditor({ title, trip, subject }: EntryEditorProps): ReactEl
 
   return (
     <FormScreen
-      header={<ScreenHeader title={title} subtitle={trip.title} leading="close" />}
+      header={<SyncStatusHeader title={title} subtitle={trip.title} leading="close" />}
       footer={
         <Footer note={form.errorSummary}>
           <Button label={t('common:save')} onPress={form.submitForm} />

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 import { TripPlanBoundary } from '@/screens/trip/TripPlanBoundary';
 import { useAlbumEntry } from '@/state/albumEntry';
 import { radii } from '@/theme/metrics';
@@ -25,7 +25,7 @@ export function AlbumEntryScreen({ route, navigation }: RootScreenProps<'AlbumEn
   const { t } = useTranslation('album');
   const { tripId, entryId } = route.params;
   const { status, entry, refresh } = useAlbumEntry(tripId, entryId);
-  const header = <ScreenHeader title={t('title')} />;
+  const header = <SyncStatusHeader title={t('title')} />;
 
   const missingEntryScreen = (
     <Screen>

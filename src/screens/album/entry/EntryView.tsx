@@ -7,8 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { AlbumEntry, TripSnapshot } from '@/api/types';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SyncBanner } from '@/screens/sync/SyncBanner';
+import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
 
 import { formatEntryDay } from '../albumLabels';
 import { AlbumViewer } from '../AlbumViewer';
@@ -53,20 +52,13 @@ export function EntryView({ snapshot, entry }: EntryViewProps): ReactElement {
     <FormScreen
       scrollViewRef={scrollViewRef}
       header={
-        <>
-          <ScreenHeader
-            title={t(`types.${entry.type}`)}
-            subtitle={formatEntryDay(entry.day, snapshot.trip)}
-            actions={
-              <EntryMenuButton
-                trip={snapshot.trip}
-                entry={entry}
-                onDeleted={() => closeIfDeleted(entry.id)}
-              />
-            }
-          />
-          <SyncBanner />
-        </>
+        <SyncStatusHeader
+          title={t(`types.${entry.type}`)}
+          subtitle={formatEntryDay(entry.day, snapshot.trip)}
+          actions={
+            <EntryMenuButton trip={snapshot.trip} entry={entry} onDeleted={() => closeIfDeleted(entry.id)} />
+          }
+        />
       }
       footer={<CommentComposer entry={entry} form={commentForm} onSend={sendComment} />}
     >
