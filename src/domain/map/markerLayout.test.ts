@@ -45,6 +45,12 @@ describe('layOutMarkers', () => {
     expect(pins.map((pin) => pin.labelSide)).toEqual(['above', 'right', 'below']);
   });
 
+  it('prefers a side that the route does not cross', () => {
+    const { pins } = layOutStops({ Hotel: [0, 0], Cafe: [30, 200] });
+
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['above', 'below']);
+  });
+
   it('omits a label that has no free side', () => {
     const { pins } = layOutStops({
       Cafe: [0, 0],

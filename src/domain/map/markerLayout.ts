@@ -3,6 +3,7 @@ import { compact, partition } from 'es-toolkit';
 import type { Item } from '@/api/types';
 import { getDistanceMeters, type Coordinates } from '@/domain/places/coordinates';
 
+import { isCrossedByPath, reserveBox, type Box } from './boxes';
 import { estimateLabelWidth } from './labelWidth';
 import { projectToPoint, unprojectPoint, unwrapLongitude, type Point } from './projection';
 import type { PinnedItem, RouteStop } from './routes';
@@ -45,9 +46,6 @@ interface MarkerLayout {
   getPinPosition: (item: PinnedItem) => Coordinates;
 }
 
-/** A rectangle around its centre. */
-type Box = Point & Size;
-
 type Cluster = Pick<PinLayout, 'stop' | 'coveredStops'> & { center: Point };
 
 export const PIN_DIAMETER = 34;
@@ -56,16 +54,9 @@ export const PIN_HEAD_SIZE = 44;
 export const PIN_LABEL_SIZE: Size = { width: 140, height: 20 };
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
-const DISTANCE_LABEL_SIZE: Size = { width: 72, height: 36 };
+const DISTANCE_LABEL_SIZE: Size = { width: 64, height: 28 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
-
-function hasOverlap(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2
-  );
-}
 
 /** Returns the item's title, or its place name if only that fits a label. */
 export function getPinLabel({ title, placeName }: Item): string {
@@ -105,15 +96,6 @@ function getPinBox({ center, coveredStops }: Cluster, isSelected: boolean): Box 
   return { ...center, width: size, height: size };
 }
 
-/** Adds `box` to `occupiedBoxes` unless it overlaps one other than `ignoredBox`. Returns whether it was added. */
-function reserveBox(occupiedBoxes: Box[], box: Box, ignoredBox?: Box): boolean {
-  if (occupiedBoxes.some((occupiedBox) => occupiedBox !== ignoredBox && hasOverlap(occupiedBox, box))) {
-    return false;
-  }
-  occupiedBoxes.push(box);
-  return true;
-}
-
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
 function getLegMidpoint(from: Coordinates, to: Coordinates): Coordinates {
   const start = projectToPoint(from, 0);
@@ -136,7 +118,7 @@ interface MarkerLayoutInput {
   stops: RouteStop[];
   /** This stop is never covered. */
   selectedItemId: string | null;
-  /** The path whose legs get a distance label. */
+  /** The path whose legs get a distance label. A pin's label covers it only if no other side is free. */
   measuredPath: PinnedItem[];
   viewport: Viewport;
   frameWidth: number;
@@ -157,12 +139,15 @@ export function layOutMarkers({
   }));
   const occupiedBoxes = clusters.map(({ box }) => box);
 
+  const pathPoints = measuredPath.map((item) => getViewportOffset(item, viewport));
   const pins = clusters.map(({ stop, coveredStops, box }) => {
     const label = getPinLabel(stop.item);
+    const sides = partition(
+      listLabelSides(box, label, frameWidth),
+      (side) => !isCrossedByPath(getLabelBox(box, label, side), pathPoints),
+    ).flat();
     const labelSide =
-      listLabelSides(box, label, frameWidth).find((side) =>
-        reserveBox(occupiedBoxes, getLabelBox(box, label, side), box),
-      ) ?? null;
+      sides.find((side) => reserveBox(occupiedBoxes, getLabelBox(box, label, side), box)) ?? null;
     return { stop, coveredStops, label, labelSide };
   });
 

@@ -56,22 +56,18 @@ export function MapCard({
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          <View style={styles.detailsRow}>
-            <View style={styles.texts}>
-              {details.map(({ text, isWarning }) => (
-                <Text
-                  key={text}
-                  variant={isWarning ? 'label' : 'footnote'}
-                  color={isWarning ? 'warning' : 'textMuted'}
-                  numberOfLines={2}
-                >
-                  {text}
-                </Text>
-              ))}
-            </View>
-            {controls}
-          </View>
+          {details.map(({ text, isWarning }) => (
+            <Text
+              key={text}
+              variant={isWarning ? 'label' : 'footnote'}
+              color={isWarning ? 'warning' : 'textMuted'}
+              numberOfLines={2}
+            >
+              {text}
+            </Text>
+          ))}
         </View>
+        <View style={styles.controls}>{controls}</View>
       </View>
       <View style={styles.actions}>
         {renderAction(secondaryAction, 'outlined')}
@@ -85,7 +81,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  detailsRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },
+  controls: { flexDirection: 'row', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -37,6 +37,12 @@ export function getPinFrame({
   return { width, height, anchor };
 }
 
+export interface MapPinProps extends PinLayout {
+  isSelected: boolean;
+  /** Whether the selected stop belongs to another day. */
+  isOfOtherDay?: boolean;
+}
+
 /** Android draws a marker into a bitmap of its bounds, so no part of it may overflow. */
 export function MapPin({
   stop,
@@ -44,7 +50,8 @@ export function MapPin({
   label,
   labelSide,
   isSelected,
-}: PinLayout & { isSelected: boolean }): ReactElement {
+  isOfOtherDay,
+}: MapPinProps): ReactElement {
   const styles = useStyles();
   const frame = getPinFrame({ label, labelSide });
   return (
@@ -54,7 +61,7 @@ export function MapPin({
     >
       <View>
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
-          <PinSymbol stop={stop} style={styles.symbol} />
+          <PinSymbol stop={stop} isOfOtherDay={isOfOtherDay} style={styles.symbol} />
         </View>
         {coveredStops.length > 0 && (
           <View style={styles.count}>

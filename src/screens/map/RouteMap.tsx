@@ -77,7 +77,11 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const markers = [
     ...distanceLabels.map((label) => buildDistanceMarker(label, locale)),
     ...pins.map((pin) => ({
-      ...buildPinMarker(pin, !draft && pin.stop === selectedStop),
+      ...buildPinMarker({
+        ...pin,
+        isSelected: !draft && pin.stop === selectedStop,
+        isOfOtherDay: pin.stop.item.day !== selectedStop?.item.day,
+      }),
       onPress: () => handlePinPress(pin),
     })),
     ...(draft?.position ? [buildDraftMarker(draft.item, draft.position)] : []),

@@ -1,5 +1,5 @@
 import type { Item } from '@/api/types';
-import { getPinLabel, type DistanceLabelLayout, type PinLayout } from '@/domain/map/markerLayout';
+import { getPinLabel, type DistanceLabelLayout } from '@/domain/map/markerLayout';
 import type { DayRoute, PinnedItem } from '@/domain/map/routes';
 import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
 import { i18n } from '@/i18n/i18n';
@@ -8,19 +8,29 @@ import type { DeviceLocale } from '@/services/types';
 import type { Colors } from '@/theme/colors';
 
 import { DistanceLabel } from './DistanceLabel';
-import { getPinFrame, MapPin } from './MapPin';
+import { getPinFrame, MapPin, type MapPinProps } from './MapPin';
 
 const Z_INDEXES = { distanceLabel: 1, pin: 2, selectedPin: 3 };
 
-export function buildPinMarker(pin: PinLayout, isSelected: boolean): MapMarker {
+export function buildPinMarker(pin: MapPinProps): MapMarker {
   const { item, symbol } = pin.stop;
   const count = pin.coveredStops.length;
   return {
-    key: [item.id, item.kind, pin.label, symbol, count, pin.labelSide, isSelected].join(),
+    key: [
+      item.id,
+      item.kind,
+      item.title,
+      pin.label,
+      symbol,
+      count,
+      pin.labelSide,
+      pin.isSelected,
+      pin.isOfOtherDay,
+    ].join(),
     position: item,
-    content: <MapPin {...pin} isSelected={isSelected} />,
+    content: <MapPin {...pin} />,
     frame: getPinFrame(pin),
-    zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
+    zIndex: pin.isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
     accessibilityLabel: i18n.t(count > 0 ? 'map:clusterLabel' : 'map:pinLabel', {
       symbol,
       title: item.title,
@@ -38,7 +48,13 @@ export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
     distanceMeters: null,
   };
   return {
-    ...buildPinMarker({ stop, coveredStops: [], label: getPinLabel(item), labelSide: 'below' }, true),
+    ...buildPinMarker({
+      stop,
+      coveredStops: [],
+      label: getPinLabel(item),
+      labelSide: 'below',
+      isSelected: true,
+    }),
     accessibilityLabel: i18n.t('map:placement.newPin'),
   };
 }
