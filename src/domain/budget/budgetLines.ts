@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, partition, sortBy, sumBy } from 'es-toolkit';
 
 import type { CostLine, Item } from '@/api/types';
 import { resolveChoices } from '@/domain/timeline/finalPlan';
@@ -88,6 +88,13 @@ export function filterBudgetLines(lines: BudgetLine[], { date, amounts }: CostFi
 
 export function sumBudgetLines(lines: BudgetLine[]): CostRange {
   return sumCostRanges(lines.map((line) => line.costRange ?? toCostRange(0)));
+}
+
+/** Returns whether `lines` mix plans with free cost lines, so that their sum exceeds the timeline's subtotal. */
+export function hasPlansAndExtras(lines: BudgetLine[]): boolean {
+  return partition(lines, (line) => line.type === 'costLine').every(
+    (part) => sumBudgetLines(part).maxMinor > 0,
+  );
 }
 
 /** Returns one group per date in date order, then the group without a date. No group is empty. */

@@ -10,6 +10,7 @@ import { getEnclosingRange, sumCostRanges, sumCostsMinor, type CostRange } from 
 
 export interface DayCost {
   date: string;
+  lines: BudgetLine[];
   costRange: CostRange;
 }
 
@@ -52,7 +53,10 @@ export function compareWithBudget(totalRange: CostRange, budgetMinor: number): B
 
 function sumByDay(timeline: Timeline, lines: BudgetLine[]): DayCost[] {
   const linesByDate = groupBy(lines, (line) => line.date ?? '');
-  return timeline.days.map(({ date }) => ({ date, costRange: sumBudgetLines(linesByDate[date] ?? []) }));
+  return timeline.days.map(({ date }) => {
+    const dayLines = linesByDate[date] ?? [];
+    return { date, lines: dayLines, costRange: sumBudgetLines(dayLines) };
+  });
 }
 
 function getKindCostMinor(option: TimelineOption, kind: ItemKind): number {

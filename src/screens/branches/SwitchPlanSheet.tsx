@@ -64,8 +64,9 @@ export function SwitchPlanSheet({
       footer={
         selectedOffer && (
           <SwitchFooter
-            offer={selectedOffer}
+            {...selectedOffer}
             currency={trip.currency}
+            confirmLabel={t('switchPlan.submit', { plan: t(`switchPlan.planPhrases.${selectedOffer.name}`) })}
             onConfirm={() => applyOffer(selectedOffer)}
           />
         )

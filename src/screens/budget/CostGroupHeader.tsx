@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Trip } from '@/api/types';
 import { Text } from '@/components/core/Text';
 import { formatTripDay } from '@/components/fields/formatTripDay';
-import type { BudgetLineGroup } from '@/domain/budget/budgetLines';
+import { hasPlansAndExtras, type BudgetLineGroup } from '@/domain/budget/budgetLines';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -22,6 +22,7 @@ export function CostGroupHeader({ trip, group }: { trip: Trip; group: BudgetLine
       {group.subtotalRange.maxMinor > 0 && (
         <Text variant="label" color="textMuted" isTabular>
           {formatCostRange(group.subtotalRange)}
+          {hasPlansAndExtras(group.lines) && ` ${t('costs.withExtras')}`}
         </Text>
       )}
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/core/Text';
+import { hasPlansAndExtras } from '@/domain/budget/budgetLines';
 import type { DayCost } from '@/domain/budget/buildBudget';
 import { formatDate } from '@/domain/time/formatDates';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -28,6 +29,7 @@ export function DayChartCaption({ currency, days, selectedDate }: DayChartCaptio
       <Text variant="caption" weight="semibold" isTabular>
         {formatCostRange(day.costRange)}
       </Text>
+      {hasPlansAndExtras(day.lines) && ` ${t('costs.withExtras')}`}
     </Text>
   );
 }

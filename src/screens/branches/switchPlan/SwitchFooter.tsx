@@ -5,27 +5,33 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { isFullyPriced } from '@/domain/branches/optionRanking';
+import type { PlanSwitch } from '@/domain/branches/switchPlan';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { describeDifference } from '../describeDifference';
-import type { PlanOffer } from './planOffers';
 
-interface SwitchFooterProps {
-  offer: PlanOffer;
+interface SwitchFooterProps extends Pick<PlanSwitch, 'choices' | 'differenceRange' | 'totalRange'> {
   currency: string;
+  confirmLabel: string;
   onConfirm: () => void;
 }
 
-export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps): ReactElement {
+export function SwitchFooter({
+  choices,
+  differenceRange,
+  totalRange,
+  currency,
+  confirmLabel,
+  onConfirm,
+}: SwitchFooterProps): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
   const money = useMoneyFormatter(currency);
-  const { minMinor, maxMinor } = offer.differenceRange;
-  const isSaving =
-    minMinor < 0 && maxMinor <= 0 && offer.choices.every(({ option }) => isFullyPriced(option));
-  const differenceText = describeDifference(offer.differenceRange, money);
+  const { minMinor, maxMinor } = differenceRange;
+  const isSaving = minMinor < 0 && maxMinor <= 0 && choices.every(({ option }) => isFullyPriced(option));
+  const differenceText = describeDifference(differenceRange, money);
   useChangeAnnouncement(differenceText);
   return (
     <>
@@ -34,13 +40,10 @@ export function SwitchFooter({ offer, currency, onConfirm }: SwitchFooterProps):
           {differenceText}
         </Text>
         <Text variant="footnote" color="textMuted" isTabular>
-          {t('switchPlan.newTotal', { total: money.formatCostRange(offer.totalRange) })}
+          {t('switchPlan.newTotal', { total: money.formatCostRange(totalRange) })}
         </Text>
       </View>
-      <Button
-        label={t('switchPlan.submit', { plan: t(`switchPlan.planPhrases.${offer.name}`) })}
-        onPress={onConfirm}
-      />
+      <Button label={confirmLabel} onPress={onConfirm} />
     </>
   );
 }

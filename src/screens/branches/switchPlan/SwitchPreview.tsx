@@ -51,5 +51,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceSunken,
   },
-  texts: { flex: 1 },
 }));
