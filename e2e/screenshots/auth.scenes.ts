@@ -54,7 +54,7 @@ defineScene('auth-code-resent', async ({ page, account }) => {
   await expect(getTextbox(page, 'Code')).toBeVisible();
   await page.clock.fastForward('01:00');
   await tapButton(page, 'Resend code');
-  await expect(page.getByRole('status')).toBeVisible();
+  await expect(page.getByText('We sent a new code')).toBeVisible();
 });
 
 defineScene('auth-code-wrong', async ({ page, account }) => {

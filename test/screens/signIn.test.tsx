@@ -66,7 +66,7 @@ it('resends the code after 30 seconds', async () => {
   getNowMs.mockReturnValue(NOW_MS + 30_000);
   await pressButton('Resend code');
 
-  expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+  expect(await screen.findByText(/^We sent a new code to/)).toBeOnTheScreen();
 });
 
 it('keeps the email when the user goes back to change it', async () => {

@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { useBackHandler } from '@/components/feedback/useBackHandler';
+import { useChangeAnnouncement } from '@/hooks/useScreenReader';
 import { useAuth } from '@/state/auth';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -26,6 +27,9 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isVerifying, setIsVerifying] = useState(false);
+  const [isResent, setIsResent] = useState(false);
+  const message = t(isResent ? 'code.resent' : 'code.message', { email });
+  useChangeAnnouncement(message);
   useBackHandler(true, onChangeEmail);
 
   async function submitCode(enteredCode: string): Promise<void> {
@@ -47,16 +51,18 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
     if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
   }
 
+  function showResendResult(error: Error | null): void {
+    setIsResent(error === null);
+    setErrorMessage(error ? getErrorMessage(error) : undefined);
+  }
+
   return (
-    <AuthLayout title={t('code.title')} message={t('code.message', { email })}>
+    <AuthLayout title={t('code.title')} message={message}>
       <CodeInput value={code} error={errorMessage} onChange={changeCode} />
       <Button label={t('code.submit')} isLoading={isVerifying} onPress={() => submitCode(code)} />
       <View style={styles.links}>
         <Button label={t('code.changeEmail')} variant="text" size="small" onPress={onChangeEmail} />
-        <ResendCodeButton
-          email={email}
-          onSettled={(error) => setErrorMessage(error ? getErrorMessage(error) : undefined)}
-        />
+        <ResendCodeButton email={email} onSettled={showResendResult} />
       </View>
     </AuthLayout>
   );

@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
-import { useToast } from '@/components/feedback/useToast';
 import { useServices } from '@/services/ServicesContext';
 import { useAuth } from '@/state/auth';
 
@@ -18,15 +17,11 @@ export function ResendCodeButton({ email, onSettled }: ResendCodeButtonProps): R
   const { t } = useTranslation('auth');
   const { getNowMs } = useServices();
   const { requestCode } = useAuth();
-  const showToast = useToast();
   const [sentAtMs, setSentAtMs] = useState(getNowMs);
   const [nowMs, setNowMs] = useState(sentAtMs);
   const resendMutation = useMutation({
     mutationFn: () => requestCode(email),
-    onSuccess() {
-      setSentAtMs(getNowMs());
-      showToast({ message: t('code.resent'), icon: 'email-check-outline' });
-    },
+    onSuccess: () => setSentAtMs(getNowMs()),
     onSettled: (_data, error) => onSettled(error),
   });
 
