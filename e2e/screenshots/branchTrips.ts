@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
 
-import { buildTrip } from '../../test/factories';
 import { buildPlanSnapshot, buildPricedOption, buildTimes, type OptionSpec } from '../../test/planFactories';
 import { seedTrip, type Account } from '../support/account';
 import { openSampleTrip, openTrip } from '../support/app';
 import { createMember } from '../support/sharing';
+import { moveToBali } from './moveToBali';
 
 const LONG_LABEL = 'The long afternoon between the rice terraces and the fire dance at the clifftop';
+const WARUNG_NAMES = ['Made', 'Sari', 'Pulau', 'Bambu', 'Kelapa', 'Sawah', 'Melati', 'Bintang', 'Laut'];
 const VOTER_NAMES = ['Jonas', 'Sora', 'Ketut', 'Wilhelmina', 'Omar', '美咲'];
 
 const TWELVE_OPTIONS: OptionSpec[] = [
@@ -27,8 +27,8 @@ const TWELVE_OPTIONS: OptionSpec[] = [
     ],
   },
   { name: 'B', tag: 'backup' },
-  buildPricedOption('Warung 3', 45_000_000, { tag: 'cheaper' }),
-  ...range(4, 13).map((number) => buildPricedOption(`Warung ${number}`, number * 15_000_000)),
+  buildPricedOption('Warung Ibu Oka', 45_000_000, { tag: 'cheaper' }),
+  ...WARUNG_NAMES.map((name, index) => buildPricedOption(`Warung ${name}`, (index + 4) * 15_000_000)),
 ];
 
 function buildTwelveOptions(chosenIndex: number): OptionSpec[] {
@@ -46,14 +46,14 @@ async function openBranchTrip(
     { label: LONG_LABEL, options },
     { title: 'Fire dance', ...buildTimes('18:00', '19:00') },
   ];
-  const snapshot = buildPlanSnapshot(nodes, { trip: buildTrip({ currency: 'IDR' }) });
+  const snapshot = moveToBali(buildPlanSnapshot(nodes), 'Bali with friends');
   const tripId = await seedTrip(account, snapshot);
   const { id: optionId, branchId } = snapshot.options[0]!;
   for (const name of voterNames) {
     const member = await createMember(account, tripId, name);
     await member.api.put(`/trips/${tripId}/branches/${branchId}/vote`, { optionId });
   }
-  await openTrip(page, account);
+  await openTrip(page, account, snapshot.trip.title);
 }
 
 /** The functions that open each trip of the branch scenes. */

@@ -36,11 +36,11 @@ for (const tabName of TAB_NAMES) {
 
 for (const tabName of ['Links', 'Places', 'Notes']) {
   defineScene(`collection-${tabName.toLowerCase()}-long-text`, async ({ page, account }) => {
-    await seedTrip(
-      account,
-      buildPlanSnapshot([{ label: 'Evening', options: [{ name: 'Walk', items: [LONG_TEXT_ITEM] }] }]),
-    );
-    await openTrip(page, account);
+    await seedTrip(account, {
+      ...buildPlanSnapshot([{ label: 'Evening', options: [{ name: 'Walk', items: [LONG_TEXT_ITEM] }] }]),
+      trip: { title: 'Kyoto by night' },
+    });
+    await openTrip(page, account, 'Kyoto by night');
     await openCollection(page, tabName);
   });
 }

@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { limits } from '@/domain/limits';
-
 import { seedTrip, type Account } from '../support/account';
 import { openApp, openSampleTrip, openTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
 import { getButton } from '../support/forms';
@@ -10,6 +8,9 @@ import { createMember, LONG_DISPLAY_NAME, LONG_TRIP_TITLE } from '../support/sha
 import { defineScene } from './defineScene';
 
 const INVITES_URL = '**/invites';
+// 49 combinations, which fill a trip together with its owner.
+const GIVEN_NAMES = ['Jonas', 'Noor', 'Łucja', 'Jamal', 'Inge', 'Mateo', 'Priya'];
+const SURNAMES = ['Weber', 'Haddad', 'Nowak', 'Okafor', 'Larsen', 'Rossi', 'Shah'];
 const MEMBER_NAMES = ['Jonas', LONG_DISPLAY_NAME, '佐藤 空', 'Noor', 'Łucja', 'Jamal', 'Oma Inge'];
 
 async function openMembersAsOwner(page: Page, account: Account, memberNames: string[] = []) {
@@ -38,7 +39,9 @@ defineScene('members-many-scrolled', async ({ page, account }) => {
 });
 
 defineScene('members-full', async ({ page, account }) => {
-  const memberNames = Array.from({ length: limits.membersPerTrip - 1 }, (_, index) => `Singer ${index + 1}`);
+  const memberNames = SURNAMES.flatMap((_, offset) =>
+    GIVEN_NAMES.map((name, index) => `${name} ${SURNAMES.at(index - offset)}`),
+  );
   await openMembersAsOwner(page, account, memberNames);
   await page.getByText('This trip is full').waitFor();
 });

@@ -13,7 +13,21 @@ import { createMember } from '../support/sharing';
 import { openSeededTrip, selectItems } from '../support/timeline';
 import { dragElement, swipeElement } from '../support/touch';
 import { defineScene } from './defineScene';
+import { moveToBali } from './moveToBali';
 
+const SIGHTS = [
+  'Museum Island',
+  'Tiergarten',
+  'East Side Gallery',
+  'Tempelhof Field',
+  'Reichstag dome',
+  'Mauerpark',
+  'Sanssouci',
+  'Wannsee lido',
+  'Botanic Garden',
+  'Spandau Citadel',
+  'Teufelsberg',
+];
 const LONG_TITLE = 'The whole family’s long-awaited journey across Bali, Lombok and the Gili Islands';
 
 async function scrollToDay(page: Page, dayNumber: number) {
@@ -52,12 +66,12 @@ function buildLongContentTrip() {
     tag: 'slower' as const,
     items: range(5).map(() => item),
   };
-  return buildPlanSnapshot(
-    [
+  return moveToBali(
+    buildPlanSnapshot([
       { label: LONG_TITLE, options: [options[0]!, longOption, ...options.slice(2)] },
       { ...item, ...buildTimes('09:00', '12:00') },
-    ],
-    { trip: buildTrip({ title: LONG_TITLE, currency: 'IDR' }) },
+    ]),
+    LONG_TITLE,
   );
 }
 
@@ -164,7 +178,9 @@ defineScene('timeline-long-option', async ({ page, account }) => {
 });
 
 defineScene('timeline-sixty-days', async ({ page, account }) => {
-  await openSeededTrip(page, account, buildSixtyDayTrip(2));
+  const snapshot = buildSixtyDayTrip(2);
+  const items = snapshot.items.map((item, index) => ({ ...item, title: SIGHTS[index % SIGHTS.length]! }));
+  await openSeededTrip(page, account, { ...snapshot, items });
   await scrollToDay(page, 45);
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
-import { random, retry } from 'es-toolkit';
+import { random, randomInt, retry } from 'es-toolkit';
 
 import type { Trip, TripSnapshot } from '@/api/types';
 import { getRecordFields } from '@/domain/changes/buildChanges';
@@ -30,7 +30,9 @@ export async function createAccount(
   displayName = 'Ada',
   platform: 'ios' | 'android' = 'ios',
 ): Promise<Account> {
-  const account = await signInAccount(`user-${randomUUID().slice(0, 8)}@example.com`, platform);
+  const account = await signInAccount(`ada${randomInt(100_000)}@example.com`, platform);
+  const isExistingAccount = account.user.displayName !== '';
+  if (isExistingAccount) return createAccount(displayName, platform);
   const { data: user } = await account.api.patch('/me', { displayName });
   return { ...account, user };
 }
