@@ -6,6 +6,7 @@ import { Animated } from 'react-native';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
 
@@ -25,6 +26,7 @@ const MAX_LABEL_SCALE = 1.1;
 export function TripTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
 
@@ -54,6 +56,7 @@ export function TripTabBar({ state, descriptors, navigation, insets }: BottomTab
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={isNarrowScreen && styles.narrowLabel}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -67,19 +70,17 @@ export function TripTabBar({ state, descriptors, navigation, insets }: BottomTab
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  // `minWidth` instead of an equal share lets the longest label widen its tab on a narrow screen.
   tab: {
-    flexGrow: 1,
-    minWidth: '19%',
-    paddingHorizontal: spacing.xxs,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  narrowLabel: { fontSize: 11 },
 }));

@@ -18,6 +18,8 @@ export const lightColors = {
   successTint: '#DDF5EA',
   danger: '#B91C1C',
   dangerTint: '#FDE8E8',
+  violet: '#6D28D9',
+  violetTint: '#F0E9FE',
   accent: '#F59E0B',
   vote: '#E11D48',
   /** Toasts and the offline banner. */
@@ -36,6 +38,8 @@ export const lightColors = {
   photoBackground: '#000000',
   /** Behind the caption of a full-screen photo, dark enough for `onImage` text over white. */
   photoScrim: 'rgba(0, 0, 0, 0.6)',
+  /** A control on a full-screen photo, which must also show on `photoBackground`. */
+  photoControl: '#34363B',
 };
 
 export type Colors = typeof lightColors;
@@ -60,6 +64,8 @@ export const darkColors: Colors = {
   successTint: '#10372F',
   danger: '#FCA5A5',
   dangerTint: '#42202A',
+  violet: '#C4B5FD',
+  violetTint: '#2A2154',
   accent: '#F59E0B',
   vote: '#FB7185',
   inverseSurface: '#36455E',
@@ -72,6 +78,7 @@ export const darkColors: Colors = {
   backdrop: 'rgba(2, 6, 23, 0.7)',
   photoBackground: '#000000',
   photoScrim: 'rgba(0, 0, 0, 0.6)',
+  photoControl: '#34363B',
 };
 
 /** The foreground and background of each meaning that a badge, banner or icon can carry. */
@@ -81,8 +88,10 @@ export const toneColors = {
   warning: { foreground: 'warning', background: 'warningTint' },
   success: { foreground: 'success', background: 'successTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },
+  violet: { foreground: 'violet', background: 'violetTint' },
   solid: { foreground: 'onPrimary', background: 'primary' },
   onImage: { foreground: 'onImage', background: 'imageScrim' },
+  onPhoto: { foreground: 'onImage', background: 'photoControl' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof toneColors;

@@ -46,7 +46,7 @@ export const tagStyles: Record<OptionTag, CategoryStyle> = {
 /** The plans that "Switch plan" offers. */
 export const planStyles = {
   ...tagStyles,
-  cheapest: { icon: 'tag-arrow-down', color: '#047857' },
+  cheapest: { icon: 'tag-arrow-down', color: '#4D7C0F' },
   mostVoted: { icon: 'heart', color: '#BE123C' },
 } satisfies Record<string, CategoryStyle>;
 

@@ -78,6 +78,6 @@ it('names the limit and disables adding at 10,000 entries', async () => {
 
   await pressButton('Add to album');
 
-  expect(screen.getByText('An album can hold up to 10,000 entries.')).toBeOnTheScreen();
+  expect(screen.getByText('It holds 10,000 entries. Delete one to add another.')).toBeOnTheScreen();
   expect(await findButton('Write a note')).toBeDisabled();
 });

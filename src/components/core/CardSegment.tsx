@@ -29,8 +29,13 @@ export function CardSegment({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   segment: { backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // `shadows.card` would also darken the segment above.
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    boxShadow: shadows.cardBottom,
+  },
 }));

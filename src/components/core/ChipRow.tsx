@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-interface ChipRowProps extends ViewProps {
+interface ChipRowProps extends Omit<ScrollViewProps, 'scrollViewRef'> {
   /** Scrolls one line from edge to edge instead of wrapping. The parent must have no horizontal padding. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;

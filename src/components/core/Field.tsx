@@ -11,22 +11,15 @@ export interface FieldProps {
   label?: string;
   /** Replaces `hint` while it is set. */
   error?: string;
-  /** Aligns `error` with the end of the field, where the invalid control is. */
-  isErrorTrailing?: boolean;
+  /** Aligns `error` with the invalid one of several controls. */
+  errorStyle?: StyleProp<ViewStyle>;
   hint?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The label above a form control, and the error or hint below it. */
-export function Field({
-  label,
-  error,
-  isErrorTrailing = false,
-  hint,
-  style,
-  children,
-}: FieldProps): ReactElement {
+export function Field({ label, error, errorStyle, hint, style, children }: FieldProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(error);
   return (
@@ -38,7 +31,7 @@ export function Field({
       )}
       {children}
       {!!error && (
-        <View style={[styles.error, isErrorTrailing && styles.trailingError]}>
+        <View style={[styles.error, errorStyle]}>
           <Icon name="alert-circle" size={16} color="danger" />
           <Text role="alert" variant="footnote" color="danger" style={styles.errorText}>
             {error}
@@ -57,6 +50,5 @@ export function Field({
 const useStyles = createThemedStyles(({ spacing }) => ({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
-  trailingError: { justifyContent: 'flex-end' },
   errorText: { flexShrink: 1, marginTop: -1 },
 }));

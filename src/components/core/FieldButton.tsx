@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -57,4 +56,4 @@ export function FieldButton({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, marginVertical: spacing.sm } });
+const styles = StyleSheet.create({ value: { flex: 1, marginVertical: 15, lineHeight: 20 } });

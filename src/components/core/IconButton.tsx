@@ -17,6 +17,7 @@ const iconColors = {
   tinted: 'primary',
   primary: 'onPrimary',
   onImage: 'onImage',
+  onPhoto: 'onImage',
 } as const satisfies Record<string, ColorName>;
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
@@ -77,6 +78,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   tinted: { backgroundColor: colors.primaryTint },
   primary: { backgroundColor: colors.primary },
   onImage: { backgroundColor: colors.imageScrim },
+  onPhoto: { backgroundColor: colors.photoControl },
   disabled: { opacity: 0.35 },
   badge: {
     position: 'absolute',

@@ -11,6 +11,8 @@ import { MAX_FONT_SCALE, Text } from './Text';
 import { useImmediateText } from './useImmediateText';
 import { useInputStyles } from './useInputStyles';
 
+const MULTILINE_MARGIN = 8;
+
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style'>, Pick<FieldProps, 'error' | 'hint' | 'style'> {
   label: string;
@@ -75,6 +77,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error}
           placeholderTextColor={colors.textMuted}
+          hitSlop={inputProps.multiline ? MULTILINE_MARGIN : undefined}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
@@ -114,5 +117,12 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top' },
+  // Padding scrolls with the text, so a margin keeps scrolled text clear of the frame.
+  multiline: {
+    marginVertical: MULTILINE_MARGIN,
+    paddingTop: 7,
+    paddingBottom: 7,
+    lineHeight: 20,
+    textAlignVertical: 'top',
+  },
 }));

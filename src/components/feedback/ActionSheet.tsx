@@ -14,6 +14,8 @@ import { Sheet, type SheetProps } from './Sheet';
 export interface SheetAction {
   label: string;
   icon: IconName;
+  /** A solid fill for the icon, for an action that stands for a record. */
+  color?: string;
   onPress: () => void;
   /** What the action does, or why it is disabled. */
   description?: string;
@@ -72,8 +74,8 @@ function ActionRow({ action, onPress }: { action: SheetAction; onPress: () => vo
       subtitle={action.description}
       color={action.isDestructive ? 'danger' : 'text'}
       leading={
-        <View style={[styles.iconTile, { backgroundColor: colors[background] }]}>
-          <Icon name={action.icon} color={foreground} />
+        <View style={[styles.iconTile, { backgroundColor: action.color ?? colors[background] }]}>
+          <Icon name={action.icon} color={action.color ? 'onImage' : foreground} />
         </View>
       }
       trailing={

@@ -34,7 +34,7 @@ const ANIMATION_CONFIG = { duration: durationsMs.slow, easing: Easing.out(Easing
 export interface SheetPanelProps extends SheetHeaderProps {
   /** Buttons that stay below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Fills the screen and gives `children` a fixed, unpadded area, for content with a list of its own. */
+  /** Gives `children` an unpadded area down to the screen's edge, for a list that pads for the bottom inset. */
   isFullHeight?: boolean;
   children?: ReactNode;
 }
@@ -59,7 +59,7 @@ export function SheetPanel({
   useToastClearance(insets.bottom + footerHeight);
 
   // The library's dynamic sizing measures only the scroll content, not a fixed header and footer.
-  const paddingBottom = Math.max(keyboardHeight, insets.bottom);
+  const paddingBottom = Math.max(keyboardHeight, isFullHeight ? 0 : insets.bottom);
   const maxHeight = frame.height - insets.top - TOP_GAP;
   const fittedHeight = headerHeight + contentHeight + footerHeight + paddingBottom;
   const height = isFullHeight

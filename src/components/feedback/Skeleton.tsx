@@ -49,19 +49,26 @@ export function SkeletonBlock({ width, height = 14, radius = 7, style }: Skeleto
   return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
 }
 
+export function SkeletonRow({ index, iconSize = 36 }: { index: number; iconSize?: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={iconSize} height={iconSize} radius={iconSize / 2} />
+      <View style={styles.lines}>
+        <SkeletonBlock width={index % 2 === 0 ? '70%' : '55%'} />
+        <SkeletonBlock width="35%" height={10} />
+      </View>
+    </View>
+  );
+}
+
 /** The placeholder of a card of list rows. */
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElement {
   const styles = useStyles();
   return (
     <Card style={styles.rows}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <SkeletonBlock width={36} height={36} radius={18} />
-          <View style={styles.lines}>
-            <SkeletonBlock width={index % 2 === 0 ? '70%' : '55%'} />
-            <SkeletonBlock width="35%" height={10} />
-          </View>
-        </View>
+        <SkeletonRow key={index} index={index} />
       ))}
     </Card>
   );

@@ -82,7 +82,9 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
         >
           {dateData.day}
         </Text>
-        {markedRange && isDateInRange(date, markedRange) && <View style={styles.dot} />}
+        {markedRange && isDateInRange(date, markedRange) && (
+          <View style={[styles.dot, isEndpoint && styles.endpointDot]} />
+        )}
       </View>
     </Touchable>
   );
@@ -110,4 +112,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  endpointDot: { backgroundColor: colors.onPrimary },
 }));

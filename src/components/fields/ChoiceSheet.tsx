@@ -2,6 +2,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RadioRow } from '@/components/core/RadioRow';
 import { SearchField } from '@/components/core/SearchField';
@@ -53,6 +54,7 @@ function ChoiceList({
 }: ChoiceListProps): ReactElement {
   const { t } = useTranslation('fields');
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const searchChoices = useMemo(() => createChoiceSearch(choices), [choices]);
   const matches = searchChoices(query);
@@ -84,6 +86,7 @@ function ChoiceList({
           keyExtractor={(choice) => choice.value}
           initialNumToRender={14}
           windowSize={5}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
           renderSectionHeader={({ section }) =>

@@ -21,7 +21,6 @@ export function Footer({ note, children }: FooterProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [height, setHeight] = useState(0);
-  useAnnouncement(note);
   useToastClearance(height);
 
   return (
@@ -29,13 +28,18 @@ export function Footer({ note, children }: FooterProps): ReactElement {
       style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
-      {!!note && (
-        <Text variant="footnote" color="textMuted" align="center">
-          {note}
-        </Text>
-      )}
+      {!!note && <FooterNote note={note} />}
       {children}
     </View>
+  );
+}
+
+export function FooterNote({ note }: { note: string }): ReactElement {
+  useAnnouncement(note);
+  return (
+    <Text variant="footnote" color="textMuted" align="center">
+      {note}
+    </Text>
   );
 }
 

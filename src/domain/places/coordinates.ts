@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -13,9 +15,9 @@ export function hasCoordinates<T extends { lat: number | null; lon: number | nul
   return record.lat !== null && record.lon !== null;
 }
 
-/** Returns "35.01160, 135.76810". Five decimals are about one metre. */
+/** Returns "35.0116, 135.7681". Five decimals are about one metre. */
 export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return `${round(lat, 5)}, ${round(lon, 5)}`;
 }
 
 function toRadians(degrees: number): number {

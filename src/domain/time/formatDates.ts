@@ -8,6 +8,8 @@ const DATE_PATTERNS = {
   dayOfMonth: 'd',
   /** Mon */
   weekday: 'ccc',
+  /** Monday */
+  longWeekday: 'cccc',
   /** Apr 5 */
   short: 'LLL d',
   /** Mon, Apr 5 */

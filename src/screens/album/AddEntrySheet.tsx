@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/feedback/ActionSheet';
+import { limits } from '@/domain/limits';
 import type { PhotoSource } from '@/screens/photos/usePhotoPicker';
 
 interface AddEntrySheetProps {
@@ -17,7 +18,7 @@ export function AddEntrySheet({
   onOpenEditor,
   onClose,
 }: AddEntrySheetProps): ReactElement {
-  const { t } = useTranslation(['album', 'photos', 'errors']);
+  const { t } = useTranslation(['album', 'photos']);
   const actions: SheetAction[] = [
     { label: t('photos:source.camera'), icon: 'camera-outline', onPress: () => onPickPhotos('camera') },
     {
@@ -33,8 +34,8 @@ export function AddEntrySheet({
   return (
     <ActionSheet
       isVisible
-      title={t('add.title')}
-      subtitle={isAlbumFull ? t('errors:too_many_album_entries') : undefined}
+      title={t(isAlbumFull ? 'add.fullTitle' : 'add.title')}
+      subtitle={isAlbumFull ? t('add.fullHint', { maxCount: limits.albumEntriesPerTrip }) : undefined}
       actions={actions.map((action) => ({ ...action, isDisabled: isAlbumFull }))}
       onClose={onClose}
     />

@@ -58,7 +58,7 @@ export function AlbumViewer({
       <EntryMenuButton
         trip={trip}
         entry={entry}
-        variant="onImage"
+        variant="onPhoto"
         onDeleted={() => handleDeleted(entry.id)}
       />
     );

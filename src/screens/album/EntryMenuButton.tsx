@@ -14,7 +14,7 @@ import { useSetCoverPhoto } from './useSetCoverPhoto';
 interface EntryMenuButtonProps {
   trip: Trip;
   entry: AlbumEntry;
-  variant?: 'surface' | 'onImage';
+  variant?: 'surface' | 'onPhoto';
   onDeleted: () => void;
 }
 

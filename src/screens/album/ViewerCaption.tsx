@@ -48,7 +48,7 @@ export function ViewerCaption({
         />
       )}
       {status && !status.hasFailed && (
-        <Badge label={status.label} icon={status.icon} tone="onImage" style={styles.status} />
+        <Badge label={status.label} icon={status.icon} tone="onPhoto" style={styles.status} />
       )}
       {entry.text !== '' && (
         <Text variant="subheading" weight="medium" color="onImage" numberOfLines={3}>
@@ -98,7 +98,7 @@ function ViewerPanel({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   panel: { gap: spacing.md, padding: spacing.gutter, backgroundColor: colors.photoScrim },
-  status: { alignSelf: 'flex-start', backgroundColor: colors.inverseSurface },
+  status: { alignSelf: 'flex-start' },
   commentsButton: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -106,6 +106,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.photoControl,
   },
 }));

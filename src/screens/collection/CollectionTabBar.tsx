@@ -1,16 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
+import { Icon } from '@/components/core/Icon';
+import { Touchable } from '@/components/core/Touchable';
 import { COLLECTION_TABS, type Collection, type CollectionTab } from '@/domain/collection/types';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
-
-/** Wider than the gutter, so that the fade hints at more tabs even if a chip ends at the gutter. */
-const FADE_WIDTH = 48;
 
 interface CollectionTabBarProps {
   collection: Collection;
@@ -30,6 +29,9 @@ export function CollectionTabBar({
   const { background } = useTheme().colors;
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasHiddenTabs = scrollOffset + windowWidth < contentWidth - spacing.gutter;
   const centerByTabRef = useRef(new Map<CollectionTab, number>());
 
   useEffect(() => {
@@ -46,7 +48,14 @@ export function CollectionTabBar({
 
   return (
     <View>
-      <ChipRow isScrollable role="tablist" scrollViewRef={scrollViewRef}>
+      <ChipRow
+        isScrollable
+        role="tablist"
+        scrollViewRef={scrollViewRef}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        scrollEventThrottle={50}
+        onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.x)}
+      >
         {COLLECTION_TABS.map((tab) => (
           <Chip
             key={tab}
@@ -59,19 +68,36 @@ export function CollectionTabBar({
             onPress={() => onSelect(tab)}
           />
         ))}
-        <View style={styles.endSpacer} />
       </ChipRow>
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.fade}
-      />
+      {hasHiddenTabs && (
+        <Touchable
+          aria-hidden
+          onPress={() => scrollViewRef.current?.scrollToEnd()}
+          style={styles.scrollButton}
+        >
+          <LinearGradient
+            colors={[`${background}00`, background, background]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={StyleSheet.absoluteFill}
+          />
+          <Icon name="chevron-right" size={22} color="textMuted" />
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  endSpacer: { width: FADE_WIDTH - spacing.gutter - spacing.sm },
-  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FADE_WIDTH, pointerEvents: 'none' },
+  // A chip can end exactly at the edge, so a partly visible one is not a reliable hint.
+  scrollButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.xs,
+  },
 });

@@ -59,7 +59,7 @@ export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/feedback/Skeleton';
 import { Columns } from '@/components/layout/Columns';
 import type { CollectionTab } from '@/domain/collection/types';
 import { PhrasesSkeleton } from '@/screens/phrases/PhrasesSkeleton';
-import { radii } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 const IMAGE_ROW_COUNT = 3;
 const IMAGE_CARD_HEIGHT = 184;
@@ -18,6 +19,8 @@ const imageRows = range(IMAGE_ROW_COUNT).map((index) => (
 ));
 
 export function TabSkeleton({ tab }: { tab: CollectionTab }): ReactElement {
-  if (tab === 'phrases') return <PhrasesSkeleton />;
-  return <Skeleton>{tab === 'images' ? imageRows : <SkeletonRows />}</Skeleton>;
+  if (tab === 'phrases') return <PhrasesSkeleton hasSearchField={false} />;
+  return <Skeleton style={styles.skeleton}>{tab === 'images' ? imageRows : <SkeletonRows />}</Skeleton>;
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.sm, paddingTop: spacing.xs } });

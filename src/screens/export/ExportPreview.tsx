@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { SwitchRow } from '@/components/core/SwitchRow';
 import { Banner } from '@/components/feedback/Banner';
-import { Footer } from '@/components/layout/Footer';
+import { Footer, FooterNote } from '@/components/layout/Footer';
 import { listBookedItems } from '@/domain/branches/choices';
 import type { Timeline } from '@/domain/timeline/types';
 import { useServices } from '@/services/ServicesContext';
@@ -33,7 +33,7 @@ export function ExportPreview({ timeline }: { timeline: Timeline }): ReactElemen
       <View style={styles.page}>
         <HtmlView html={printJob.html} accessibilityLabel={t('preview')} />
       </View>
-      <Footer note={isOnline ? undefined : t('offlineNote')}>
+      <Footer>
         {sharing.isError && <Banner tone="danger" message={t('failed')} />}
         {hasCodes && (
           <SwitchRow
@@ -44,6 +44,7 @@ export function ExportPreview({ timeline }: { timeline: Timeline }): ReactElemen
             onChange={setIncludesCodes}
           />
         )}
+        {!isOnline && <FooterNote note={t('offlineNote')} />}
         <Button
           icon={isOnline ? 'export-variant' : 'cloud-off-outline'}
           label={isOnline ? t('share') : t('common:offline')}

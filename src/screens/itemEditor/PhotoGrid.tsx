@@ -60,7 +60,7 @@ export function PhotoGrid({ tripId, value: photoIds, error, hint, onChange }: Ph
             <IconButton
               icon="trash-can-outline"
               label={t('photos:remove')}
-              variant="onImage"
+              variant="onPhoto"
               onPress={() => removePhoto(index)}
             />
           )}

@@ -12,6 +12,7 @@ import { formatDate } from '@/domain/time/formatDates';
 import { NOON, toInstant } from '@/domain/time/localTimes';
 import { getZoneAbbreviation, getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
+import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { ScheduleRowLayout } from './ScheduleRowLayout';
@@ -50,6 +51,7 @@ export function ScheduleRow({
 }: ScheduleRowProps): ReactElement {
   const { t } = useTranslation('items');
   const styles = useStyles();
+  const { locale } = useServices();
   const { formatClockTime } = useTimeFormatter();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | 'timeZone' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
@@ -87,7 +89,7 @@ export function ScheduleRow({
         aria-label={time ? `${timeTitle}, ${formatClockTime(time)}` : timeTitle}
         isAction={!time}
         onPress={() => setOpenPicker('time')}
-        style={styles.chip}
+        style={[styles.chip, !locale.uses24HourClock && styles.twelveHourChip]}
       />
       {openPicker === 'date' && (
         <DateSheet
@@ -132,4 +134,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.sm,
     borderColor: colors.borderStrong,
   },
+  twelveHourChip: { minWidth: 88 },
 }));

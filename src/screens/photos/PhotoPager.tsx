@@ -1,15 +1,17 @@
 import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type AccessibilityActionEvent } from 'react-native';
+import { FlatList, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
+import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { useChangeAnnouncement } from '@/hooks/useScreenReader';
+import { spacing } from '@/theme/metrics';
 
 import { TripPhoto } from './TripPhoto';
 import { ZoomableView } from './ZoomableView';
 
-const PAGING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const PAGER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 interface PhotoPagerProps {
   tripId: string;
@@ -30,15 +32,18 @@ export function PhotoPager({
   height,
   onIndexChange,
 }: PhotoPagerProps): ReactElement {
-  const { t } = useTranslation('photos');
+  const { t } = useTranslation(['photos', 'common']);
   const listRef = useRef<FlatList<string>>(null);
   const [initialIndex] = useState(index);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const reloadPhotos = (): void => setAttemptCount(attemptCount + 1);
   const clampIndex = (value: number): number => clamp(value, 0, photoIds.length - 1);
   const positionLabel = t('position', { number: index + 1, total: photoIds.length });
   useChangeAnnouncement(positionLabel);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'activate') return reloadPhotos();
     listRef.current?.scrollToIndex({
       index: clampIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1)),
     });
@@ -49,7 +54,7 @@ export function PhotoPager({
       accessible
       accessibilityRole="adjustable"
       aria-label={positionLabel}
-      accessibilityActions={PAGING_ACTIONS}
+      accessibilityActions={PAGER_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
       style={{ width, height }}
     >
@@ -71,6 +76,7 @@ export function PhotoPager({
         renderItem={({ item: photoId }) => (
           <ZoomableView width={width} height={height} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
             <TripPhoto
+              key={attemptCount}
               tripId={tripId}
               photoId={photoId}
               size="full"
@@ -83,6 +89,13 @@ export function PhotoPager({
                   <Text variant="footnote" color="onImage" align="center">
                     {t('unavailableHint')}
                   </Text>
+                  <Button
+                    label={t('common:retry')}
+                    icon="refresh"
+                    size="medium"
+                    onPress={reloadPhotos}
+                    style={styles.retryButton}
+                  />
                 </>
               }
             />
@@ -92,3 +105,5 @@ export function PhotoPager({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ retryButton: { marginTop: spacing.sm } });

@@ -64,8 +64,8 @@ function PhotoViewerContent({
         onIndexChange={setIndex}
       />
       <View style={[styles.toolbar, { top: insets.top }]}>
-        <IconButton icon="close" label={t('common:close')} variant="onImage" onPress={onClose} />
-        <Badge label={t('position', { number: index + 1, total: photoIds.length })} tone="onImage" />
+        <IconButton icon="close" label={t('common:close')} variant="onPhoto" onPress={onClose} />
+        <Badge label={t('position', { number: index + 1, total: photoIds.length })} tone="onPhoto" />
         {renderAction(index)}
       </View>
       <View style={styles.footer}>{renderFooter?.(index)}</View>

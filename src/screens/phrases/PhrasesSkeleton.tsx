@@ -9,10 +9,13 @@ import { radii, sizes } from '@/theme/metrics';
 
 const CARD_COUNT = 5;
 
-export function PhrasesSkeleton(): ReactElement {
+export function PhrasesSkeleton({ hasSearchField = true }: { hasSearchField?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
+      {hasSearchField && (
+        <SkeletonBlock height={sizes.control} radius={radii.control} style={styles.searchField} />
+      )}
       {range(CARD_COUNT).map((index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.lines}>
@@ -28,6 +31,8 @@ export function PhrasesSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  skeleton: { gap: spacing.sm, paddingTop: spacing.xs },
+  searchField: { marginVertical: spacing.xs },
   card: { flexDirection: 'row', alignItems: 'center' },
   lines: { flex: 1, gap: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/api/types';
 import { SearchField } from '@/components/core/SearchField';
@@ -10,7 +11,7 @@ import { limits } from '@/domain/limits';
 import { hasCoordinates } from '@/domain/places/coordinates';
 import { parsePlaceText } from '@/domain/places/parsePlaceText';
 import { usePlaceSearch } from '@/state/places';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
 
 import { PlaceSuggestions } from './PlaceSuggestions';
 
@@ -54,7 +55,7 @@ function PlaceSearch({
   onChange,
 }: Omit<PlaceSearchSheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation('fields');
-  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [rawText, setRawText] = useState(value.name);
 
   const text = rawText.replace(/\s+/g, ' ').trim();
@@ -73,7 +74,10 @@ function PlaceSearch({
         selectTextOnFocus
         style={styles.search}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.suggestions}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.suggestions, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <PlaceSuggestions
           text={text}
           value={value}
@@ -87,7 +91,7 @@ function PlaceSearch({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  suggestions: { padding: spacing.gutter, paddingTop: 0 },
-}));
+  suggestions: { paddingHorizontal: spacing.gutter },
+});

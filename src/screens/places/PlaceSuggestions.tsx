@@ -1,21 +1,24 @@
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { Icon } from '@/components/core/Icon';
 import { ListRow, type ListRowProps } from '@/components/core/ListRow';
 import { Banner } from '@/components/feedback/Banner';
+import { Skeleton, SkeletonRow } from '@/components/feedback/Skeleton';
 import { EMPTY_PLACE, type PlaceChangeHandler, type PlaceValue } from '@/components/fields/placeValue';
 import { findLengthError } from '@/components/fields/validators';
 import { limits } from '@/domain/limits';
 import { formatCoordinates, hasCoordinates } from '@/domain/places/coordinates';
 import { parsePlaceText } from '@/domain/places/parsePlaceText';
-import type { LoadStatus } from '@/state/loadStatus';
+import type { PlaceSearchResult } from '@/state/places';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
-import { useTheme } from '@/theme/useTheme';
 
+const ICON_TILE_SIZE = 40;
+const SKELETON_ROW_COUNT = 3;
 const PLACE_ICONS: Record<Place['kind'], IconName> = {
   city: 'city-variant-outline',
   region: 'map-outline',
@@ -27,7 +30,7 @@ const PLACE_ICONS: Record<Place['kind'], IconName> = {
 interface PlaceSuggestionsProps {
   text: string;
   value: PlaceValue;
-  search: { places: Place[]; status: LoadStatus };
+  search: PlaceSearchResult;
   /**
    * A destination is usually a search result, so results come first and keep their full label.
    * A place within a trip, such as a restaurant, is usually free text.
@@ -52,7 +55,6 @@ export function PlaceSuggestions({
   onChange,
 }: PlaceSuggestionsProps): ReactElement {
   const { t } = useTranslation(['fields', 'common']);
-  const { colors } = useTheme();
   const styles = useStyles();
   const parsedText = parsePlaceText(text);
   const name = parsedText.type === 'location' ? parsedText.name : text;
@@ -125,7 +127,11 @@ export function PlaceSuggestions({
       )}
       {!isDestination && resultRows}
       {search.status === 'loading' && resultRows.length === 0 && (
-        <ActivityIndicator aria-label={t('common:loading')} color={colors.textMuted} style={styles.spinner} />
+        <Skeleton style={styles.skeleton}>
+          {range(SKELETON_ROW_COUNT).map((index) => (
+            <SkeletonRow key={index} index={index} iconSize={ICON_TILE_SIZE} />
+          ))}
+        </Skeleton>
       )}
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
@@ -133,6 +139,9 @@ export function PlaceSuggestions({
           icon="cloud-off-outline"
           title={t(`place.${search.status}`)}
           message={t(isPinRequired ? 'place.pasteHint' : 'place.typeHint')}
+          action={
+            search.status === 'error' ? { label: t('common:retry'), onPress: search.refetch } : undefined
+          }
           style={styles.banner}
         />
       )}
@@ -166,13 +175,13 @@ function SuggestionRow({ icon, ...rowProps }: ListRowProps & { icon: IconName })
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   iconTile: {
-    width: 40,
-    height: 40,
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceSunken,
   },
-  spinner: { marginTop: spacing.lg },
+  skeleton: { gap: 20, paddingHorizontal: 0, paddingVertical: 10 },
   banner: { marginTop: spacing.sm },
 }));

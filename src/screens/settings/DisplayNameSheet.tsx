@@ -33,6 +33,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
       title={t('displayName.title')}
       footer={
         <Button
+          icon={isOnline ? undefined : 'cloud-off-outline'}
           label={t(isOnline ? 'common:save' : 'common:offline')}
           isDisabled={!isOnline}
           isLoading={form.isSubmitting}

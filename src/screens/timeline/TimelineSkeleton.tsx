@@ -5,26 +5,35 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/core/Card';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { DAY_TAB_HEIGHT, DAY_TAB_WIDTH } from './header/DayTab';
+import { ESTIMATED_SUMMARY_HEIGHT } from './header/TripHero';
 import { RAIL_ICON_SIZE, RailRow } from './rows/Rail';
 
+/** Extends behind the screen's header and beyond the top edge. */
+const COVER_HEIGHT = 400;
 const TITLE_WIDTHS = ['62%', '80%', '48%', '70%', '56%', '74%'] as const;
 
 export function TimelineSkeleton(): ReactElement {
+  const { colors } = useTheme();
+  const titleStyle = { backgroundColor: colors.borderStrong };
   return (
-    <Skeleton>
-      <View style={styles.lines}>
-        <SkeletonBlock width={180} height={24} />
-        <SkeletonBlock width={120} height={12} />
+    <>
+      <View style={[styles.lines, styles.hero]}>
+        <SkeletonBlock height={COVER_HEIGHT} radius={0} style={styles.cover} />
+        <SkeletonBlock width={180} height={24} style={titleStyle} />
+        <SkeletonBlock width={120} height={12} style={titleStyle} />
       </View>
-      <View style={styles.dayStrip}>
-        {range(8).map((index) => (
-          <SkeletonBlock key={index} width={DAY_TAB_WIDTH} height={DAY_TAB_HEIGHT} radius={radii.card} />
-        ))}
-      </View>
-      <SkeletonDay />
-    </Skeleton>
+      <Skeleton>
+        <View style={styles.dayStrip}>
+          {range(8).map((index) => (
+            <SkeletonBlock key={index} width={DAY_TAB_WIDTH} height={DAY_TAB_HEIGHT} radius={radii.card} />
+          ))}
+        </View>
+        <SkeletonDay />
+      </Skeleton>
+    </>
   );
 }
 
@@ -56,7 +65,14 @@ export function SkeletonDay(): ReactElement {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm },
-  dayStrip: { flexDirection: 'row', gap: 6, paddingTop: spacing.lg },
+  hero: {
+    zIndex: -1,
+    height: ESTIMATED_SUMMARY_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  cover: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  dayStrip: { flexDirection: 'row', gap: 6, paddingTop: spacing.xxs },
   dayHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   topLine: { flexDirection: 'row', justifyContent: 'space-between' },
 });

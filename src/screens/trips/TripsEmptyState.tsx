@@ -35,13 +35,19 @@ function Postcards(): ReactElement {
   return (
     <View aria-hidden style={[styles.postcards, isNarrowScreen && styles.narrow]}>
       <View style={[styles.postcard, styles.left]}>
-        <CoverScene sceneName="alpine" paletteName="mint" />
+        <View style={styles.picture}>
+          <CoverScene sceneName="alpine" paletteName="mint" />
+        </View>
       </View>
       <View style={[styles.postcard, styles.right]}>
-        <CoverScene sceneName="skyline" paletteName="sunset" />
+        <View style={styles.picture}>
+          <CoverScene sceneName="skyline" paletteName="sunset" />
+        </View>
       </View>
       <View style={styles.postcard}>
-        <CoverScene sceneName="hills" paletteName="ocean" />
+        <View style={styles.picture}>
+          <CoverScene sceneName="hills" paletteName="ocean" />
+        </View>
       </View>
       <View style={styles.logo}>
         <Logo size={34} />
@@ -58,12 +64,12 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     top: 0,
     width: 140,
     height: 176,
-    borderWidth: 4,
-    borderColor: colors.surface,
+    padding: 4,
     borderRadius: radii.cover,
+    backgroundColor: colors.surface,
     boxShadow: shadows.raised,
-    overflow: 'hidden',
   },
+  picture: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
   left: { transform: [{ translateX: -78 }, { translateY: 26 }, { rotate: '-10deg' }, { scale: 0.92 }] },
   right: { transform: [{ translateX: 78 }, { translateY: 26 }, { rotate: '10deg' }, { scale: 0.92 }] },
   logo: {

@@ -9,6 +9,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { tagStyles } from '@/theme/icons';
 import { useTheme } from '@/theme/useTheme';
 
+const TONE_BY_TYPE = { rain: 'primary', slower: 'violet', cheaper: 'success', quiet: 'warning' } as const;
+
 interface TypeBannerProps {
   type: AlternativeType;
   title: string;
@@ -20,7 +22,7 @@ interface TypeBannerProps {
 export function TypeBanner({ type, title, message, children }: TypeBannerProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { foreground, background } = toneColors[type === 'cheaper' ? 'success' : 'primary'];
+  const { foreground, background } = toneColors[TONE_BY_TYPE[type]];
 
   return (
     <View accessible style={[styles.banner, { backgroundColor: colors[background] }]}>

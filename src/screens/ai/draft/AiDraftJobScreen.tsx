@@ -72,12 +72,13 @@ export function AiDraftJobScreen({
     if (isLoadFailure)
       return <ErrorState isOffline={errorCode === NETWORK_ERROR_CODE} onRetry={retryRequest} />;
     if (errorCode) {
+      const canEdit = request !== undefined && errorCode !== 'ai_daily_limit';
       return (
         <JobFailure
           code={errorCode}
-          backLabel={t(request ? 'draft.changeDetails' : 'draft.backToTrips')}
+          backLabel={t(canEdit ? 'draft.changeDetails' : 'draft.backToTrips')}
           onRetry={retryRequest}
-          onBack={request ? editRequest : openTrips}
+          onBack={canEdit ? editRequest : openTrips}
         />
       );
     }
@@ -112,7 +113,12 @@ export function AiDraftJobScreen({
         onLeadingPress={errorCode ? navigation.goBack : openTrips}
         actions={
           job?.error && (
-            <IconButton icon="trash-can-outline" label={t('draft.discard')} onPress={deleteAndGoBack} />
+            <IconButton
+              icon="trash-can-outline"
+              color="danger"
+              label={t('draft.discard')}
+              onPress={deleteAndGoBack}
+            />
           )
         }
       />

@@ -64,4 +64,6 @@ export function DestinationAndDates({ form }: { form: Form<DraftForm> }): ReactE
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ presets: { marginHorizontal: -spacing.gutter } }));
+const useStyles = createThemedStyles(({ spacing }) => ({
+  presets: { marginTop: -spacing.xs, marginHorizontal: -spacing.gutter },
+}));

@@ -13,7 +13,7 @@ import { useComments } from '@/state/recordLists';
 import type { CommentForm } from './useCommentForm';
 
 /** Leaves the header visible above the keyboard on a small phone. */
-const MAX_INPUT_HEIGHT = 130;
+const MAX_INPUT_HEIGHT = 114;
 
 interface CommentComposerProps {
   entry: AlbumEntry;

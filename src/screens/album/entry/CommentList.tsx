@@ -73,7 +73,7 @@ function EmptyComments(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  skeleton: { paddingHorizontal: 0, paddingVertical: 0 },
+  skeleton: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'visible' },
   empty: {
     alignItems: 'center',
     gap: spacing.xs,

@@ -12,6 +12,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { DecisionForm } from './DecisionForm';
 
+const LETTER_COLUMN_WIDTH = 32;
+
 interface DecisionOptionRowProps {
   form: Form<DecisionForm>;
   index: number;
@@ -42,10 +44,16 @@ export function DecisionOptionRow({
   const isAddedByUser = index >= form.initialValues.options.length;
 
   return (
-    <Field error={nameError ?? priceBinding.error} isErrorTrailing={!nameError} style={styles.row}>
+    <Field
+      error={nameError ?? priceBinding.error}
+      errorStyle={nameError ? styles.nameError : styles.priceError}
+      style={styles.row}
+    >
       <FieldPair>
         <View style={styles.letteredName}>
-          <OptionLetter letter={letter} />
+          <View style={styles.letter}>
+            <OptionLetter letter={letter} />
+          </View>
           <WrappingTextField
             ref={nameInputRef}
             label={t('addDecision.optionName', { letter })}
@@ -74,8 +82,11 @@ export function DecisionOptionRow({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { marginBottom: spacing.xxs },
-  letteredName: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  letteredName: { flexDirection: 'row', alignItems: 'flex-start' },
+  letter: { width: LETTER_COLUMN_WIDTH, height: sizes.control, justifyContent: 'center' },
   name: { flex: 1 },
+  nameError: { marginLeft: LETTER_COLUMN_WIDTH },
+  priceError: { justifyContent: 'flex-end' },
 }));

@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     marginTop: spacing.md,
     marginBottom: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.imageScrim,
+    backgroundColor: colors.onImageTrack,
     overflow: 'hidden',
   },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.onImage },

@@ -46,7 +46,7 @@ export function OptionMenuSheet({
   const itemActions = mainLineNodes
     .filter((sibling) => sibling.type === 'item')
     .map(({ item }) => ({
-      icon: getItemStyle(item).icon,
+      ...getItemStyle(item),
       label: item.title,
       onPress: () => moveIntoOption(item, target),
     }));

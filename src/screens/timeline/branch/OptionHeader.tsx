@@ -40,9 +40,10 @@ export function OptionHeader({ option }: { option: OptionSummary }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The paddings align the letter and the name with the icons and titles of the items below.
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xxs },
   wrappingHeader: { flexWrap: 'wrap' },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0, paddingLeft: spacing.xs },
   wideName: { minWidth: '70%' },
   badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

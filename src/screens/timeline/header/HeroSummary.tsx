@@ -46,8 +46,14 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  summary: { gap: spacing.xxs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: 10 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+  summary: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: 6, paddingBottom: 10 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   datesLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

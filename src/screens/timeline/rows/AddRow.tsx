@@ -21,16 +21,20 @@ interface AddRowProps {
 export function AddRow({ day, isDisabled, onPress }: AddRowProps): ReactElement {
   const { t } = useTranslation('timeline');
   const label = t('add.title', { day: getDayTitle(day) });
-  const color = isDisabled ? 'outline' : 'primary';
   const labelText = (
-    <Text variant="label" color={color}>
+    <Text variant="label" color="primary">
       {label}
     </Text>
   );
 
   return (
-    <Touchable aria-label={label} isDisabled={isDisabled} onPress={onPress}>
-      <RailRow isSlim icon={<Icon name="plus-circle-outline" size={24} color={color} />}>
+    <Touchable
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={isDisabled && styles.disabled}
+    >
+      <RailRow isSlim icon={<Icon name="plus-circle-outline" size={24} color="primary" />}>
         {day.nodes.length === 0 ? (
           <EmptyDayBox message={t('day.empty')}>{labelText}</EmptyDayBox>
         ) : (
@@ -41,4 +45,7 @@ export function AddRow({ day, isDisabled, onPress }: AddRowProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center', minHeight: 36 } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', minHeight: 36 },
+  disabled: { opacity: 0.35 },
+});

@@ -35,7 +35,7 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
         </Text>
         <View style={styles.details}>
           <Text variant="footnote" color="textMuted">
-            {formatDate(day.date, day.dayNumber === null ? 'weekday' : dateStyle)}
+            {formatDate(day.date, day.dayNumber === null ? 'longWeekday' : dateStyle)}
           </Text>
           {maxMinor > 0 && (
             <Text variant="footnote" weight="medium">

@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   line: {
     position: 'absolute',
     top: ICON_TOP + RAIL_ICON_SIZE / 2,
-    bottom: -ICON_TOP + spacing.xs,
+    bottom: -ICON_TOP + spacing.sm,
     left: RAIL_ICON_SIZE / 2 - 1,
     width: 2,
     backgroundColor: colors.borderStrong,

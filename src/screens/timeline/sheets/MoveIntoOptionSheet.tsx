@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Item } from '@/api/types';
 import { ListRow } from '@/components/core/ListRow';
@@ -14,6 +15,8 @@ import { isNamedAfterOnlyItem, type BranchOption } from '@/domain/timeline/nodes
 import type { BranchNode, Timeline } from '@/domain/timeline/types';
 import { OptionCost } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
+
+const MAX_UNVIRTUALIZED_OPTION_COUNT = 12;
 
 interface MoveIntoOptionSheetProps {
   timeline: Timeline;
@@ -31,6 +34,7 @@ export function MoveIntoOptionSheet({
   const { t } = useTranslation('timeline');
   const { trip } = timeline.snapshot;
   const styles = useScrollContentStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const [sameDayBranches, otherBranches] = partition(
     timeline.branches,
     (node) => node.branch.day === item.day,
@@ -38,7 +42,7 @@ export function MoveIntoOptionSheet({
 
   function renderBranch(node: BranchNode): ReactElement {
     return (
-      <Section title={`${node.branch.label} · ${formatTripDay(node.branch.day, trip)}`}>
+      <Section key={node.id} title={`${node.branch.label} · ${formatTripDay(node.branch.day, trip)}`}>
         <View>
           {node.options.map((option) => (
             <ListRow
@@ -63,13 +67,25 @@ export function MoveIntoOptionSheet({
     );
   }
 
+  const branches = [...sameDayBranches, ...otherBranches];
+  const isVirtualized = timeline.snapshot.options.length > MAX_UNVIRTUALIZED_OPTION_COUNT;
   return (
-    <Sheet isVisible isFullHeight title={t('move.intoOption')} subtitle={item.title} onClose={onClose}>
-      <FlatList
-        data={[...sameDayBranches, ...otherBranches]}
-        renderItem={({ item: node }) => renderBranch(node)}
-        contentContainerStyle={styles.content}
-      />
+    <Sheet
+      isVisible
+      isFullHeight={isVirtualized}
+      title={t('move.intoOption')}
+      subtitle={item.title}
+      onClose={onClose}
+    >
+      {isVirtualized ? (
+        <FlatList
+          data={branches}
+          renderItem={({ item: node }) => renderBranch(node)}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        />
+      ) : (
+        branches.map(renderBranch)
+      )}
     </Sheet>
   );
 }
