@@ -1,4 +1,4 @@
-import { isEqual, keyBy, sumBy, union } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
 
 import type { Item, TripSnapshot } from '@/api/types';
 import { sumCostRanges, toCostRange } from '@/domain/budget/costRange';
@@ -8,6 +8,7 @@ import { groupArrivalsByDate } from './arrivals';
 import { buildNodesByDate } from './buildNodes';
 import { findDay, getNodeCostRange, isBranchNode, isUndecided, listCountedItems } from './nodes';
 import { findOverlaps } from './overlaps';
+import { reuseUnchangedParts } from './reuseUnchangedParts';
 import { listStays, listStayContinuations } from './stays';
 import type { Timeline, TimelineDay, TimelineNode } from './types';
 
@@ -42,21 +43,6 @@ function buildDays(snapshot: TripSnapshot): TimelineDay[] {
       overlapByItemId: pickOverlaps(overlaps, nodes),
     };
   });
-}
-
-function reuseIfEqual<Value>(value: Value, previousValue: Value | undefined): Value {
-  return previousValue !== undefined && isEqual(value, previousValue) ? previousValue : value;
-}
-
-/** Returns `previousDay` if it equals `day`, or else `day` with the unchanged parts of `previousDay`. */
-function reuseUnchangedParts(day: TimelineDay, previousDay: TimelineDay): TimelineDay {
-  if (isEqual(day, previousDay)) return previousDay;
-  const previousNodeById = keyBy(previousDay.nodes, ({ id }) => id);
-  return {
-    ...day,
-    nodes: day.nodes.map((node) => reuseIfEqual(node, previousNodeById[node.id])),
-    overlapByItemId: reuseIfEqual(day.overlapByItemId, previousDay.overlapByItemId),
-  };
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -19,6 +19,7 @@ const MAX_COLUMN_WIDTH = 72;
 const MAX_FITTED_DAY_COUNT = 7;
 /** Up to this count each column is wide enough for the month's name. */
 const MAX_WIDE_DAY_COUNT = 4;
+const MAX_VISIBLE_DAY_COUNT = 10;
 
 interface DayChartProps {
   trip: Trip;
@@ -33,6 +34,9 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
   const { formatCostRange } = useMoneyFormatter(trip.currency);
   const hasLargeText = useHasLargeText();
   const isScrollable = days.length > MAX_FITTED_DAY_COUNT;
+  // The bars beyond the right edge mount in a background render.
+  const isFirstRender = useDeferredValue(false, true);
+  const listedDays = isFirstRender ? days.slice(0, MAX_VISIBLE_DAY_COUNT) : days;
   const scaleMinor = Math.max(1, ...days.map(({ costRange }) => costRange.maxMinor));
   const toHeight = (amountMinor: number): number => (MAX_BAR_HEIGHT * amountMinor) / scaleMinor;
 
@@ -44,7 +48,7 @@ export function DayChart({ trip, days, selectedDate, onDatePress }: DayChartProp
       style={styles.scrollView}
       contentContainerStyle={[styles.chart, !isScrollable && styles.fittedChart]}
     >
-      {days.map(({ date, costRange }, index) => {
+      {listedDays.map(({ date, costRange }, index) => {
         const startsMonth = index === 0 || date.endsWith('-01');
         const showsMonth = !hasLargeText && (isScrollable ? startsMonth : days.length <= MAX_WIDE_DAY_COUNT);
         const isSelected = date === selectedDate;
