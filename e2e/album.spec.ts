@@ -17,6 +17,7 @@ import {
 import { openApp, openTab, setDeviceOffline, tapButton, tapButtons } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getButton, getTextbox, openField } from './support/forms';
+import { failRequests } from './support/requests';
 import { createMember } from './support/sharing';
 import { pinchOutElement, swipeElement } from './support/touch';
 
@@ -119,6 +120,22 @@ test('a photo added offline is uploaded after a restart', async ({ page, account
   await setDeviceOffline(page, false);
 
   expect(await waitForUploadedEntry(account, tripId)).toMatchObject({ type: 'photo' });
+});
+
+test('Retry in the viewer loads a photo that failed', async ({ page, account }) => {
+  const tripId = await seedTrip(account);
+  const entry = buildAlbumEntry({ type: 'photo' });
+  await uploadSamplePhoto(account, tripId, entry.photoId!);
+  await seedAlbumEntries(account, tripId, [entry]);
+  await failRequests(page, /\/photos\//);
+  await openAlbum(page, account);
+  await getPhotoTiles(page).tap();
+  await getButton(page, 'Retry').waitFor();
+  await page.unrouteAll();
+
+  await tapButton(page, 'Retry');
+
+  await expect(page.getByRole('dialog').locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('an entry that arrives before its upload shows the photo once that finishes', async ({

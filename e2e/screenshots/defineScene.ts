@@ -31,12 +31,12 @@ async function switchToSmallPhone(page: Page, session: CDPSession) {
   await setInsets(page, session, SMALL_INSETS);
 }
 
-/** Captures until two images in a row are equal. A spinner never settles, so the attempts are bounded. */
+/** Captures until two images in a row are equal. A skeleton never settles, so the attempts are bounded. */
 async function captureSettledImage(page: Page, variant: string, name: string) {
-  let image = await page.screenshot();
+  let image = await page.screenshot({ animations: 'disabled' });
   for (let attempt = 1; attempt < MAX_CAPTURE_ATTEMPTS; attempt++) {
     const previousImage = image;
-    image = await page.screenshot();
+    image = await page.screenshot({ animations: 'disabled' });
     if (image.equals(previousImage)) break;
   }
   await mkdir(`${OUTPUT_DIRECTORY}/${variant}`, { recursive: true });

@@ -181,6 +181,13 @@ describe('cost lines', () => {
     expect(screen.queryByText('Zoo')).toBeNull();
   });
 
+  it('says that a subtotal includes an extra cost', async () => {
+    const costLines = [buildCostLine({ date: '2027-04-05', amountMinor: 500 })];
+    await renderBudget(buildPlanSnapshot([{ title: 'Zoo', costMinor: 2000 }], { costLines }));
+
+    expect(screen.getByText('€25.00 with extras')).toBeVisible();
+  });
+
   it('fills in a missing amount', async () => {
     await renderBudget(buildPlanSnapshot([{ title: 'Zoo', costMinor: null }]));
 

@@ -229,7 +229,7 @@ describe('a build that cannot show a map', () => {
     await pressButton('Add a pin');
 
     await typeText('Search or type a place', '52.4934, 13.3879');
-    await pressButton(/52\.49340/);
+    await pressButton(/52\.4934/);
 
     await waitFor(() => expect(getStoredLunch()).toMatchObject({ lat: 52.4934, lon: 13.3879 }));
   });

@@ -15,7 +15,7 @@ it('gives pasted coordinates to a name that has no pin', async () => {
 
   await searchPlace('Destination', '52.4934, 13.3879');
 
-  expect(screen.getByRole('button', { name: 'Use “The farm”' })).toHaveTextContent(/Pinned at 52\.49340/);
+  expect(screen.getByRole('button', { name: 'Use “The farm”' })).toHaveTextContent(/Pinned at 52\.4934/);
 });
 
 it('replaces a place that has a pin with pasted coordinates', async () => {
@@ -25,4 +25,17 @@ it('replaces a place that has a pin with pasted coordinates', async () => {
   await searchPlace('Destination', '52.4934, 13.3879');
 
   expect(screen.getByRole('button', { name: 'Use “52.4934, 13.3879”' })).toBeOnTheScreen();
+});
+
+it('repeats a failed search on Retry', async () => {
+  const { server } = await renderApp();
+  const endFault = server.failRequests({ path: /places/ }, 'internal_error');
+  await pressButton('Draft with AI');
+  await searchPlace('Destination', 'Kyoto');
+  await screen.findByRole('button', { name: 'Retry' });
+  endFault();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Kyoto, Japan' })).toBeOnTheScreen();
 });

@@ -47,10 +47,15 @@ export function FieldButton({
         ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
-        <Text variant="input" color={value ? 'text' : 'textMuted'} numberOfLines={2} style={styles.value}>
+        <Text
+          variant="input"
+          color={value && !isDisabled ? 'text' : 'textMuted'}
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value || placeholder}
         </Text>
-        {trailing}
+        {!isDisabled && trailing}
       </Touchable>
     </Field>
   );

@@ -13,7 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   title: string;
   subtitle?: string;
-  subtitleColor?: ColorName;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
   icon?: IconName;
   /** The colour of the title and `icon`. */
   color?: ColorName;
@@ -31,7 +32,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'onPress
 export function ListRow({
   title,
   subtitle,
-  subtitleColor = 'textMuted',
+  children,
   icon,
   color,
   leading,
@@ -67,10 +68,11 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="footnote" color={subtitleColor} numberOfLines={3}>
+          <Text variant="footnote" color="textMuted" numberOfLines={3}>
             {subtitle}
           </Text>
         )}
+        {children}
         {isValueStacked && valueElement}
       </View>
       {!isValueStacked && valueElement}

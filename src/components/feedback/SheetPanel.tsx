@@ -59,7 +59,7 @@ export function SheetPanel({
   useToastClearance(insets.bottom + footerHeight);
 
   // The library's dynamic sizing measures only the scroll content, not a fixed header and footer.
-  const paddingBottom = Math.max(keyboardHeight, isFullHeight ? 0 : insets.bottom);
+  const paddingBottom = Math.max(keyboardHeight, footer ? insets.bottom : 0);
   const maxHeight = frame.height - insets.top - TOP_GAP;
   const fittedHeight = headerHeight + contentHeight + footerHeight + paddingBottom;
   const height = isFullHeight
@@ -122,6 +122,7 @@ export function SheetPanel({
             ) : (
               <SheetScrollView
                 isKeyboardVisible={keyboardHeight > 0}
+                bottomInset={paddingBottom > 0 ? 0 : insets.bottom}
                 onContentHeightChange={setContentHeight}
               >
                 {children}
@@ -158,8 +159,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
     // The width is constant, so that showing the divider does not change the measured height.
     borderTopWidth: 1,
     borderTopColor: colors.surface,

@@ -8,6 +8,7 @@ const FOCUSED_INPUT_MARGIN = 32;
 
 interface SheetScrollViewProps {
   isKeyboardVisible: boolean;
+  bottomInset: number;
   onContentHeightChange: (height: number) => void;
   children: ReactNode;
 }
@@ -15,6 +16,7 @@ interface SheetScrollViewProps {
 /** The body of a sheet. It keeps the focused input in view as the keyboard shrinks it. */
 export function SheetScrollView({
   isKeyboardVisible,
+  bottomInset,
   onContentHeightChange,
   children,
 }: SheetScrollViewProps): ReactElement {
@@ -38,6 +40,7 @@ export function SheetScrollView({
       ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       onLayout={revealFocusedInput}
       onContentSizeChange={(_width, height) => onContentHeightChange(height)}
     >

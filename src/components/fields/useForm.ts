@@ -1,10 +1,7 @@
 import { plainToInstance, type ClassConstructor } from 'class-transformer';
 import { getIn, useFormik, type FormikHelpers, type FormikProps } from 'formik';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { ApiError } from '@/api/ApiError';
-import { getErrorMessage } from '@/api/errorMessage';
 
 import { validateForm } from './validators';
 
@@ -42,8 +39,6 @@ export interface Form<Values> extends FormikProps<Values> {
   getError: (path: FieldPath<Values>) => string | undefined;
   /** A line for the footer after a rejected submit, because the invalid field may be out of view. */
   errorSummary: string | undefined;
-  /** The message of the request that made the last submit fail. It concerns no single field. */
-  requestError: string | undefined;
 }
 
 export function useForm<Values extends object>({
@@ -52,19 +47,10 @@ export function useForm<Values extends object>({
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const { t } = useTranslation('fields');
-  const [requestError, setRequestError] = useState<string>();
   const formik = useFormik<Values>({
     initialValues,
     validate: (values) => validateForm(formClass, values),
-    async onSubmit(values, helpers) {
-      setRequestError(undefined);
-      try {
-        await onSubmit(plainToInstance(formClass, values), helpers);
-      } catch (error) {
-        setRequestError(getErrorMessage(error));
-        if (!(error instanceof ApiError)) throw error;
-      }
-    },
+    onSubmit: async (values, helpers) => onSubmit(plainToInstance(formClass, values), helpers),
   });
 
   // A second tap can arrive before the render that closes the form or shows it as submitting.
@@ -89,7 +75,6 @@ export function useForm<Values extends object>({
     ...formik,
     submitForm,
     getError,
-    requestError,
     errorSummary: formik.submitCount > 0 && !formik.isValid ? t('errors.summary') : undefined,
     bindText: (path) => ({
       value: getIn(formik.values, path),

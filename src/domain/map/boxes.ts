@@ -6,10 +6,17 @@ import type { Size } from './viewport';
 /** A rectangle around its centre. */
 export type Box = Point & Size;
 
-function hasOverlap(first: Box, second: Box): boolean {
+export function hasOverlap(first: Box, second: Box): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2
+  );
+}
+
+export function isContainedIn(inner: Box, outer: Box): boolean {
+  return (
+    Math.abs(inner.x - outer.x) <= (outer.width - inner.width) / 2 &&
+    Math.abs(inner.y - outer.y) <= (outer.height - inner.height) / 2
   );
 }
 

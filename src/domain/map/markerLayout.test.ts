@@ -22,7 +22,7 @@ function layOutStops(offsetsByTitle: Record<string, [number, number]>, selectedT
     selectedItemId,
     measuredPath: plannedPath,
     viewport: VIEWPORT,
-    frameWidth: 390,
+    frameSize: { width: 390, height: 520 },
   });
 }
 
@@ -67,6 +67,12 @@ describe('layOutMarkers', () => {
     const { pins } = layOutStops({ 'Central Station': [180, 0] });
 
     expect(pins[0]!.labelSide).toBe('left');
+  });
+
+  it('puts the label of a pin at the bottom edge above it', () => {
+    const { pins } = layOutStops({ Pier: [0, 240] });
+
+    expect(pins[0]!.labelSide).toBe('above');
   });
 
   it('keeps the label of a pin beyond the edge outside the frame', () => {

@@ -3,7 +3,7 @@ import { compact, partition } from 'es-toolkit';
 import type { Item } from '@/api/types';
 import { getDistanceMeters, type Coordinates } from '@/domain/places/coordinates';
 
-import { isCrossedByPath, reserveBox, type Box } from './boxes';
+import { hasOverlap, isContainedIn, isCrossedByPath, reserveBox, type Box } from './boxes';
 import { estimateLabelWidth } from './labelWidth';
 import { projectToPoint, unprojectPoint, unwrapLongitude, type Point } from './projection';
 import type { PinnedItem, RouteStop } from './routes';
@@ -52,6 +52,9 @@ export const PIN_DIAMETER = 34;
 /** The size of a pin with its selection ring, which is also its touch target. Pins that are closer merge. */
 export const PIN_HEAD_SIZE = 44;
 export const PIN_LABEL_SIZE: Size = { width: 140, height: 20 };
+export const PIN_LABEL_GAP = 2;
+/** From the centre of a pin to the near edge of its label. */
+const PIN_LABEL_DISTANCE = PIN_HEAD_SIZE / 2 + PIN_LABEL_GAP;
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
 const DISTANCE_LABEL_SIZE: Size = { width: 64, height: 28 };
@@ -70,23 +73,22 @@ function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
   const width = Math.min(estimateLabelWidth(label), PIN_LABEL_SIZE.width);
   const { height } = PIN_LABEL_SIZE;
   // A label beside its pin starts at the near edge of the pin, and one above or below at the far edge.
-  const offsetX = (direction.y === 0 ? width + PIN_HEAD_SIZE : width - PIN_HEAD_SIZE) / 2;
+  const offsetX = width / 2 + (direction.y === 0 ? PIN_LABEL_DISTANCE : -PIN_HEAD_SIZE / 2);
   return {
     x: pinCenter.x + direction.x * offsetX,
-    y: pinCenter.y + (direction.y * (PIN_HEAD_SIZE + height)) / 2,
+    y: pinCenter.y + direction.y * (PIN_LABEL_DISTANCE + height / 2),
     width: width + 2 * LABEL_MARGIN,
     height: height + 2 * LABEL_MARGIN,
   };
 }
 
-/** Lists the sides on which the left and right edges of the frame do not cut the label. */
-function listLabelSides(pinCenter: Point, label: string, frameWidth: number): LabelSide[] {
-  const isPinVisible = Math.abs(pinCenter.x) <= frameWidth / 2;
+/** Lists the sides on which the label is wholly inside the frame, or wholly outside it if its pin is. */
+function listLabelSides(pinCenter: Point, label: string, frameSize: Size): LabelSide[] {
+  const frame = { x: 0, y: 0, ...frameSize };
+  const isPinVisible = isContainedIn({ ...pinCenter, width: 0, height: 0 }, frame);
   return LABEL_SIDES.filter((side) => {
-    const { x, width } = getLabelBox(pinCenter, label, side);
-    return isPinVisible
-      ? Math.abs(x) + width / 2 <= frameWidth / 2
-      : Math.abs(x) - width / 2 >= frameWidth / 2;
+    const labelBox = getLabelBox(pinCenter, label, side);
+    return isPinVisible ? isContainedIn(labelBox, frame) : !hasOverlap(labelBox, frame);
   });
 }
 
@@ -121,7 +123,7 @@ interface MarkerLayoutInput {
   /** The path whose legs get a distance label. A pin's label covers it only if no other side is free. */
   measuredPath: PinnedItem[];
   viewport: Viewport;
-  frameWidth: number;
+  frameSize: Size;
 }
 
 /** Selects the pins and labels that fit without overlap. Earlier stops take precedence. */
@@ -130,7 +132,7 @@ export function layOutMarkers({
   selectedItemId,
   measuredPath,
   viewport,
-  frameWidth,
+  frameSize,
 }: MarkerLayoutInput): MarkerLayout {
   const isSelected = (stop: RouteStop): boolean => stop.item.id === selectedItemId;
   const clusters = clusterStops(partition(stops, isSelected).flat(), viewport).map((cluster) => ({
@@ -143,7 +145,7 @@ export function layOutMarkers({
   const pins = clusters.map(({ stop, coveredStops, box }) => {
     const label = getPinLabel(stop.item);
     const sides = partition(
-      listLabelSides(box, label, frameWidth),
+      listLabelSides(box, label, frameSize),
       (side) => !isCrossedByPath(getLabelBox(box, label, side), pathPoints),
     ).flat();
     const labelSide =

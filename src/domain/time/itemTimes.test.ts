@@ -1,5 +1,5 @@
 import { buildItem } from '../../../test/factories';
-import { getEndDayOffset, hasOtherTimeZone, moveTimesToDay } from './itemTimes';
+import { findOtherTimeZone, getEndDayOffset, moveTimesToDay } from './itemTimes';
 
 describe('moveTimesToDay', () => {
   it('keeps 09:00 in Berlin across the change to summer time', () => {
@@ -40,23 +40,23 @@ describe('moveTimesToDay', () => {
   });
 });
 
-describe('hasOtherTimeZone', () => {
+describe('findOtherTimeZone', () => {
   const instant = '2027-04-05T08:00:00.000Z';
 
   it('does not flag an alias of the trip zone', () => {
-    expect(hasOtherTimeZone(buildItem({ startAt: instant, timeZone: 'Asia/Calcutta' }), 'Asia/Kolkata')).toBe(
-      false,
-    );
+    expect(
+      findOtherTimeZone(buildItem({ startAt: instant, timeZone: 'Asia/Calcutta' }), 'Asia/Kolkata'),
+    ).toBeUndefined();
   });
 
   it('flags an end in another zone', () => {
-    expect(hasOtherTimeZone(buildItem({ endAt: instant, endTimeZone: 'Asia/Tokyo' }), 'Europe/Berlin')).toBe(
-      true,
+    expect(findOtherTimeZone(buildItem({ endAt: instant, endTimeZone: 'Asia/Tokyo' }), 'Europe/Berlin')).toBe(
+      'Asia/Tokyo',
     );
   });
 
   it('does not flag an item without a time', () => {
-    expect(hasOtherTimeZone(buildItem({ timeZone: 'Asia/Tokyo' }), 'Europe/Berlin')).toBe(false);
+    expect(findOtherTimeZone(buildItem({ timeZone: 'Asia/Tokyo' }), 'Europe/Berlin')).toBeUndefined();
   });
 });
 

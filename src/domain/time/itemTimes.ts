@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import type { Item } from '@/api/types';
 
 import { addDays, getDayDifference } from './calendarDates';
@@ -20,12 +22,10 @@ export function getEndDayOffset(item: ItemTimes): number {
   return getDayDifference(item.day, getEndDate(item));
 }
 
-/** Returns whether the item shows a time in a zone other than `tripTimeZone`. */
-export function hasOtherTimeZone(item: ItemTimes, tripTimeZone: string): boolean {
-  return (
-    (item.startAt !== null && !isSameTimeZone(item.timeZone, tripTimeZone)) ||
-    (item.endAt !== null && !isSameTimeZone(getEndTimeZone(item), tripTimeZone))
-  );
+/** Returns the first zone other than `tripTimeZone` in which the item shows a time. */
+export function findOtherTimeZone(item: ItemTimes, tripTimeZone: string): string | undefined {
+  const shownTimeZones = compact([item.startAt && item.timeZone, item.endAt && getEndTimeZone(item)]);
+  return shownTimeZones.find((timeZone) => !isSameTimeZone(timeZone, tripTimeZone));
 }
 
 function shiftInstant(instant: string, dayCount: number, timeZone: string): string {

@@ -1,6 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
 import { Banner } from '@/components/feedback/Banner';
@@ -13,10 +16,11 @@ import { AuthLayout } from './AuthLayout';
 export function DisplayNameScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { updateProfile, signOut } = useAuth();
+  const { mutateAsync: saveProfile, error } = useMutation({ mutationFn: updateProfile });
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: '' },
-    onSubmit: ({ displayName }) => updateProfile({ displayName }),
+    onSubmit: ({ displayName }) => saveProfile({ displayName }).catch(noop),
   });
 
   return (
@@ -31,7 +35,7 @@ export function DisplayNameScreen(): ReactElement {
         onSubmitEditing={form.submitForm}
         {...form.bindText('displayName')}
       />
-      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button label={t('displayName.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       <Button label={t('displayName.otherEmail')} variant="text" size="small" onPress={signOut} />
     </AuthLayout>

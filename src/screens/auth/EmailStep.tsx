@@ -1,7 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
 import { Banner } from '@/components/feedback/Banner';
@@ -20,18 +23,11 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation('auth');
   const { requestCode } = useAuth();
+  const { mutateAsync: sendCode, error } = useMutation({ mutationFn: requestCode });
   const form = useForm({
     formClass: EmailForm,
     initialValues: { email: initialEmail },
-    async onSubmit({ email }, { setFieldError }) {
-      try {
-        await requestCode(email);
-        onCodeSent(email);
-      } catch (error) {
-        if (!hasErrorCode(error, 'validation_failed')) throw error;
-        setFieldError('email', t('email.invalid'));
-      }
-    },
+    onSubmit: ({ email }) => sendCode(email).then(() => onCodeSent(email), noop),
   });
 
   return (
@@ -51,7 +47,12 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: Email
         onSubmitEditing={form.submitForm}
         {...form.bindText('email')}
       />
-      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
+      {error && (
+        <Banner
+          tone="danger"
+          message={hasErrorCode(error, 'validation_failed') ? t('email.invalid') : getErrorMessage(error)}
+        />
+      )}
       <Button label={t('email.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </AuthLayout>
   );

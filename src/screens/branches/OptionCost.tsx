@@ -8,6 +8,7 @@ import type { MoneyFormatter } from '@/domain/money/formatMoney';
 import type { TimelineOption } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { i18n } from '@/i18n/i18n';
+import type { ColorName } from '@/theme/colors';
 
 /** Returns the amount, "Free" or "Empty". */
 export function formatOptionCost(option: TimelineOption, money: MoneyFormatter): string {
@@ -15,6 +16,11 @@ export function formatOptionCost(option: TimelineOption, money: MoneyFormatter):
   if (option.items.every(({ costMinor }) => costMinor === null)) return i18n.t('timeline:item.noAmount');
   const isFree = option.costMinor === 0 && isFullyPriced(option);
   return isFree ? i18n.t('timeline:item.free') : money.formatAmount(option.costMinor);
+}
+
+export function getOptionCostColor({ items, missingCount }: TimelineOption): ColorName {
+  if (items.length === 0) return 'textMuted';
+  return missingCount === items.length ? 'warning' : 'text';
 }
 
 interface OptionCostProps {
@@ -29,12 +35,7 @@ export function OptionCost({ option, currency, align = 'right' }: OptionCostProp
   const money = useMoneyFormatter(currency);
   return (
     <View>
-      <Text
-        weight="semibold"
-        color={option.items.length === 0 ? 'textMuted' : 'text'}
-        align={align}
-        isTabular
-      >
+      <Text weight="semibold" color={getOptionCostColor(option)} align={align} isTabular>
         {formatOptionCost(option, money)}
       </Text>
       {option.missingCount > 0 && (

@@ -8,7 +8,7 @@ import type { TimelineOption } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { formatOptionCost } from './OptionCost';
+import { formatOptionCost, getOptionCostColor } from './OptionCost';
 import { describeOption } from './optionNames';
 
 interface OptionRowProps {
@@ -47,7 +47,7 @@ export function OptionRow({
             {titleAccessory}
           </View>
           <View style={[styles.line, styles.shrinking]}>
-            <Text weight="semibold" color={option.items.length === 0 ? 'textMuted' : 'text'} isTabular>
+            <Text weight="semibold" color={getOptionCostColor(option)} isTabular>
               {formatOptionCost(option, money)}
             </Text>
             {option.missingCount > 0 && (

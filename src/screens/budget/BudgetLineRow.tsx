@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { Text } from '@/components/core/Text';
 import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { BudgetLine } from '@/domain/budget/budgetLines';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { UnsyncedMark } from '@/screens/sync/UnsyncedMark';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { branchStyle, extraCostStyle, getItemStyle, type CategoryStyle } from '@/theme/icons';
 
@@ -25,19 +25,23 @@ function getLineStyle(line: BudgetLine): CategoryStyle {
 }
 
 export function BudgetLineRow({ trip, line, onPress }: BudgetLineRowProps): ReactElement {
-  const { t } = useTranslation(['budget', 'sync']);
+  const { t } = useTranslation('budget');
   const isUnsynced = useIsRecordUnsynced(trip.id, line.id);
-  const isUndecided = line.type === 'branch';
 
   return (
     <ListRow
       leading={<IconTile {...getLineStyle(line)} />}
       title={line.label}
-      subtitle={compact([isUndecided && t('undecided'), isUnsynced && t('sync:waitingToSync')]).join(' · ')}
-      subtitleColor={isUndecided ? 'warning' : 'textMuted'}
       value={<LineAmount line={line} currency={trip.currency} />}
       onPress={onPress}
-    />
+    >
+      {line.type === 'branch' && (
+        <Text variant="footnote" color="warning">
+          {t('undecided')}
+        </Text>
+      )}
+      {isUnsynced && <UnsyncedMark />}
+    </ListRow>
   );
 }
 

@@ -60,7 +60,7 @@ export function ExportPreview({ timeline }: { timeline: Timeline }): ReactElemen
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   page: {
     flex: 1,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     marginHorizontal: spacing.gutter,
     overflow: 'hidden',
     borderTopLeftRadius: radii.card,

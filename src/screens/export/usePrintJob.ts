@@ -27,6 +27,7 @@ export function usePrintJob(timeline: Timeline, includesReservationCodes: boolea
         paper,
         money,
         times,
+        tripTimeZone: timeline.snapshot.trip.timeZone,
         exportDate,
         coverPhotoDataUri,
         includesReservationCodes,

@@ -89,7 +89,7 @@ export function ScheduleRow({
         aria-label={time ? `${timeTitle}, ${formatClockTime(time)}` : timeTitle}
         isAction={!time}
         onPress={() => setOpenPicker('time')}
-        style={[styles.chip, !locale.uses24HourClock && styles.twelveHourChip]}
+        style={[styles.chip, !locale.uses24HourClock && styles.twelveHourChip, !time && styles.addChip]}
       />
       {openPicker === 'date' && (
         <DateSheet
@@ -134,5 +134,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.sm,
     borderColor: colors.borderStrong,
   },
+  addChip: { paddingHorizontal: spacing.md },
   twelveHourChip: { minWidth: 88 },
 }));

@@ -4,14 +4,20 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/core/Text';
 import { estimateLabelWidth } from '@/domain/map/labelWidth';
-import { LABEL_DIRECTIONS, PIN_HEAD_SIZE, PIN_LABEL_SIZE, type PinLayout } from '@/domain/map/markerLayout';
+import {
+  LABEL_DIRECTIONS,
+  PIN_HEAD_SIZE,
+  PIN_LABEL_GAP,
+  PIN_LABEL_SIZE,
+  type PinLayout,
+} from '@/domain/map/markerLayout';
 import type { MarkerFrame } from '@/services/map';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { PinSymbol } from './PinSymbol';
 
-/** A second digit would cover the pin's symbol. */
-const MAX_SHOWN_COUNT = 9;
+/** A third digit would cover the pin's symbol. */
+const MAX_SHOWN_COUNT = 99;
 
 /** A label can be wider than `estimateLabelWidth` returns, and the frame must not truncate it. */
 const LABEL_WIDTH_TOLERANCE = 1.25;
@@ -28,8 +34,8 @@ export function getPinFrame({
     PIN_LABEL_SIZE.width,
   );
   const isBeside = direction.y === 0;
-  const width = isBeside ? PIN_HEAD_SIZE + labelWidth : labelWidth;
-  const height = isBeside ? PIN_HEAD_SIZE : PIN_HEAD_SIZE + PIN_LABEL_SIZE.height;
+  const width = isBeside ? PIN_HEAD_SIZE + PIN_LABEL_GAP + labelWidth : labelWidth;
+  const height = isBeside ? PIN_HEAD_SIZE : PIN_HEAD_SIZE + PIN_LABEL_GAP + PIN_LABEL_SIZE.height;
   const anchor = {
     x: (width - direction.x * (width - PIN_HEAD_SIZE)) / 2,
     y: (height - direction.y * (height - PIN_HEAD_SIZE)) / 2,
@@ -65,8 +71,14 @@ export function MapPin({
         </View>
         {coveredStops.length > 0 && (
           <View style={styles.count}>
-            <Text variant="caption" weight="semibold" color="onInverse" allowFontScaling={false}>
-              {coveredStops.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : `+${coveredStops.length}`}
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="onInverse"
+              allowFontScaling={false}
+              style={styles.countText}
+            >
+              {`+${Math.min(coveredStops.length, MAX_SHOWN_COUNT)}`}
             </Text>
           </View>
         )}
@@ -89,7 +101,7 @@ export function MapPin({
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
-  marker: { alignItems: 'center' },
+  marker: { alignItems: 'center', gap: PIN_LABEL_GAP },
   below: { flexDirection: 'column' },
   above: { flexDirection: 'column-reverse' },
   right: { flexDirection: 'row' },
@@ -115,6 +127,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },
+  countText: { fontSize: 10, lineHeight: 14 },
   label: {
     flexShrink: 1,
     maxWidth: '100%',

@@ -33,7 +33,7 @@ interface RouteMapProps {
 export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): ReactElement {
   const { routes, stops, selectedStop, selectItem } = selection;
   const { t } = useTranslation('map');
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, spacing } = useTheme();
   const { locale } = useServices();
   const styles = useStyles();
   const camera = useMapCamera(trip, selection);
@@ -42,7 +42,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const [draft, setDraft] = useState<PinDraft | null>(null);
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
   const unpinnedItems = routes.flatMap((route) => route.unpinnedItems);
-  useToastClearance(useBottomTabBarHeight() + footerHeight);
+  useToastClearance(useBottomTabBarHeight() + footerHeight - spacing.md);
 
   function startDraft(item: Item): void {
     setDraft({ item, position: null });
@@ -72,7 +72,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
     selectedItemId: selectedStop?.item.id ?? null,
     measuredPath: activeRoute?.plannedPath ?? [],
     viewport: camera.viewport,
-    frameWidth: camera.frameSize.width,
+    frameSize: camera.frameSize,
   });
   const markers = [
     ...distanceLabels.map((label) => buildDistanceMarker(label, locale)),

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/core/IconButton';
 import type { RouteStop } from '@/domain/map/routes';
 import { formatDistance } from '@/domain/places/coordinates';
 import { getDayNumber } from '@/domain/time/calendarDates';
+import { isSameTimeZone } from '@/domain/time/timeZones';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { useServices } from '@/services/ServicesContext';
@@ -30,6 +31,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
   const { openInMaps, showInTimeline } = usePlaceActions();
   const { item, distanceMeters, unchosenOption } = stop;
 
+  const isInOtherZone = item.startAt !== null && !isSameTimeZone(item.timeZone, trip.timeZone);
   const schedule = compact([
     getDayTitle({ date: item.day, dayNumber: getDayNumber(item.day, trip) }),
     item.startAt && formatZonedTime(item.startAt, item.timeZone),
@@ -69,7 +71,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
       item={item}
       title={item.title}
       details={[
-        { text: schedule.join(' · ') },
+        { text: schedule.join(' · '), isWarning: isInOtherZone },
         unchosenOption
           ? { text: describeUnchosenOption(unchosenOption), isWarning: true }
           : { text: describeDistance() },

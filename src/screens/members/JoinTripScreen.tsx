@@ -113,6 +113,8 @@ export function JoinTripScreen({ navigation, route }: RootScreenProps<'JoinTrip'
 function JoinErrorBanner({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation('members');
   const message = getErrorMessage(error);
+  if (hasErrorCode(error, 'platform_mismatch'))
+    return <Banner tone="danger" title={t('join.otherPlatform')} message={message} />;
   if (!hasErrorCode(error, 'invite_invalid')) return <Banner tone="danger" message={message} />;
   return <Banner tone="danger" title={message} message={t('join.invalidHelp')} />;
 }

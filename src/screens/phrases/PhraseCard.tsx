@@ -13,6 +13,7 @@ import { getLanguage } from '@/domain/phrases/languages';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+import { PhraseText } from './PhraseText';
 import { SpeechErrorBanner } from './SpeechErrorBanner';
 import type { PhraseSpeech } from './usePhraseSpeech';
 
@@ -45,9 +46,9 @@ export function PhraseCard({
           <Text variant="footnote" color="textMuted" numberOfLines={3}>
             {phrase.source}
           </Text>
-          <Text variant="phrase" numberOfLines={6} accessibilityLanguage={phrase.lang}>
+          <PhraseText variant="phrase" numberOfLines={6} accessibilityLanguage={phrase.lang}>
             {phrase.target}
-          </Text>
+          </PhraseText>
           {!!phrase.transliteration && (
             <Text variant="footnote" color="primary" numberOfLines={2}>
               {phrase.transliteration}

@@ -17,6 +17,7 @@ import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { TextVariant } from '@/theme/typography';
 
+import { PhraseText } from './PhraseText';
 import { SpeechErrorBanner } from './SpeechErrorBanner';
 import { usePhraseSpeech } from './usePhraseSpeech';
 
@@ -57,7 +58,7 @@ export function PhraseViewerScreen({ navigation, route }: RootScreenProps<'Phras
       <ScrollContent contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <View style={[styles.target, isFlipped && styles.flipped]}>
-            <Text
+            <PhraseText
               selectable
               variant={selectTextVariant(phrase.target)}
               align="center"
@@ -65,7 +66,7 @@ export function PhraseViewerScreen({ navigation, route }: RootScreenProps<'Phras
               accessibilityLanguage={phrase.lang}
             >
               {phrase.target}
-            </Text>
+            </PhraseText>
           </View>
           <View style={styles.caption}>
             {!!phrase.transliteration && (

@@ -97,10 +97,12 @@ export function PlaceSuggestions({
       }
     />
   ));
+  const isLoading = search.status === 'loading' && resultRows.length === 0;
+  const results = isLoading ? <SuggestionsSkeleton /> : resultRows;
 
   return (
     <>
-      {isDestination && resultRows}
+      {isDestination && results}
       {isNewName && !isPinRequired && (
         <SuggestionRow
           icon="form-textbox"
@@ -125,14 +127,7 @@ export function PlaceSuggestions({
           onPress={() => onChange(EMPTY_PLACE)}
         />
       )}
-      {!isDestination && resultRows}
-      {search.status === 'loading' && resultRows.length === 0 && (
-        <Skeleton style={styles.skeleton}>
-          {range(SKELETON_ROW_COUNT).map((index) => (
-            <SkeletonRow key={index} index={index} iconSize={ICON_TILE_SIZE} />
-          ))}
-        </Skeleton>
-      )}
+      {!isDestination && results}
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
           tone="warning"
@@ -154,6 +149,17 @@ export function PlaceSuggestions({
         />
       )}
     </>
+  );
+}
+
+function SuggestionsSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.skeleton}>
+      {range(SKELETON_ROW_COUNT).map((index) => (
+        <SkeletonRow key={index} index={index} iconSize={ICON_TILE_SIZE} />
+      ))}
+    </Skeleton>
   );
 }
 

@@ -1,6 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '@/api/errorMessage';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
 import { Banner } from '@/components/feedback/Banner';
@@ -17,13 +20,11 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
   const isOnline = useIsOnline();
   const { updateProfile } = useAuth();
 
+  const { mutateAsync: saveProfile, error } = useMutation({ mutationFn: updateProfile });
   const form = useForm({
     formClass: DisplayNameForm,
     initialValues: { displayName: user.displayName },
-    async onSubmit({ displayName }) {
-      await updateProfile({ displayName });
-      onClose();
-    },
+    onSubmit: ({ displayName }) => saveProfile({ displayName }).then(onClose, noop),
   });
   const requestClose = useGuardedClose(form.dirty, onClose);
 
@@ -52,7 +53,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
         onSubmitEditing={form.submitForm}
         {...form.bindText('displayName')}
       />
-      {!!form.requestError && <Banner tone="danger" message={form.requestError} />}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
     </Sheet>
   );
 }

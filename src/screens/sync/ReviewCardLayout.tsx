@@ -59,5 +59,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tripTitle: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  // Both buttons have one width, unless a label needs more.
+  action: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.xs },
 }));

@@ -115,6 +115,7 @@ function OtherCosts({ snapshot: { costLines, trip } }: { snapshot: TripSnapshot 
             key={id}
             title={label}
             value={<ItemCost costMinor={amountMinor} currency={trip.currency} />}
+            style={styles.costRow}
           />
         ))}
       </ListCard>
@@ -125,5 +126,7 @@ function OtherCosts({ snapshot: { costLines, trip } }: { snapshot: TripSnapshot 
 const styles = StyleSheet.create({
   banner: { marginVertical: spacing.sm },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  // The padding of the item cards above.
+  costRow: { paddingHorizontal: 14 },
   otherCosts: { paddingTop: spacing.xl },
 });

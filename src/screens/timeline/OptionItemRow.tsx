@@ -5,6 +5,9 @@ import type { Item } from '@/api/types';
 import { ItemIcon } from '@/components/core/ItemIcon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { DoneToggle } from './rows/DoneToggle';
@@ -15,6 +18,9 @@ import { ItemTitle } from './rows/ItemTitle';
 import { useItemTimeLabel } from './rows/useItemTimeLabel';
 import type { MoveProps } from './SortableNodeList';
 import type { TripFormat } from './types';
+
+const MAX_INLINE_COST_LENGTH = 12;
+const NARROW_MAX_INLINE_COST_LENGTH = 8;
 
 interface OptionItemRowProps {
   item: Item;
@@ -28,6 +34,13 @@ interface OptionItemRowProps {
   onPress?: () => void;
   onToggleDone?: () => void;
   onMenuPress?: () => void;
+}
+
+/** Returns whether the item's cost would leave too little room for the title beside it. */
+function useIsCostStacked({ costMinor }: Item, currency: string): boolean {
+  const { formatAmount } = useMoneyFormatter(currency);
+  const maxLength = useIsNarrowScreen() ? NARROW_MAX_INLINE_COST_LENGTH : MAX_INLINE_COST_LENGTH;
+  return useHasLargeText() || formatAmount(costMinor ?? 0).length > maxLength;
 }
 
 /** An item inside an option. Without handlers it is read-only. */
@@ -44,6 +57,8 @@ export function OptionItemRow({
 }: OptionItemRowProps): ReactElement {
   const styles = useStyles();
   const timeLabel = useItemTimeLabel(item);
+  const isCostStacked = useIsCostStacked(item, trip.currency);
+  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
   const Container = onPress ? Touchable : View;
 
   return (
@@ -60,13 +75,14 @@ export function OptionItemRow({
         {!isTitleHidden && (
           <View style={styles.titleLine}>
             <ItemTitle item={item} weight="medium" style={styles.title} />
-            <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />
+            {!isCostStacked && cost}
           </View>
         )}
         <View style={onMenuPress && styles.besideMenuButton}>
           <Text variant={isTitleHidden ? 'footnote' : 'caption'} color="textMuted" isTabular>
             {timeLabel}
           </Text>
+          {!isTitleHidden && isCostStacked && cost}
           <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />
         </View>
       </Container>
@@ -85,14 +101,8 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   icon: { paddingTop: spacing.sm, paddingRight: 10 },
   content: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-  },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
   besideMenuButton: { paddingRight: 20 },
   menuButton: { right: -10, bottom: spacing.xs },
   menuButtonBelowCost: { bottom: -6 },

@@ -27,7 +27,7 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
       <View style={styles.summary}>
         <Badge
           label={t(status === 'offline' ? 'card.notDownloaded' : 'card.unavailable')}
-          icon="cloud-off-outline"
+          icon={status === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
         />
       </View>
     );
@@ -40,7 +40,9 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
           <AvatarStack members={members} size={28} />
         </TripMembersContext>
       )}
-      <ProgressBadge timeline={timeline} />
+      <View style={styles.progress}>
+        <ProgressBadge timeline={timeline} />
+      </View>
       <Total timeline={timeline} />
     </View>
   );
@@ -51,7 +53,7 @@ export function TripCardSummarySkeleton(): ReactElement {
   return (
     <View style={styles.summary}>
       <SkeletonBlock width={96} height={24} radius={12} />
-      <SkeletonBlock width={72} style={styles.total} />
+      <SkeletonBlock width={72} style={styles.skeletonTotal} />
     </View>
   );
 }
@@ -73,7 +75,7 @@ function Total({ timeline }: { timeline: Timeline }): ReactElement | null {
   if (maxMinor === 0) return null;
   const amount = formatAmount(minMinor);
   return (
-    <Text variant="subheading" isTabular style={styles.total}>
+    <Text variant="subheading" isTabular>
       {minMinor === maxMinor ? amount : t('card.totalFrom', { amount })}
     </Text>
   );
@@ -90,5 +92,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  total: { marginLeft: 'auto' },
+  progress: { flexGrow: 1, alignItems: 'flex-start' },
+  skeletonTotal: { marginLeft: 'auto' },
 }));

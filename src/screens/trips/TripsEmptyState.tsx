@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     height: 176,
     padding: 4,
     borderRadius: radii.cover,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onImage,
     boxShadow: shadows.raised,
   },
   picture: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },

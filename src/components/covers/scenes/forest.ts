@@ -8,7 +8,7 @@ export const forest: Scene = {
     { paths: [drawRidge([112, 98, 124, 116, 100, 114])], fill: ['far', 'horizon'] },
     {
       paths: [
-        drawRidge([146, 148]),
+        drawRidge([145, 145]),
         ...drawMotifs(PINE, scatterPlacements([0, 149, 0.24], [400, 149, 0.24], 44)),
       ],
       fill: 'middle',

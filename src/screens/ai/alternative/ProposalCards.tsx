@@ -37,7 +37,7 @@ export function NewOptionCard({
     <Card isSelected>
       <View style={styles.header}>
         <OptionLetter letter={letter} isChosen />
-        <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+        <Text role="heading" variant="heading" numberOfLines={2} style={styles.heading}>
           {option.name}
         </Text>
         <Badge
@@ -80,7 +80,7 @@ export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactEle
     <Card>
       <View style={styles.header}>
         <OptionLetter letter={currentLetter} isChosen={false} />
-        <Text role="heading" variant="subheading" style={styles.fill}>
+        <Text role="heading" variant="subheading" style={styles.heading}>
           {t(isUndecided ? 'alternatives.comparedOption' : 'alternatives.currentPlan')}
         </Text>
         <Text variant="subheading" isTabular>
@@ -95,8 +95,14 @@ export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
-  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+  heading: { flex: 1, paddingLeft: spacing.xs },
   reason: { paddingLeft: ITEM_TEXT_INSET, paddingBottom: spacing.sm },
   footer: {
     flexDirection: 'row',

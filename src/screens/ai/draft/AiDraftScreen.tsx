@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftRequest } from '@/api/ai';
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Columns } from '@/components/layout/Columns';
@@ -50,9 +51,10 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
     await form.submitForm();
   }
 
+  const isOffline = errorCode === NETWORK_ERROR_CODE;
   const footer = (
-    <Footer note={form.errorSummary}>
-      {errorCode && <FailureBanner code={errorCode} />}
+    <Footer note={isOffline ? t('needsConnection') : form.errorSummary}>
+      {errorCode && !isOffline && <FailureBanner code={errorCode} />}
       <Columns>
         <ModeButton
           label={t('modes.quality')}

@@ -36,12 +36,7 @@ export function DraftProgress({
       <ScrollContent>
         <DraftCover jobId={jobId} input={request} title={t('draft.running')} />
         {!isOnline && (
-          <Banner
-            tone="warning"
-            icon="cloud-off-outline"
-            title={t('common:offline')}
-            message={t('draft.continuesOffline')}
-          />
+          <Banner tone="warning" icon="cloud-off-outline" message={t('draft.continuesOffline')} />
         )}
         <JobSteps mode={request.mode} progress={progress} />
         {isOnline && (

@@ -9,6 +9,7 @@ import { Text } from '@/components/core/Text';
 import { ActionSheet } from '@/components/feedback/ActionSheet';
 import { canDeleteComment } from '@/domain/album/albumEntries';
 import { buildDeleteChange } from '@/domain/changes/buildChanges';
+import { UnsyncedMark } from '@/screens/sync/UnsyncedMark';
 import { useCurrentUser } from '@/state/auth';
 import { useEditTrip } from '@/state/edits';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
@@ -23,7 +24,7 @@ interface CommentRowProps {
 }
 
 export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowProps): ReactElement {
-  const { t } = useTranslation(['album', 'sync']);
+  const { t } = useTranslation('album');
   const editTrip = useEditTrip(trip.id);
   const user = useCurrentUser();
   const isUnsynced = useIsRecordUnsynced(trip.id, comment.id);
@@ -40,9 +41,13 @@ export function CommentRow({ snapshot: { trip, members }, comment }: CommentRowP
             <Text variant="callout" numberOfLines={1}>
               {author.displayName}
             </Text>
-            <Text variant="caption" color="textMuted">
-              {isUnsynced ? t('sync:waitingToSync') : timestamp}
-            </Text>
+            {isUnsynced ? (
+              <UnsyncedMark />
+            ) : (
+              <Text variant="caption" color="textMuted">
+                {timestamp}
+              </Text>
+            )}
           </View>
           {canDeleteComment(comment, trip, user.id) && (
             <IconButton

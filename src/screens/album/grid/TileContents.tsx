@@ -19,7 +19,7 @@ import type { EntryStatus } from '../useEntryStatus';
 
 const DETAIL_ROW_HEIGHT = 24;
 /** Leaves room for three lines in the smallest tile. */
-const COMPACT_PADDING = 7;
+const COMPACT_PADDING = 10;
 /** A tile has a fixed size. The entry's screen shows its text at the full scale. */
 const MAX_TILE_FONT_SCALE = 1.4;
 /** In a shorter tile the caption would overlap the avatar and the badges. */
@@ -86,8 +86,10 @@ export function PlaceTileContent({
   isWide,
 }: TileContentProps): ReactElement {
   const styles = useStyles();
-  const variant = isWide ? 'subheading' : 'label';
-  const padding = useIsNarrowScreen() && !isWide ? COMPACT_PADDING : spacing.md;
+  const isCompact = useIsNarrowScreen() && !isWide;
+  const smallVariant = isCompact ? 'caption' : 'label';
+  const variant = isWide ? 'subheading' : smallVariant;
+  const padding = isCompact ? COMPACT_PADDING : spacing.md;
   const lineCount = useLineCount(variant, height - 2 * padding);
   return (
     <View style={[styles.content, { padding }]}>
@@ -95,7 +97,7 @@ export function PlaceTileContent({
         <Icon name="map-marker" size={22} color="primary" />
         <TileIndicators status={status} commentCount={commentCount} />
       </View>
-      <TileText variant={variant} numberOfLines={lineCount}>
+      <TileText variant={variant} weight="semibold" numberOfLines={lineCount}>
         {entry.placeName}
       </TileText>
     </View>
@@ -166,7 +168,7 @@ function TileText(props: TextProps): ReactElement {
 }
 
 /** Returns how many lines fit above or below a tile's detail row, at the user's text size. */
-function useLineCount(variant: 'body' | 'label' | 'subheading', contentHeight: number): number {
+function useLineCount(variant: 'body' | 'caption' | 'label' | 'subheading', contentHeight: number): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TILE_FONT_SCALE);
   const textHeight = contentHeight - DETAIL_ROW_HEIGHT;
   return Math.max(1, Math.floor(textHeight / (typography[variant].lineHeight * fontScale)));

@@ -9,7 +9,7 @@ import type { MoneyFormatter } from '@/domain/money/formatMoney';
 import { typography, type TextVariant } from '@/theme/typography';
 
 import { describeDifference } from '../describeDifference';
-import { formatOptionCost } from '../OptionCost';
+import { formatOptionCost, getOptionCostColor } from '../OptionCost';
 
 const AMOUNT_VARIANTS: TextVariant[] = ['title', 'heading', 'callout'];
 /** The mean width of an amount's characters in Inter Bold, as a share of the font size. */
@@ -37,7 +37,7 @@ export function CostCell({ option, money, amountVariant }: CostCellProps): React
   const { isEmpty, differenceMinor, missingCount } = option;
   return (
     <View accessible>
-      <Text variant={amountVariant} weight="bold" color={isEmpty ? 'textMuted' : 'text'} isTabular>
+      <Text variant={amountVariant} weight="bold" color={getOptionCostColor(option)} isTabular>
         {formatOptionCost(option, money)}
       </Text>
       {option.isChosen && (

@@ -39,7 +39,7 @@ export function ItemsCell({ node, option }: BranchOption): ReactElement {
         <Touchable
           key={item.id}
           onPress={() => navigation.navigate('ItemEditor', { tripId, itemId: item.id })}
-          style={styles.item}
+          style={[styles.item, item.startAt !== null && styles.timedItem]}
         >
           <View style={item.startAt !== null && styles.timedIcon}>
             <ItemIcon item={item} size={24} />
@@ -69,7 +69,8 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  timedIcon: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  timedItem: { alignItems: 'flex-start' },
+  timedIcon: { marginTop: spacing.xs },
   texts: { flex: 1 },
   addButton: { paddingHorizontal: spacing.xs },
 }));

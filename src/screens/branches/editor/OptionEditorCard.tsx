@@ -41,7 +41,9 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
           onPress={() => setSheet('edit')}
           style={[styles.row, styles.title]}
         >
-          <OptionLetter letter={option.letter} isChosen={isChosen} />
+          <View style={styles.letter}>
+            <OptionLetter letter={option.letter} isChosen={isChosen} />
+          </View>
           <Text variant="subheading" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
@@ -98,7 +100,8 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   card: { paddingHorizontal: 14, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 6 },
+  title: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 10 },
+  letter: { alignSelf: 'flex-start', paddingLeft: spacing.xxs, paddingRight: spacing.xs },
   name: { flexShrink: 1 },
   menuButton: { marginRight: -14 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -102,8 +102,8 @@ export function OptionMenuSheet({
   return (
     <ActionSheet
       isVisible
-      title={name}
-      subtitle={isPickingItem ? t('optionMenu.moveItemHere') : undefined}
+      title={isPickingItem ? t('optionMenu.moveItemHere') : name}
+      subtitle={isPickingItem ? name : undefined}
       actions={isPickingItem ? itemActions : optionActions}
       onClose={onClose}
     />

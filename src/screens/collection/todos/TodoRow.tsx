@@ -10,6 +10,7 @@ import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { buildUpdateChanges } from '@/domain/changes/buildChanges';
 import type { TodoEntry } from '@/domain/collection/types';
+import { UnsyncedMark } from '@/screens/sync/UnsyncedMark';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -25,7 +26,7 @@ interface TodoRowProps {
 }
 
 export function TodoRow({ trip, entry: { todo, source }, onEdit }: TodoRowProps): ReactElement {
-  const { t } = useTranslation(['collection', 'sync']);
+  const { t } = useTranslation('collection');
   const styles = useStyles();
   const applyEdit = useUndoableEdit(trip.id);
   const openSource = useOpenSource();
@@ -63,11 +64,7 @@ export function TodoRow({ trip, entry: { todo, source }, onEdit }: TodoRowProps)
           </Text>
         )}
         {source && <UnchosenBadge source={source} />}
-        {isUnsynced && (
-          <Text variant="footnote" color="textMuted">
-            {t('sync:waitingToSync')}
-          </Text>
-        )}
+        {isUnsynced && <UnsyncedMark />}
       </Touchable>
       <IconButton
         icon="pencil-outline"

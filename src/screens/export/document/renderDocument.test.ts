@@ -14,6 +14,7 @@ function renderHtml(timeline: Timeline, overrides: Partial<DocumentOptions> = {}
     paper: getPaper('DE'),
     money: getMoneyFormatter('EUR', 'en-US'),
     times: createTimeFormatter(true),
+    tripTimeZone: timeline.snapshot.trip.timeZone,
     includesReservationCodes: true,
     coverPhotoDataUri: null,
     exportDate: '2027-03-24',
@@ -136,4 +137,10 @@ describe('renderDocument', () => {
 
     expect(renderHtml(timeline)).not.toContain('<u>');
   });
+});
+
+it("flags a time in a zone other than the trip's", () => {
+  const flight = { title: 'Flight', startAt: '2027-04-05T01:00:00.000Z', timeZone: 'Asia/Tokyo' };
+
+  expect(renderText(buildPlan([flight]))).toContain('Tokyo time');
 });

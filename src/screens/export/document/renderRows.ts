@@ -5,7 +5,8 @@ import { isFullyPriced } from '@/domain/branches/optionRanking';
 import { html, type Html } from '@/domain/export/html';
 import { formatLink } from '@/domain/links/links';
 import { formatDate } from '@/domain/time/formatDates';
-import { getEndDate, getEndTimeZone } from '@/domain/time/itemTimes';
+import { findOtherTimeZone, getEndDate, getEndTimeZone } from '@/domain/time/itemTimes';
+import { getZoneCity } from '@/domain/time/timeZones';
 import { listAllItems } from '@/domain/timeline/nodes';
 import { getTimeSpan } from '@/domain/timeline/timeSpans';
 import type { BranchNode, TimelineOption } from '@/domain/timeline/types';
@@ -37,10 +38,17 @@ function formatCheckOut(item: Item, { times }: DocumentOptions): string | null {
   });
 }
 
+function renderZoneBadge(timeZone: string): Html {
+  return html`<span class="badge"
+    >${i18n.t('timeline:item.otherZone', { city: getZoneCity(timeZone) })}</span
+  >`;
+}
+
 export function renderItemRow(item: Item, options: DocumentOptions): Html {
   const checkOut = formatCheckOut(item, options);
   const time = options.times.formatItemTimes(checkOut ? { ...item, endAt: null } : item);
   const details = compact([item.placeName !== item.title && item.placeName, checkOut]);
+  const otherTimeZone = findOtherTimeZone(item, options.tripTimeZone);
   const reservationCode = options.includesReservationCodes && item.reservationCode;
 
   return renderRow(
@@ -50,7 +58,7 @@ export function renderItemRow(item: Item, options: DocumentOptions): Html {
         <h3>${item.title}</h3>
         <span class="amount">${item.costMinor !== null && formatCost(item.costMinor, options)}</span>
       </div>
-      <p class="detail">${details.join(' · ')}</p>
+      <p class="detail">${details.join(' · ')} ${!!otherTimeZone && renderZoneBadge(otherTimeZone)}</p>
       ${item.notes && html`<pre class="notes">${item.notes}</pre>`}
       ${item.links.map((url) => html`<p class="detail"><a href="${url}">${formatLink(url)}</a></p>`)}
       ${reservationCode && html`<p class="code">${i18n.t('export:document.reservation')} <b>${reservationCode}</b></p>`}`,

@@ -63,6 +63,8 @@ const RULES = `
     line-height: 1.6rem;
     font-variant-numeric: tabular-nums;
   }
+  .heading + .row { margin-top: 1rem; }
+  .heading + .row > * { padding-top: 0; }
   .time span { display: inline-block; }
   .content { padding-left: 1.8rem; border-left: 2px solid ${colors.border}; }
   .icon { float: left; width: 2rem; height: 2rem; margin: -0.2rem 0 0 calc(-2.8rem - 1px); }

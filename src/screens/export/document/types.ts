@@ -6,6 +6,7 @@ export interface DocumentOptions {
   paper: Paper;
   money: MoneyFormatter;
   times: TimeFormatter;
+  tripTimeZone: string;
   includesReservationCodes: boolean;
   /** Null shows the trip's drawn scene. */
   coverPhotoDataUri: string | null;

@@ -7,10 +7,9 @@ import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { BranchNode } from '@/domain/timeline/types';
+import { UnsyncedMark } from '@/screens/sync/UnsyncedMark';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-
-import { Mark } from '../rows/Mark';
 
 interface BranchHeaderProps {
   node: BranchNode;
@@ -18,7 +17,7 @@ interface BranchHeaderProps {
 }
 
 export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): ReactElement {
-  const { t } = useTranslation(['timeline', 'sync']);
+  const { t } = useTranslation('timeline');
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const isWaitingToSync = useIsRecordUnsynced(node.branch.tripId, node.id);
@@ -29,7 +28,7 @@ export function BranchHeader({ node, hasMenuIcon = false }: BranchHeaderProps): 
         <Text variant="subheading" numberOfLines={2}>
           {node.branch.label}
         </Text>
-        {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('sync:waitingToSync')} />}
+        {isWaitingToSync && <UnsyncedMark />}
       </View>
       {node.chosenOption ? (
         <Text variant="footnote" color="textMuted">

@@ -10,7 +10,7 @@ import { formatDuration } from '@/domain/time/formatTimes';
 import { getDurationMinutes } from '@/domain/time/localTimes';
 import type { BranchNode } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatOptionCost } from '@/screens/branches/OptionCost';
+import { formatOptionCost, getOptionCostColor } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
 import { hasTagBadge } from '@/screens/branches/OptionTagBadge';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -34,7 +34,7 @@ export function OptionFooter({ node, option, trip, dispatch }: OptionFooterProps
   return (
     <View style={styles.footer}>
       <View style={[styles.figures, !canChoose && styles.inlineFigures]}>
-        <Text weight="semibold" color={option.isEmpty ? 'textMuted' : 'text'} isTabular>
+        <Text weight="semibold" color={getOptionCostColor(option)} isTabular>
           {formatOptionCost(option, money)}
         </Text>
         <CostNote option={option} money={money} />

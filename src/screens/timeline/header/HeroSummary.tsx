@@ -25,7 +25,7 @@ export function HeroSummary({ timeline }: { timeline: Timeline }): ReactElement 
         <Text role="heading" variant="title" color="onImage" numberOfLines={2} style={styles.leadingText}>
           {trip.title}
         </Text>
-        <TripTotal timeline={timeline} weight="semibold" />
+        {timeline.totalRange.maxMinor > 0 && <TripTotal timeline={timeline} weight="semibold" />}
       </View>
       <View style={styles.datesLine}>
         <Text variant="footnote" weight="medium" color="onImage" style={styles.leadingText}>

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { formatDuration } from '@/domain/time/formatTimes';
-import { getEndDayOffset, getEndTimeZone, hasOtherTimeZone } from '@/domain/time/itemTimes';
+import { findOtherTimeZone, getEndDayOffset, getEndTimeZone } from '@/domain/time/itemTimes';
 import { getDurationMinutes } from '@/domain/time/localTimes';
 import { getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
+import { UnsyncedMark } from '@/screens/sync/UnsyncedMark';
 import { useIsRecordUnsynced } from '@/state/syncStatus';
 
 import type { TripFormat } from '../types';
@@ -26,13 +27,13 @@ export function ItemMarks({
   overlappedItem,
   isCompact = false,
 }: ItemMarksProps): ReactElement | null {
-  const { t } = useTranslation(['timeline', 'sync']);
+  const { t } = useTranslation('timeline');
   const isWaitingToSync = useIsRecordUnsynced(trip.id, item.id);
   const { startAt, endAt, placeName, photoIds, links } = item;
 
   const endDayOffset = getEndDayOffset(item);
   const nightCount = item.kind === 'stay' ? endDayOffset : 0;
-  const otherTimeZone = isSameTimeZone(item.timeZone, trip.timeZone) ? getEndTimeZone(item) : item.timeZone;
+  const otherTimeZone = findOtherTimeZone(item, trip.timeZone);
   // The duration is shown only where it cannot be read from the two clock times.
   const crossesDayOrZone = endDayOffset !== 0 || !isSameTimeZone(item.timeZone, getEndTimeZone(item));
   const duration =
@@ -48,7 +49,7 @@ export function ItemMarks({
       text: t('item.overlaps', { title: overlappedItem.title }),
       isWarning: true,
     },
-    hasOtherTimeZone(item, trip.timeZone) && {
+    !!otherTimeZone && {
       icon: 'earth',
       text: t('item.otherZone', { city: getZoneCity(otherTimeZone) }),
       isWarning: true,
@@ -79,7 +80,7 @@ export function ItemMarks({
       {scheduleMarks.map(renderMark)}
       {/* The short marks wrap together, so that a count is not left alone on a line. */}
       {attachmentMarks.length > 0 && <View style={styles.marks}>{attachmentMarks.map(renderMark)}</View>}
-      {isWaitingToSync && <Mark icon="cloud-upload-outline" text={t('sync:waitingToSync')} />}
+      {isWaitingToSync && <UnsyncedMark />}
     </View>
   );
 }
