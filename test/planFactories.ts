@@ -36,6 +36,13 @@ export function buildPricedOption(
   return { name, items: [{ title: name, costMinor }], ...overrides };
 }
 
+export function buildMealOption(name: string, costMinor: number | null, overrides: Partial<OptionSpec> = {}) {
+  return buildPricedOption(name, costMinor, {
+    items: [{ title: name, kind: 'meal', costMinor }],
+    ...overrides,
+  });
+}
+
 /** Builds a snapshot from nested specs. Their order becomes the records' `sortIndex`. */
 export function buildPlanSnapshot(nodeSpecs: NodeSpec[], overrides: Partial<TripSnapshot> = {}) {
   const snapshot = buildSnapshot(overrides);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildPlanSnapshot, buildPricedOption, buildTimes, type OptionSpec } from '../../test/planFactories';
+import { buildMealOption, buildPlanSnapshot, buildTimes, type OptionSpec } from '../../test/planFactories';
 import { seedTrip, type Account } from '../support/account';
 import { openSampleTrip, openTrip } from '../support/app';
 import { createMember } from '../support/sharing';
@@ -27,8 +27,8 @@ const TWELVE_OPTIONS: OptionSpec[] = [
     ],
   },
   { name: 'B', tag: 'backup' },
-  buildPricedOption('Warung Ibu Oka', 45_000_000, { tag: 'cheaper' }),
-  ...WARUNG_NAMES.map((name, index) => buildPricedOption(`Warung ${name}`, (index + 4) * 15_000_000)),
+  buildMealOption('Warung Ibu Oka', 45_000_000, { tag: 'cheaper' }),
+  ...WARUNG_NAMES.map((name, index) => buildMealOption(`Warung ${name}`, (index + 4) * 15_000_000)),
 ];
 
 function buildTwelveOptions(chosenIndex: number): OptionSpec[] {
@@ -63,8 +63,8 @@ export const tripOpeners = {
   oneOption: (page, account) => openBranchTrip(page, account, [{ name: 'A' }]),
   unpriced: (page, account) =>
     openBranchTrip(page, account, [
-      buildPricedOption('Night market', null),
-      buildPricedOption('Beach grill', null),
+      buildMealOption('Night market', null),
+      buildMealOption('Beach grill', null),
     ]),
   twelveOptions: (page, account) => openBranchTrip(page, account, buildTwelveOptions(0), VOTER_NAMES),
   lastOptionChosen: (page, account) => openBranchTrip(page, account, buildTwelveOptions(11)),

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { buildCostLine, buildSnapshot, buildTrip } from '../../test/factories';
-import { buildPlanSnapshot, buildPricedOption, buildTimes } from '../../test/planFactories';
+import { buildMealOption, buildPlanSnapshot, buildTimes } from '../../test/planFactories';
 import { buildSixtyDayTrip, buildThreeItemTrip, buildTimedTrip } from '../../test/timelineTrips';
 import { fetchSnapshot, seedTrip } from '../support/account';
 import { openSampleTrip, openTrip, setDeviceOffline, tapButton, tapButtons } from '../support/app';
@@ -55,7 +55,7 @@ function defineSheetScene(name: string, buttonNames: string[], title: string) {
 
 function buildLongContentTrip() {
   const options = range(12).map((index) =>
-    buildPricedOption(
+    buildMealOption(
       `Seafood dinner on Jimbaran beach at sunset ${index + 1}`,
       125_000_000 + index * 9_000_000,
     ),
@@ -112,7 +112,7 @@ defineScene('timeline-votes', async ({ page, account }) => {
       name: 'Udon',
       items: [{ title: 'Udon', kind: 'meal' as const, costMinor: 8400, ...buildTimes('19:00') }],
     },
-    buildPricedOption('Sushi', 21000),
+    buildMealOption('Sushi', 21000),
   ];
   const snapshot = buildPlanSnapshot([{ label: 'Dinner', options }]);
   const tripId = await seedTrip(account, snapshot);
@@ -189,7 +189,7 @@ defineScene('timeline-outside-dates', async ({ page, account }) => {
     [
       { title: 'Museum', done: true, ...buildTimes('10:00', '12:00') },
       { title: 'Lunch', kind: 'meal', costMinor: 2400, ...buildTimes('11:30', '12:30') },
-      { label: 'Dinner', day: '2027-04-09', options: [buildPricedOption('Ramen', null, { isChosen: true })] },
+      { label: 'Dinner', day: '2027-04-09', options: [buildMealOption('Ramen', null, { isChosen: true })] },
     ],
     { trip: buildTrip({ endDate: '2027-04-06' }) },
   );

@@ -51,7 +51,7 @@ describe('acceptance check 8: an alternative on Day 2', () => {
 describe('the preview', () => {
   it.each([
     ['the saving', 'Saves €55.00'],
-    ['the time difference', '1 h 30 min shorter'],
+    ['the time difference', '1 h 30 min less activity'],
     ["an item's reason", 'It suits the day.'],
     ['the current plan', 'Your current plan'],
   ])('shows %s', async (_name, text) => {

@@ -46,6 +46,6 @@ export function AvatarStack({ members, maxCount = 3, size = 26 }: AvatarStackPro
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   stack: { flexDirection: 'row', alignItems: 'center' },
   avatar: { borderWidth: 2, borderColor: colors.surface },
-  overlapping: { marginLeft: -7 },
+  overlapping: { marginLeft: -5 },
   hiddenCount: { marginLeft: spacing.xxs },
 }));

@@ -49,11 +49,21 @@ export function SkeletonBlock({ width, height = 14, radius = 7, style }: Skeleto
   return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
 }
 
-export function SkeletonRow({ index, iconSize = 36 }: { index: number; iconSize?: number }): ReactElement {
+interface SkeletonRowProps {
+  index: number;
+  iconSize?: number;
+  iconRadius?: number;
+}
+
+export function SkeletonRow({
+  index,
+  iconSize = 36,
+  iconRadius = iconSize / 2,
+}: SkeletonRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <SkeletonBlock width={iconSize} height={iconSize} radius={iconSize / 2} />
+      <SkeletonBlock width={iconSize} height={iconSize} radius={iconRadius} />
       <View style={styles.lines}>
         <SkeletonBlock width={index % 2 === 0 ? '70%' : '55%'} />
         <SkeletonBlock width="35%" height={10} />

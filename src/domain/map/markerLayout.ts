@@ -84,7 +84,7 @@ function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
 
 /** Lists the sides on which the label is wholly inside the frame, or wholly outside it if its pin is. */
 function listLabelSides(pinCenter: Point, label: string, frameSize: Size): LabelSide[] {
-  const frame = { x: 0, y: 0, ...frameSize };
+  const frame = { x: 0, y: 0, width: frameSize.width - 2 * LABEL_MARGIN, height: frameSize.height };
   const isPinVisible = isContainedIn({ ...pinCenter, width: 0, height: 0 }, frame);
   return LABEL_SIDES.filter((side) => {
     const labelBox = getLabelBox(pinCenter, label, side);

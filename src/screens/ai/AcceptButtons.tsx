@@ -47,6 +47,6 @@ export function AcceptButtons({ isAccepting, error, onAccept, onDiscard }: Accep
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  discard: { flexGrow: 1 },
-  accept: { flexGrow: 3 },
+  discard: { minWidth: '36%' },
+  accept: { flex: 1 },
 }));

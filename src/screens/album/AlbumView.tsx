@@ -55,7 +55,10 @@ export function AlbumView({ snapshot, focusEntryId }: AlbumViewProps): ReactElem
       <SyncStatusHeader
         title={t('title')}
         subtitle={snapshot.trip.title}
-        actions={!hasEntries && <IconButton icon="plus" label={t('add.title')} onPress={openAddSheet} />}
+        actions={
+          !hasEntries &&
+          status !== 'loading' && <IconButton icon="plus" label={t('add.title')} onPress={openAddSheet} />
+        }
       />
       {picker.isPicking && (
         <Banner icon="image-sync-outline" message={t('add.preparing')} style={styles.banner} />

@@ -70,7 +70,8 @@ export function OptionFormSheet({
     >
       <WrappingTextField
         label={t('form.name')}
-        placeholder={t('unnamedOption', { letter })}
+        // A price creates an item, which needs a title.
+        placeholder={form.values.price.trim() === '' ? t('unnamedOption', { letter }) : t('form.name')}
         {...form.bindText('name')}
       />
       {!details && (

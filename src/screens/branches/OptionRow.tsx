@@ -35,7 +35,7 @@ export function OptionRow({
   const money = useMoneyFormatter(currency);
   return (
     <View style={styles.row}>
-      <View style={styles.letter}>
+      <View style={styles.firstLine}>
         <OptionLetter letter={option.letter} isChosen={isChosen} />
       </View>
       <View style={styles.texts}>
@@ -44,7 +44,7 @@ export function OptionRow({
             <Text weight="medium" numberOfLines={2} style={styles.shrinking}>
               {title}
             </Text>
-            {titleAccessory}
+            {titleAccessory && <View style={styles.firstLine}>{titleAccessory}</View>}
           </View>
           <View style={[styles.line, styles.shrinking]}>
             <Text weight="semibold" color={getOptionCostColor(option)} isTabular>
@@ -69,7 +69,7 @@ export function OptionRow({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  letter: { alignSelf: 'flex-start' },
+  firstLine: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
   line: {
     flexDirection: 'row',

@@ -1,15 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { Chip } from '@/components/core/Chip';
 import { ChipRow } from '@/components/core/ChipRow';
-import { Icon } from '@/components/core/Icon';
-import { Touchable } from '@/components/core/Touchable';
 import { COLLECTION_TABS, type Collection, type CollectionTab } from '@/domain/collection/types';
-import { sizes, spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/useTheme';
+import { spacing } from '@/theme/metrics';
+
+import { ScrollHint } from './ScrollHint';
 
 interface CollectionTabBarProps {
   collection: Collection;
@@ -26,12 +24,10 @@ export function CollectionTabBar({
   onSelect,
 }: CollectionTabBarProps): ReactElement {
   const { t } = useTranslation('collection');
-  const { background } = useTheme().colors;
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
-  const hasHiddenTabs = scrollOffset + windowWidth < contentWidth - spacing.gutter;
   const centerByTabRef = useRef(new Map<CollectionTab, number>());
 
   useEffect(() => {
@@ -69,35 +65,12 @@ export function CollectionTabBar({
           />
         ))}
       </ChipRow>
-      {hasHiddenTabs && (
-        <Touchable
-          aria-hidden
-          onPress={() => scrollViewRef.current?.scrollToEnd()}
-          style={styles.scrollButton}
-        >
-          <LinearGradient
-            colors={[`${background}00`, background, background]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={StyleSheet.absoluteFill}
-          />
-          <Icon name="chevron-right" size={22} color="textMuted" />
-        </Touchable>
+      {scrollOffset > spacing.gutter && (
+        <ScrollHint side="left" onPress={() => scrollViewRef.current?.scrollTo({ x: 0 })} />
+      )}
+      {scrollOffset + windowWidth < contentWidth - spacing.gutter && (
+        <ScrollHint side="right" onPress={() => scrollViewRef.current?.scrollToEnd()} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // A chip can end exactly at the edge, so a partly visible one is not a reliable hint.
-  scrollButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: sizes.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: spacing.xs,
-  },
-});

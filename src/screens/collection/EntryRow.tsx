@@ -32,9 +32,7 @@ export function EntryRow({ entry }: { entry: DerivedEntry }): ReactElement {
   return (
     <View style={styles.row}>
       <Touchable style={styles.content} onPress={() => openSource(source)}>
-        <View style={isNote && styles.noteIcon}>
-          <IconTile size={32} {...getSourceStyle(source)} />
-        </View>
+        <IconTile size={32} {...getSourceStyle(source)} />
         <View style={styles.texts}>
           {isNote ? (
             <Text numberOfLines={6}>{title}</Text>
@@ -68,6 +66,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
-  noteIcon: { alignSelf: 'flex-start', paddingTop: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
 }));

@@ -37,7 +37,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingVertical: 10,
   },
@@ -48,5 +47,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
+    marginLeft: 'auto',
   },
 }));

@@ -5,6 +5,7 @@ import { Badge } from '@/components/core/Badge';
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
+import { Columns } from '@/components/layout/Columns';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 type CardAction = Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
@@ -46,10 +47,10 @@ export function ReviewCardLayout({
       <Text variant="footnote" color="textMuted">
         {message}
       </Text>
-      <View style={styles.actions}>
+      <Columns>
         <Button {...secondaryAction} variant="outlined" size="medium" style={styles.action} />
         {primaryAction && <Button {...primaryAction} size="medium" style={styles.action} />}
-      </View>
+      </Columns>
     </Card>
   );
 }
@@ -58,7 +59,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tripTitle: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  // Both buttons have one width, unless a label needs more.
-  action: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.xs },
+  action: { paddingHorizontal: spacing.xs },
 }));

@@ -24,6 +24,8 @@ const NARROW_MAX_INLINE_COST_LENGTH = 8;
 
 interface OptionItemRowProps {
   item: Item;
+  /** All items of the option, whose rows share one layout. */
+  optionItems: Item[];
   trip: TripFormat;
   overlappedItem?: Item;
   /** Omits the place and the photo and link counts. */
@@ -36,16 +38,18 @@ interface OptionItemRowProps {
   onMenuPress?: () => void;
 }
 
-/** Returns whether the item's cost would leave too little room for the title beside it. */
-function useIsCostStacked({ costMinor }: Item, currency: string): boolean {
+/** Returns whether a cost in `items` would leave too little room for the title beside it. */
+function useIsCostStacked(items: Item[], currency: string): boolean {
   const { formatAmount } = useMoneyFormatter(currency);
   const maxLength = useIsNarrowScreen() ? NARROW_MAX_INLINE_COST_LENGTH : MAX_INLINE_COST_LENGTH;
-  return useHasLargeText() || formatAmount(costMinor ?? 0).length > maxLength;
+  const maxCostMinor = Math.max(...items.map(({ costMinor }) => costMinor ?? 0));
+  return useHasLargeText() || formatAmount(maxCostMinor).length > maxLength;
 }
 
 /** An item inside an option. Without handlers it is read-only. */
 export function OptionItemRow({
   item,
+  optionItems,
   trip,
   overlappedItem,
   isCompact,
@@ -57,7 +61,7 @@ export function OptionItemRow({
 }: OptionItemRowProps): ReactElement {
   const styles = useStyles();
   const timeLabel = useItemTimeLabel(item);
-  const isCostStacked = useIsCostStacked(item, trip.currency);
+  const isCostStacked = useIsCostStacked(optionItems, trip.currency);
   const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
   const Container = onPress ? Touchable : View;
 
@@ -82,8 +86,8 @@ export function OptionItemRow({
           <Text variant={isTitleHidden ? 'footnote' : 'caption'} color="textMuted" isTabular>
             {timeLabel}
           </Text>
-          {!isTitleHidden && isCostStacked && cost}
           <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />
+          {!isTitleHidden && isCostStacked && cost}
         </View>
       </Container>
       {onMenuPress && (

@@ -34,7 +34,7 @@ export function EditTripForm({ snapshot, header }: EditTripFormProps): ReactElem
   const isOnline = useIsOnline();
   const { trip } = snapshot;
   const [valuesAwaitingShift, setValuesAwaitingShift] = useState<TripForm | null>(null);
-  const saveTrip = useSaveTrip(snapshot);
+  const { saveTrip, isConfirming } = useSaveTrip(snapshot);
   const saveMutation = useMutation({ mutationFn: saveTrip });
   const form = useForm({
     formClass: TripForm,
@@ -68,7 +68,11 @@ export function EditTripForm({ snapshot, header }: EditTripFormProps): ReactElem
       footer={
         <Footer note={form.errorSummary}>
           {saveMutation.error && <Banner tone="danger" message={getErrorMessage(saveMutation.error)} />}
-          <Button label={t('common:save')} isLoading={saveMutation.isPending} onPress={form.submitForm} />
+          <Button
+            label={t('common:save')}
+            isLoading={saveMutation.isPending && !isConfirming}
+            onPress={form.submitForm}
+          />
         </Footer>
       }
     >

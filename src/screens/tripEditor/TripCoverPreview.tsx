@@ -31,6 +31,12 @@ export function TripCoverPreview({ tripId, coverPhotoId, values }: TripCoverPrev
   );
 }
 
-const useStyles = createThemedStyles(({ radii }) => ({
-  cover: { minHeight: 140, paddingTop: 44, borderRadius: radii.cover, overflow: 'hidden' },
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  cover: {
+    minHeight: 140,
+    paddingTop: 44,
+    borderRadius: radii.cover,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
 }));

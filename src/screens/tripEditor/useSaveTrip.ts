@@ -18,21 +18,26 @@ interface TripSaveRequest {
   shiftsPlans: boolean;
 }
 
-/**
- * Returns the function that saves the fields changed since the form opened.
- * It resolves to false, with nothing saved, if the user declines a change of currency.
- */
-export function useSaveTrip(snapshot: TripSnapshot): (request: TripSaveRequest) => Promise<boolean> {
+interface TripSaver {
+  /** Saves the fields changed since the form opened. Resolves to false if the user declines a change of currency. */
+  saveTrip: (request: TripSaveRequest) => Promise<boolean>;
+  /** Whether `saveTrip` is waiting for the user's answer. */
+  isConfirming: boolean;
+}
+
+export function useSaveTrip(snapshot: TripSnapshot): TripSaver {
   const { t } = useTranslation('trips');
   const confirm = useConfirm();
   const { trip } = snapshot;
   const [openedTrip] = useState(trip);
+  const [isConfirming, setIsConfirming] = useState(false);
   const editTrip = useEditTrip(trip.id);
   const { shiftDates, changeCurrency } = useTripOperations(trip.id);
 
   async function confirmCurrencyChange({ currency, languageTag }: TripForm): Promise<boolean> {
     const preview = previewCurrencyChange(snapshot, currency);
     if (!preview) return true;
+    setIsConfirming(true);
     return confirm({
       title: t('currencyChange.title', { currency }),
       message: t('currencyChange.message', {
@@ -41,10 +46,10 @@ export function useSaveTrip(snapshot: TripSnapshot): (request: TripSaveRequest) 
         count: preview.roundedCount,
       }),
       confirmLabel: t('currencyChange.confirm'),
-    });
+    }).finally(() => setIsConfirming(false));
   }
 
-  return async function saveTrip({ values, shiftsPlans }) {
+  async function saveTrip({ values, shiftsPlans }: TripSaveRequest): Promise<boolean> {
     // Another member may have changed the currency while the form was open.
     const currency = values.currency === openedTrip.currency ? trip.currency : values.currency;
     let baseTrip = openedTrip;
@@ -61,5 +66,7 @@ export function useSaveTrip(snapshot: TripSnapshot): (request: TripSaveRequest) 
     );
     editTrip(buildUpdateChanges('trips', baseTrip, changedFields));
     return true;
-  };
+  }
+
+  return { saveTrip, isConfirming };
 }

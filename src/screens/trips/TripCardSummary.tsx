@@ -14,11 +14,14 @@ import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useTripPlan } from '@/state/tripPlan';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+const MAX_TOTAL_LENGTH_BESIDE_AVATARS = 15;
+
 /** The members, open decisions and total below a trip's cover. */
 export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation('trips');
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
+  const { formatAmount } = useMoneyFormatter(trip.currency);
   const { status, timeline } = useTripPlan(trip.id);
 
   if (status === 'loading') return <TripCardSummarySkeleton />;
@@ -33,9 +36,13 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
     );
   }
   const { members } = timeline.snapshot;
+  const { minMinor, maxMinor } = timeline.totalRange;
+  const amount = formatAmount(minMinor);
+  const totalText = minMinor === maxMinor ? amount : t('card.totalFrom', { amount });
+  const hasRoomForAvatars = !isNarrowScreen && totalText.length <= MAX_TOTAL_LENGTH_BESIDE_AVATARS;
   return (
     <View style={styles.summary}>
-      {members.length > 1 && !isNarrowScreen && (
+      {members.length > 1 && hasRoomForAvatars && (
         <TripMembersContext value={members}>
           <AvatarStack members={members} size={28} />
         </TripMembersContext>
@@ -43,7 +50,11 @@ export function TripCardSummary({ trip }: { trip: Trip }): ReactElement {
       <View style={styles.progress}>
         <ProgressBadge timeline={timeline} />
       </View>
-      <Total timeline={timeline} />
+      {maxMinor > 0 && (
+        <Text variant="subheading" isTabular>
+          {totalText}
+        </Text>
+      )}
     </View>
   );
 }
@@ -65,20 +76,6 @@ function ProgressBadge({ timeline }: { timeline: Timeline }): ReactElement {
     return <Badge label={t('card.undecided', { count: undecidedCount })} tone="warning" />;
   if (branches.length > 0) return <Badge label={t('card.allDecided')} icon="check" tone="success" />;
   return <Badge label={t('card.planCount', { count: snapshot.items.length })} />;
-}
-
-function Total({ timeline }: { timeline: Timeline }): ReactElement | null {
-  const { t } = useTranslation('trips');
-  const styles = useStyles();
-  const { formatAmount } = useMoneyFormatter(timeline.snapshot.trip.currency);
-  const { minMinor, maxMinor } = timeline.totalRange;
-  if (maxMinor === 0) return null;
-  const amount = formatAmount(minMinor);
-  return (
-    <Text variant="subheading" isTabular>
-      {minMinor === maxMinor ? amount : t('card.totalFrom', { amount })}
-    </Text>
-  );
 }
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsOnline } from '@/state/connectivity';
+import { spacing } from '@/theme/metrics';
 
-/** On a narrow screen a small button keeps only its icon, and any other only its label. Offline, both fit. */
+/** On a narrow screen a small button keeps only its icon, unless it says "Offline". */
 export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' | 'onPress'>): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const isOnline = useIsOnline();
@@ -27,11 +29,14 @@ export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' |
     <Button
       label={t(isOnline ? 'alternatives.button' : 'common:offline')}
       aria-label={t(isOnline ? 'alternatives.button' : 'alternatives.buttonOffline')}
-      icon={isOnline && isNarrowScreen ? undefined : 'creation'}
+      icon="creation"
       variant="tinted"
       size={size}
       isDisabled={!isOnline}
       onPress={onPress}
+      style={size !== 'small' && styles.fullSize}
     />
   );
 }
+
+const styles = StyleSheet.create({ fullSize: { paddingHorizontal: spacing.xs } });

@@ -48,7 +48,7 @@ export function NewOptionCard({
       </View>
       {items.map((item) => (
         <View key={item.id} accessible>
-          <OptionItemRow item={item} trip={trip} isCompact />
+          <OptionItemRow item={item} optionItems={items} trip={trip} isCompact />
           <Text variant="footnote" color="textMuted" style={styles.reason}>
             {item.notes}
           </Text>
@@ -88,7 +88,7 @@ export function CurrentPlanCard({ proposal, trip }: ProposalCardProps): ReactEle
         </Text>
       </View>
       {currentItems.map((item) => (
-        <OptionItemRow key={item.id} item={item} trip={trip} isCompact />
+        <OptionItemRow key={item.id} item={item} optionItems={currentItems} trip={trip} isCompact />
       ))}
     </Card>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftRequest } from '@/api/ai';
 import { NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { Banner } from '@/components/feedback/Banner';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Columns } from '@/components/layout/Columns';
@@ -53,7 +54,8 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
 
   const isOffline = errorCode === NETWORK_ERROR_CODE;
   const footer = (
-    <Footer note={isOffline ? t('needsConnection') : form.errorSummary}>
+    <Footer note={form.errorSummary}>
+      {isOffline && <Banner tone="warning" icon="cloud-off-outline" message={t('needsConnection')} />}
       {errorCode && !isOffline && <FailureBanner code={errorCode} />}
       <Columns>
         <ModeButton

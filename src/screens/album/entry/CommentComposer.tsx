@@ -13,7 +13,7 @@ import { useComments } from '@/state/recordLists';
 import type { CommentForm } from './useCommentForm';
 
 /** Leaves the header visible above the keyboard on a small phone. */
-const MAX_INPUT_HEIGHT = 114;
+const MAX_INPUT_HEIGHT = 107;
 
 interface CommentComposerProps {
   entry: AlbumEntry;

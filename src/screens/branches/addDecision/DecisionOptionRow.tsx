@@ -8,6 +8,8 @@ import { MoneyField } from '@/components/fields/MoneyField';
 import type { Form } from '@/components/fields/useForm';
 import { WrappingTextField } from '@/components/fields/WrappingTextField';
 import { FieldPair } from '@/components/layout/FieldPair';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import type { DecisionForm } from './DecisionForm';
@@ -37,6 +39,8 @@ export function DecisionOptionRow({
 }: DecisionOptionRowProps): ReactElement {
   const { t } = useTranslation('branches');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const isStacked = useIsNarrowScreen() || hasLargeText;
   const nameBinding = form.bindText(`options.${index}.name`);
   const priceBinding = form.bindText(`options.${index}.price`);
   const nameError = nameBinding.error ?? listError;
@@ -46,10 +50,10 @@ export function DecisionOptionRow({
   return (
     <Field
       error={nameError ?? priceBinding.error}
-      errorStyle={nameError ? styles.nameError : styles.priceError}
+      errorStyle={nameError || isStacked ? styles.leadingError : styles.trailingError}
       style={styles.row}
     >
-      <FieldPair>
+      <FieldPair isStacked={isStacked}>
         <View style={styles.letteredName}>
           <View style={styles.letter}>
             <OptionLetter letter={letter} />
@@ -75,6 +79,7 @@ export function DecisionOptionRow({
           isLabelHidden
           isErrorHidden
           placeholder={t('form.price')}
+          style={isStacked && styles.stackedPrice}
           {...priceBinding}
         />
       </FieldPair>
@@ -87,6 +92,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   letteredName: { flexDirection: 'row', alignItems: 'flex-start' },
   letter: { width: LETTER_COLUMN_WIDTH, height: sizes.control, justifyContent: 'center' },
   name: { flex: 1 },
-  nameError: { marginLeft: LETTER_COLUMN_WIDTH },
-  priceError: { justifyContent: 'flex-end' },
+  leadingError: { marginLeft: LETTER_COLUMN_WIDTH },
+  stackedPrice: { marginTop: -spacing.sm, marginBottom: spacing.sm, marginLeft: LETTER_COLUMN_WIDTH },
+  trailingError: { justifyContent: 'flex-end' },
 }));

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
@@ -35,6 +35,7 @@ export const ComparisonTable = memo(function ComparisonTable({
   const money = useMoneyFormatter(trip.currency);
   const factRows = useFactRows(options, trip.currency);
   const amountVariant = getAmountVariant(options, money, (columnWidth - 2 * CELL_PADDING) / fontScale);
+  const [notesRowHeight, setNotesRowHeight] = useState(0);
   const columns = { options, columnWidth };
 
   return (
@@ -50,7 +51,7 @@ export const ComparisonTable = memo(function ComparisonTable({
         {options.length === 1 && <EmptyColumn width={columnWidth} />}
       </View>
       <TableRow {...columns} renderCell={(option) => <TitleCell option={option} />} />
-      <TableBody {...columns}>
+      <TableBody {...columns} notesRowHeight={factRows.some((row) => row.isProse) ? notesRowHeight : 0}>
         <TableRow
           {...columns}
           renderCell={(option) => (
@@ -76,12 +77,16 @@ export const ComparisonTable = memo(function ComparisonTable({
           />
         )}
         {factRows.map((row) => (
-          <TableRow
+          <View
             key={row.label}
-            {...columns}
-            variant="divided"
-            renderCell={(option) => <FactCell row={row} option={option} />}
-          />
+            onLayout={row.isProse ? (event) => setNotesRowHeight(event.nativeEvent.layout.height) : undefined}
+          >
+            <TableRow
+              {...columns}
+              variant="divided"
+              renderCell={(option) => <FactCell row={row} option={option} />}
+            />
+          </View>
         ))}
       </TableBody>
       <ChooseRow node={node} {...columns} />

@@ -11,19 +11,29 @@ import { TableRow, type TableColumns } from './TableRow';
 /** The last row ends in this much padding, which needs no hint. */
 const END_TOLERANCE = spacing.sm;
 
+const FADE_HEIGHT = 52;
+
+interface TableBodyProps extends TableColumns {
+  /** The last row is this tall in every column, also in one whose option has no notes. */
+  notesRowHeight: number;
+  children: ReactNode;
+}
+
 /** The scrolling rows. Each column fades out at an edge that cuts rows off, with a chevron at the lower one. */
-export function TableBody({ children, ...columns }: TableColumns & { children: ReactNode }): ReactElement {
+export function TableBody({ notesRowHeight, children, ...columns }: TableBodyProps): ReactElement {
   const { colors } = useTheme();
   const metricsRef = useRef({ contentHeight: 0, viewportHeight: Infinity, offsetY: 0 });
   const [hasRowsAbove, setHasRowsAbove] = useState(false);
-  const [hasRowsBelow, setHasRowsBelow] = useState(false);
+  const [hiddenHeight, setHiddenHeight] = useState(0);
+  const hasRowsBelow = hiddenHeight > END_TOLERANCE;
+  const hasOnlyNotesBelow = hiddenHeight <= notesRowHeight - FADE_HEIGHT;
   const transparentSurface = `${colors.surface}00`;
 
   function updateMetrics(changedMetrics: Partial<typeof metricsRef.current>): void {
     metricsRef.current = { ...metricsRef.current, ...changedMetrics };
     const { contentHeight, viewportHeight, offsetY } = metricsRef.current;
     setHasRowsAbove(offsetY > 0);
-    setHasRowsBelow(contentHeight - viewportHeight - offsetY > END_TOLERANCE);
+    setHiddenHeight(contentHeight - viewportHeight - offsetY);
   }
 
   return (
@@ -54,15 +64,17 @@ export function TableBody({ children, ...columns }: TableColumns & { children: R
           <TableRow
             {...columns}
             variant="unpadded"
-            renderCell={() => (
-              <LinearGradient
-                colors={[transparentSurface, colors.surface]}
-                locations={[0, 0.65]}
-                style={styles.bottomFade}
-              >
-                <Icon name="chevron-down" color="textMuted" />
-              </LinearGradient>
-            )}
+            renderCell={({ option }) =>
+              (option.notes !== '' || !hasOnlyNotesBelow) && (
+                <LinearGradient
+                  colors={[transparentSurface, colors.surface]}
+                  locations={[0, 0.65]}
+                  style={styles.bottomFade}
+                >
+                  <Icon name="chevron-down" color="textMuted" />
+                </LinearGradient>
+              )
+            }
           />
         </View>
       )}
@@ -75,5 +87,5 @@ const styles = StyleSheet.create({
   topEdge: { position: 'absolute', top: 0, pointerEvents: 'none' },
   topFade: { height: spacing.lg },
   bottomEdge: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
-  bottomFade: { height: 52, alignItems: 'center', justifyContent: 'flex-end' },
+  bottomFade: { height: FADE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
 });

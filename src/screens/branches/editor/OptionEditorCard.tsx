@@ -35,11 +35,11 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
 
   return (
     <Card role="group" aria-label={name} isSelected={isChosen} isPadded={false} style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.header}>
         <Touchable
           aria-label={t('editor.editOption', { name })}
           onPress={() => setSheet('edit')}
-          style={[styles.row, styles.title]}
+          style={[styles.header, styles.title]}
         >
           <View style={styles.letter}>
             <OptionLetter letter={option.letter} isChosen={isChosen} />
@@ -47,7 +47,9 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
           <Text variant="subheading" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          <Icon name="pencil-outline" size={16} color="textMuted" />
+          <View style={styles.editIcon}>
+            <Icon name="pencil-outline" size={16} color="textMuted" />
+          </View>
         </Touchable>
         <IconButton
           icon="dots-horizontal"
@@ -79,7 +81,7 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
         style={styles.addButton}
       />
       <Divider />
-      <View style={[styles.row, styles.footer]}>
+      <View style={styles.footer}>
         <OptionCost option={option} currency={trip.currency} align="left" />
         <ChooseButton node={node} option={option} size="small" />
       </View>
@@ -99,13 +101,21 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   card: { paddingHorizontal: 14, paddingTop: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 10 },
-  letter: { alignSelf: 'flex-start', paddingLeft: spacing.xxs, paddingRight: spacing.xs },
-  name: { flexShrink: 1 },
+  letter: { paddingLeft: spacing.xxs, paddingRight: spacing.xs },
+  name: { flexShrink: 1, paddingTop: 1 },
+  editIcon: { paddingTop: spacing.xs },
   menuButton: { marginRight: -14 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   notes: { marginTop: 6 },
   addButton: { alignSelf: 'flex-start', gap: 15, paddingLeft: 5 },
-  footer: { flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: 10 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: 10,
+  },
 }));

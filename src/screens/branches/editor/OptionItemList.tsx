@@ -29,6 +29,7 @@ export function OptionItemList({ timeline, node, option }: BranchProps & BranchO
         <View style={styles.row}>
           <OptionItemRow
             item={item}
+            optionItems={option.items}
             trip={trip}
             overlappedItem={findDay(timeline, node.branch.day)?.overlapByItemId[item.id]}
             moveProps={moveProps}

@@ -11,6 +11,7 @@ import {
 } from '@/domain/branches/editOptions';
 import { limits } from '@/domain/limits';
 import { listSequence, type BranchOption } from '@/domain/timeline/nodes';
+import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { useTimelineItemEdits } from '@/screens/timeline/useTimelineItemEdits';
 import { useUndoableEdit } from '@/screens/trip/useUndoableEdit';
 import { useServices } from '@/services/ServicesContext';
@@ -37,6 +38,7 @@ export function OptionMenuSheet({
   const { createId } = useServices();
   const applyEdit = useUndoableEdit(node.branch.tripId);
   const { moveIntoOption } = useTimelineItemEdits(timeline);
+  const { formatItemTimes } = useTimeFormatter();
   const [isPickingItem, setIsPickingItem] = useState(false);
 
   const target = { node, option };
@@ -48,6 +50,7 @@ export function OptionMenuSheet({
     .map(({ item }) => ({
       ...getItemStyle(item),
       label: item.title,
+      description: formatItemTimes(item) ?? undefined,
       onPress: () => moveIntoOption(item, target),
     }));
 

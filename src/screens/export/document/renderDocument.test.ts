@@ -142,5 +142,5 @@ describe('renderDocument', () => {
 it("flags a time in a zone other than the trip's", () => {
   const flight = { title: 'Flight', startAt: '2027-04-05T01:00:00.000Z', timeZone: 'Asia/Tokyo' };
 
-  expect(renderText(buildPlan([flight]))).toContain('Tokyo time');
+  expect(renderText(buildPlan([flight]))).toContain('Starts in Tokyo time');
 });

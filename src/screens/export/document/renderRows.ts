@@ -38,17 +38,18 @@ function formatCheckOut(item: Item, { times }: DocumentOptions): string | null {
   });
 }
 
-function renderZoneBadge(timeZone: string): Html {
-  return html`<span class="badge"
-    >${i18n.t('timeline:item.otherZone', { city: getZoneCity(timeZone) })}</span
-  >`;
+function renderZoneBadge(item: Item, { tripTimeZone }: DocumentOptions): Html | null {
+  const timeZone = findOtherTimeZone(item, tripTimeZone);
+  if (!timeZone) return null;
+  const edge = item.startAt && timeZone === item.timeZone ? 'start' : 'end';
+  const text = i18n.t(`export:document.otherZone.${edge}`, { city: getZoneCity(timeZone) });
+  return html`<p><span class="badge">${text}</span></p>`;
 }
 
 export function renderItemRow(item: Item, options: DocumentOptions): Html {
   const checkOut = formatCheckOut(item, options);
   const time = options.times.formatItemTimes(checkOut ? { ...item, endAt: null } : item);
   const details = compact([item.placeName !== item.title && item.placeName, checkOut]);
-  const otherTimeZone = findOtherTimeZone(item, options.tripTimeZone);
   const reservationCode = options.includesReservationCodes && item.reservationCode;
 
   return renderRow(
@@ -58,8 +59,8 @@ export function renderItemRow(item: Item, options: DocumentOptions): Html {
         <h3>${item.title}</h3>
         <span class="amount">${item.costMinor !== null && formatCost(item.costMinor, options)}</span>
       </div>
-      <p class="detail">${details.join(' · ')} ${!!otherTimeZone && renderZoneBadge(otherTimeZone)}</p>
-      ${item.notes && html`<pre class="notes">${item.notes}</pre>`}
+      <p class="detail">${details.join(' · ')}</p>
+      ${renderZoneBadge(item, options)} ${item.notes && html`<pre class="notes">${item.notes}</pre>`}
       ${item.links.map((url) => html`<p class="detail"><a href="${url}">${formatLink(url)}</a></p>`)}
       ${reservationCode && html`<p class="code">${i18n.t('export:document.reservation')} <b>${reservationCode}</b></p>`}`,
   );

@@ -73,7 +73,7 @@ const RULES = `
   .code { margin-top: 0.3rem; line-height: 1.6rem; background: ${colors.surfaceSunken}; }
   .badge { color: ${colors.warning}; background: ${colors.warningTint}; }
   .options { margin-top: 0.4rem; padding: 0.5rem 0.9rem; border: 1px dashed ${colors.accent}; border-radius: 0.8rem; }
-  .checkbox { flex: none; width: 0.8rem; height: 0.8rem; border: 1px solid ${colors.outline}; border-radius: 50%; }
+  .checkbox { flex: none; width: 10px; height: 10px; border: 1px solid ${colors.outline}; border-radius: 50%; }
 
   .cost { padding: 0.35rem 0; }
   .cost + .cost { border-top: 1px solid ${colors.border}; }

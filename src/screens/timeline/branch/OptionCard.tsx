@@ -57,6 +57,7 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
           <OptionItemRow
             key={item.id}
             item={item}
+            optionItems={option.items}
             trip={trip}
             overlappedItem={overlapByItemId[item.id]}
             isCompact
@@ -90,7 +91,7 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
             label={t('option.addItem')}
             aria-label={t('branches:editor.addItemTo', { name: getOptionName(option) })}
             onPress={addItem}
-            style={styles.rowButton}
+            style={styles.addButton}
           />
         )}
       </View>
@@ -100,8 +101,16 @@ export function OptionCard({ node, option, trip, overlapByItemId, dispatch }: Op
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { flexGrow: 1, paddingHorizontal: spacing.md, paddingTop: 10 },
   items: { flexGrow: 1, paddingVertical: spacing.xs },
+  addButton: {
+    flexGrow: 1,
+    marginVertical: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radii.control,
+  },
   rowButton: { alignSelf: 'flex-start', gap: spacing.lg, paddingHorizontal: 6 },
 }));

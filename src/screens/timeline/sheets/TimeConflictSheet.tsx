@@ -44,7 +44,7 @@ export function TimeConflictSheet({ move, onClose }: TimeConflictSheetProps): Re
           <Columns>
             <Button variant="outlined" label={t('common:cancel')} onPress={onClose} />
             <Button
-              variant="tinted"
+              variant="outlined"
               label={t('timeConflict.removeTime')}
               onPress={() => completeMove(removeTimeChanges)}
             />
