@@ -90,7 +90,7 @@ defineScene('album-loading', async ({ page, account }) => {
   await seedTrip(account);
   await stallRequests(page, ENTRIES_URL);
   await openAlbum(page, account);
-  await page.getByText('Berlin in spring').and(page.locator(':visible')).waitFor();
+  await page.getByRole('heading', { name: 'Album' }).locator('..').getByText('Berlin in spring').waitFor();
 });
 
 defineScene('album-failed', async ({ page, account }) => {
@@ -104,7 +104,7 @@ defineScene('album-offline-not-stored', async ({ page, account }) => {
   await seedTrip(account);
   await stallRequests(page, ENTRIES_URL);
   await openAlbum(page, account);
-  await page.getByText('Berlin in spring').and(page.locator(':visible')).waitFor();
+  await page.getByRole('heading', { name: 'Album' }).locator('..').getByText('Berlin in spring').waitFor();
   await setDeviceOffline(page, true);
   await getButton(page, 'Retry').waitFor();
 });

@@ -13,6 +13,7 @@ const MAX_BADGE_COUNT = 99;
 
 const iconColors = {
   surface: 'text',
+  sunken: 'text',
   plain: 'textMuted',
   tinted: 'primary',
   primary: 'onPrimary',
@@ -74,6 +75,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   medium: { width: sizes.touchTarget, height: sizes.touchTarget },
   small: { width: 36, height: 36 },
   surface: { backgroundColor: colors.surface },
+  sunken: { backgroundColor: colors.surfaceSunken },
   plain: {},
   tinted: { backgroundColor: colors.primaryTint },
   primary: { backgroundColor: colors.primary },

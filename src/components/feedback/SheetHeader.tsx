@@ -46,6 +46,7 @@ export function SheetHeader({ title, subtitle, headerAccessory, onClose }: Sheet
         <IconButton
           icon="close"
           label={t('close')}
+          variant="sunken"
           size="small"
           onPress={onClose}
           style={styles.closeButton}
@@ -66,5 +67,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  closeButton: { alignSelf: 'flex-start', backgroundColor: colors.surfaceSunken },
+  closeButton: { alignSelf: 'flex-start' },
 }));

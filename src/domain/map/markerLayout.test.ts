@@ -5,6 +5,8 @@ import { projectToPoint, unprojectPoint } from './projection';
 import { listDayRoutes } from './routes';
 
 const VIEWPORT = { center: { lat: 0, lon: 0 }, zoom: 12 };
+/** A layout event also holds the frame's position, which must not shift it. */
+const FRAME_LAYOUT = { x: 0, y: 160, width: 390, height: 520 };
 
 /** Lays out one day whose stops are at the given offsets in dp from the centre. */
 function layOutStops(offsetsByTitle: Record<string, [number, number]>, selectedTitle?: string) {
@@ -22,7 +24,7 @@ function layOutStops(offsetsByTitle: Record<string, [number, number]>, selectedT
     selectedItemId,
     measuredPath: plannedPath,
     viewport: VIEWPORT,
-    frameSize: { width: 390, height: 520 },
+    frameSize: FRAME_LAYOUT,
   });
 }
 

@@ -78,7 +78,15 @@ export function CollectionView({ timeline }: { timeline: Timeline }): ReactEleme
         />
       );
     }
-    if (query !== '') return <NoMatches matches={matches} selectedTab={tab} onSelectTab={setTab} />;
+    if (query !== '')
+      return (
+        <NoMatches
+          matches={matches}
+          selectedTab={tab}
+          onClear={() => setSearchText('')}
+          onSelectTab={setTab}
+        />
+      );
     return <EmptyTab tab={tab} onAddTodo={addTodo} onAddPhrase={addPhrase} />;
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/core/Button';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
 import { Text } from '@/components/core/Text';
@@ -21,15 +22,20 @@ const TAB_ICONS: Record<CollectionTab, IconName> = {
 interface NoMatchesProps {
   matches: Collection;
   selectedTab: CollectionTab;
+  onClear: () => void;
   onSelectTab: (tab: CollectionTab) => void;
 }
 
 /** Replaces the list of a tab without matches. It lists the tabs that have some, clear of the keyboard. */
-export function NoMatches({ matches, selectedTab, onSelectTab }: NoMatchesProps): ReactElement {
+export function NoMatches({ matches, selectedTab, onClear, onSelectTab }: NoMatchesProps): ReactElement {
   const { t } = useTranslation('collection');
   const matchingTabs = COLLECTION_TABS.filter((tab) => matches[tab].length > 0);
   if (matchingTabs.length === 0) {
-    return <EmptyState illustration="search" title={t('noMatches.title')} message={t('noMatches.message')} />;
+    return (
+      <EmptyState illustration="search" title={t('noMatches.title')} message={t('noMatches.message')}>
+        <Button variant="tinted" label={t('noMatches.showAll')} onPress={onClear} />
+      </EmptyState>
+    );
   }
 
   return (

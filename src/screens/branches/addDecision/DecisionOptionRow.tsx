@@ -51,7 +51,7 @@ export function DecisionOptionRow({
     <Field
       error={nameError ?? priceBinding.error}
       errorStyle={nameError || isStacked ? styles.leadingError : styles.trailingError}
-      style={styles.row}
+      style={isStacked ? styles.stackedRow : styles.row}
     >
       <FieldPair isStacked={isStacked}>
         <View style={styles.letteredName}>
@@ -89,10 +89,11 @@ export function DecisionOptionRow({
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { marginBottom: spacing.xxs },
+  stackedRow: { marginBottom: 10 },
   letteredName: { flexDirection: 'row', alignItems: 'flex-start' },
   letter: { width: LETTER_COLUMN_WIDTH, height: sizes.control, justifyContent: 'center' },
   name: { flex: 1 },
   leadingError: { marginLeft: LETTER_COLUMN_WIDTH },
-  stackedPrice: { marginTop: -spacing.sm, marginBottom: spacing.sm, marginLeft: LETTER_COLUMN_WIDTH },
+  stackedPrice: { marginTop: -spacing.sm, marginLeft: LETTER_COLUMN_WIDTH },
   trailingError: { justifyContent: 'flex-end' },
 }));

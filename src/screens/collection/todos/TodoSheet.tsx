@@ -64,7 +64,7 @@ export function TodoSheet({ timeline, todo, onClose }: TodoSheetProps): ReactEle
     <IconButton
       icon="trash-can-outline"
       label={t('todoSheet.delete')}
-      variant="plain"
+      variant="sunken"
       size="small"
       color="danger"
       onPress={() => applyAndClose([buildDeleteChange('todos', todo)], t('todoSheet.deleted'))}
