@@ -54,3 +54,15 @@ div:has([role='dialog']) {
   padding-top: 44px !important;
   padding-bottom: 20px !important;
 }
+
+/* The browser registers each Inter file as regular, so its fallback for CJK text would never be bold. */
+@font-face {
+  font-family: Inter_600SemiBold;
+  src: local('Noto Sans CJK JP Bold'), local('Hiragino Sans W6'), local('Yu Gothic Bold');
+  unicode-range: U+3000-9FFF;
+}
+@font-face {
+  font-family: Inter_700Bold;
+  src: local('Noto Sans CJK JP Bold'), local('Hiragino Sans W6'), local('Yu Gothic Bold');
+  unicode-range: U+3000-9FFF;
+}

@@ -7,7 +7,17 @@ import { createMember } from '../support/sharing';
 import { moveToBali } from './moveToBali';
 
 const LONG_LABEL = 'The long afternoon between the rice terraces and the fire dance at the clifftop';
-const WARUNG_NAMES = ['Made', 'Sari', 'Pulau', 'Bambu', 'Kelapa', 'Sawah', 'Melati', 'Bintang', 'Laut'];
+export const WARUNG_NAMES = [
+  'Made',
+  'Sari',
+  'Pulau',
+  'Bambu',
+  'Kelapa',
+  'Sawah',
+  'Melati',
+  'Bintang',
+  'Laut',
+];
 const VOTER_NAMES = ['Jonas', 'Sora', 'Ketut', 'Wilhelmina', 'Omar', '美咲'];
 
 const TWELVE_OPTIONS: OptionSpec[] = [

@@ -1,14 +1,13 @@
-import { range } from 'es-toolkit';
-
 import { addDays } from '@/domain/time/calendarDates';
 
 import { buildCostLine, buildTrip, FIRST_DAY } from '../../test/factories';
-import { buildPlanSnapshot, buildPricedOption, buildTimes, type NodeSpec } from '../../test/planFactories';
+import { buildMealOption, buildPlanSnapshot, buildTimes, type NodeSpec } from '../../test/planFactories';
 import { seedTrip } from '../support/account';
 import { openSampleTrip, openTrip, setDeviceOffline, tapButton } from '../support/app';
 import { openExport, printSharedPdf } from '../support/export';
 import { getButton } from '../support/forms';
 import { failRequests } from '../support/requests';
+import { WARUNG_NAMES } from './branchTrips';
 import { defineScene } from './defineScene';
 
 function buildLongTextTrip() {
@@ -31,7 +30,9 @@ function buildLongTextTrip() {
     timeZone: trip.timeZone,
     ...buildTimes('15:00'),
   } satisfies NodeSpec;
-  const options = range(12).map((index) => buildPricedOption(`Warung ${index + 1}`, index * 45_000_000));
+  const options = [...WARUNG_NAMES, 'Bali', 'Mina', 'Lada'].map((name, index) =>
+    buildMealOption(`Warung ${name}`, index * 45_000_000),
+  );
   return buildPlanSnapshot(
     [
       villa,

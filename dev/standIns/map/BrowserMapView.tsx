@@ -107,7 +107,7 @@ export function BrowserMapView({
   return (
     <>
       <div ref={mountMap} className="map" style={{ backgroundColor: GRID_COLORS[appearance] }} />
-      <div className="map-note" style={{ top: insets.top }}>
+      <div className="map-note" style={{ top: insets.top, backgroundColor: GRID_COLORS[appearance] }}>
         <Text variant="caption" allowFontScaling={false}>
           Preview: no streets
         </Text>

@@ -18,6 +18,9 @@
 .map-note {
   position: absolute;
   left: 16px;
+  display: flex;
+  padding: 1px 6px;
+  border-radius: 8px;
   pointer-events: none;
 }
 

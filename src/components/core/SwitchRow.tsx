@@ -28,7 +28,10 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: SwitchRowProps):
           <Switch
             value={isChecked}
             disabled={rowProps.isDisabled}
-            trackColor={{ false: colors.outline, true: colors.primary }}
+            trackColor={{
+              false: rowProps.isDisabled ? colors.borderStrong : colors.outline,
+              true: colors.primary,
+            }}
             thumbColor={colors.onImage}
           />
         </View>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
@@ -10,8 +10,6 @@ import { Icon } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useImmediateText } from './useImmediateText';
 import { useInputStyles } from './useInputStyles';
-
-const MULTILINE_MARGIN = 8;
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style'>, Pick<FieldProps, 'error' | 'hint' | 'style'> {
@@ -44,12 +42,15 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const textBinding = useImmediateText(inputProps);
 
   return (
@@ -59,7 +60,10 @@ export function TextField({
       hint={hint}
       style={style}
     >
-      <View
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
         style={[
           inputStyles.frame,
           isFocused && inputStyles.focused,
@@ -74,10 +78,10 @@ export function TextField({
           </Text>
         )}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error}
           placeholderTextColor={colors.textMuted}
-          hitSlop={inputProps.multiline ? MULTILINE_MARGIN : undefined}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
@@ -99,7 +103,7 @@ export function TextField({
           {...textBinding}
         />
         {trailing}
-      </View>
+      </Pressable>
     </Field>
   );
 }
@@ -119,7 +123,7 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
   },
   // Padding scrolls with the text, so a margin keeps scrolled text clear of the frame.
   multiline: {
-    marginVertical: MULTILINE_MARGIN,
+    marginVertical: spacing.sm,
     paddingTop: 7,
     paddingBottom: 7,
     lineHeight: 20,

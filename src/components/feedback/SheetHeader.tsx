@@ -66,6 +66,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.borderStrong,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   closeButton: { alignSelf: 'flex-start' },
 }));

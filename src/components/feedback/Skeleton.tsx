@@ -57,7 +57,7 @@ interface SkeletonRowProps {
 
 export function SkeletonRow({
   index,
-  iconSize = 36,
+  iconSize = 40,
   iconRadius = iconSize / 2,
 }: SkeletonRowProps): ReactElement {
   const styles = useStyles();

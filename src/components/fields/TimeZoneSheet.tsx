@@ -35,7 +35,9 @@ function toChoice(timeZone: string): Choice {
   return {
     value: timeZone,
     title,
-    subtitle: alternativeName.includes(countryName) ? countryName : `${countryName} · ${alternativeName}`,
+    subtitle: alternativeName.startsWith(`${countryName} `)
+      ? countryName
+      : `${countryName} · ${alternativeName}`,
     keywords: compact([timeZone, alternativeName, ...mainCities, ...group, abbreviation, dstAbbreviation]),
   };
 }

@@ -18,8 +18,8 @@ export interface Size {
 const MIN_FIT_ZOOM = 1;
 /** Shows a few streets around a single pin. */
 const MAX_FIT_ZOOM = 16;
-/** The room that the outermost pins and their labels need, on both sides together, even if the card grows. */
-const FIT_MARGIN: Size = { width: 136, height: 168 };
+/** The room that the outermost pins and their labels need, on both sides together. */
+const FIT_MARGIN: Size = { width: 136, height: 120 };
 /** In a short frame the margin shrinks, so that the pins still span this share of its height. */
 const MIN_FIT_HEIGHT_RATIO = 0.65;
 const WORLD_VIEWPORT: Viewport = { center: { lat: 25, lon: 10 }, zoom: MIN_FIT_ZOOM };

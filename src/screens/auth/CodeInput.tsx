@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -10,13 +10,14 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { CODE_LENGTH, normalizeCode } from './authForms';
 
 interface CodeInputProps {
+  ref: Ref<TextInput>;
   value: string;
   error?: string;
   onChange: (code: string) => void;
 }
 
 /** One invisible input lies over the boxes, so that paste and the keyboard's code suggestion work. */
-export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElement {
+export function CodeInput({ ref, value, error, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation('auth');
   const inputStyles = useInputStyles();
   const styles = useStyles();
@@ -45,6 +46,7 @@ export function CodeInput({ value, error, onChange }: CodeInputProps): ReactElem
           ))}
         </View>
         <TextInput
+          ref={ref}
           aria-label={t('code.label')}
           value={value}
           inputMode="numeric"

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessage';
@@ -24,6 +24,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const { t } = useTranslation('auth');
   const { verifyCode } = useAuth();
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isVerifying, setIsVerifying] = useState(false);
@@ -53,16 +54,17 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
 
   function showResendResult(error: Error | null): void {
     setIsResent(error === null);
+    inputRef.current?.focus();
     setErrorMessage(error ? getErrorMessage(error) : undefined);
   }
 
   return (
     <AuthLayout title={t('code.title')} message={message}>
-      <CodeInput value={code} error={errorMessage} onChange={changeCode} />
+      <CodeInput ref={inputRef} value={code} error={errorMessage} onChange={changeCode} />
       <Button label={t('code.submit')} isLoading={isVerifying} onPress={() => submitCode(code)} />
       <View style={styles.links}>
         <Button label={t('code.changeEmail')} variant="text" size="small" onPress={onChangeEmail} />
-        <ResendCodeButton email={email} onSettled={showResendResult} />
+        <ResendCodeButton email={email} onStart={() => setIsResent(false)} onSettled={showResendResult} />
       </View>
     </AuthLayout>
   );

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +26,13 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: Email
   const form = useForm({
     formClass: EmailForm,
     initialValues: { email: initialEmail },
-    onSubmit: ({ email }) => sendCode(email).then(() => onCodeSent(email), noop),
+    onSubmit: ({ email }, { setFieldError }) =>
+      sendCode(email).then(
+        () => onCodeSent(email),
+        (requestError) => {
+          if (hasErrorCode(requestError, 'validation_failed')) setFieldError('email', t('email.invalid'));
+        },
+      ),
   });
 
   return (
@@ -47,11 +52,8 @@ export function EmailStep({ initialEmail, hasSessionExpired, onCodeSent }: Email
         onSubmitEditing={form.submitForm}
         {...form.bindText('email')}
       />
-      {error && (
-        <Banner
-          tone="danger"
-          message={hasErrorCode(error, 'validation_failed') ? t('email.invalid') : getErrorMessage(error)}
-        />
+      {error && !hasErrorCode(error, 'validation_failed') && (
+        <Banner tone="danger" message={getErrorMessage(error)} />
       )}
       <Button label={t('email.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </AuthLayout>

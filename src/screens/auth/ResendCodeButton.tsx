@@ -10,10 +10,11 @@ const RESEND_DELAY_SECONDS = 30;
 
 interface ResendCodeButtonProps {
   email: string;
+  onStart: () => void;
   onSettled: (error: Error | null) => void;
 }
 
-export function ResendCodeButton({ email, onSettled }: ResendCodeButtonProps): ReactElement {
+export function ResendCodeButton({ email, onStart, onSettled }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('auth');
   const { getNowMs } = useServices();
   const { requestCode } = useAuth();
@@ -21,6 +22,7 @@ export function ResendCodeButton({ email, onSettled }: ResendCodeButtonProps): R
   const [nowMs, setNowMs] = useState(sentAtMs);
   const resendMutation = useMutation({
     mutationFn: () => requestCode(email),
+    onMutate: onStart,
     onSuccess: () => setSentAtMs(getNowMs()),
     onSettled: (_data, error) => onSettled(error),
   });

@@ -49,7 +49,7 @@ export function CollectionTabBar({
         role="tablist"
         scrollViewRef={scrollViewRef}
         onContentSizeChange={(width) => setContentWidth(width)}
-        scrollEventThrottle={50}
+        scrollEventThrottle={16}
         onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.x)}
       >
         {COLLECTION_TABS.map((tab) => (

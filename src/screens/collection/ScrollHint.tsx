@@ -15,6 +15,7 @@ export function ScrollHint({ side, onPress }: { side: 'left' | 'right'; onPress:
     <Touchable aria-hidden onPress={onPress} style={[styles.button, styles[side]]}>
       <LinearGradient
         colors={[background, background, `${background}00`]}
+        locations={[0, 0.65, 1]}
         start={{ x: edgeX, y: 0 }}
         end={{ x: 1 - edgeX, y: 0 }}
         style={StyleSheet.absoluteFill}
@@ -29,7 +30,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: sizes.touchTarget,
+    width: sizes.control,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
   },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
@@ -76,13 +77,15 @@ export function ScheduleRow({
           tone={isOtherZone ? 'warning' : 'neutral'}
         />
       </Touchable>
-      {(edge === 'start' || time !== null) && (
+      {edge === 'start' || time !== null ? (
         <Chip
           label={formatDate(date)}
           aria-label={`${dateTitle}, ${formatDate(date)}`}
           onPress={() => setOpenPicker('date')}
           style={styles.chip}
         />
+      ) : (
+        <View style={styles.chip} />
       )}
       <Chip
         label={time ? formatClockTime(time) : t('schedule.addTime')}

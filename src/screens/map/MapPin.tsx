@@ -16,9 +16,6 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { PinSymbol } from './PinSymbol';
 
-/** A third digit would cover the pin's symbol. */
-const MAX_SHOWN_COUNT = 99;
-
 /** A label can be wider than `estimateLabelWidth` returns, and the frame must not truncate it. */
 const LABEL_WIDTH_TOLERANCE = 1.25;
 
@@ -78,7 +75,7 @@ export function MapPin({
               allowFontScaling={false}
               style={styles.countText}
             >
-              {`+${Math.min(coveredStops.length, MAX_SHOWN_COUNT)}`}
+              {coveredStops.length + 1}
             </Text>
           </View>
         )}
@@ -123,11 +120,13 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    paddingHorizontal: 3,
+    minWidth: 16,
+    alignItems: 'center',
+    paddingHorizontal: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },
-  countText: { fontSize: 10, lineHeight: 14 },
+  countText: { fontSize: 10 },
   label: {
     flexShrink: 1,
     maxWidth: '100%',

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
+import { getPinLabel } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
 import { formatDistance } from '@/domain/places/coordinates';
 import { getDayNumber } from '@/domain/time/calendarDates';
-import { isSameTimeZone } from '@/domain/time/timeZones';
+import { getZoneCity, isSameTimeZone } from '@/domain/time/timeZones';
 import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { useServices } from '@/services/ServicesContext';
@@ -27,15 +28,24 @@ interface StopCardProps {
 export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): ReactElement {
   const { t } = useTranslation('map');
   const { locale } = useServices();
-  const { formatZonedTime } = useTimeFormatter();
+  const { formatTime, formatZonedTime } = useTimeFormatter();
   const { openInMaps, showInTimeline } = usePlaceActions();
   const { item, distanceMeters, unchosenOption } = stop;
 
+  const pinLabel = getPinLabel(item);
   const isInOtherZone = item.startAt !== null && !isSameTimeZone(item.timeZone, trip.timeZone);
   const schedule = compact([
     getDayTitle({ date: item.day, dayNumber: getDayNumber(item.day, trip) }),
-    item.startAt && formatZonedTime(item.startAt, item.timeZone),
+    item.startAt && formatStartTime(item.startAt),
   ]);
+
+  function formatStartTime(startAt: string): string {
+    if (!isInOtherZone) return formatZonedTime(startAt, item.timeZone);
+    return t('stop.otherZoneTime', {
+      time: formatTime(startAt, item.timeZone),
+      city: getZoneCity(item.timeZone),
+    });
+  }
 
   function describeDistance(): string {
     if (distanceMeters === null) return t('stop.first');
@@ -71,6 +81,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
       item={item}
       title={item.title}
       details={[
+        ...(pinLabel === item.title ? [] : [{ text: pinLabel }]),
         { text: schedule.join(' · '), isWarning: isInOtherZone },
         unchosenOption
           ? { text: describeUnchosenOption(unchosenOption), isWarning: true }

@@ -9,6 +9,7 @@ import type { MapSelection } from './useMapSelection';
 
 /** Shows a whole city. */
 const DESTINATION_ZOOM = 11;
+const ZOOM_TOLERANCE = 0.1;
 
 interface MapCamera {
   /** Where the map was last sent. */
@@ -28,23 +29,23 @@ interface MapCamera {
   revealPosition: (position: Coordinates) => void;
 }
 
-/** Fits all stops when the frame's width or the day filter changes. An edit does not move the map. */
+/** Fits all stops when the frame's width or the day filter changes, and keeps that fit as the card resizes. */
 export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCamera {
   const windowSize = useWindowDimensions();
   const [measuredFrameSize, setMeasuredFrameSize] = useState<Size | null>(null);
   const frameSize = measuredFrameSize ?? windowSize;
 
-  function getOverviewViewport(): Viewport {
+  function getOverviewViewport(size: Size = frameSize): Viewport {
     const destination = { lat: trip.destLat, lon: trip.destLon };
     if (stops.length === 0 && hasCoordinates(destination))
       return { center: destination, zoom: DESTINATION_ZOOM };
     return fitViewport(
       stops.map(({ item }) => item),
-      frameSize,
+      size,
     );
   }
 
-  const [targetViewport, setTargetViewport] = useState(getOverviewViewport);
+  const [targetViewport, setTargetViewport] = useState(() => getOverviewViewport());
   const [viewport, setViewport] = useState(targetViewport);
 
   function moveCamera(nextViewport: Viewport): void {
@@ -59,15 +60,21 @@ export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCame
     moveCamera(getOverviewViewport());
   }
 
+  const zoomOffset = viewport.zoom - getOverviewViewport().zoom;
+  const isShowingAllStops =
+    zoomOffset > -1 && stops.every(({ item }) => isInViewport(item, viewport, frameSize));
+
   return {
     targetViewport,
     viewport,
     frameSize,
-    isShowingAllStops:
-      viewport.zoom > getOverviewViewport().zoom - 1 &&
-      stops.every(({ item }) => isInViewport(item, viewport, frameSize)),
+    isShowingAllStops,
     handleViewportChange: setViewport,
-    handleFrameLayout: (event) => setMeasuredFrameSize(event.nativeEvent.layout),
+    handleFrameLayout({ nativeEvent: { layout } }) {
+      setMeasuredFrameSize(layout);
+      if (stops.length > 1 && isShowingAllStops && Math.abs(zoomOffset) < ZOOM_TOLERANCE)
+        moveCamera(getOverviewViewport(layout));
+    },
     fitAllStops: () => moveCamera(getOverviewViewport()),
     fitPositions: (positions) => moveCamera(fitViewport(positions, frameSize)),
     revealPosition(position) {

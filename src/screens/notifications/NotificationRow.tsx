@@ -82,8 +82,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   typeBadge: {
     position: 'absolute',
-    right: -9,
-    bottom: -9,
+    right: -7,
+    bottom: -7,
     padding: spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -11,7 +11,7 @@ import { spacing } from '@/theme/metrics';
 import { TripPhoto } from './TripPhoto';
 import { ZoomableView } from './ZoomableView';
 
-const PAGER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+const PAGING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface PhotoPagerProps {
   tripId: string;
@@ -54,7 +54,8 @@ export function PhotoPager({
       accessible
       accessibilityRole="adjustable"
       aria-label={positionLabel}
-      accessibilityActions={PAGER_ACTIONS}
+      accessibilityActions={[...PAGING_ACTIONS, { name: 'activate', label: t('common:retry') }]}
+      onAccessibilityTap={reloadPhotos}
       onAccessibilityAction={handleAccessibilityAction}
       style={{ width, height }}
     >

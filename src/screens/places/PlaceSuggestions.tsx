@@ -17,7 +17,6 @@ import type { PlaceSearchResult } from '@/state/places';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
 
-const ICON_TILE_SIZE = 40;
 const SKELETON_ROW_COUNT = 3;
 const PLACE_ICONS: Record<Place['kind'], IconName> = {
   city: 'city-variant-outline',
@@ -157,7 +156,7 @@ function SuggestionsSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.skeleton}>
       {range(SKELETON_ROW_COUNT).map((index) => (
-        <SkeletonRow key={index} index={index} iconSize={ICON_TILE_SIZE} />
+        <SkeletonRow key={index} index={index} />
       ))}
     </Skeleton>
   );
@@ -181,8 +180,8 @@ function SuggestionRow({ icon, ...rowProps }: ListRowProps & { icon: IconName })
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   iconTile: {
-    width: ICON_TILE_SIZE,
-    height: ICON_TILE_SIZE,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

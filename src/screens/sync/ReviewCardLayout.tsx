@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { Text } from '@/components/core/Text';
 import { Columns } from '@/components/layout/Columns';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 type CardAction = Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
@@ -31,6 +32,7 @@ export function ReviewCardLayout({
   children,
 }: ReviewCardLayoutProps): ReactElement {
   const styles = useStyles();
+  const buttonSize = useIsNarrowScreen() ? 'small' : 'medium';
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -48,8 +50,8 @@ export function ReviewCardLayout({
         {message}
       </Text>
       <Columns>
-        <Button {...secondaryAction} variant="outlined" size="medium" style={styles.action} />
-        {primaryAction && <Button {...primaryAction} size="medium" style={styles.action} />}
+        <Button {...secondaryAction} variant="outlined" size={buttonSize} style={styles.action} />
+        {primaryAction && <Button {...primaryAction} size={buttonSize} style={styles.action} />}
       </Columns>
     </Card>
   );

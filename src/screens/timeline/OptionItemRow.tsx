@@ -83,7 +83,11 @@ export function OptionItemRow({
           </View>
         )}
         <View style={onMenuPress && styles.besideMenuButton}>
-          <Text variant={isTitleHidden ? 'footnote' : 'caption'} color="textMuted" isTabular>
+          <Text
+            variant={isTitleHidden ? 'footnote' : 'caption'}
+            color={isTitleHidden ? 'text' : 'textMuted'}
+            isTabular
+          >
             {timeLabel}
           </Text>
           <ItemMarks item={item} trip={trip} overlappedItem={overlappedItem} isCompact={isCompact} />

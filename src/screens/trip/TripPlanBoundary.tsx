@@ -64,7 +64,8 @@ export function TripPlanBoundary({
   }
 
   return (
-    <Screen>
+    // In a flattened view, a skeleton's negative zIndex would put it behind the background.
+    <Screen collapsable={false}>
       {header}
       {plan.status === 'loading' && skeleton}
       {(plan.status === 'error' || plan.status === 'offline') && (

@@ -52,14 +52,14 @@ export function ShiftPlansSheet({ snapshot, dates, onSelect, onClose }: ShiftPla
       }
     >
       <View style={[styles.comparison, !hasLargeText && styles.row]}>
-        <View style={styles.dates}>
+        <View style={[styles.dates, !hasLargeText && styles.column]}>
           <Text variant="footnote" color="textMuted">
             {t('shift.previousDates')}
           </Text>
           <Text variant="subheading">{formatDateRange(snapshot.trip)}</Text>
         </View>
         <Icon name={hasLargeText ? 'arrow-down' : 'arrow-right'} color="textMuted" />
-        <View style={styles.dates}>
+        <View style={[styles.dates, !hasLargeText && styles.column]}>
           <Text variant="footnote" color="textMuted">
             {t(dayOffset > 0 ? 'shift.later' : 'shift.earlier', { count: Math.abs(dayOffset) })}
           </Text>
@@ -98,11 +98,12 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   comparison: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.primaryTint,
   },
-  row: { flexDirection: 'row', justifyContent: 'space-around' },
-  dates: { flexShrink: 1, alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  dates: { alignItems: 'center' },
+  column: { flex: 1 },
 }));

@@ -1,5 +1,6 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
+import type { MapMarker } from '../map';
 import { extractTiles } from './extractTiles';
 import { NativeMapView } from './NativeMapView';
 
@@ -9,6 +10,7 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     default: (props: object) => <View testID="map" {...props} />,
+    Marker: (props: object) => <View testID="marker" {...props} />,
     UrlTile: (props: object) => <View testID="tiles" {...props} />,
   };
 });
@@ -16,12 +18,12 @@ jest.mock('react-native-maps', () => {
 const URL_TEMPLATE = 'file:///cache/tile-{z}-{x}-{y}.webp';
 const COORDINATE = { latitude: 35, longitude: 135 };
 
-async function renderMap() {
+async function renderMap(markers: MapMarker[] = []) {
   const onPress = jest.fn();
   await renderAsync(
     <NativeMapView
       targetViewport={{ center: { lat: 35, lon: 135 }, zoom: 5 }}
-      markers={[]}
+      markers={markers}
       lines={[]}
       tilePositions={[]}
       appearance="light"
@@ -50,6 +52,25 @@ describe('NativeMapView', () => {
     await renderMap();
 
     expect(screen.getByTestId('map')).toBeEmptyElement();
+  });
+
+  it("converts a marker's frame to the anchors of Google Maps and Apple Maps", async () => {
+    const frame = { width: 100, height: 80, anchor: { x: 25, y: 60 } };
+    await renderMap([
+      {
+        key: 'pin',
+        position: { lat: 35, lon: 135 },
+        content: <></>,
+        frame,
+        zIndex: 1,
+        accessibilityLabel: 'Pin',
+      },
+    ]);
+
+    expect(screen.getByTestId('marker').props).toMatchObject({
+      anchor: { x: 0.25, y: 0.75 },
+      centerOffset: { x: 25, y: -20 },
+    });
   });
 
   it('reports the position of a press', async () => {

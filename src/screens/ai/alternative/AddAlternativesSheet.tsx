@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AlternativeRequest, AlternativeType } from '@/api/ai';
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { Button } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { Banner } from '@/components/feedback/Banner';
@@ -43,7 +44,7 @@ export function AddAlternativesSheet({
   branchId,
   onClose,
 }: AddAlternativesSheetProps): ReactElement {
-  const { t } = useTranslation('ai');
+  const { t } = useTranslation(['ai', 'common']);
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
   const navigation = useNavigation();
@@ -88,7 +89,7 @@ export function AddAlternativesSheet({
           <>
             {errorCode && <FailureBanner code={errorCode} />}
             <Button
-              label={t(`types.${type}.suggest`)}
+              label={errorCode === NETWORK_ERROR_CODE ? t('common:offline') : t(`types.${type}.suggest`)}
               icon="creation"
               isDisabled={!target || !!errorCode}
               onPress={() => runAfterNotice(startAlternative)}

@@ -47,7 +47,7 @@ export function TypeTiles({ value, onChange }: TypeTilesProps): ReactElement {
             <IconTile {...tagStyles[type]} size={isCompact ? 28 : 40} />
             {type === value && !isCompact && <Icon name="check-circle" size={22} color="primary" />}
           </View>
-          <Text variant="subheading" style={styles.name}>
+          <Text variant={isCompact ? 'callout' : 'subheading'} style={styles.name}>
             {t(`types.${type}.name`)}
           </Text>
           {!isCompact && (

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftRequest } from '@/api/ai';
-import { NETWORK_ERROR_CODE } from '@/api/ApiError';
-import { Banner } from '@/components/feedback/Banner';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Columns } from '@/components/layout/Columns';
@@ -52,11 +50,9 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
     await form.submitForm();
   }
 
-  const isOffline = errorCode === NETWORK_ERROR_CODE;
   const footer = (
     <Footer note={form.errorSummary}>
-      {isOffline && <Banner tone="warning" icon="cloud-off-outline" message={t('needsConnection')} />}
-      {errorCode && !isOffline && <FailureBanner code={errorCode} />}
+      {errorCode && <FailureBanner code={errorCode} />}
       <Columns>
         <ModeButton
           label={t('modes.quality')}

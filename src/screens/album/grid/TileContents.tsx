@@ -44,8 +44,9 @@ export function PhotoTileContent({
   isWide,
 }: TileContentProps<PhotoEntry>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsNarrowScreen() && !isWide;
   return (
-    <View style={[styles.content, { padding: isWide ? spacing.sm : spacing.xs }]}>
+    <View style={[styles.content, { padding: isCompact ? spacing.xs : spacing.sm }]}>
       <TripPhoto
         tripId={entry.tripId}
         photoId={entry.photoId}

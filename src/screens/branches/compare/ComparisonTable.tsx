@@ -1,4 +1,5 @@
-import { memo, useState, type ReactElement } from 'react';
+import { partition } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
@@ -16,7 +17,7 @@ import { TableBody } from './TableBody';
 import { TableRow, type TableColumns } from './TableRow';
 import { TitleCell } from './TitleCell';
 import { CELL_PADDING, COLUMN_GAP } from './useColumnLayout';
-import { useFactRows } from './useFactRows';
+import { useFactRows, type FactRow } from './useFactRows';
 import { VotesCell } from './VotesCell';
 
 /**
@@ -33,10 +34,20 @@ export const ComparisonTable = memo(function ComparisonTable({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const money = useMoneyFormatter(trip.currency);
-  const factRows = useFactRows(options, trip.currency);
+  const [proseRows, otherRows] = partition(useFactRows(options, trip.currency), (row) => row.isProse);
   const amountVariant = getAmountVariant(options, money, (columnWidth - 2 * CELL_PADDING) / fontScale);
-  const [notesRowHeight, setNotesRowHeight] = useState(0);
   const columns = { options, columnWidth };
+
+  function renderFactRow(row: FactRow): ReactElement {
+    return (
+      <TableRow
+        key={row.label}
+        {...columns}
+        variant="divided"
+        renderCell={(option) => <FactCell row={row} option={option} />}
+      />
+    );
+  }
 
   return (
     <View
@@ -51,7 +62,7 @@ export const ComparisonTable = memo(function ComparisonTable({
         {options.length === 1 && <EmptyColumn width={columnWidth} />}
       </View>
       <TableRow {...columns} renderCell={(option) => <TitleCell option={option} />} />
-      <TableBody {...columns} notesRowHeight={factRows.some((row) => row.isProse) ? notesRowHeight : 0}>
+      <TableBody {...columns} notesRow={proseRows.map(renderFactRow)}>
         <TableRow
           {...columns}
           renderCell={(option) => (
@@ -76,18 +87,7 @@ export const ComparisonTable = memo(function ComparisonTable({
             renderCell={(option) => <VotesCell node={node} option={option} />}
           />
         )}
-        {factRows.map((row) => (
-          <View
-            key={row.label}
-            onLayout={row.isProse ? (event) => setNotesRowHeight(event.nativeEvent.layout.height) : undefined}
-          >
-            <TableRow
-              {...columns}
-              variant="divided"
-              renderCell={(option) => <FactCell row={row} option={option} />}
-            />
-          </View>
-        ))}
+        {otherRows.map(renderFactRow)}
       </TableBody>
       <ChooseRow node={node} {...columns} />
     </View>

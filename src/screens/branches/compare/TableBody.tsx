@@ -14,26 +14,27 @@ const END_TOLERANCE = spacing.sm;
 const FADE_HEIGHT = 52;
 
 interface TableBodyProps extends TableColumns {
-  /** The last row is this tall in every column, also in one whose option has no notes. */
-  notesRowHeight: number;
+  /** The last row. It is equally tall in every column, also in one whose option has no notes. */
+  notesRow: ReactNode;
   children: ReactNode;
 }
 
 /** The scrolling rows. Each column fades out at an edge that cuts rows off, with a chevron at the lower one. */
-export function TableBody({ notesRowHeight, children, ...columns }: TableBodyProps): ReactElement {
+export function TableBody({ notesRow, children, ...columns }: TableBodyProps): ReactElement {
   const { colors } = useTheme();
-  const metricsRef = useRef({ contentHeight: 0, viewportHeight: Infinity, offsetY: 0 });
+  const metricsRef = useRef({ contentHeight: 0, viewportHeight: Infinity, notesHeight: 0, offsetY: 0 });
   const [hasRowsAbove, setHasRowsAbove] = useState(false);
-  const [hiddenHeight, setHiddenHeight] = useState(0);
-  const hasRowsBelow = hiddenHeight > END_TOLERANCE;
-  const hasOnlyNotesBelow = hiddenHeight <= notesRowHeight - FADE_HEIGHT;
+  const [hasRowsBelow, setHasRowsBelow] = useState(false);
+  const [hasOnlyNotesBelow, setHasOnlyNotesBelow] = useState(false);
   const transparentSurface = `${colors.surface}00`;
 
   function updateMetrics(changedMetrics: Partial<typeof metricsRef.current>): void {
     metricsRef.current = { ...metricsRef.current, ...changedMetrics };
-    const { contentHeight, viewportHeight, offsetY } = metricsRef.current;
+    const { contentHeight, viewportHeight, notesHeight, offsetY } = metricsRef.current;
     setHasRowsAbove(offsetY > 0);
-    setHiddenHeight(contentHeight - viewportHeight - offsetY);
+    const hiddenHeight = contentHeight - viewportHeight - offsetY;
+    setHasRowsBelow(hiddenHeight > END_TOLERANCE);
+    setHasOnlyNotesBelow(hiddenHeight <= notesHeight - FADE_HEIGHT);
   }
 
   return (
@@ -47,6 +48,9 @@ export function TableBody({ notesRowHeight, children, ...columns }: TableBodyPro
         onScroll={({ nativeEvent }) => updateMetrics({ offsetY: nativeEvent.contentOffset.y })}
       >
         {children}
+        <View onLayout={({ nativeEvent }) => updateMetrics({ notesHeight: nativeEvent.layout.height })}>
+          {notesRow}
+        </View>
       </ScrollView>
       {hasRowsAbove && (
         <View aria-hidden style={styles.topEdge}>

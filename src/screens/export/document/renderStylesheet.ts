@@ -69,8 +69,8 @@ const RULES = `
   .content { padding-left: 1.8rem; border-left: 2px solid ${colors.border}; }
   .icon { float: left; width: 2rem; height: 2rem; margin: -0.2rem 0 0 calc(-2.8rem - 1px); }
   .notes { margin-top: 0.2rem; font: inherit; font-size: 0.95rem; white-space: pre-wrap; }
-  .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; }
-  .code { margin-top: 0.3rem; line-height: 1.6rem; background: ${colors.surfaceSunken}; }
+  .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; line-height: 1.6rem; }
+  .code { margin-top: 0.3rem; background: ${colors.surfaceSunken}; }
   .badge { color: ${colors.warning}; background: ${colors.warningTint}; }
   .options { margin-top: 0.4rem; padding: 0.5rem 0.9rem; border: 1px dashed ${colors.accent}; border-radius: 0.8rem; }
   .checkbox { flex: none; width: 10px; height: 10px; border: 1px solid ${colors.outline}; border-radius: 50%; }
@@ -86,7 +86,9 @@ const RULES = `
     .facts { display: grid; grid-template-columns: auto auto; justify-content: stretch; column-gap: 0.8rem; padding: 1rem; }
     .time { width: 7.4rem; }
     .line, .heading { flex-wrap: wrap; row-gap: 0; }
-    .line > h3, .checkbox + span { flex: 1 1 8rem; }
+    .line > h3 { flex: 1 1 8rem; }
+    .options .line { display: grid; grid-template-columns: auto 1fr; padding: 0.25rem 0; }
+    .options .amount { grid-column: 2; margin-left: 0; }
   }
 `;
 

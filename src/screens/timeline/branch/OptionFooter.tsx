@@ -39,7 +39,7 @@ export function OptionFooter({ node, option, trip, dispatch }: OptionFooterProps
         </Text>
         <CostNote option={option} money={money} />
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, !canChoose && styles.votesOnly]}>
         {dispatch && trip.isShared && <OptionVotes node={node} option={option} />}
         {canChoose && (
           <Button
@@ -108,4 +108,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   figures: { flexShrink: 1 },
   inlineFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   actions: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  // Aligns the heart, not its touch target, with the card's content.
+  votesOnly: { marginRight: -spacing.sm },
 }));

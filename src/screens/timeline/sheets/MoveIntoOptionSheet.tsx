@@ -15,6 +15,7 @@ import { isNamedAfterOnlyItem, type BranchOption } from '@/domain/timeline/nodes
 import type { BranchNode, Timeline } from '@/domain/timeline/types';
 import { OptionCost } from '@/screens/branches/OptionCost';
 import { getOptionName } from '@/screens/branches/optionNames';
+import { spacing } from '@/theme/metrics';
 
 const MAX_UNVIRTUALIZED_OPTION_COUNT = 12;
 
@@ -34,7 +35,7 @@ export function MoveIntoOptionSheet({
   const { t } = useTranslation('timeline');
   const { trip } = timeline.snapshot;
   const styles = useScrollContentStyles();
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.gutter;
   const [sameDayBranches, otherBranches] = partition(
     timeline.branches,
     (node) => node.branch.day === item.day,
