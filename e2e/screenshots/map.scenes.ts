@@ -33,7 +33,7 @@ async function openJapanMap(page: Page, account: Account) {
 
 async function dropPin(page: Page) {
   await tapButtons(page, '2 without a pin', /Kakiya/);
-  await page.locator('.leaflet-container').tap({ position: { x: 328, y: 160 } });
+  await page.locator('.leaflet-container').tap({ position: { x: 118, y: 358 } });
   await page.getByRole('img', { name: 'New pin' }).waitFor();
 }
 
