@@ -91,8 +91,8 @@ defineScene('sync-review-rejected', async ({ page, account }) => {
 
 defineScene('sync-review-retry-failed', async ({ page, account }) => {
   await openOfflineTrip(page, account);
-  await editItem(page, 'Pergamon Museum', { Title: 'Neues Museum' });
-  await failRequests(page, ITEM_URL, 403, 'forbidden');
+  await editItem(page, 'Pergamon Museum', { Notes: 'Enter through the James Simon Gallery' });
+  await failRequests(page, ITEM_URL, 422, 'trip_too_large');
   await setDeviceOffline(page, false);
   await openReview(page);
   await tapButton(page, 'Retry');

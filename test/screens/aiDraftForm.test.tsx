@@ -53,26 +53,43 @@ it('sends nothing if the data notice is declined', async () => {
   expect(server.database.aiJobs).toEqual([]);
 });
 
-it('shows "Offline" and disables both modes without a connection', async () => {
+it('replaces both modes with a disabled "Offline" button without a connection', async () => {
   const { setOffline } = await openFilledDraftForm();
 
   await setOffline(true);
 
-  expect(screen.getByText('Offline')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Generate now' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'High quality' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Offline' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /Generate now|High quality/ })).toBeNull();
 });
+
+async function openFormWithStatus(status: object) {
+  const { server } = await renderApp();
+  Object.assign(server.database.aiStatus, status);
+  await pressButton('Draft with AI');
+}
 
 it.each([
   ['AI isn’t set up', { hasModel: false }],
   ['Daily limit reached', { remainingRequestCount: 0 }],
-  ['Web search isn’t set up', { hasWebSearch: false }],
-])('explains "%s" before anything is typed', async (explanation, status) => {
-  const { server } = await renderApp();
-  Object.assign(server.database.aiStatus, status);
-
-  await pressButton('Draft with AI');
+])('explains "%s" in place of both modes', async (explanation, status) => {
+  await openFormWithStatus(status);
 
   expect(await screen.findByText(explanation)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Generate now|High quality/ })).toBeNull();
+});
+
+it('leads to the trip form if AI is not set up', async () => {
+  await openFormWithStatus({ hasModel: false });
+  await screen.findByText('AI isn’t set up');
+
+  await pressButton('New trip');
+
+  expect(await screen.findByRole('heading', { name: 'New trip' })).toBeOnTheScreen();
+});
+
+it('disables High quality if web search is not set up', async () => {
+  await openFormWithStatus({ hasWebSearch: false });
+
+  expect(await screen.findByText('Web search isn’t set up')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'High quality' })).toBeDisabled();
 });

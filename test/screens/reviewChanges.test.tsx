@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { HttpError } from '../apiServer/HttpError';
 import { TRIP_ID, USER_ID } from '../factories';
 import { pressButton } from '../renderApp';
 import {
@@ -42,10 +43,12 @@ describe('after both members changed the title', () => {
 });
 
 describe('after the server refused an edit', () => {
-  async function renderRejectedReview() {
+  const TRIP_TOO_LARGE = new HttpError(422, 'trip_too_large');
+
+  async function renderRejectedReview(error = TRIP_TOO_LARGE) {
     const app = await renderSharedTrip();
     await renameMuseumOffline(app);
-    app.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+    app.server.failNextRequest({ method: 'PATCH' }, error);
     await app.setOffline(false);
     await pressButton('1 change to review');
     return app;
@@ -61,12 +64,19 @@ describe('after the server refused an edit', () => {
 
   it('reports a failed retry without a Review button', async () => {
     const app = await renderRejectedReview();
-    app.server.failNextRequest({ method: 'PATCH' }, 'forbidden');
+    app.server.failNextRequest({ method: 'PATCH' }, TRIP_TOO_LARGE);
 
     await pressButton('Retry');
 
     await screen.findByText('A change couldn’t be saved');
     expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+  });
+
+  it('offers no Retry if the edit is forbidden', async () => {
+    await renderRejectedReview(new HttpError(403, 'forbidden'));
+
+    expect(await screen.findByText('You don’t have permission to do that.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('asks before discarding it', async () => {

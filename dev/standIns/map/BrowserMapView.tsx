@@ -11,7 +11,6 @@ import {
 } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { Text } from '@/components/core/Text';
 import { unwrapLongitude } from '@/domain/map/projection';
 import type { Viewport } from '@/domain/map/viewport';
 import type { Coordinates } from '@/domain/places/coordinates';
@@ -107,11 +106,6 @@ export function BrowserMapView({
   return (
     <>
       <div ref={mountMap} className="map" style={{ backgroundColor: GRID_COLORS[appearance] }} />
-      <div className="map-note" style={{ top: insets.top, backgroundColor: GRID_COLORS[appearance] }}>
-        <Text variant="caption" allowFontScaling={false}>
-          Preview: no streets
-        </Text>
-      </div>
       {map &&
         markers.map((marker) => (
           <LeafletMarker

@@ -15,15 +15,6 @@
   mix-blend-mode: normal;
 }
 
-.map-note {
-  position: absolute;
-  left: 16px;
-  display: flex;
-  padding: 1px 6px;
-  border-radius: 8px;
-  pointer-events: none;
-}
-
 .map-marker {
   display: block;
   width: max-content;

@@ -26,6 +26,7 @@ export function TimeZoneField({ value, date, onChange, ...fieldProps }: TimeZone
     <>
       <FieldButton
         value={getZoneCity(value)}
+        icon="earth"
         trailing={<Badge label={getZoneAbbreviation(instant, value)} />}
         onPress={() => setIsOpen(true)}
         {...fieldProps}

@@ -92,12 +92,6 @@ function listLabelSides(pinCenter: Point, label: string, frameSize: Size): Label
   });
 }
 
-/** A selection ring or a count badge extends a pin to `PIN_HEAD_SIZE`. */
-function getPinBox({ center, coveredStops }: Cluster, isSelected: boolean): Box {
-  const size = isSelected || coveredStops.length > 0 ? PIN_HEAD_SIZE : PIN_DIAMETER;
-  return { ...center, width: size, height: size };
-}
-
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
 function getLegMidpoint(from: Coordinates, to: Coordinates): Coordinates {
   const start = projectToPoint(from, 0);
@@ -137,7 +131,7 @@ export function layOutMarkers({
   const isSelected = (stop: RouteStop): boolean => stop.item.id === selectedItemId;
   const clusters = clusterStops(partition(stops, isSelected).flat(), viewport).map((cluster) => ({
     ...cluster,
-    box: getPinBox(cluster, isSelected(cluster.stop)),
+    box: { ...cluster.center, width: PIN_HEAD_SIZE, height: PIN_HEAD_SIZE },
   }));
   const occupiedBoxes = clusters.map(({ box }) => box);
 

@@ -20,9 +20,8 @@ const MIN_FIT_ZOOM = 1;
 const MAX_FIT_ZOOM = 16;
 /** The room that the outermost pins and their labels need, on both sides together. */
 const FIT_MARGIN: Size = { width: 136, height: 120 };
-/** In a short frame the margin shrinks to this share of the height, but still holds the pins themselves. */
-const MARGIN_HEIGHT_RATIO = 0.35;
-const MIN_MARGIN_HEIGHT = 72;
+/** In a short frame the margin shrinks to this share of the height. */
+const MARGIN_HEIGHT_RATIO = 0.42;
 const WORLD_VIEWPORT: Viewport = { center: { lat: 25, lon: 10 }, zoom: MIN_FIT_ZOOM };
 
 /** Returns the closest viewport that shows all `positions`, across the antimeridian if that is shorter. */
@@ -37,7 +36,7 @@ export function fitViewport(positions: Coordinates[], frameSize: Size): Viewport
   const yValues = points.map((point) => point.y);
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
-  const marginHeight = clamp(frameSize.height * MARGIN_HEIGHT_RATIO, MIN_MARGIN_HEIGHT, FIT_MARGIN.height);
+  const marginHeight = Math.min(frameSize.height * MARGIN_HEIGHT_RATIO, FIT_MARGIN.height);
   // With large text the frame can have a height of 0, for which a single position would give NaN.
   const scale = Math.min(
     Math.max(frameSize.width - FIT_MARGIN.width, 1) / (right - left),

@@ -28,15 +28,23 @@ export function RangeBar({
   const styles = useStyles();
   const { minMinor, maxMinor } = range;
   const excessMinor = Math.max(minMinor - limitMinor, 0);
-  const toPercentage = (amountMinor: number): `${number}%` =>
-    `${(100 * amountMinor) / Math.max(scaleMinor, 1)}%`;
+  const toPercentage = (amountMinor: number, wholeMinor = scaleMinor): `${number}%` =>
+    `${(100 * amountMinor) / Math.max(wholeMinor, 1)}%`;
 
   return (
     <View>
       <View style={[styles.track, { backgroundColor: colors[trackColor] }]}>
-        <View style={{ width: toPercentage(minMinor - excessMinor), backgroundColor: colors[color] }} />
-        <View style={{ width: toPercentage(excessMinor), backgroundColor: colors.onImageDanger }} />
-        <View style={{ width: toPercentage(maxMinor - minMinor), backgroundColor: colors.accent }} />
+        <View style={[styles.track, { width: toPercentage(maxMinor) }]}>
+          <View
+            style={{ width: toPercentage(minMinor - excessMinor, maxMinor), backgroundColor: colors[color] }}
+          />
+          <View
+            style={{ width: toPercentage(excessMinor, maxMinor), backgroundColor: colors.onImageDanger }}
+          />
+          <View
+            style={{ width: toPercentage(maxMinor - minMinor, maxMinor), backgroundColor: colors.accent }}
+          />
+        </View>
       </View>
       {maxMinor > limitMinor && (
         <View style={[styles.tick, { left: toPercentage(limitMinor), backgroundColor: colors[color] }]} />

@@ -122,7 +122,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     right: 0,
     minWidth: 16,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },

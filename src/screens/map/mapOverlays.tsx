@@ -1,5 +1,5 @@
 import type { Item } from '@/api/types';
-import { getPinLabel, type DistanceLabelLayout } from '@/domain/map/markerLayout';
+import { type DistanceLabelLayout } from '@/domain/map/markerLayout';
 import type { DayRoute, PinnedItem } from '@/domain/map/routes';
 import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
 import { i18n } from '@/i18n/i18n';
@@ -51,8 +51,8 @@ export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
     ...buildPinMarker({
       stop,
       coveredStops: [],
-      label: getPinLabel(item),
-      labelSide: 'below',
+      label: item.title,
+      labelSide: null,
       isSelected: true,
     }),
     accessibilityLabel: i18n.t('map:placement.newPin'),

@@ -130,7 +130,7 @@ export function PlaceSuggestions({
       {(search.status === 'offline' || search.status === 'error') && (
         <Banner
           tone="warning"
-          icon="cloud-off-outline"
+          icon={search.status === 'offline' ? 'cloud-off-outline' : undefined}
           title={t(`place.${search.status}`)}
           message={t(isPinRequired ? 'place.pasteHint' : 'place.typeHint')}
           action={

@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { DAY_TAB_HEIGHT } from './header/DayTab';
+import { DAY_TAB_HEIGHT, DAY_TAB_WIDTH } from './header/DayTab';
 import { ESTIMATED_SUMMARY_HEIGHT } from './header/TripHero';
 import { RAIL_ICON_SIZE, RailRow } from './rows/Rail';
 
@@ -27,8 +27,8 @@ export function TimelineSkeleton(): ReactElement {
       </View>
       <Skeleton>
         <View style={styles.dayStrip}>
-          {range(6).map((index) => (
-            <SkeletonBlock key={index} height={DAY_TAB_HEIGHT} radius={radii.card} style={styles.dayTab} />
+          {range(5).map((index) => (
+            <SkeletonBlock key={index} width={DAY_TAB_WIDTH} height={DAY_TAB_HEIGHT} radius={radii.card} />
           ))}
         </View>
         <SkeletonDay />
@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
   },
   cover: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   dayStrip: { flexDirection: 'row', gap: 6, paddingTop: spacing.xxs },
-  dayTab: { flex: 1 },
   dayHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   topLine: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -79,7 +79,7 @@ export function TimelineView({ timeline, requestedFocus, onRefresh }: TimelineVi
           isFirstRender={isFirstRender}
           onDayPress={handleDayPress}
           onSwitchPlanPress={
-            timeline.branches.length > 0 && !selection
+            timeline.branches.some(({ options }) => options.length > 1) && !selection
               ? () => dispatch({ type: 'openSheet', sheet: { type: 'switchPlan', date: activeDate } })
               : undefined
           }

@@ -34,7 +34,7 @@ export function TripCoverPreview({ tripId, coverPhotoId, values }: TripCoverPrev
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   cover: {
     minHeight: 140,
-    paddingTop: 44,
+    paddingTop: 40,
     borderRadius: radii.cover,
     overflow: 'hidden',
     boxShadow: `0 0 0 1px ${colors.border}`,

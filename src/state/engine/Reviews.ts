@@ -40,6 +40,7 @@ export class Reviews {
   constructor(private readonly dependencies: Dependencies) {}
 
   canApplyEntry(entry: ReviewEntry): boolean {
+    if (entry.reason === 'forbidden') return false;
     return entry.reason === STALLED_REASON || this.buildChanges(entry).length > 0;
   }
 

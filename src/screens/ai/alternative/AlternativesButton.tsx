@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/core/Button';
 import { IconButton } from '@/components/core/IconButton';
 import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsOnline } from '@/state/connectivity';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 /** On a narrow screen a small button keeps only its icon, unless it says "Offline". */
 export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' | 'onPress'>): ReactElement {
@@ -22,6 +22,7 @@ export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' |
         variant="tinted"
         size="small"
         onPress={onPress}
+        style={styles.iconOnly}
       />
     );
   }
@@ -39,4 +40,7 @@ export function AlternativesButton({ size, onPress }: Pick<ButtonProps, 'size' |
   );
 }
 
-const styles = StyleSheet.create({ fullSize: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  iconOnly: { borderRadius: radii.control },
+  fullSize: { paddingHorizontal: spacing.xs },
+});

@@ -42,7 +42,7 @@ export function NewOptionCard({
         </Text>
         <Badge
           tone="primary"
-          icon="creation"
+          icon={isSample ? 'flask-outline' : 'creation'}
           label={t(isSample ? 'alternatives.sample' : 'alternatives.new')}
         />
       </View>

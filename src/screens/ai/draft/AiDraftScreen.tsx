@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftRequest } from '@/api/ai';
+import { NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { Button } from '@/components/core/Button';
 import { useForm } from '@/components/fields/useForm';
 import { useUnsavedChangesGuard } from '@/components/fields/useUnsavedChangesGuard';
 import { Columns } from '@/components/layout/Columns';
@@ -23,7 +26,7 @@ import { ModeButton } from './ModeButton';
 import { PreferenceFields } from './PreferenceFields';
 
 export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>): ReactElement {
-  const { t } = useTranslation('ai');
+  const { t } = useTranslation(['ai', 'common', 'trips']);
   const { createId, locale } = useServices();
   const isNarrowScreen = useIsNarrowScreen();
   const { errorCode, hasWebSearch } = useAiAvailability();
@@ -53,23 +56,30 @@ export function AiDraftScreen({ navigation, route }: RootScreenProps<'AiDraft'>)
   const footer = (
     <Footer note={form.errorSummary}>
       {errorCode && <FailureBanner code={errorCode} />}
-      <Columns>
-        <ModeButton
-          label={t('modes.quality')}
-          hint={errorCode ? null : t(hasWebSearch ? 'modeHints.quality' : 'modeHints.noWebSearch')}
-          icon={isNarrowScreen ? undefined : 'web'}
-          variant="tinted"
-          isDisabled={errorCode !== null || !hasWebSearch}
-          onPress={() => submitInMode('quality')}
-        />
-        <ModeButton
-          label={t('modes.fast')}
-          hint={errorCode ? null : t('modeHints.fast')}
-          icon={isNarrowScreen ? undefined : 'lightning-bolt'}
-          isDisabled={errorCode !== null}
-          onPress={() => submitInMode('fast')}
-        />
-      </Columns>
+      {errorCode === NETWORK_ERROR_CODE && (
+        <Button icon="creation" label={t('common:offline')} isDisabled onPress={noop} />
+      )}
+      {errorCode && errorCode !== NETWORK_ERROR_CODE && (
+        <Button icon="plus" label={t('trips:newTrip')} onPress={() => navigation.replace('TripEditor')} />
+      )}
+      {!errorCode && (
+        <Columns>
+          <ModeButton
+            label={t('modes.quality')}
+            hint={t(hasWebSearch ? 'modeHints.quality' : 'modeHints.noWebSearch')}
+            icon={isNarrowScreen ? undefined : 'web'}
+            variant="tinted"
+            isDisabled={!hasWebSearch}
+            onPress={() => submitInMode('quality')}
+          />
+          <ModeButton
+            label={t('modes.fast')}
+            hint={t('modeHints.fast')}
+            icon={isNarrowScreen ? undefined : 'lightning-bolt'}
+            onPress={() => submitInMode('fast')}
+          />
+        </Columns>
+      )}
     </Footer>
   );
 

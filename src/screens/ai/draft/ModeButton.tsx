@@ -5,15 +5,13 @@ import { Button, type ButtonProps } from '@/components/core/Button';
 import { Text } from '@/components/core/Text';
 import { spacing } from '@/theme/metrics';
 
-export function ModeButton({ hint, ...buttonProps }: ButtonProps & { hint: string | null }): ReactElement {
+export function ModeButton({ hint, ...buttonProps }: ButtonProps & { hint: string }): ReactElement {
   return (
     <View style={styles.column}>
       <Button {...buttonProps} />
-      {hint !== null && (
-        <Text variant="caption" color="textMuted" align="center">
-          {hint}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted" align="center">
+        {hint}
+      </Text>
     </View>
   );
 }

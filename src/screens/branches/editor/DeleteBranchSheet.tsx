@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/core/Button';
+import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
 import { Sheet } from '@/components/feedback/Sheet';
 import { deleteBranch, flattenBranch } from '@/domain/branches/editBranches';
@@ -55,7 +56,7 @@ export function DeleteBranchSheet({
     <Sheet
       isVisible
       title={t('editor.delete')}
-      subtitle={t(hasItems ? 'deleteBranch.subtitle' : 'deleteBranch.emptySubtitle')}
+      subtitle={hasItems ? t('deleteBranch.subtitle') : undefined}
       footer={
         <Button
           variant="danger"
@@ -66,6 +67,7 @@ export function DeleteBranchSheet({
       }
       onClose={onClose}
     >
+      {!hasItems && <Text color="textMuted">{t('deleteBranch.emptySubtitle')}</Text>}
       {filledOptions.map((option) => {
         const name = getOptionName(option);
         const title = t('deleteBranch.keep', { name });

@@ -3,7 +3,7 @@ import { html, type Html } from '@/domain/export/html';
 import { inferTransportMode, type TransportMode } from '@/domain/timeline/transportModes';
 import { i18n } from '@/i18n/i18n';
 import { lightColors } from '@/theme/colors';
-import { kindStyles } from '@/theme/icons';
+import { branchStyle, kindStyles } from '@/theme/icons';
 
 type RailIconName = Exclude<ItemKind, 'transport'> | TransportMode | 'branch';
 
@@ -42,5 +42,5 @@ export function renderItemIcon(item: Item): Html {
 }
 
 export function renderBranchIcon(): Html {
-  return renderRailIcon('branch', lightColors.accent, i18n.t('export:document.undecided'));
+  return renderRailIcon('branch', branchStyle.color, i18n.t('export:document.undecided'));
 }

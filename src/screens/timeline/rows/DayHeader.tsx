@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function DayHeader({ day, currency, isToday = false, children }: DayHeade
   const styles = useStyles();
   const { minMinor, maxMinor } = day.costRange;
   // Beside the buttons, a cost range needs the width of the weekday, which the day strip also shows.
-  const dateStyle = children && minMinor !== maxMinor ? 'short' : 'withWeekday';
+  const dateStyle = Children.toArray(children).length > 0 && minMinor !== maxMinor ? 'short' : 'withWeekday';
 
   return (
     <View style={styles.header}>
