@@ -44,6 +44,9 @@ async function moveTouch(
 
 /** Swipes across the centre of `locator`. A negative offset moves the finger left or up. */
 export async function swipeElement(locator: Locator, { offsetX = 0, offsetY = 0 }) {
+  await expect(locator).toBeVisible();
+  // Each touch event waits for the page, so a render of the rows below would turn the swipe into a long press.
+  await waitForFrames(locator.page(), GRID_LAYOUT_FRAME_COUNT);
   const { x, y } = await getCenter(locator);
   const start = { x: x - offsetX / 2, y: y - offsetY / 2 };
   await moveTouch(locator.page(), start, { x: x + offsetX / 2, y: y + offsetY / 2 }, { before: 0, after: 0 });
