@@ -39,7 +39,7 @@ test('an overnight flight is stored with every field', async ({ page, account })
   await getTextbox(page, 'Cost').fill('1.150,32 €');
   await getTextbox(page, 'Reservation code').fill('QX7L2P');
   await getTextbox(page, 'Notes').fill('Seats 41 A–C');
-  await tapButton(page, 'Add link');
+  await tapButton(page, 'Add a link');
   await getTextbox(page, 'Web address').fill('example.com/check-in');
   await tapButton(page, 'Add');
   await tapButton(page, 'Save');

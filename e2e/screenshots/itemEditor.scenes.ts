@@ -146,13 +146,13 @@ defineScene('item-editor-date', async ({ page, account }) => {
 
 defineScene('item-editor-link', async ({ page, account }) => {
   await openFlight(page, account);
-  await tapButton(page, 'Add link');
+  await tapButton(page, 'Add a link');
   await expect(getButton(page, 'Add')).toBeInViewport();
 });
 
 defineScene('item-editor-link-invalid', async ({ page, account }) => {
   await openFlight(page, account);
-  await tapButton(page, 'Add link');
+  await tapButton(page, 'Add a link');
   await getTextbox(page, 'Web address').fill('the airline’s site');
   await tapButton(page, 'Add');
   await expect(page.getByRole('alert')).toBeVisible();

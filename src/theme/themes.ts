@@ -6,7 +6,7 @@ export interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Values of the `boxShadow` style. */
-  shadows: { card: string; cardBottom: string; raised: string; marker: string };
+  shadows: { card: string; cardBottom: string; outline: string; raised: string; marker: string };
   spacing: typeof spacing;
   radii: typeof radii;
   sizes: typeof sizes;
@@ -22,6 +22,7 @@ export const lightTheme: Theme = {
   shadows: {
     card: '0 1px 3px rgba(28, 25, 23, 0.09)',
     cardBottom: '0 2px 3px -1px rgba(28, 25, 23, 0.09)',
+    outline: `0 0 0 1px ${lightColors.border}`,
     raised: '0 8px 20px rgba(30, 41, 89, 0.22)',
     marker: '0 1px 4px rgba(28, 25, 23, 0.35)',
   },
@@ -34,6 +35,7 @@ export const darkTheme: Theme = {
   shadows: {
     card: '0 1px 3px rgba(0, 0, 0, 0.24)',
     cardBottom: '0 2px 3px -1px rgba(0, 0, 0, 0.24)',
+    outline: `0 0 0 1px ${darkColors.border}`,
     raised: '0 8px 20px rgba(0, 0, 0, 0.45)',
     marker: '0 1px 4px rgba(0, 0, 0, 0.6)',
   },

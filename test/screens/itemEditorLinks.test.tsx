@@ -4,7 +4,7 @@ import { pressButton, pressButtons, pressByRole, typeText } from '../renderApp';
 import { renderItemEditor } from '../renderItemEditor';
 
 async function addLink(text) {
-  await pressButton('Add link');
+  await pressButton('Add a link');
   await typeText('Web address', text);
   await pressButton('Add');
 }

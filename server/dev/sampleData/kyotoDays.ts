@@ -30,7 +30,7 @@ export const kyotoDays: SampleTrip['days'] = [
       { name: 'If it rains', tag: 'rain', source: 'ai_rain', voters: ['Sora'], notes: 'Both are indoors, three minutes apart.', items: [
         { start: '09:30', end: '10:50', kind: 'sight', title: 'Fukuda Art Museum', costMinor: 4_500, place: ['Fukuda Art Museum', 35.0138, 135.6763],
           links: ['https://fukuda-art-museum.jp/en/'] },
-        { start: '11:00', end: '12:00', kind: 'meal', title: 'Tea house', costMinor: 2_400, place: ['Nagatsuji-dōri', 35.0152, 135.6776] },
+        { start: '11:00', end: '12:00', kind: 'meal', title: 'Tea house', costMinor: 2_400, place: ['Nagatsuji-dōri', 35.0156, 135.6769] },
       ] },
       { name: 'Slow start', tag: 'slower', source: 'ai_slow', items: [
         { start: '10:30', end: '12:00', kind: 'sight', title: 'Riverside stroll', costMinor: 0, place: ['Kameyama Park', 35.0143, 135.6712] },

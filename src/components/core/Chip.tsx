@@ -11,8 +11,9 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
   role?: 'button' | 'link' | 'tab' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  /** Colours the content as an action, as in "Add link". */
+  /** Colours the content as an action, as in "Add a link". */
   isAction?: boolean;
+  isTabular?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
 }
@@ -22,6 +23,7 @@ export function Chip({
   role = 'button',
   isSelected,
   isAction = false,
+  isTabular,
   icon,
   trailingIcon,
   style,
@@ -47,7 +49,7 @@ export function Chip({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={contentColor} />}
-      <Text weight="medium" color={contentColor} numberOfLines={1} style={styles.label}>
+      <Text weight="medium" color={contentColor} isTabular={isTabular} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={contentColor} />}

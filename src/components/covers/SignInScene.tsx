@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', zIndex: 1 },
   scene: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT, marginTop: -SKY_OVERLAP },
   narrowScene: { aspectRatio: 2.5, marginTop: -SKY_OVERLAP / 2 },
-  topFade: { height: '30%' },
+  topFade: { height: '20%' },
 });

@@ -86,7 +86,7 @@ describe('layOutMarkers', () => {
   it('keeps a gap between labels', () => {
     const { pins } = layOutStops({ Hotel: [0, 0], Tower: [50, 0] });
 
-    expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'above']);
+    expect(pins.map((pin) => pin.labelSide)).toEqual(['below', 'right']);
   });
 
   it('keeps a label clear of the count badge of another pin', () => {

@@ -118,6 +118,8 @@ interface MarkerLayoutInput {
   measuredPath: PinnedItem[];
   viewport: Viewport;
   frameSize: Size;
+  /** The side of a square in the frame's top right corner that labels must avoid. */
+  cornerControlSize?: number;
 }
 
 /** Selects the pins and labels that fit without overlap. Earlier stops take precedence. */
@@ -127,13 +129,20 @@ export function layOutMarkers({
   measuredPath,
   viewport,
   frameSize,
+  cornerControlSize = 0,
 }: MarkerLayoutInput): MarkerLayout {
   const isSelected = (stop: RouteStop): boolean => stop.item.id === selectedItemId;
   const clusters = clusterStops(partition(stops, isSelected).flat(), viewport).map((cluster) => ({
     ...cluster,
     box: { ...cluster.center, width: PIN_HEAD_SIZE, height: PIN_HEAD_SIZE },
   }));
-  const occupiedBoxes = clusters.map(({ box }) => box);
+  const cornerBox = {
+    x: (frameSize.width - cornerControlSize) / 2,
+    y: (cornerControlSize - frameSize.height) / 2,
+    width: cornerControlSize,
+    height: cornerControlSize,
+  };
+  const occupiedBoxes = [cornerBox, ...clusters.map(({ box }) => box)];
 
   const pathPoints = measuredPath.map((item) => getViewportOffset(item, viewport));
   const pins = clusters.map(({ stop, coveredStops, box }) => {

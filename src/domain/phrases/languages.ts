@@ -37,7 +37,11 @@ export function getLanguageCode(tag: string): string {
 export function getLanguage(tag: string): Language {
   const { name = tag, native: nativeName = tag } = languageByCode[getLanguageCode(tag)] ?? {};
   const country = REGIONAL_TAGS.includes(tag) && countries.find(({ iso2 }) => tag.endsWith(iso2));
-  return { tag, name: country ? `${name} (${country.name})` : name, nativeName };
+  return {
+    tag,
+    name: country ? `${name} (${country.name})` : name,
+    nativeName: nativeName.replace(/ \/ .*/, ''),
+  };
 }
 
 export function listLanguages(): Language[] {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
 import type { TimelineOption } from '@/domain/timeline/types';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { tagStyles } from '@/theme/icons';
 
 export function hasTagBadge({ option }: TimelineOption): boolean {
@@ -20,17 +21,35 @@ interface OptionTagBadgeProps {
 /** Shows "Rain", "AI" or "Rain · AI". Renders nothing for an untagged option that a member added. */
 export function OptionTagBadge({ option, isIconOnly = false }: OptionTagBadgeProps): ReactElement | null {
   const { t } = useTranslation('branches');
+  const styles = useStyles();
   const { tag, source } = option.option;
   const label = compact([tag && t(`tags.${tag}`), source !== 'manual' && t('aiSource')]).join(' · ');
   if (!hasTagBadge(option)) return null;
   const icon = tag ? tagStyles[tag].icon : 'creation';
   if (isIconOnly) {
     return (
-      <View accessible role="img" aria-label={label}>
-        <Icon name={icon} size={16} color={tag === 'main' ? 'textMuted' : 'primary'} />
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.iconBadge, tag === 'main' && styles.neutral]}
+      >
+        <Icon name={icon} size={14} color={tag === 'main' ? 'textMuted' : 'primary'} />
       </View>
     );
   }
   if (tag === 'main') return <Badge label={label} />;
   return <Badge label={label} tone="primary" icon={icon} />;
 }
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  iconBadge: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  neutral: { backgroundColor: colors.surfaceSunken },
+}));

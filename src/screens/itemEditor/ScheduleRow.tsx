@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Badge } from '@/components/core/Badge';
@@ -66,31 +65,32 @@ export function ScheduleRow({
 
   return (
     <ScheduleRowLayout label={label} detail={detail}>
-      <Touchable
-        aria-label={`${zoneTitle}, ${abbreviation}`}
-        hitSlop={ZONE_HIT_SLOP}
-        onPress={() => setOpenPicker('timeZone')}
-      >
-        <Badge
-          label={abbreviation}
-          icon={isOtherZone ? 'earth' : undefined}
-          tone={isOtherZone ? 'warning' : 'neutral'}
-        />
-      </Touchable>
-      {edge === 'start' || time !== null ? (
-        <Chip
-          label={formatDate(date)}
-          aria-label={`${dateTitle}, ${formatDate(date)}`}
-          onPress={() => setOpenPicker('date')}
-          style={styles.chip}
-        />
-      ) : (
-        <View style={styles.chip} />
+      {(edge === 'start' || time !== null) && (
+        <>
+          <Touchable
+            aria-label={`${zoneTitle}, ${abbreviation}`}
+            hitSlop={ZONE_HIT_SLOP}
+            onPress={() => setOpenPicker('timeZone')}
+          >
+            <Badge
+              label={abbreviation}
+              icon={isOtherZone ? 'earth' : undefined}
+              tone={isOtherZone ? 'warning' : 'neutral'}
+            />
+          </Touchable>
+          <Chip
+            label={formatDate(date)}
+            aria-label={`${dateTitle}, ${formatDate(date)}`}
+            onPress={() => setOpenPicker('date')}
+            style={styles.chip}
+          />
+        </>
       )}
       <Chip
         label={time ? formatClockTime(time) : t('schedule.addTime')}
         aria-label={time ? `${timeTitle}, ${formatClockTime(time)}` : timeTitle}
         isAction={!time}
+        isTabular
         onPress={() => setOpenPicker('time')}
         style={[styles.chip, !locale.uses24HourClock && styles.twelveHourChip, !time && styles.addChip]}
       />
@@ -138,5 +138,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderColor: colors.borderStrong,
   },
   addChip: { paddingHorizontal: spacing.md },
-  twelveHourChip: { minWidth: 88 },
+  twelveHourChip: { minWidth: 92 },
 }));

@@ -13,6 +13,7 @@ import {
 } from '@/domain/map/markerLayout';
 import type { MarkerFrame } from '@/services/map';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import type { IconName } from '@/theme/icons';
 
 import { PinSymbol } from './PinSymbol';
 
@@ -42,8 +43,7 @@ export function getPinFrame({
 
 export interface MapPinProps extends PinLayout {
   isSelected: boolean;
-  /** Whether the selected stop belongs to another day. */
-  isOfOtherDay?: boolean;
+  icon?: IconName;
 }
 
 /** Android draws a marker into a bitmap of its bounds, so no part of it may overflow. */
@@ -53,7 +53,7 @@ export function MapPin({
   label,
   labelSide,
   isSelected,
-  isOfOtherDay,
+  icon,
 }: MapPinProps): ReactElement {
   const styles = useStyles();
   const frame = getPinFrame({ label, labelSide });
@@ -64,7 +64,7 @@ export function MapPin({
     >
       <View>
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
-          <PinSymbol stop={stop} isOfOtherDay={isOfOtherDay} style={styles.symbol} />
+          <PinSymbol stop={stop} icon={icon} style={styles.symbol} />
         </View>
         {coveredStops.length > 0 && (
           <View style={styles.count}>

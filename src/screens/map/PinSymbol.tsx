@@ -6,24 +6,23 @@ import { Text } from '@/components/core/Text';
 import { PIN_DIAMETER } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { getItemStyle } from '@/theme/icons';
+import { kindStyles, type IconName } from '@/theme/icons';
 import { MUTED_PIN_COLOR } from '@/theme/mapColors';
 
 interface PinSymbolProps {
   stop: RouteStop;
-  /** Shows the item's icon, because each day numbers its stops from 1. */
-  isOfOtherDay?: boolean;
+  /** Replaces the number or letter. */
+  icon?: IconName;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The stop's number in the colour of its kind, or the muted letter of its unchosen option. */
-export function PinSymbol({ stop, isOfOtherDay = false, style }: PinSymbolProps): ReactElement {
+export function PinSymbol({ stop, icon, style }: PinSymbolProps): ReactElement {
   const styles = useStyles();
-  const { icon, color } = getItemStyle(stop.item);
-  const backgroundColor = stop.unchosenOption ? MUTED_PIN_COLOR : color;
+  const backgroundColor = stop.unchosenOption ? MUTED_PIN_COLOR : kindStyles[stop.item.kind].color;
   return (
     <View style={[styles.circle, { backgroundColor }, style]}>
-      {isOfOtherDay ? (
+      {icon ? (
         <Icon name={icon} size={16} color="onImage" />
       ) : (
         <Text weight="bold" color="onImage" allowFontScaling={false}>

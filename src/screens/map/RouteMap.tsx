@@ -13,6 +13,7 @@ import type { Coordinates } from '@/domain/places/coordinates';
 import type { MapViewProps } from '@/services/map';
 import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { getItemStyle } from '@/theme/icons';
 import { useTheme } from '@/theme/useTheme';
 
 import { HeaderScrim } from './HeaderScrim';
@@ -33,7 +34,7 @@ interface RouteMapProps {
 export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): ReactElement {
   const { routes, stops, selectedStop, selectItem } = selection;
   const { t } = useTranslation('map');
-  const { colors, isDark, spacing } = useTheme();
+  const { colors, isDark, sizes, spacing } = useTheme();
   const { locale } = useServices();
   const styles = useStyles();
   const camera = useMapCamera(trip, selection);
@@ -66,6 +67,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
     camera.revealPosition(item);
   }
 
+  const hasFitButton = !draft && !camera.isShowingAllStops;
   const activeRoute = routes.find((route) => selectedStop && route.stops.includes(selectedStop));
   const { pins, distanceLabels, getPinPosition } = layOutMarkers({
     stops,
@@ -73,6 +75,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
     measuredPath: activeRoute?.plannedPath ?? [],
     viewport: camera.viewport,
     frameSize: camera.frameSize,
+    cornerControlSize: hasFitButton ? sizes.touchTarget + spacing.gutter : 0,
   });
   const markers = [
     ...distanceLabels.map((label) => buildDistanceMarker(label, locale)),
@@ -80,7 +83,8 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
       ...buildPinMarker({
         ...pin,
         isSelected: !draft && pin.stop === selectedStop,
-        isOfOtherDay: pin.stop.item.day !== selectedStop?.item.day,
+        // Each day numbers its stops from 1, so only one day shows numbers.
+        icon: pin.stop.item.day === selectedStop?.item.day ? undefined : getItemStyle(pin.stop.item).icon,
       }),
       onPress: () => handlePinPress(pin),
     })),
@@ -106,7 +110,7 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
         {header}
       </HeaderScrim>
       <View style={styles.frame} onLayout={camera.handleFrameLayout}>
-        {!draft && !camera.isShowingAllStops && (
+        {hasFitButton && (
           <IconButton
             icon="fit-to-screen-outline"
             label={t('showAllPins')}

@@ -28,7 +28,7 @@ interface StopCardProps {
 export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): ReactElement {
   const { t } = useTranslation('map');
   const { locale } = useServices();
-  const { formatTime, formatZonedTime } = useTimeFormatter();
+  const { formatZonedTime } = useTimeFormatter();
   const { openInMaps, showInTimeline } = usePlaceActions();
   const { item, distanceMeters, unchosenOption } = stop;
 
@@ -36,16 +36,8 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
   const isInOtherZone = item.startAt !== null && !isSameTimeZone(item.timeZone, trip.timeZone);
   const schedule = compact([
     getDayTitle({ date: item.day, dayNumber: getDayNumber(item.day, trip) }),
-    item.startAt && formatStartTime(item.startAt),
+    item.startAt && formatZonedTime(item.startAt, item.timeZone),
   ]);
-
-  function formatStartTime(startAt: string): string {
-    if (!isInOtherZone) return formatZonedTime(startAt, item.timeZone);
-    return t('stop.otherZoneTime', {
-      time: formatTime(startAt, item.timeZone),
-      city: getZoneCity(item.timeZone),
-    });
-  }
 
   function describeDistance(): string {
     if (distanceMeters === null) return t('stop.first');
@@ -80,13 +72,14 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
     <MapCard
       item={item}
       title={item.title}
-      details={[
-        ...(pinLabel === item.title ? [] : [{ text: pinLabel }]),
-        { text: schedule.join(' · '), isWarning: isInOtherZone },
+      details={compact([
+        pinLabel !== item.title && { text: pinLabel },
+        { text: schedule.join(' · ') },
+        isInOtherZone && { text: t('stop.otherZone', { city: getZoneCity(item.timeZone) }), isWarning: true },
         unchosenOption
           ? { text: describeUnchosenOption(unchosenOption), isWarning: true }
           : { text: describeDistance() },
-      ]}
+      ])}
       controls={stops.length > 1 && arrows}
       secondaryAction={{ label: t('stop.showInTimeline'), onPress: () => showInTimeline(item) }}
       primaryAction={{

@@ -1,7 +1,9 @@
+import { uniqBy, windowed } from 'es-toolkit';
+
 import type { Item } from '@/api/types';
 import { type DistanceLabelLayout } from '@/domain/map/markerLayout';
 import type { DayRoute, PinnedItem } from '@/domain/map/routes';
-import { formatDistance, type Coordinates } from '@/domain/places/coordinates';
+import { formatCoordinates, formatDistance, type Coordinates } from '@/domain/places/coordinates';
 import { i18n } from '@/i18n/i18n';
 import type { MapLine, MapMarker } from '@/services/map';
 import type { DeviceLocale } from '@/services/types';
@@ -16,17 +18,7 @@ export function buildPinMarker(pin: MapPinProps): MapMarker {
   const { item, symbol } = pin.stop;
   const count = pin.coveredStops.length;
   return {
-    key: [
-      item.id,
-      item.kind,
-      item.title,
-      pin.label,
-      symbol,
-      count,
-      pin.labelSide,
-      pin.isSelected,
-      pin.isOfOtherDay,
-    ].join(),
+    key: [item.id, item.kind, pin.label, symbol, count, pin.labelSide, pin.isSelected, pin.icon].join(),
     position: item,
     content: <MapPin {...pin} />,
     frame: getPinFrame(pin),
@@ -53,6 +45,7 @@ export function buildDraftMarker(item: Item, position: Coordinates): MapMarker {
       coveredStops: [],
       label: item.title,
       labelSide: null,
+      icon: 'plus-thick',
       isSelected: true,
     }),
     accessibilityLabel: i18n.t('map:placement.newPin'),
@@ -88,11 +81,16 @@ export function buildRouteLines(
         path: path.map(getPinPosition),
         ...style,
       }));
+  // Dots that are drawn twice look ragged, so a leg that options share is drawn once.
+  const alternativeLegs = uniqBy(
+    (activeRoute?.alternativePaths ?? []).flatMap((path) => windowed(path, 2)),
+    (leg) => leg.map(getPinPosition).map(formatCoordinates).sort().join(),
+  );
   const otherPaths = routes.filter((route) => route !== activeRoute).map((route) => route.plannedPath);
 
   return [
     ...buildLines(otherPaths, { color: colors.outline, width: 2, isDotted: false }),
-    ...buildLines(activeRoute?.alternativePaths ?? [], { color: colors.accent, width: 4, isDotted: true }),
+    ...buildLines(alternativeLegs, { color: colors.accent, width: 4, isDotted: true }),
     ...buildLines([activeRoute?.plannedPath ?? []], { color: colors.primary, width: 4, isDotted: false }),
   ];
 }

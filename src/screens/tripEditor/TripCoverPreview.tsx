@@ -31,12 +31,12 @@ export function TripCoverPreview({ tripId, coverPhotoId, values }: TripCoverPrev
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ radii, shadows }) => ({
   cover: {
     minHeight: 140,
     paddingTop: 40,
     borderRadius: radii.cover,
     overflow: 'hidden',
-    boxShadow: `0 0 0 1px ${colors.border}`,
+    boxShadow: shadows.outline,
   },
 }));

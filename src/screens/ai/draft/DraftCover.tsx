@@ -51,8 +51,13 @@ export function DraftCover({ jobId, input, title, onEditTitle }: DraftCoverProps
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  cover: { minHeight: DRAFT_COVER_HEIGHT, borderRadius: radii.cover, overflow: 'hidden' },
+const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
+  cover: {
+    minHeight: DRAFT_COVER_HEIGHT,
+    borderRadius: radii.cover,
+    overflow: 'hidden',
+    boxShadow: shadows.outline,
+  },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.sm },
   badges: {
     flex: 1,

@@ -25,7 +25,7 @@ export function FactCell({ row, option }: { row: FactRow; option: OptionComparis
       </Text>
       <View style={styles.line}>
         <Text
-          variant={row.isProse ? 'footnote' : 'label'}
+          variant={row.isProse && text !== null ? 'footnote' : 'label'}
           color={text === null ? 'textMuted' : valueColor}
           isTabular={!row.isProse}
           style={styles.value}

@@ -83,10 +83,12 @@ const RULES = `
     html { font-size: 12px; }
     body { max-width: 60rem; margin: auto; padding: 1.2rem; }
     h1 { font-size: 2.2rem; }
-    .facts { display: grid; grid-template-columns: auto auto; justify-content: stretch; column-gap: 0.8rem; padding: 1rem; }
+    .facts { display: grid; grid-template-columns: auto auto; justify-content: stretch; column-gap: 1.6rem; padding: 1rem; }
+    dd { font-size: 1rem; }
     .time { width: 7.4rem; }
     .line, .heading { flex-wrap: wrap; row-gap: 0; }
     .line > h3 { flex: 1 1 8rem; }
+    .line > h3 + .amount { margin-left: 0; }
     .options .line { display: grid; grid-template-columns: auto 1fr; padding: 0.25rem 0; }
     .options .amount { grid-column: 2; margin-left: 0; }
   }
