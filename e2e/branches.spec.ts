@@ -53,7 +53,7 @@ test("three taps switch today's plan on a rainy morning", async ({ page, account
   const branches = [trip.startDate, today, trip.endDate].map((day) => ({ day, options: [GARDEN, GALLERY] }));
   const readPlan = await openPlan(page, account, branches, trip);
 
-  await tapButtons(page, 'Trip menu', 'Switch plan', 'Switch to the rainy-day plan');
+  await tapButtons(page, 'Trip menu', 'Switch plan', 'Switch to the rain plan');
 
   await expect.poll(async () => listChosenNames(await readPlan())).toEqual(['Garden', 'Gallery', 'Garden']);
 });

@@ -82,7 +82,7 @@ test('a long press and drag reorders items, and the order survives a restart', a
   await openSeededTrip(page, account, buildThreeItemTrip());
 
   await dragElement(page.getByText('Breakfast'), page.getByText('Park'));
-  await expect(page.getByText('Moved Breakfast')).toBeVisible();
+  await expect(page.getByText('Moved “Breakfast”')).toBeVisible();
   await openTrip(page, account);
 
   await expectRowOrder(page, ['Museum', 'Park', 'Breakfast']);
@@ -126,7 +126,7 @@ test('a row that is dragged to the bottom edge scrolls the list', async ({ page,
 
   await dragElement(row, page.getByRole('tab', { name: 'Map' }));
 
-  await expect(page.getByText('Moved Stop 3.1')).toBeVisible();
+  await expect(page.getByText('Moved “Stop 3.1”')).toBeVisible();
   await expect(page.getByText('Stop 3.2', { exact: true })).not.toBeInViewport();
 });
 

@@ -133,7 +133,7 @@ describe('options', () => {
 
     await pressButtons('Actions for option Tour', 'Delete option');
 
-    expect(await screen.findByText('Boat tour is booked. Remember to cancel it.')).toBeOnTheScreen();
+    expect(await screen.findByText('“Boat tour” is booked. Remember to cancel it.')).toBeOnTheScreen();
   });
 });
 
@@ -182,6 +182,6 @@ describe('deleting the branch', () => {
 
     await pressButtons('Delete branch', 'Keep “Garden”');
 
-    expect(await screen.findByText('Boat tour is booked. Remember to cancel it.')).toBeOnTheScreen();
+    expect(await screen.findByText('“Boat tour” is booked. Remember to cancel it.')).toBeOnTheScreen();
   });
 });

@@ -132,7 +132,7 @@ describe('combinations', () => {
     await pressButton('Cheapest');
 
     expect(await screen.findByText('€15.00 less')).toBeOnTheScreen();
-    expect(screen.getByText('Instead of Steak')).toBeOnTheScreen();
+    expect(screen.getByText('Instead of “Steak”')).toBeOnTheScreen();
   });
 
   it('says that only the cheapest 50 are listed', async () => {

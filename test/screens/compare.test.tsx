@@ -44,7 +44,7 @@ it('reminds the user of a booking when they leave its option', async () => {
 
   await pressButtons('Compare Morning', 'Choose Gallery');
 
-  expect(await screen.findByText('Boat tour is booked. Remember to cancel it.')).toBeOnTheScreen();
+  expect(await screen.findByText('“Boat tour” is booked. Remember to cancel it.')).toBeOnTheScreen();
 });
 
 it("moves the user's vote without choosing", async () => {

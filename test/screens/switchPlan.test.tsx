@@ -18,14 +18,14 @@ it('previews the replaced option and the cost difference', async () => {
 
   await pressButtons('Trip menu', 'Switch plan');
 
-  expect(screen.getByText('Instead of Garden')).toBeOnTheScreen();
+  expect(screen.getByText('Instead of “Garden”')).toBeOnTheScreen();
   expect(screen.getByText('€15.00 more')).toBeOnTheScreen();
 });
 
-it('switches one day to the rainy-day plan in three taps', async () => {
+it('switches one day to the rain plan in three taps', async () => {
   const { getStoredPlan } = await renderPlan([MORNING, NEXT_DAY]);
 
-  await pressButtons('Trip menu', 'Switch plan', 'Switch to the rainy-day plan');
+  await pressButtons('Trip menu', 'Switch plan', 'Switch to the rain plan');
 
   await waitFor(() => expect(listChosenNames(getStoredPlan())).toEqual(['Gallery', 'Hike']));
 });
@@ -34,7 +34,7 @@ it('undoes a switch of the whole trip at once', async () => {
   const { getStoredPlan } = await renderPlan([MORNING, NEXT_DAY]);
   await pressButtons('Trip menu', 'Switch plan');
   await pressByRole('radio', 'Whole trip');
-  await pressButton('Switch to the rainy-day plan');
+  await pressButton('Switch to the rain plan');
   await waitFor(() => expect(listChosenNames(getStoredPlan())).toEqual(['Gallery', 'Spa']));
 
   await pressButton('Undo');
@@ -47,7 +47,7 @@ it('sends a switch made offline after reconnecting', async () => {
   await pressButton('Trip menu');
   await setOffline(true);
 
-  await pressButtons('Switch plan', 'Switch to the rainy-day plan');
+  await pressButtons('Switch plan', 'Switch to the rain plan');
   await setOffline(false);
 
   await waitFor(() => expect(listChosenNames(getStoredPlan())).toEqual(['Gallery']));

@@ -81,7 +81,7 @@ describe('days', () => {
       ]),
     );
 
-    expect(await screen.findByText('Overlaps Lunch')).toBeOnTheScreen();
+    expect(await screen.findByText('Overlaps “Lunch”')).toBeOnTheScreen();
   });
 
   it('lists an item before the start date under "Outside trip dates"', async () => {

@@ -15,18 +15,19 @@ export function hasTagBadge({ option }: TimelineOption): boolean {
 
 interface OptionTagBadgeProps {
   option: TimelineOption;
-  isIconOnly?: boolean;
+  /** A short badge has either its icon and "AI", or its tag without an icon. */
+  variant?: 'full' | 'short' | 'icon';
 }
 
 /** Shows "Rain", "AI" or "Rain · AI". Renders nothing for an untagged option that a member added. */
-export function OptionTagBadge({ option, isIconOnly = false }: OptionTagBadgeProps): ReactElement | null {
+export function OptionTagBadge({ option, variant = 'full' }: OptionTagBadgeProps): ReactElement | null {
   const { t } = useTranslation('branches');
   const styles = useStyles();
   const { tag, source } = option.option;
   const label = compact([tag && t(`tags.${tag}`), source !== 'manual' && t('aiSource')]).join(' · ');
   if (!hasTagBadge(option)) return null;
   const icon = tag ? tagStyles[tag].icon : 'creation';
-  if (isIconOnly) {
+  if (variant === 'icon') {
     return (
       <View
         accessible
@@ -39,7 +40,12 @@ export function OptionTagBadge({ option, isIconOnly = false }: OptionTagBadgePro
     );
   }
   if (tag === 'main') return <Badge label={label} />;
-  return <Badge label={label} tone="primary" icon={icon} />;
+  if (variant === 'full') return <Badge label={label} tone="primary" icon={icon} />;
+  return source === 'manual' ? (
+    <Badge label={label} tone="primary" />
+  ) : (
+    <Badge label={t('aiSource')} tone="primary" icon={icon} />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({

@@ -39,7 +39,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <View>
           <ActorAvatar tripId={tripId} userId={actorId} displayName={actorName ?? ''} />
           <View style={styles.typeBadge}>
-            <IconTile {...notificationStyles[type]} shape="circle" size={20} />
+            <IconTile {...notificationStyles[type]} shape="circle" size={17} />
           </View>
         </View>
       ) : (

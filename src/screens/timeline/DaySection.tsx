@@ -95,7 +95,7 @@ export const DaySection = memo(function DaySection({
           />
         )}
       </DayHeader>
-      <Rail>
+      <Rail isNextRowSlim>
         {listContinuations(day).map((continuation) => (
           <ContinuationRow
             key={continuation.item.id}

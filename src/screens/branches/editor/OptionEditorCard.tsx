@@ -55,6 +55,8 @@ export function OptionEditorCard({ timeline, node, option }: BranchProps & Branc
           icon="dots-horizontal"
           label={t('editor.optionActions', { name })}
           variant="plain"
+          size="small"
+          color="outline"
           onPress={() => setSheet('menu')}
           style={styles.menuButton}
         />
@@ -106,7 +108,7 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   letter: { paddingLeft: spacing.xxs, paddingRight: spacing.xs },
   name: { flexShrink: 1, paddingTop: 1 },
   editIcon: { paddingTop: spacing.xs },
-  menuButton: { marginRight: -14 },
+  menuButton: { marginTop: spacing.xs, marginRight: -10 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   notes: { marginTop: 6 },
   addButton: { alignSelf: 'flex-start', gap: 15, paddingLeft: 5 },

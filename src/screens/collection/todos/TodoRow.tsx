@@ -90,7 +90,8 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     justifyContent: 'center',
     minHeight: sizes.control,
     marginRight: spacing.xs,
-    paddingVertical: 10,
+    gap: spacing.xxs,
+    paddingVertical: spacing.md,
   },
   done: { textDecorationLine: 'line-through' },
 }));

@@ -69,9 +69,9 @@ const RULES = `
   .content { padding-left: 1.8rem; border-left: 2px solid ${colors.border}; }
   .icon { float: left; width: 2rem; height: 2rem; margin: -0.2rem 0 0 calc(-2.8rem - 1px); }
   .notes { margin-top: 0.2rem; font: inherit; font-size: 0.95rem; white-space: pre-wrap; }
-  .code, .badge { display: inline-block; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; line-height: 1.6rem; }
-  .code { margin-top: 0.3rem; background: ${colors.surfaceSunken}; }
-  .badge { color: ${colors.warning}; background: ${colors.warningTint}; }
+  .code, .badge { display: inline-block; margin-top: 0.3rem; padding: 0 0.6rem; border-radius: 0.5rem; font-size: 0.85rem; line-height: 1.6rem; }
+  .code { background: ${colors.surfaceSunken}; }
+  .badge { font-weight: 600; color: ${colors.warning}; background: ${colors.warningTint}; }
   .options { margin-top: 0.4rem; padding: 0.5rem 0.9rem; border: 1px dashed ${colors.accent}; border-radius: 0.8rem; }
   .checkbox { flex: none; width: 10px; height: 10px; border: 1px solid ${colors.outline}; border-radius: 50%; }
 

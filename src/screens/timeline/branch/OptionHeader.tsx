@@ -12,26 +12,23 @@ import { getOptionName } from '@/screens/branches/optionNames';
 import { hasTagBadge, OptionTagBadge } from '@/screens/branches/OptionTagBadge';
 import { spacing } from '@/theme/metrics';
 
-const NARROW_MAX_NAME_LENGTH = 11;
-
 /** Has room for one badge, in this order: "Chosen", the tag, "Cheapest". A tag without room keeps its icon. */
 export function OptionHeader({ option }: { option: OptionSummary }): ReactElement {
   const { t } = useTranslation('timeline');
   const hasLargeText = useHasLargeText();
   const isNarrowScreen = useIsNarrowScreen();
   const { isChosen, isCheapest } = option;
-  const name = getOptionName(option);
-  const hasRoomForTag = !isNarrowScreen || name.length <= NARROW_MAX_NAME_LENGTH;
+  const tagVariant = isNarrowScreen ? 'short' : 'full';
   const isChosenMainPlan = isChosen && option.option.tag === 'main';
 
   return (
     <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
       <OptionLetter letter={option.letter} isChosen={isChosen} />
       <Text weight="semibold" numberOfLines={2} style={[styles.name, hasLargeText && styles.wideName]}>
-        {name}
+        {getOptionName(option)}
       </Text>
       <View style={styles.badges}>
-        {!isChosenMainPlan && <OptionTagBadge option={option} isIconOnly={isChosen || !hasRoomForTag} />}
+        {!isChosenMainPlan && <OptionTagBadge option={option} variant={isChosen ? 'icon' : tagVariant} />}
         {isChosen && (
           <Badge tone="solid" icon={isNarrowScreen ? undefined : 'check'} label={t('option.chosen')} />
         )}

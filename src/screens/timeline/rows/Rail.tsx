@@ -7,12 +7,17 @@ export const RAIL_ICON_SIZE = 32;
 export const RAIL_GAP = 10;
 const ICON_TOP = 10;
 
+interface RailProps {
+  isNextRowSlim?: boolean;
+  children: ReactNode;
+}
+
 /** Draws the line behind the icons of `children`, down to the icon of the row that follows them. */
-export function Rail({ children }: { children: ReactNode }): ReactElement {
+export function Rail({ isNextRowSlim = false, children }: RailProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.rail}>
-      <View style={styles.line} />
+      <View style={[styles.line, isNextRowSlim && styles.shortLine]} />
       {children}
     </View>
   );
@@ -41,11 +46,12 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   line: {
     position: 'absolute',
     top: ICON_TOP + RAIL_ICON_SIZE / 2,
-    bottom: -ICON_TOP + spacing.sm,
+    bottom: -ICON_TOP,
     left: RAIL_ICON_SIZE / 2 - 1,
     width: 2,
     backgroundColor: colors.borderStrong,
   },
+  shortLine: { bottom: -ICON_TOP + spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: RAIL_GAP, paddingBottom: spacing.sm },
   icon: {
     width: RAIL_ICON_SIZE,
