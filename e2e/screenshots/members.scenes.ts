@@ -70,7 +70,7 @@ defineScene('members-code-failed', async ({ page, account }) => {
 defineScene('members-code-sent', async ({ page, account }) => {
   await openMembersAsOwner(page, account);
   await tapButton(page, /^Copy invite code/);
-  await getButton(page, 'Invite another').waitFor();
+  await getButton(page, 'Invite more').waitFor();
 });
 
 defineScene('members-offline', async ({ page, account }) => {

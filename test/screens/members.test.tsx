@@ -30,7 +30,7 @@ describe('inviting', () => {
     const { services } = await renderMembers();
     await pressButton(/Copy invite code/);
 
-    await pressButton('Invite another');
+    await pressButton('Invite more');
 
     await screen.findByText('K7QM 2XHB');
     expect(services.appLinks.shareMessage).toHaveBeenCalledWith(expect.stringContaining('/join/K7QM2XHB'));

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { Touchable } from '@/components/core/Touchable';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -32,6 +33,7 @@ export function Toast({ toast, clearance, onDismiss }: ToastProps): ReactElement
   const { screenReader } = useServices();
   const actionTimeoutMs = useIsScreenReaderEnabled() ? SCREEN_READER_ACTION_TIMEOUT_MS : ACTION_TIMEOUT_MS;
   const styles = useStyles();
+  const hasRoomForIcon = !useIsNarrowScreen() || !action;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   // The keyboard replaces the bottom inset, and a footer moves up with it.
@@ -52,8 +54,8 @@ export function Toast({ toast, clearance, onDismiss }: ToastProps): ReactElement
       entering={FadeInDown.duration(durationsMs.normal)}
       style={[styles.toast, { bottom }]}
     >
-      <Pressable onPress={onDismiss} style={styles.content}>
-        {icon && <Icon name={icon} color="onInverse" />}
+      <Pressable onPress={onDismiss} style={[styles.content, action && styles.contentBesideAction]}>
+        {icon && hasRoomForIcon && <Icon name={icon} color="onInverse" />}
         <View style={styles.texts}>
           <Text weight="medium" color="onInverse" numberOfLines={3}>
             {message}
@@ -102,6 +104,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  contentBesideAction: { paddingRight: 0 },
   texts: { flex: 1, gap: spacing.xxs },
   action: { justifyContent: 'center', paddingLeft: spacing.sm, paddingRight: spacing.lg },
 }));

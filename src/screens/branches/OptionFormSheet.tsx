@@ -20,7 +20,7 @@ import { tagStyles } from '@/theme/icons';
 import { createBlankOption, PricedOptionForm } from './PricedOptionForm';
 import { SubmitButton } from './SubmitButton';
 
-const TAGS: OptionTag[] = ['main', 'backup', 'rain', 'slower', 'cheaper', 'quiet'];
+const TAGS: OptionTag[] = ['main', 'rain', 'backup', 'slower', 'cheaper', 'quiet'];
 
 class OptionForm extends PricedOptionForm {
   tag: OptionTag | null = null;

@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xxs,
   },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: 2, backgroundColor: colors.accent },
   underline: {
     position: 'absolute',

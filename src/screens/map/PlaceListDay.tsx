@@ -16,6 +16,7 @@ import { useTimeFormatter } from '@/hooks/useTimeFormatter';
 import { useServices } from '@/services/ServicesContext';
 
 import { describeUnchosenOption } from './describeUnchosenOption';
+import { findUnstatedPlaceName } from './findUnstatedPlaceName';
 import { PinSymbol } from './PinSymbol';
 
 interface PlaceListDayProps {
@@ -29,9 +30,11 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
   const { locale } = useServices();
   const { formatZonedTime } = useTimeFormatter();
 
-  function describeItem({ startAt, timeZone, placeName, title }: Item): string {
-    const isPlaceInTitle = title.includes(placeName ?? '');
-    return compact([startAt && formatZonedTime(startAt, timeZone), !isPlaceInTitle && placeName]).join(' · ');
+  function describeItem(item: Item): string {
+    return compact([
+      item.startAt && formatZonedTime(item.startAt, item.timeZone),
+      findUnstatedPlaceName(item),
+    ]).join(' · ');
   }
 
   return (
@@ -46,7 +49,11 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
               stop.unchosenOption ? describeUnchosenOption(stop.unchosenOption) : describeItem(stop.item)
             }
             color={stop.unchosenOption ? 'textMuted' : 'text'}
-            value={stop.distanceMeters ? formatDistance(stop.distanceMeters, locale) : undefined}
+            value={
+              stop.distanceMeters && !stop.unchosenOption
+                ? formatDistance(stop.distanceMeters, locale)
+                : undefined
+            }
             onPress={() => onItemPress(stop.item)}
           />
         ))}

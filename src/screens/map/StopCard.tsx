@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '@/api/types';
 import { IconButton } from '@/components/core/IconButton';
-import { getPinLabel } from '@/domain/map/markerLayout';
 import type { RouteStop } from '@/domain/map/routes';
 import { formatDistance } from '@/domain/places/coordinates';
 import { getDayNumber } from '@/domain/time/calendarDates';
@@ -14,6 +13,7 @@ import { getDayTitle } from '@/screens/timeline/dayLabels';
 import { useServices } from '@/services/ServicesContext';
 
 import { describeUnchosenOption } from './describeUnchosenOption';
+import { findUnstatedPlaceName } from './findUnstatedPlaceName';
 import { MapCard } from './MapCard';
 import { usePlaceActions } from './usePlaceActions';
 
@@ -32,7 +32,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
   const { openInMaps, showInTimeline } = usePlaceActions();
   const { item, distanceMeters, unchosenOption } = stop;
 
-  const pinLabel = getPinLabel(item);
+  const placeName = findUnstatedPlaceName(item);
   const isInOtherZone = item.startAt !== null && !isSameTimeZone(item.timeZone, trip.timeZone);
   const schedule = compact([
     getDayTitle({ date: item.day, dayNumber: getDayNumber(item.day, trip) }),
@@ -73,7 +73,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
       item={item}
       title={item.title}
       details={compact([
-        pinLabel !== item.title && { text: pinLabel },
+        placeName && { text: placeName },
         { text: schedule.join(' · ') },
         isInOtherZone && { text: t('stop.otherZone', { city: getZoneCity(item.timeZone) }), isWarning: true },
         unchosenOption

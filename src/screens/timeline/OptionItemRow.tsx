@@ -60,9 +60,10 @@ export function OptionItemRow({
   onMenuPress,
 }: OptionItemRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const timeLabel = useItemTimeLabel(item);
   const isCostStacked = useIsCostStacked(optionItems, trip.currency);
-  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
+  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted={!isCostStacked} />;
   const Container = onPress ? Touchable : View;
 
   return (
@@ -78,7 +79,12 @@ export function OptionItemRow({
       >
         {!isTitleHidden && (
           <View style={styles.titleLine}>
-            <ItemTitle item={item} weight="medium" style={styles.title} />
+            <ItemTitle
+              item={item}
+              weight="medium"
+              numberOfLines={isNarrowScreen ? 3 : 2}
+              style={styles.title}
+            />
             {!isCostStacked && cost}
           </View>
         )}

@@ -29,7 +29,7 @@ export const forest: Scene = {
     },
     {
       paths: [
-        'M216 198Q290 164 400 164V240H260Z',
+        'M196 210Q284 164 400 164V240H196Z',
         ...drawMotifs(PINE, [
           [312, 186, 0.8],
           [338, 184, 1.05],

@@ -61,9 +61,9 @@ export function EntryTile({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   tile: { borderRadius: radii.control, overflow: 'hidden' },
-  photo: { backgroundColor: colors.border },
+  photo: { backgroundColor: colors.border, boxShadow: shadows.outline },
   place: { backgroundColor: colors.primaryTint },
   note: { backgroundColor: colors.warningTint },
 }));
