@@ -178,7 +178,7 @@ defineScene('item-editor-photo-refused', async ({ page, account }) => {
   await addLibraryPhotos(page, PHOTO_PATHS.slice(0, 1));
   await expect(getButton(page, 'Photo 1 of 1, not uploaded')).toBeInViewport();
   await expect(getButton(page, 'Review')).toBeHidden();
-  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 defineScene('item-editor-photo-viewer', async ({ page, account }) => {

@@ -1,4 +1,4 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, partition, without } from 'es-toolkit';
 
 import type { Item } from '@/api/types';
 import { getDistanceMeters, type Coordinates } from '@/domain/places/coordinates';
@@ -57,6 +57,7 @@ export const PIN_LABEL_GAP = 2;
 const PIN_LABEL_DISTANCE = PIN_HEAD_SIZE / 2 + PIN_LABEL_GAP;
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
+const OFF_CENTER_LABEL_CLEARANCE = 16;
 const DISTANCE_LABEL_SIZE: Size = { width: 64, height: 28 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
@@ -90,6 +91,13 @@ function listLabelSides(pinCenter: Point, label: string, frameSize: Size): Label
     const labelBox = getLabelBox(pinCenter, label, side);
     return isPinVisible ? isContainedIn(labelBox, frame) : !hasOverlap(labelBox, frame);
   });
+}
+
+/** Returns whether an off-centre label lies directly above or below another pin, which it would seem to name. */
+function isAmbiguous(labelBox: Box, side: LabelSide, otherPinBoxes: Box[]): boolean {
+  const { x, y } = LABEL_DIRECTIONS[side];
+  const surroundings = { ...labelBox, height: labelBox.height + 2 * OFF_CENTER_LABEL_CLEARANCE };
+  return x !== 0 && y !== 0 && otherPinBoxes.some((pinBox) => hasOverlap(pinBox, surroundings));
 }
 
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
@@ -142,13 +150,17 @@ export function layOutMarkers({
     width: cornerControlSize,
     height: cornerControlSize,
   };
-  const occupiedBoxes = [cornerBox, ...clusters.map(({ box }) => box)];
+  const pinBoxes = clusters.map(({ box }) => box);
+  const occupiedBoxes = [cornerBox, ...pinBoxes];
 
   const pathPoints = measuredPath.map((item) => getViewportOffset(item, viewport));
   const pins = clusters.map(({ stop, coveredStops, box }) => {
     const label = getPinLabel(stop.item);
+    const otherPinBoxes = without(pinBoxes, box);
     const sides = partition(
-      listLabelSides(box, label, frameSize),
+      listLabelSides(box, label, frameSize).filter(
+        (side) => !isAmbiguous(getLabelBox(box, label, side), side, otherPinBoxes),
+      ),
       (side) => !isCrossedByPath(getLabelBox(box, label, side), pathPoints),
     ).flat();
     const labelSide =

@@ -33,7 +33,7 @@ export function AcceptButtons({ isAccepting, error, onAccept, onDiscard }: Accep
           style={styles.discard}
         />
         <Button
-          icon={isOnline ? undefined : 'cloud-off-outline'}
+          icon={isOnline ? undefined : 'creation'}
           label={t(isOnline ? 'accept' : 'common:offline')}
           isLoading={isAccepting}
           isDisabled={!isOnline}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
@@ -30,9 +30,16 @@ export function CollectionTabBar({
   const [scrollOffset, setScrollOffset] = useState(0);
   const centerByTabRef = useRef(new Map<CollectionTab, number>());
 
+  const scrollToCenter = useEffectEvent((centerX: number) => {
+    const x = centerX - windowWidth / 2;
+    // Within a gutter of either end no hint shows, so the row must rest at that end.
+    if (x > spacing.gutter && x + windowWidth >= contentWidth - spacing.gutter)
+      scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ x: x > spacing.gutter ? x : 0 });
+  });
   useEffect(() => {
     const centerX = centerByTabRef.current.get(selectedTab) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
+    scrollToCenter(centerX);
   }, [selectedTab, windowWidth]);
 
   function formatLabel(tab: CollectionTab): string {

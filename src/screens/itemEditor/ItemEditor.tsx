@@ -16,6 +16,7 @@ import { findOption, type SequenceKey } from '@/domain/timeline/nodes';
 import type { Timeline } from '@/domain/timeline/types';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { SyncStatusHeader } from '@/screens/sync/SyncStatusHeader';
+import { useFailedUploads } from '@/state/reviews';
 
 import { buildNewItem } from './buildNewItem';
 import { ItemAttachments } from './ItemAttachments';
@@ -50,11 +51,12 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
   const disableGuard = useUnsavedChangesGuard(form.dirty);
   const returnToOpener = useReturnToOpener(trip.id);
 
-  // Links and photos are at the end of the form, where a new one would be out of view.
+  // Links and photos are at the end of the form, where a new one or its upload error would be out of view.
   const addedAttachmentCount = countAttachments(form.values) - countAttachments(initialValues);
+  const hasFailedUpload = useFailedUploads().some(({ photoId }) => form.values.photoIds.includes(photoId));
   useEffect(() => {
     if (addedAttachmentCount > 0) scrollViewRef.current?.scrollToEnd();
-  }, [addedAttachmentCount]);
+  }, [addedAttachmentCount, hasFailedUpload]);
 
   function saveAndClose(values: ItemForm): void {
     // A second tap can arrive before the screen has unmounted.

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/core/Icon';
 import { Text } from '@/components/core/Text';
 import { estimateLabelWidth } from '@/domain/map/labelWidth';
 import {
@@ -67,16 +68,8 @@ export function MapPin({
           <PinSymbol stop={stop} icon={icon} style={styles.symbol} />
         </View>
         {coveredStops.length > 0 && (
-          <View style={styles.count}>
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="onInverse"
-              allowFontScaling={false}
-              style={styles.countText}
-            >
-              {coveredStops.length + 1}
-            </Text>
+          <View style={styles.clusterBadge}>
+            <Icon name="plus-thick" size={10} color="onInverse" />
           </View>
         )}
       </View>
@@ -116,17 +109,14 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   },
   selectedRing: { borderWidth: 3, borderColor: colors.primary, backgroundColor: colors.onImage },
   symbol: { borderWidth: 2.5, borderColor: colors.onImage, boxShadow: shadows.marker },
-  count: {
+  clusterBadge: {
     position: 'absolute',
-    top: 0,
-    right: 0,
-    minWidth: 14,
-    alignItems: 'center',
-    paddingHorizontal: 3,
+    top: 1,
+    right: 1,
+    padding: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },
-  countText: { fontSize: 10, lineHeight: 14 },
   label: {
     flexShrink: 1,
     maxWidth: '100%',

@@ -20,16 +20,14 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
       <BrandCard style={styles.card}>
         <Avatar userId={id} displayName={displayName} size={52} style={styles.avatar} />
         <View style={styles.texts}>
-          <View style={styles.nameRow}>
-            <Text variant="heading" color="onImage" numberOfLines={2} style={styles.name}>
-              {displayName}
-            </Text>
-            <Icon name="pencil-outline" size={18} color="onImage" />
-          </View>
+          <Text variant="heading" color="onImage" numberOfLines={2}>
+            {displayName}
+          </Text>
           <Text variant="footnote" color="onImage" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
         </View>
+        <Icon name="pencil-outline" size={18} color="onImage" />
       </BrandCard>
     </Touchable>
   );
@@ -39,6 +37,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radii.card },
   avatar: { borderWidth: 2, borderColor: colors.onImage, backgroundColor: colors.imageScrim },
   texts: { flex: 1, gap: spacing.xxs },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
 }));

@@ -63,7 +63,7 @@ export function OptionItemRow({
   const isNarrowScreen = useIsNarrowScreen();
   const timeLabel = useItemTimeLabel(item);
   const isCostStacked = useIsCostStacked(optionItems, trip.currency);
-  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted={!isCostStacked} />;
+  const cost = <ItemCost costMinor={item.costMinor} currency={trip.currency} isMuted />;
   const Container = onPress ? Touchable : View;
 
   return (

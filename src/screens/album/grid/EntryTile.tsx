@@ -63,7 +63,7 @@ export function EntryTile({
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   tile: { borderRadius: radii.control, overflow: 'hidden' },
-  photo: { backgroundColor: colors.border, boxShadow: shadows.outline },
+  photo: { backgroundColor: colors.surfaceSunken, boxShadow: shadows.outline },
   place: { backgroundColor: colors.primaryTint },
   note: { backgroundColor: colors.warningTint },
 }));
