@@ -103,7 +103,9 @@ defineMenuScene('switch-plan-whole-trip', 'kyoto', ['Switch plan']);
 defineMenuScene('switch-plan-cheapest', 'kyoto', ['Switch plan'], (page) =>
   page.getByRole('radio', { name: /^Cheapest/ }).tap(),
 );
-defineMenuScene('switch-plan-booked', 'twelveOptions', ['Switch plan']);
+defineMenuScene('switch-plan-booked', 'twelveOptions', ['Switch plan'], (page) =>
+  page.getByRole('radio', { name: /^Cheaper/ }).tap(),
+);
 defineMenuScene('switch-plan-most-votes', 'twelveUndecided', ['Switch plan'], (page) =>
   page.getByRole('radio', { name: /^Most votes/ }).tap(),
 );

@@ -82,6 +82,12 @@ describe('selectOptionsByTag', () => {
     expect(listChosenNames(switchPlan(buildPlan([{ options }]), 'main'))).toEqual(['Garden']);
   });
 
+  it('finds no main plan among several untagged options that are not chosen', () => {
+    const options = [{ name: 'Garden' }, { name: 'Zoo' }, { name: 'Museum', tag: 'rain', isChosen: true }];
+
+    expect(selectOptionsByTag(buildPlan([{ options }]), 'main', null).matchCount).toBe(0);
+  });
+
   it('treats untagged choices as the main plan in use', () => {
     expect(selectOptionsByTag(timeline, 'main', null)).toMatchObject({ matchCount: 3, changes: [] });
   });

@@ -23,11 +23,13 @@ export interface PlanSwitch {
   changes: RecordChange[];
 }
 
-/** In a decided branch that has no `main` option, the untagged options are the main plan. */
+/** In a decided branch that has no `main` option, the main plan is the chosen or the only untagged option. */
 function listMainOptions({ options, chosenOption }: BranchNode): TimelineOption[] {
   const mainOptions = options.filter(({ option }) => option.tag === 'main');
   if (mainOptions.length > 0 || !chosenOption) return mainOptions;
-  return options.filter(({ option }) => option.tag === null);
+  if (chosenOption.option.tag === null) return [chosenOption];
+  const untaggedOptions = options.filter(({ option }) => option.tag === null);
+  return untaggedOptions.length === 1 ? untaggedOptions : [];
 }
 
 function listMatchingOptions(node: BranchNode, planName: PlanName): TimelineOption[] {
