@@ -66,10 +66,6 @@ export function BrowserMapView({
   });
 
   useEffect(() => {
-    if (map) moveMap(map, targetViewport);
-  }, [map, targetViewport]);
-
-  useEffect(() => {
     if (!map) return;
     const handlers: LeafletEventHandlerFnMap = {
       click: (event) => onPress(toCoordinates(event.latlng)),
@@ -81,6 +77,11 @@ export function BrowserMapView({
     map.on(handlers);
     return () => void map.off(handlers);
   }, [map, centerOffsetY, onPress, onViewportChange]);
+
+  // Runs after the effect above, so that `moveend` reports this move too.
+  useEffect(() => {
+    if (map) moveMap(map, targetViewport);
+  }, [map, targetViewport]);
 
   useEffect(() => {
     if (!map) return;
