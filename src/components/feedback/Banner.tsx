@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     borderRadius: radii.card,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '45%' },
 }));

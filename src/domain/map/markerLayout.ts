@@ -94,10 +94,10 @@ function listLabelSides(pinCenter: Point, label: string, frameSize: Size): Label
 }
 
 /** Returns whether an off-centre label lies directly above or below another pin, which it would seem to name. */
-function isAmbiguous(labelBox: Box, side: LabelSide, otherPinBoxes: Box[]): boolean {
+function isLabelAmbiguous(labelBox: Box, side: LabelSide, otherPinBoxes: Box[]): boolean {
   const { x, y } = LABEL_DIRECTIONS[side];
-  const surroundings = { ...labelBox, height: labelBox.height + 2 * OFF_CENTER_LABEL_CLEARANCE };
-  return x !== 0 && y !== 0 && otherPinBoxes.some((pinBox) => hasOverlap(pinBox, surroundings));
+  const expandedBox = { ...labelBox, height: labelBox.height + 2 * OFF_CENTER_LABEL_CLEARANCE };
+  return x !== 0 && y !== 0 && otherPinBoxes.some((pinBox) => hasOverlap(pinBox, expandedBox));
 }
 
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
@@ -159,7 +159,7 @@ export function layOutMarkers({
     const otherPinBoxes = without(pinBoxes, box);
     const sides = partition(
       listLabelSides(box, label, frameSize).filter(
-        (side) => !isAmbiguous(getLabelBox(box, label, side), side, otherPinBoxes),
+        (side) => !isLabelAmbiguous(getLabelBox(box, label, side), side, otherPinBoxes),
       ),
       (side) => !isCrossedByPath(getLabelBox(box, label, side), pathPoints),
     ).flat();

@@ -41,10 +41,11 @@ export function OptionTagBadge({ option, variant = 'full' }: OptionTagBadgeProps
   }
   if (tag === 'main') return <Badge label={label} />;
   if (variant === 'full') return <Badge label={label} tone="primary" icon={icon} />;
-  return source === 'manual' ? (
-    <Badge label={label} tone="primary" />
-  ) : (
-    <Badge label={t('aiSource')} tone="primary" icon={icon} />
+  if (source === 'manual') return <Badge label={label} tone="primary" />;
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Badge label={t('aiSource')} tone="primary" icon={icon} />
+    </View>
   );
 }
 

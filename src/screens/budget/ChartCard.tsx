@@ -76,7 +76,7 @@ export function ChartCard({ trip, budget, selectedDate, onFilter }: ChartCardPro
           <DayChartCaption currency={trip.currency} days={budget.byDay} selectedDate={selectedDate} />
         )}
         {totalRange.maxMinor > totalRange.minMinor && (
-          <View style={[styles.legend, chartName === 'kind' && styles.loneLegend]}>
+          <View style={[styles.legend, chartName === 'kind' && styles.rightAlignedLegend]}>
             <View style={styles.swatch} />
             <Text variant="caption" color="textMuted">
               {t('undecided')}
@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xxs,
   },
-  loneLegend: { marginLeft: 'auto' },
+  rightAlignedLegend: { marginLeft: 'auto' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: 2, backgroundColor: colors.accent },
   underline: {

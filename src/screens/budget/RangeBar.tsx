@@ -28,8 +28,8 @@ export function RangeBar({
   const styles = useStyles();
   const { minMinor, maxMinor } = range;
   const excessMinor = Math.max(minMinor - limitMinor, 0);
-  const toPercentage = (amountMinor: number, wholeMinor = scaleMinor): `${number}%` =>
-    `${(100 * amountMinor) / Math.max(wholeMinor, 1)}%`;
+  const toPercentage = (amountMinor: number, totalMinor = scaleMinor): `${number}%` =>
+    `${(100 * amountMinor) / Math.max(totalMinor, 1)}%`;
 
   return (
     <View>

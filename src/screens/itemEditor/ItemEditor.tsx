@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { difference } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Item } from '@/api/types';
@@ -53,10 +55,14 @@ export function ItemEditor({ timeline, openedItem, day, optionId }: ItemEditorPr
 
   // Links and photos are at the end of the form, where a new one or its upload error would be out of view.
   const addedAttachmentCount = countAttachments(form.values) - countAttachments(initialValues);
-  const hasFailedUpload = useFailedUploads().some(({ photoId }) => form.values.photoIds.includes(photoId));
+  const addedPhotoIds = difference(form.values.photoIds, initialValues.photoIds);
+  const hasFailedUpload = useFailedUploads().some(({ photoId }) => addedPhotoIds.includes(photoId));
   useEffect(() => {
     if (addedAttachmentCount > 0) scrollViewRef.current?.scrollToEnd();
-  }, [addedAttachmentCount, hasFailedUpload]);
+  }, [addedAttachmentCount]);
+  useEffect(() => {
+    if (hasFailedUpload && !Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd();
+  }, [hasFailedUpload]);
 
   function saveAndClose(values: ItemForm): void {
     // A second tap can arrive before the screen has unmounted.

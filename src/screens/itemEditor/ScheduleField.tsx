@@ -92,6 +92,7 @@ export function ScheduleField({
         <Divider />
         <ScheduleRow
           edge="end"
+          isZoneAlwaysShown={kind === 'transport'}
           label={t(isStay ? 'schedule.checkOut' : 'schedule.ends')}
           detail={minuteCount ? formatDuration(minuteCount) : undefined}
           trip={trip}

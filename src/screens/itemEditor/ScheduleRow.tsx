@@ -27,6 +27,8 @@ interface ScheduleRowProps {
   date: string;
   time: string | null;
   timeZone: string;
+  /** By default an end has no zone until it has a time. */
+  isZoneAlwaysShown?: boolean;
   defaultTime: string;
   timePresets: TimePreset[];
   onDateChange: (date: string) => void;
@@ -43,6 +45,7 @@ export function ScheduleRow({
   date,
   time,
   timeZone,
+  isZoneAlwaysShown = false,
   defaultTime,
   timePresets,
   onDateChange,
@@ -56,6 +59,7 @@ export function ScheduleRow({
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | 'timeZone' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
 
+  const hasDate = edge === 'start' || time !== null;
   const instant = toInstant({ date, time: time ?? NOON }, timeZone);
   const abbreviation = getZoneAbbreviation(instant, timeZone);
   const isOtherZone = !isSameTimeZone(timeZone, trip.timeZone);
@@ -65,26 +69,26 @@ export function ScheduleRow({
 
   return (
     <ScheduleRowLayout label={label} detail={detail}>
-      {(edge === 'start' || time !== null) && (
-        <>
-          <Touchable
-            aria-label={`${zoneTitle}, ${abbreviation}`}
-            hitSlop={ZONE_HIT_SLOP}
-            onPress={() => setOpenPicker('timeZone')}
-          >
-            <Badge
-              label={abbreviation}
-              icon={isOtherZone ? 'earth' : undefined}
-              tone={isOtherZone ? 'warning' : 'neutral'}
-            />
-          </Touchable>
-          <Chip
-            label={formatDate(date)}
-            aria-label={`${dateTitle}, ${formatDate(date)}`}
-            onPress={() => setOpenPicker('date')}
-            style={styles.chip}
+      {(hasDate || isZoneAlwaysShown) && (
+        <Touchable
+          aria-label={`${zoneTitle}, ${abbreviation}`}
+          hitSlop={ZONE_HIT_SLOP}
+          onPress={() => setOpenPicker('timeZone')}
+        >
+          <Badge
+            label={abbreviation}
+            icon={isOtherZone ? 'earth' : undefined}
+            tone={isOtherZone ? 'warning' : 'neutral'}
           />
-        </>
+        </Touchable>
+      )}
+      {hasDate && (
+        <Chip
+          label={formatDate(date)}
+          aria-label={`${dateTitle}, ${formatDate(date)}`}
+          onPress={() => setOpenPicker('date')}
+          style={styles.chip}
+        />
       )}
       <Chip
         label={time ? formatClockTime(time) : t('schedule.addTime')}

@@ -37,10 +37,10 @@ export function RouteMap({ MapView, trip, selection, header }: RouteMapProps): R
   const { colors, isDark, sizes, spacing } = useTheme();
   const { locale } = useServices();
   const styles = useStyles();
-  const camera = useMapCamera(trip, selection);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [draft, setDraft] = useState<PinDraft | null>(null);
+  const camera = useMapCamera(trip, selection, Boolean(draft?.position));
   const positions = useMemo(() => stops.map(({ item }) => item), [stops]);
   const unpinnedItems = routes.flatMap((route) => route.unpinnedItems);
   useToastClearance(useBottomTabBarHeight() + footerHeight - spacing.md);

@@ -30,7 +30,7 @@ interface MapCamera {
 }
 
 /** Fits all stops when the frame's width or the day filter changes, and keeps that fit as the card resizes. */
-export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCamera {
+export function useMapCamera(trip: Trip, { date, stops }: MapSelection, hasDraftPin: boolean): MapCamera {
   const windowSize = useWindowDimensions();
   const [measuredFrameSize, setMeasuredFrameSize] = useState<Size | null>(null);
   const frameSize = measuredFrameSize ?? windowSize;
@@ -72,6 +72,8 @@ export function useMapCamera(trip: Trip, { date, stops }: MapSelection): MapCame
     handleViewportChange: setViewport,
     handleFrameLayout({ nativeEvent: { layout } }) {
       setMeasuredFrameSize(layout);
+      // The fit ignores a draft pin, and so could move it out of view.
+      if (hasDraftPin) return;
       if (stops.length > 1 && isShowingAllStops && Math.abs(zoomOffset) < ZOOM_TOLERANCE)
         moveCamera(getOverviewViewport(layout));
     },

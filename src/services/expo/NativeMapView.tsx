@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile, type LatLng, type MapMarkerProps } from 'react-native-maps';
 
 import { toRegion, toViewport } from '@/domain/map/regions';
@@ -11,6 +11,8 @@ import { durationsMs } from '@/theme/metrics';
 import type { MapViewProps, MarkerFrame } from '../map';
 import { extractTiles } from './extractTiles';
 
+/** On Android a change of `mapPadding` moves the camera, which would end an animation early. */
+const MOVE_DURATION_MS = Platform.OS === 'android' ? 0 : durationsMs.slow;
 const DOT_PATTERN = [1, 9];
 /** With large text the controls can cover the whole map, which would leave no area to fit a region into. */
 const MAX_PADDING_RATIO = 0.75;
@@ -71,7 +73,7 @@ export function NativeMapView({
   const tileSource = useTileSource(tilePositions, appearance);
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(toRegion(targetViewport, width), durationsMs.slow);
+    if (isReady) mapRef.current?.animateToRegion(toRegion(targetViewport, width), MOVE_DURATION_MS);
   }, [isReady, targetViewport, width]);
 
   return (
