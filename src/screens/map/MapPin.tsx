@@ -65,7 +65,7 @@ export function MapPin({
     >
       <View>
         <View style={[styles.ring, isSelected && styles.selectedRing]}>
-          <PinSymbol stop={stop} icon={icon} style={styles.symbol} />
+          <PinSymbol stop={stop} icon={icon} style={[styles.symbol, !isSelected && styles.raised]} />
         </View>
         {coveredStops.length > 0 && (
           <View style={styles.clusterBadge}>
@@ -108,7 +108,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.pill,
   },
   selectedRing: { borderWidth: 3, borderColor: colors.primary, backgroundColor: colors.onImage },
-  symbol: { borderWidth: 2.5, borderColor: colors.onImage, boxShadow: shadows.marker },
+  symbol: { borderWidth: 2.5, borderColor: colors.onImage },
+  raised: { boxShadow: shadows.marker },
   clusterBadge: {
     position: 'absolute',
     top: 1,

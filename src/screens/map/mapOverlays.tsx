@@ -1,4 +1,4 @@
-import { uniqBy, windowed } from 'es-toolkit';
+import { difference, uniqBy, windowed } from 'es-toolkit';
 
 import type { Item } from '@/api/types';
 import { type DistanceLabelLayout } from '@/domain/map/markerLayout';
@@ -81,9 +81,14 @@ export function buildRouteLines(
         path: path.map(getPinPosition),
         ...style,
       }));
+  const hasOwnPin = (item: PinnedItem): boolean => getPinPosition(item) === item;
+  const visibleAlternativePaths =
+    activeRoute?.alternativePaths.filter((path) =>
+      difference(path, activeRoute.plannedPath).some(hasOwnPin),
+    ) ?? [];
   // Dots that are drawn twice look ragged, so a leg that options share is drawn once.
   const alternativeLegs = uniqBy(
-    (activeRoute?.alternativePaths ?? []).flatMap((path) => windowed(path, 2)),
+    visibleAlternativePaths.flatMap((path) => windowed(path, 2)),
     (leg) => leg.map(getPinPosition).map(formatCoordinates).sort().join(),
   );
   const otherPaths = routes.filter((route) => route !== activeRoute).map((route) => route.plannedPath);
