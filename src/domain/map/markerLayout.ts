@@ -57,7 +57,7 @@ export const PIN_LABEL_GAP = 2;
 const PIN_LABEL_DISTANCE = PIN_HEAD_SIZE / 2 + PIN_LABEL_GAP;
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
-const OFF_CENTER_LABEL_CLEARANCE = 16;
+const OFF_CENTER_LABEL_CLEARANCE = 24;
 const DISTANCE_LABEL_SIZE: Size = { width: 64, height: 28 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
 const MOUNTED_AREA_SIZE: Size = { width: 1200, height: 1800 };
