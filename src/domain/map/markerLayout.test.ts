@@ -65,6 +65,12 @@ describe('layOutMarkers', () => {
     expect(pins[0]!.labelSide).toBeNull();
   });
 
+  it('omits a label that would seem to name the pin below it', () => {
+    const { pins } = layOutStops({ 'Central Station': [180, 0], Zoo: [110, 45], Pier: [120, -45] });
+
+    expect(pins[0]!.labelSide).toBeNull();
+  });
+
   it('keeps the label of a pin at the edge inside the frame', () => {
     const { pins } = layOutStops({ 'Central Station': [180, 0] });
 

@@ -95,9 +95,12 @@ function listLabelSides(pinCenter: Point, label: string, frameSize: Size): Label
 
 /** Returns whether an off-centre label lies directly above or below another pin, which it would seem to name. */
 function isLabelAmbiguous(labelBox: Box, side: LabelSide, otherPinBoxes: Box[]): boolean {
-  const { x, y } = LABEL_DIRECTIONS[side];
-  const expandedBox = { ...labelBox, height: labelBox.height + 2 * OFF_CENTER_LABEL_CLEARANCE };
-  return x !== 0 && y !== 0 && otherPinBoxes.some((pinBox) => hasOverlap(pinBox, expandedBox));
+  const centerColumn = {
+    ...labelBox,
+    width: labelBox.width / 3,
+    height: labelBox.height + 2 * OFF_CENTER_LABEL_CLEARANCE,
+  };
+  return LABEL_DIRECTIONS[side].x !== 0 && otherPinBoxes.some((pinBox) => hasOverlap(pinBox, centerColumn));
 }
 
 /** Returns the middle of the straight line on the map, which is not that of the great circle. */
