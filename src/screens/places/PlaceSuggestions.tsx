@@ -188,6 +188,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surfaceSunken,
   },
   skeleton: { gap: 20, paddingHorizontal: 0, paddingVertical: 10 },
-  // Aligns the icon and text with those of the rows.
-  banner: { gap: 21, marginTop: spacing.sm, paddingLeft: 9 },
+  // Aligns the text with that of the rows.
+  banner: { gap: spacing.lg, marginTop: spacing.sm },
 }));
