@@ -57,6 +57,8 @@ export const PIN_LABEL_GAP = 2;
 const PIN_LABEL_DISTANCE = PIN_HEAD_SIZE / 2 + PIN_LABEL_GAP;
 /** The minimum gap between a label and any other marker. */
 const LABEL_MARGIN = 4;
+/** How far a label may reach into the transparent padding above the card. */
+const BOTTOM_OVERFLOW = 10;
 const OFF_CENTER_LABEL_CLEARANCE = 24;
 const DISTANCE_LABEL_SIZE: Size = { width: 64, height: 28 };
 /** Markers are mounted within this area only, which leaves room to pan before the next layout. */
@@ -85,7 +87,12 @@ function getLabelBox(pinCenter: Point, label: string, side: LabelSide): Box {
 
 /** Lists the sides on which the label is wholly inside the frame, or wholly outside it if its pin is. */
 function listLabelSides(pinCenter: Point, label: string, frameSize: Size): LabelSide[] {
-  const frame = { x: 0, y: 0, width: frameSize.width - 2 * LABEL_MARGIN, height: frameSize.height };
+  const frame = {
+    x: 0,
+    y: BOTTOM_OVERFLOW / 2,
+    width: frameSize.width - 2 * LABEL_MARGIN,
+    height: frameSize.height + BOTTOM_OVERFLOW,
+  };
   const isPinVisible = isContainedIn({ ...pinCenter, width: 0, height: 0 }, frame);
   return LABEL_SIDES.filter((side) => {
     const labelBox = getLabelBox(pinCenter, label, side);

@@ -80,5 +80,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   secondaryAction: { flexGrow: 1 },
-  primaryAction: { flexGrow: 6 },
+  // Takes the spare width of a shared row. On a row of its own, either button fills it.
+  primaryAction: { flexGrow: 1000 },
 }));

@@ -12,11 +12,11 @@ export function MembersSkeleton(): ReactElement {
         <SkeletonBlock height={152} radius={0} />
         <View style={styles.controls}>
           <SkeletonBlock height={60} radius={radii.control} />
-          <SkeletonBlock width="70%" />
+          <SkeletonBlock width="70%" style={styles.terms} />
           <SkeletonBlock height={sizes.control} radius={radii.control} />
         </View>
       </Card>
-      <SkeletonBlock width={80} />
+      <SkeletonBlock width={80} style={styles.heading} />
       <SkeletonRows rowCount={3} />
     </Skeleton>
   );
@@ -25,4 +25,6 @@ export function MembersSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   inviteCard: { overflow: 'hidden' },
   controls: { gap: spacing.md, padding: spacing.lg },
+  terms: { marginVertical: spacing.xxs },
+  heading: { marginTop: 6, marginBottom: -spacing.xxs },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, sizes } from '@/theme/metrics';
 
@@ -11,6 +12,7 @@ const CARD_COUNT = 5;
 
 export function PhrasesSkeleton({ hasSearchField = true }: { hasSearchField?: boolean }): ReactElement {
   const styles = useStyles();
+  const buttonSize = useIsNarrowScreen() ? 36 : sizes.touchTarget;
   return (
     <Skeleton style={styles.skeleton}>
       {hasSearchField && (
@@ -23,7 +25,7 @@ export function PhrasesSkeleton({ hasSearchField = true }: { hasSearchField?: bo
             <SkeletonBlock width={index % 2 === 0 ? '80%' : '65%'} height={20} />
             <SkeletonBlock width="50%" height={10} />
           </View>
-          <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} radius={radii.pill} />
+          <SkeletonBlock width={buttonSize} height={buttonSize} radius={radii.pill} />
         </Card>
       ))}
     </Skeleton>
