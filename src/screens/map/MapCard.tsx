@@ -16,7 +16,7 @@ type CardAction = Pick<ButtonProps, 'label' | 'icon' | 'isDisabled' | 'onPress'>
 interface MapCardProps {
   item: Item;
   title: string;
-  details: { text: string; isWarning?: boolean }[];
+  details: { text: string; isWarning?: boolean; isTabular?: boolean }[];
   /** Icon buttons beside the details. */
   controls: ReactNode;
   secondaryAction: CardAction;
@@ -56,9 +56,10 @@ export function MapCard({
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          {details.map(({ text, isWarning }) => (
+          {details.map(({ text, isWarning, isTabular }) => (
             <Text
               key={text}
+              isTabular={isTabular}
               variant={isWarning ? 'label' : 'footnote'}
               color={isWarning ? 'warning' : 'textMuted'}
               numberOfLines={2}

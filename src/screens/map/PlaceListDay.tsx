@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Badge } from '@/components/core/Badge';
 import { ItemIcon } from '@/components/core/ItemIcon';
 import { ListCard } from '@/components/core/ListCard';
 import { ListRow } from '@/components/core/ListRow';
+import { TimedDetail } from '@/components/core/TimedDetail';
 import { formatTripDay } from '@/components/fields/formatTripDay';
 import { Section } from '@/components/layout/Section';
 import { PIN_DIAMETER } from '@/domain/map/markerLayout';
@@ -30,11 +30,13 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
   const { locale } = useServices();
   const { formatZonedTime } = useTimeFormatter();
 
-  function describeItem(item: Item): string {
-    return compact([
-      item.startAt && formatZonedTime(item.startAt, item.timeZone),
-      findUnstatedPlaceName(item),
-    ]).join(' · ');
+  function renderDetail(item: Item): ReactElement {
+    return (
+      <TimedDetail
+        time={item.startAt && formatZonedTime(item.startAt, item.timeZone)}
+        detail={findUnstatedPlaceName(item)}
+      />
+    );
   }
 
   return (
@@ -45,9 +47,7 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
             key={stop.item.id}
             leading={<PinSymbol stop={stop} />}
             title={stop.item.title}
-            subtitle={
-              stop.unchosenOption ? describeUnchosenOption(stop.unchosenOption) : describeItem(stop.item)
-            }
+            subtitle={stop.unchosenOption ? describeUnchosenOption(stop.unchosenOption) : undefined}
             color={stop.unchosenOption ? 'textMuted' : 'text'}
             value={
               stop.distanceMeters && !stop.unchosenOption
@@ -55,17 +55,20 @@ export function PlaceListDay({ trip, route, onItemPress }: PlaceListDayProps): R
                 : undefined
             }
             onPress={() => onItemPress(stop.item)}
-          />
+          >
+            {!stop.unchosenOption && renderDetail(stop.item)}
+          </ListRow>
         ))}
         {route.unpinnedItems.map((item) => (
           <ListRow
             key={item.id}
             leading={<ItemIcon item={item} size={PIN_DIAMETER} shape="circle" />}
             title={item.title}
-            subtitle={describeItem(item)}
             trailing={<Badge tone="warning" label={t('unpinned.badge')} />}
             onPress={() => onItemPress(item)}
-          />
+          >
+            {renderDetail(item)}
+          </ListRow>
         ))}
       </ListCard>
     </Section>

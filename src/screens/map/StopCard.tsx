@@ -74,7 +74,7 @@ export function StopCard({ trip, stop, stops, onStopChange }: StopCardProps): Re
       title={item.title}
       details={compact([
         placeName && { text: placeName },
-        { text: schedule.join(' · ') },
+        { text: schedule.join(' · '), isTabular: true },
         isInOtherZone && { text: t('stop.otherZone', { city: getZoneCity(item.timeZone) }), isWarning: true },
         unchosenOption
           ? { text: describeUnchosenOption(unchosenOption), isWarning: true }

@@ -7,6 +7,7 @@ import type { Notification } from '@/api/types';
 import { Avatar } from '@/components/core/Avatar';
 import { IconTile } from '@/components/core/IconTile';
 import { Text } from '@/components/core/Text';
+import { TimedDetail } from '@/components/core/TimedDetail';
 import { Touchable } from '@/components/core/Touchable';
 import { TripMembersContext } from '@/components/core/TripMembersContext';
 import { useTimestampFormatter } from '@/hooks/useTimestampFormatter';
@@ -27,11 +28,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { formatLocalTime } = useTimestampFormatter();
 
   const { text, read, type, actorId, actorName, tripId, tripTitle, createdAt } = notification;
-  const details = compact([formatLocalTime(createdAt), tripTitle]);
+  const time = formatLocalTime(createdAt);
 
   return (
     <Touchable
-      aria-label={compact([!read && t('unread'), text, ...details]).join(', ')}
+      aria-label={compact([!read && t('unread'), text, time, tripTitle]).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -47,9 +48,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       )}
       <View style={styles.texts}>
         <Text weight={read ? 'regular' : 'semibold'}>{text}</Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={2}>
-          {details.join(' · ')}
-        </Text>
+        <TimedDetail time={time} detail={tripTitle} />
       </View>
       {!read && <View style={styles.unreadDot} />}
     </Touchable>

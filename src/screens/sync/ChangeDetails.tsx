@@ -18,7 +18,7 @@ interface ChangeDetailsProps {
 export function ChangeDetails({ change, otherAuthor }: ChangeDetailsProps): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
-  const ownFields = change.fields.map(({ label, previousValue = '' }) => ({ label, value: previousValue }));
+  const ownFields = change.fields.map((field) => ({ ...field, value: field.previousValue ?? '' }));
 
   return (
     <View style={styles.details}>
@@ -61,12 +61,14 @@ function Version({ author, fields, isCurrent = false }: VersionProps): ReactElem
           </Text>
         </View>
       )}
-      {fields.map(({ label, value }) => (
+      {fields.map(({ label, value, isTabular }) => (
         <View key={label}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text selectable>{value}</Text>
+          <Text selectable isTabular={isTabular}>
+            {value}
+          </Text>
         </View>
       ))}
     </View>

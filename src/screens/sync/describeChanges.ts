@@ -8,6 +8,7 @@ import { FIELD_FORMATS, formatOptionName, type AllFields, type FormatContext } f
 export interface FieldDescription {
   label: string;
   value: string;
+  isTabular?: boolean;
   /** What an update would overwrite. */
   previousValue?: string;
 }
@@ -56,15 +57,20 @@ function describeFields(change: AnyResourceChange, context: FormatContext): Fiel
     ({ resource = change.resource, fieldNames }) =>
       resource === change.resource && fieldNames.some((name) => name in change.fields),
   );
-  return formats.flatMap(({ label: labelKey, format, emptyValue }) => {
+  return formats.flatMap(({ label: labelKey, format, emptyValue, isTabular }) => {
     const label = i18n.t(`sync:fields.${labelKey}`);
     const value = format({ ...seenFields, ...change.fields } as AllFields, context);
     if (change.action === 'create') {
       const isShownInHeader = labelKey === 'kind' || value === getRecordTitle(change);
-      return value && !isShownInHeader ? { label, value } : [];
+      return value && !isShownInHeader ? { label, value, isTabular } : [];
     }
     const emptyText = i18n.t(`sync:values.${emptyValue ?? 'empty'}`);
-    return { label, value: value || emptyText, previousValue: format(seenFields, context) || emptyText };
+    return {
+      label,
+      isTabular,
+      value: value || emptyText,
+      previousValue: format(seenFields, context) || emptyText,
+    };
   });
 }
 

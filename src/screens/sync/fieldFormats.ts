@@ -24,6 +24,7 @@ interface FieldFormat {
   /** Returns null or an empty string for an empty value. */
   format: (fields: AllFields, context: FormatContext) => string | null;
   emptyValue?: 'mainLine' | 'undecided' | 'notDone';
+  isTabular?: boolean;
 }
 
 export function formatOptionName(optionId: string | null, { snapshot }: FormatContext): string | null {
@@ -43,6 +44,7 @@ function defineAmount(
   fieldName: 'costMinor' | 'amountMinor' | 'budgetMinor',
 ): FieldFormat {
   return {
+    isTabular: true,
     label,
     fieldNames: [fieldName],
     format: ({ [fieldName]: amountMinor }, { formatAmount }) =>
@@ -93,6 +95,7 @@ export const FIELD_FORMATS: FieldFormat[] = [
   defineDate('date'),
   {
     label: 'time',
+    isTabular: true,
     fieldNames: ['startAt', 'endAt', 'timeZone', 'endTimeZone'],
     resource: 'items',
     format: (item, { timeFormatter }) => timeFormatter.formatItemTimes(item),
