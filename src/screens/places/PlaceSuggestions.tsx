@@ -189,5 +189,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   skeleton: { gap: 20, paddingHorizontal: 0, paddingVertical: 10 },
   // Aligns the text with that of the rows.
-  banner: { gap: spacing.lg, marginTop: spacing.sm },
+  banner: { gap: 14, marginTop: spacing.sm },
 }));

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/core/ListCard';
 import { SwitchRow } from '@/components/core/SwitchRow';
@@ -11,7 +10,6 @@ import { useServices } from '@/services/ServicesContext';
 import { useAuth, useCurrentUser } from '@/state/auth';
 import { useIsOnline } from '@/state/connectivity';
 import { usePushPermission } from '@/state/push';
-import { spacing } from '@/theme/metrics';
 
 /** The switch is on only if both the account and the system allow notifications. */
 export function NotificationsSection(): ReactElement {
@@ -45,19 +43,15 @@ export function NotificationsSection(): ReactElement {
           onChange={setPushEnabled}
         />
       </ListCard>
-      {update.error && <Banner tone="danger" message={t('notifications.failed')} style={styles.banner} />}
+      {update.error && <Banner tone="danger" message={t('notifications.failed')} />}
       {isEnabled && permission === 'denied' && (
         <Banner
           tone="warning"
           icon="bell-off-outline"
           message={t('notifications.blocked')}
           action={{ label: t('notifications.openSettings'), onPress: links.openSystemSettings }}
-          style={styles.banner}
         />
       )}
     </Section>
   );
 }
-
-// Aligns a banner's icon and text with those of the row above it.
-const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.lg } });
