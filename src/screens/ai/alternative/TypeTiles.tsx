@@ -68,8 +68,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     flexBasis: '40%',
     padding: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 2,
-    borderColor: colors.border,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
   },
   compactTile: {
     flexDirection: 'row',
@@ -81,6 +81,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   fullWidthTile: { flexBasis: '100%' },
   name: { flexShrink: 1 },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
   icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
 }));
